@@ -1,0 +1,18 @@
+export type PaperSize = 'a4' | 'letter';
+export type DocumentMimeType = 'application/pdf' | 'application/json' | 'text/csv';
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+/** Files that the user shares or imports. The write methods return the file's URI. */
+export interface Documents {
+  writeTextFile(fileName: string, text: string): Promise<string>;
+  writePdfFile(fileName: string, html: string, paperSize: PaperSize): Promise<string>;
+  shareFile(uri: string, mimeType: DocumentMimeType): Promise<void>;
+  /** Resolves with null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Removes every file that the write methods and `pickFile` have created. */
+  deleteGeneratedFiles(): Promise<void>;
+}
