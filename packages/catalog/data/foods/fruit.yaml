@@ -1,0 +1,1137 @@
+- id: apple
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Apple, green apple, Granny Smith, Gala apple, Fuji apple, fruit]
+    fr: [Pomme, pomme golden, pomme verte, fruit]
+    es: [Manzana, manzana verde, fruta]
+    de: [Apfel, Äpfel, Elstar, Boskoop, Obst]
+    zh-Hans: [苹果, 红富士, 水果]
+    zh-Hant: [蘋果, 青蘋果, 水果]
+  servings: { medium: 182, small: 149, cup: 125 }
+  measurements:
+    - [nhc-2024, 苹果, 1]
+
+- id: banana
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Banana]
+    fr: [Banane]
+    es: [Plátano, banana, banano, guineo, cambur]
+    de: [Banane]
+    zh-Hans: [香蕉]
+    zh-Hant: [香蕉, 芭蕉]
+  servings: { medium: 118, small: 101, large: 136 }
+  measurements:
+    - [usda-2025, 'Bananas, raw', 3]
+    - [nhc-2024, 香蕉, 7]
+
+- id: orange
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Orange, navel orange, blood orange]
+    fr: [Orange, orange sanguine]
+    es: [Naranja]
+    de: [Orange, Apfelsine, Blutorange]
+    zh-Hans: [橙子, 橙, 脐橙, 甜橙]
+    zh-Hant: [柳橙, 柳丁, 橙, 香吉士]
+  servings: { medium: 131, large: 184 }
+  protectiveKind: vitaminC
+  similarFoodId: mandarin
+
+- id: strawberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Strawberries]
+    fr: [Fraises, gariguette]
+    es: [Fresas, frutillas, fresón]
+    de: [Erdbeeren]
+    zh-Hans: [草莓]
+    zh-Hant: [草莓, 士多啤梨]
+  servings: { cup: 144, medium: 12 }
+  protectiveKind: vitaminC
+  measurements:
+    - [usda-2025, 'Strawberries, raw', 2.2]
+
+- id: grapes
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Grapes, red grapes, green grapes]
+    fr: [Raisin, raisin blanc, raisin noir, chasselas]
+    es: [Uvas]
+    de: [Weintrauben, Trauben]
+    zh-Hans: [葡萄, 提子, 巨峰葡萄, 马奶葡萄, 阳光玫瑰]
+    zh-Hant: [葡萄, 提子, 巨峰葡萄, 麝香葡萄]
+  servings: { cup: 151, handful: 80, piece: 4.9 }
+  measurements:
+    - [nhc-2024, 提子, 9]
+    - [nhc-2024, 巨峰葡萄, 8]
+    - [nhc-2024, 马奶葡萄, 7]
+
+- id: cherries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Cherries, sweet cherries, tart cherries, sour cherries, Montmorency]
+    fr: [Cerises, griottes, bigarreaux]
+    es: [Cerezas, guindas, picotas]
+    de: [Kirschen, Sauerkirschen, Süßkirschen, Weichseln, Chriesi]
+    zh-Hans: [樱桃, 车厘子]
+    zh-Hant: [櫻桃, 車厘子]
+  servings: { cup: 138, handful: 80, piece: 8.2 }
+  protectiveKind: cherries
+  measurements:
+    - [nhc-2024, 樱桃, 11]
+
+- id: mandarin
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Mandarin, tangerine, clementine, satsuma]
+    fr: [Mandarine, clémentine]
+    es: [Mandarina, clementina]
+    de: [Mandarine, Clementine, Klementine]
+    zh-Hans: [橘子, 桔子, 柑橘, 蜜橘, 砂糖橘, 沃柑]
+    zh-Hant: [橘子, 椪柑, 柑, 茂谷柑, 砂糖橘]
+  servings: { medium: 88, small: 76 }
+  measurements:
+    - [nhc-2024, 蜜橘, 9]
+    - [nhc-2024, 砂糖橘, 5]
+
+- id: pear
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Pear, Conference pear, Bartlett pear]
+    fr: [Poire]
+    es: [Pera]
+    de: [Birne]
+    zh-Hans: [西洋梨, 啤梨]
+    zh-Hant: [西洋梨, 啤梨]
+  servings: { medium: 178, small: 148 }
+  similarFoodId: asian-pear
+
+- id: watermelon
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Watermelon]
+    fr: [Pastèque, melon d'eau]
+    es: [Sandía, patilla]
+    de: [Wassermelone]
+    zh-Hans: [西瓜]
+    zh-Hant: [西瓜]
+  servings: { slice: 286, cup: 152 }
+  measurements:
+    - [nhc-2024, 西瓜, 6]
+
+- id: blueberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: everyday
+  names:
+    en: [Blueberries, bilberries]
+    fr: [Myrtilles, bleuets]
+    es: [Arándanos, arándanos azules, mora azul]
+    de: [Heidelbeeren, Blaubeeren]
+    zh-Hans: [蓝莓]
+    zh-Hant: [藍莓]
+  servings: { halfCup: 74, cup: 148 }
+  similarFoodId: grapes
+
+- id: peach
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Peach, flat peach]
+    fr: [Pêche, pêche plate]
+    es: [Melocotón, durazno, paraguayo]
+    de: [Pfirsich, Plattpfirsich]
+    zh-Hans: [桃子, 桃, 水蜜桃, 黄桃, 蟠桃]
+    zh-Hant: [桃子, 水蜜桃, 桃]
+  servings: { medium: 150, cup: 154 }
+  measurements:
+    - [nhc-2024, 桃, 14]
+
+- id: nectarine
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Nectarine]
+    fr: [Nectarine, brugnon]
+    es: [Nectarina, pelón]
+    de: [Nektarine]
+    zh-Hans: [油桃]
+    zh-Hant: [甜桃, 油桃, 桃駁李]
+  servings: { medium: 142, cup: 143 }
+  measurements:
+    - [cfct-2019, 油桃, 5]
+
+- id: plum
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Plum, greengage, damson]
+    fr: [Prune, mirabelle, quetsche, reine-claude]
+    es: [Ciruela]
+    de: [Pflaume, Zwetschge, Zwetschke, Mirabelle]
+    zh-Hans: [李子, 黑布林]
+    zh-Hant: [李子, 布冧, 加州李]
+  servings: { medium: 66, cup: 165 }
+  measurements:
+    - [nhc-2024, 李子, 5]
+
+- id: apricot
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Apricot]
+    fr: [Abricot]
+    es: [Albaricoque, chabacano, damasco]
+    de: [Aprikose, Marille]
+    zh-Hans: [杏, 杏子]
+    zh-Hant: [杏桃, 杏子]
+  servings: { portion: 105, piece: 35 }
+  measurements:
+    - [nhc-2024, 杏, 5]
+
+- id: pineapple
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Pineapple]
+    fr: [Ananas]
+    es: [Piña, ananá]
+    de: [Ananas]
+    zh-Hans: [菠萝, 凤梨]
+    zh-Hant: [鳳梨, 菠蘿]
+  servings: { cup: 165, slice: 84 }
+  measurements:
+    - [nhc-2024, 菠萝, 11]
+
+- id: mango
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Mango]
+    fr: [Mangue]
+    es: [Mango]
+    de: [Mango]
+    zh-Hans: [芒果]
+    zh-Hant: [芒果, 愛文芒果]
+  servings: { cup: 165, medium: 336 }
+  measurements:
+    - [nhc-2024, 大芒果, 12]
+    - [cfct-2019, 小芒果, 11]
+
+- id: avocado
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Avocado]
+    fr: [Avocat]
+    es: [Aguacate, palta]
+    de: [Avocado]
+    zh-Hans: [牛油果, 鳄梨]
+    zh-Hant: [酪梨, 牛油果]
+  servings: { half: 68, medium: 136 }
+  measurements:
+    - [usda-2025, 'Avocado, raw', 18.4]
+
+- id: melon
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Melon, cantaloupe, honeydew melon, muskmelon, galia]
+    fr: [Melon, melon charentais, cantaloup]
+    es: [Melón, melón cantalupo, melón piel de sapo]
+    de: [Melone, Honigmelone, Zuckermelone, Galiamelone, Netzmelone]
+    zh-Hans: [甜瓜, 香瓜, 哈密瓜, 伊丽莎白瓜]
+    zh-Hant: [香瓜, 哈密瓜, 洋香瓜, 美濃瓜, 蜜瓜]
+  servings: { cup: 160, slice: 102 }
+  measurements:
+    - [nhc-2024, 香瓜, 7]
+    - [nhc-2024, 伊丽莎白瓜, 7]
+
+- id: kiwi
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Kiwi, kiwifruit]
+    fr: [Kiwi]
+    es: [Kiwi]
+    de: [Kiwi]
+    zh-Hans: [猕猴桃, 奇异果]
+    zh-Hant: [奇異果]
+  servings: { medium: 69, cup: 180 }
+  protectiveKind: vitaminC
+  similarFoodId: dragon-fruit
+
+- id: lemon
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Lemon]
+    fr: [Citron]
+    es: [Limón, limón amarillo]
+    de: [Zitrone]
+    zh-Hans: [柠檬]
+    zh-Hant: [檸檬]
+  servings: { half: 29, medium: 58, slice: 7 }
+  protectiveKind: vitaminC
+  similarFoodId: mandarin
+
+- id: lime
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Lime]
+    fr: [Citron vert, lime]
+    es: [Lima, limón verde]
+    de: [Limette]
+    zh-Hans: [青柠, 酸橙]
+    zh-Hant: [萊姆, 青檸]
+  servings: { half: 34, medium: 67 }
+  similarFoodId: mandarin
+
+- id: grapefruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Grapefruit]
+    fr: [Pamplemousse]
+    es: [Pomelo, toronja]
+    de: [Grapefruit]
+    zh-Hans: [西柚, 葡萄柚]
+    zh-Hant: [葡萄柚, 西柚]
+  servings: { half: 128, medium: 256 }
+  similarFoodId: mandarin
+
+- id: pomelo
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Pomelo]
+    fr: [Pomelo chinois]
+    es: [Pomelo chino, pamplemusa]
+    de: [Pomelo, Pampelmuse]
+    zh-Hans: [柚子, 蜜柚, 沙田柚]
+    zh-Hant: [柚子, 文旦, 碌柚]
+  servings: { cup: 190, piece: 50 }
+  similarFoodId: mandarin
+
+- id: raspberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Raspberries]
+    fr: [Framboises]
+    es: [Frambuesas]
+    de: [Himbeeren]
+    zh-Hans: [树莓, 覆盆子]
+    zh-Hant: [覆盆子, 覆盆莓, 紅桑子]
+  servings: { cup: 123, handful: 60 }
+  similarFoodId: bayberry
+
+- id: blackberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Blackberries]
+    fr: [Mûres]
+    es: [Moras, zarzamoras]
+    de: [Brombeeren]
+    zh-Hans: [黑莓]
+    zh-Hant: [黑莓]
+  servings: { cup: 144, handful: 70 }
+  similarFoodId: bayberry
+
+- id: mixed-berries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Mixed berries, berries, frozen berries]
+    fr: [Fruits rouges, fruits des bois]
+    es: [Frutos rojos, frutos del bosque]
+    de: [Beerenmischung, Beeren, Waldbeeren]
+    zh-Hans: [混合莓果, 浆果]
+    zh-Hant: [綜合莓果, 雜莓]
+  servings: { cup: 140, handful: 70 }
+  recipe: { origin: project, ingredients: { strawberries: 25, blueberries: 25, raspberries: 25, blackberries: 25 } }
+
+- id: redcurrants
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Redcurrants, red currants]
+    fr: [Groseilles]
+    es: [Grosellas]
+    de: [Johannisbeeren (rot), rote Johannisbeeren, Ribisel]
+    zh-Hans: [红醋栗]
+    zh-Hant: [紅醋栗]
+  servings: { cup: 112, halfCup: 56 }
+  similarFoodId: grapes
+
+- id: asian-pear
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Asian pear, nashi, fragrant pear]
+    fr: [Nashi, poire asiatique]
+    es: [Pera asiática, nashi]
+    de: [Nashi-Birne]
+    zh-Hans: [梨, 香梨, 雪梨, 鸭梨, 梨子]
+    zh-Hant: [水梨, 梨子, 梨, 雪梨]
+  servings: { small: 122, large: 275 }
+  measurements:
+    - [nhc-2024, 香梨, 5]
+
+- id: papaya
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Papaya, pawpaw]
+    fr: [Papaye]
+    es: [Papaya, lechosa, fruta bomba]
+    de: [Papaya]
+    zh-Hans: [木瓜]
+    zh-Hant: [木瓜]
+  servings: { cup: 145, small: 157 }
+  protectiveKind: vitaminC
+  measurements:
+    - [nhc-2024, 木瓜, 4]
+    - [cfct-2019, 木瓜, 7]
+
+- id: dragon-fruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Dragon fruit, pitaya]
+    fr: [Fruit du dragon, pitaya]
+    es: [Pitahaya, fruta del dragón]
+    de: [Drachenfrucht, Pitahaya]
+    zh-Hans: [火龙果]
+    zh-Hant: [火龍果, 紅龍果]
+  servings: { half: 150, cup: 180 }
+  measurements:
+    - [nhc-2024, '火龙果[仙蜜果、红龙果]', 13]
+
+- id: pomegranate
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Pomegranate, pomegranate seeds]
+    fr: [Grenade]
+    es: [Granada]
+    de: [Granatapfel, Granatapfelkerne]
+    zh-Hans: [石榴]
+    zh-Hant: [石榴, 紅石榴]
+  servings: { halfCup: 87, cup: 174 }
+  similarFoodId: grapes
+
+- id: fig
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Fig]
+    fr: [Figue]
+    es: [Higo, breva]
+    de: [Feige]
+    zh-Hans: [无花果]
+    zh-Hant: [無花果]
+  servings: { medium: 50, large: 64 }
+  similarFoodId: dragon-fruit
+
+- id: persimmon
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Persimmon, sharon fruit]
+    fr: [Kaki]
+    es: [Caqui, persimón]
+    de: [Kaki, Sharonfrucht]
+    zh-Hans: [柿子]
+    zh-Hant: [柿子, 甜柿]
+  servings: { medium: 168, half: 84 }
+  similarFoodId: mango
+
+- id: guava
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Guava]
+    fr: [Goyave]
+    es: [Guayaba]
+    de: [Guave]
+    zh-Hans: [番石榴, 芭乐]
+    zh-Hant: [芭樂, 番石榴]
+  servings: { cup: 165, small: 55 }
+  protectiveKind: vitaminC
+  similarFoodId: mango
+
+- id: passion-fruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Passion fruit]
+    fr: [Fruit de la passion, maracuja]
+    es: [Maracuyá, fruta de la pasión, parchita, granadilla]
+    de: [Passionsfrucht, Maracuja]
+    zh-Hans: [百香果]
+    zh-Hant: [百香果, 熱情果]
+  servings: { piece: 18, halfCup: 118 }
+  similarFoodId: dragon-fruit
+
+- id: lychee
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Lychee, litchi]
+    fr: [Litchi]
+    es: [Lichi]
+    de: [Litschi]
+    zh-Hans: [荔枝]
+    zh-Hant: [荔枝, 玉荷包]
+  servings: { handful: 96, piece: 9.6 }
+  waterContent: { foodId: lychee-dried, fromPercent: 22.3, toPercent: 81.76, reference: sr26 09165 09164 }
+
+- id: longan
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Longan]
+    fr: [Longane]
+    es: [Longan]
+    de: [Longan]
+    zh-Hans: [龙眼]
+    zh-Hant: [龍眼]
+  servings: { handful: 48, piece: 3.2 }
+  waterContent: { foodId: longan-dried, fromPercent: 17.6, toPercent: 82.75, reference: sr26 09173 09172 }
+
+- id: jujube
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Jujube (fresh)]
+    fr: [Jujube (frais)]
+    es: [Azufaifa (fresca)]
+    de: [Jujube (frisch)]
+    zh-Hans: [鲜枣, 枣, 冬枣]
+    zh-Hant: [棗子, 蜜棗, 鮮棗]
+  servings: { handful: 75, piece: 15 }
+  # The table marks its dried fruit, and this row has no such mark.
+  measurements:
+    - [nhc-2024, 大枣, 13]
+
+- id: jujube-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Red dates (dried), dried jujube]
+    fr: [Jujubes séchés, dattes rouges]
+    es: [Azufaifas secas, dátiles rojos]
+    de: [Rote Datteln (getrocknet)]
+    zh-Hans: [红枣（干）, 大枣, 干枣]
+    zh-Hant: [紅棗（乾）, 大棗]
+  servings: { handful: 25, piece: 5 }
+  waterContent: { foodId: jujube, fromPercent: 77.86, toPercent: 19.7, reference: sr26 09146 09147 }
+
+- id: goji-berries
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Goji berries, wolfberries]
+    fr: [Baies de goji]
+    es: [Bayas de goji]
+    de: [Gojibeeren]
+    zh-Hans: [枸杞, 枸杞子]
+    zh-Hant: [枸杞, 杞子]
+  servings: { tablespoon: 7, handful: 25 }
+  # The table gives no state; goji berries are sold dried.
+  measurements:
+    - [usda-2025, Goji berry, 5.52]
+
+- id: raisins
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Raisins, sultanas, dried currants, golden raisins]
+    fr: [Raisins secs, raisins de Corinthe]
+    es: [Pasas, uvas pasas, pasitas]
+    de: [Rosinen, Sultaninen, Korinthen]
+    zh-Hans: [葡萄干]
+    zh-Hant: [葡萄乾, 提子乾]
+  servings: { handful: 30, tablespoon: 9, packet: 43 }
+  waterContent: { foodId: grapes, fromPercent: 80.54, toPercent: 15.43, reference: sr26 09132 09298 }
+
+- id: prunes
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Prunes, dried plums]
+    fr: [Pruneaux, pruneaux d'Agen]
+    es: [Ciruelas pasas, ciruelas secas]
+    de: [Trockenpflaumen, Backpflaumen, Dörrzwetschken]
+    zh-Hans: [西梅干, 西梅]
+    zh-Hant: [黑棗乾, 加州梅, 西梅乾]
+  servings: { handful: 38, piece: 9.5 }
+  waterContent: { foodId: plum, fromPercent: 87.23, toPercent: 30.92, reference: sr26 09279 09291 }
+
+- id: apricot-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried apricots]
+    fr: [Abricots secs]
+    es: [Orejones, albaricoques secos]
+    de: [Getrocknete Aprikosen, Dörrmarillen]
+    zh-Hans: [杏干]
+    zh-Hant: [杏桃乾]
+  servings: { handful: 35, piece: 7 }
+  waterContent: { foodId: apricot, fromPercent: 86.35, toPercent: 30.89, reference: sr26 09021 09032 }
+
+- id: fig-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried figs]
+    fr: [Figues sèches]
+    es: [Higos secos]
+    de: [Getrocknete Feigen]
+    zh-Hans: [无花果干]
+    zh-Hant: [無花果乾]
+  servings: { handful: 34, piece: 8.4 }
+  waterContent: { foodId: fig, fromPercent: 79.11, toPercent: 30.05, reference: sr26 09089 09094 }
+
+- id: dates
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dates, Medjool dates]
+    fr: [Dattes]
+    es: [Dátiles]
+    de: [Datteln]
+    zh-Hans: [椰枣]
+    zh-Hant: [椰棗]
+  servings: { handful: 35, piece: 7.1, large: 24 }
+  similarFoodId: lychee-dried
+
+- id: mixed-dried-fruit
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried fruit (mixed)]
+    fr: [Fruits séchés (mélange)]
+    es: [Fruta deshidratada, frutas desecadas]
+    de: [Trockenobst, Trockenfrüchte, Dörrobst]
+    zh-Hans: [果干, 水果干]
+    zh-Hant: [果乾, 水果乾]
+  servings: { handful: 35, halfCup: 70 }
+  recipe: { origin: project, ingredients: { raisins: 30, apricot-dried: 25, prunes: 25, fig-dried: 20 } }
+
+- id: cranberries-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried cranberries (sweetened), craisins]
+    fr: [Canneberges séchées (sucrées), cranberries séchées]
+    es: [Arándanos rojos secos (azucarados)]
+    de: [Getrocknete Cranberrys (gesüßt)]
+    zh-Hans: [蔓越莓干]
+    zh-Hant: [蔓越莓乾]
+  servings: { handful: 30, tablespoon: 8 }
+  fructoseFlag: true
+  # Flagged for added sugar: the fruit supplies about 26 g of the 65 g per 100 g (sr26 09078 09079).
+  similarFoodId: lychee-dried
+
+- id: apple-sauce
+  category: fruit
+  mealRole: fruit
+  preparation: ready
+  frequency: common
+  names:
+    en: [Applesauce, apple sauce, stewed apple, apple purée]
+    fr: [Compote de pommes, compote, compote de fruits]
+    es: [Compota de manzana, puré de manzana, compota]
+    de: [Apfelmus, Apfelkompott, Apfelmark, Kompott]
+    zh-Hans: [苹果泥]
+    zh-Hant: [蘋果泥, 蘋果蓉]
+  servings: { halfCup: 122, container: 100 }
+  waterContent: { foodId: apple, fromPercent: 85.56, toPercent: 88.22, reference: sr26 09003 09019 }
+
+- id: fruit-salad
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: common
+  names:
+    en: [Fruit salad, mixed fruit, fruit platter]
+    fr: [Salade de fruits]
+    es: [Macedonia de frutas, ensalada de frutas]
+    de: [Obstsalat, Fruchtsalat]
+    zh-Hans: [水果沙拉, 果盘]
+    zh-Hant: [水果沙拉, 水果拼盤]
+  servings: { cup: 175, smallBowl: 150 }
+  recipe: { origin: project, ingredients: { apple: 20, melon: 20, grapes: 15, orange: 15, banana: 15, strawberries: 15 } }
+
+- id: peach-canned
+  category: fruit
+  mealRole: fruit
+  preparation: canned
+  frequency: common
+  names:
+    en: [Canned peaches, tinned peaches, peaches in syrup]
+    fr: [Pêches au sirop]
+    es: [Melocotón en almíbar, duraznos en almíbar]
+    de: [Dosenpfirsiche]
+    zh-Hans: [黄桃罐头]
+    zh-Hant: [水蜜桃罐頭]
+  servings: { halfCup: 131, half: 98 }
+  recipe: { origin: project, ingredients: { peach: 60, water: 27, sugar: 13 } }
+
+- id: pineapple-canned
+  category: fruit
+  mealRole: fruit
+  preparation: canned
+  frequency: common
+  names:
+    en: [Canned pineapple, tinned pineapple]
+    fr: [Ananas au sirop]
+    es: [Piña en almíbar]
+    de: [Dosenananas]
+    zh-Hans: [菠萝罐头]
+    zh-Hant: [鳳梨罐頭]
+  servings: { halfCup: 127, slice: 49 }
+  recipe: { origin: project, ingredients: { pineapple: 60, water: 29, sugar: 11 } }
+
+- id: fruit-cocktail
+  category: fruit
+  mealRole: fruit
+  preparation: canned
+  frequency: common
+  names:
+    en: [Fruit cocktail (canned), canned fruit, fruit cup]
+    fr: [Cocktail de fruits au sirop]
+    es: [Cóctel de frutas en almíbar]
+    de: [Fruchtcocktail (Dose), Dosenobst]
+    zh-Hans: [水果罐头]
+    zh-Hant: [水果罐頭, 罐頭雜果]
+  servings: { halfCup: 124, container: 113 }
+  recipe: { origin: project, ingredients: { peach: 25, pear: 22, pineapple: 7, grapes: 6, water: 28, sugar: 12 } }
+
+- id: kumquat
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Kumquat]
+    fr: [Kumquat]
+    es: [Kumquat, quinoto]
+    de: [Kumquat]
+    zh-Hans: [金橘, 金桔]
+    zh-Hant: [金棗, 金桔]
+  servings: { handful: 76, piece: 19 }
+  similarFoodId: mandarin
+
+- id: mulberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Mulberries]
+    fr: [Mûres du mûrier]
+    es: [Moras de morera]
+    de: [Maulbeeren]
+    zh-Hans: [桑葚]
+    zh-Hant: [桑椹, 桑葚]
+  servings: { halfCup: 70, cup: 140 }
+  similarFoodId: bayberry
+
+- id: blackcurrants
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Blackcurrants, black currants]
+    fr: [Cassis]
+    es: [Grosellas negras]
+    de: [Schwarze Johannisbeeren]
+    zh-Hans: [黑加仑]
+    zh-Hant: [黑醋栗, 黑加侖子]
+  servings: { halfCup: 56, cup: 112 }
+  protectiveKind: vitaminC
+  similarFoodId: grapes
+
+- id: gooseberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Gooseberries]
+    fr: [Groseilles à maquereau]
+    es: [Uva espina]
+    de: [Stachelbeeren]
+    zh-Hans: [醋栗, 鹅莓]
+    zh-Hant: [鵝莓, 醋栗]
+  servings: { halfCup: 75, cup: 150 }
+  similarFoodId: grapes
+
+- id: cranberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Cranberries (fresh), lingonberries]
+    fr: [Canneberges (fraîches), airelles]
+    es: [Arándanos rojos (frescos)]
+    de: [Cranberrys (frisch), Moosbeeren, Preiselbeeren]
+    zh-Hans: [蔓越莓（鲜）]
+    zh-Hant: [蔓越莓（鮮）, 小紅莓]
+  servings: { halfCup: 50, cup: 100 }
+  similarFoodId: grapes
+
+- id: lychee-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried lychees]
+    fr: [Litchis séchés]
+    es: [Lichis secos]
+    de: [Getrocknete Litschis]
+    zh-Hans: [荔枝干]
+    zh-Hant: [荔枝乾]
+  servings: { handful: 25, piece: 2.5 }
+  measurements:
+    - [nhc-2024, 荔枝(干), 20]
+
+- id: longan-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried longan]
+    fr: [Longanes séchés]
+    es: [Longan seco]
+    de: [Getrocknete Longan]
+    zh-Hans: [桂圆, 龙眼干, 桂圆肉]
+    zh-Hant: [桂圓, 龍眼乾, 圓肉]
+  servings: { handful: 17, piece: 1.7 }
+  measurements:
+    - [nhc-2024, '龙眼(干)[桂圆]', 7]
+
+- id: bayberry
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chinese bayberry, yangmei, waxberry]
+    fr: [Yangmei, fraise chinoise]
+    es: [Yangmei]
+    de: [Pappelpflaume, Yangmei]
+    zh-Hans: [杨梅]
+    zh-Hant: [楊梅]
+  servings: { handful: 80, piece: 10 }
+  measurements:
+    - [nhc-2024, 杨梅, 10]
+
+- id: physalis
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Physalis, groundcherry, cape gooseberry, golden berry]
+    fr: [Physalis, cerise de terre]
+    es: [Physalis, uchuva, aguaymanto, uvilla]
+    de: [Physalis, Kapstachelbeere]
+    zh-Hans: [菇娘果, 灯笼果, 姑娘果]
+    zh-Hant: [燈籠果, 黃金莓]
+  servings: { halfCup: 70, piece: 5 }
+  measurements:
+    - [nhc-2024, 菇娘, 25]
+
+- id: persimmon-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried persimmon]
+    fr: [Kaki séché]
+    es: [Caqui seco]
+    de: [Getrocknete Kaki]
+    zh-Hans: [柿饼]
+    zh-Hant: [柿餅]
+  servings: { piece: 34 }
+  waterContent: { foodId: persimmon, fromPercent: 80.32, toPercent: 23.01, reference: sr26 09263 09264 }
+
+- id: apple-dried
+  category: fruit
+  mealRole: fruit
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried apple, apple rings]
+    fr: [Pommes séchées]
+    es: [Manzana deshidratada]
+    de: [Getrocknete Apfelringe]
+    zh-Hans: [苹果干]
+    zh-Hant: [蘋果乾]
+  servings: { handful: 30, piece: 6.4 }
+  waterContent: { foodId: apple, fromPercent: 85.56, toPercent: 31.76, reference: sr26 09003 09011 }
+
+- id: rhubarb
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Rhubarb]
+    fr: [Rhubarbe]
+    es: [Ruibarbo]
+    de: [Rhabarber]
+    zh-Hans: [食用大黄]
+    zh-Hant: [食用大黃]
+  servings: { cup: 122, piece: 51 }
+  similarFoodId: celery
+
+- id: quince
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Quince]
+    fr: [Coing]
+    es: [Membrillo (fruta)]
+    de: [Quitte]
+    zh-Hans: [榅桲]
+    zh-Hant: [榅桲]
+  servings: { medium: 92 }
+  similarFoodId: asian-pear
+
+- id: loquat
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Loquat]
+    fr: [Nèfle du Japon]
+    es: [Níspero]
+    de: [Wollmispel, Loquat]
+    zh-Hans: [枇杷]
+    zh-Hant: [枇杷]
+  servings: { handful: 80, piece: 16 }
+  similarFoodId: peach
+
+- id: star-fruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Star fruit, carambola]
+    fr: [Carambole]
+    es: [Carambola]
+    de: [Sternfrucht, Karambole]
+    zh-Hans: [杨桃]
+    zh-Hant: [楊桃]
+  servings: { medium: 91, cup: 108 }
+  similarFoodId: dragon-fruit
+
+- id: wax-apple
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Wax apple, rose apple]
+    fr: [Jamalac]
+    es: [Manzana de agua, pomarrosa]
+    de: [Javaapfel]
+    zh-Hans: [莲雾]
+    zh-Hant: [蓮霧]
+  servings: { medium: 100 }
+  similarFoodId: dragon-fruit
+
+- id: custard-apple
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Custard apple, cherimoya, sugar apple, soursop]
+    fr: [Chérimole, pomme cannelle, corossol]
+    es: [Chirimoya, anona, guanábana]
+    de: [Cherimoya, Zimtapfel]
+    zh-Hans: [番荔枝, 释迦果]
+    zh-Hant: [釋迦, 鳳梨釋迦, 番鬼荔枝]
+  servings: { cup: 160, medium: 235 }
+  similarFoodId: mango
+
+- id: jackfruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Jackfruit]
+    fr: [Fruit du jacquier]
+    es: [Yaca, jaca]
+    de: [Jackfrucht]
+    zh-Hans: [菠萝蜜]
+    zh-Hant: [波羅蜜, 大樹菠蘿]
+  servings: { cup: 165, piece: 20 }
+  similarFoodId: mango
+
+- id: durian
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Durian]
+    fr: [Durian]
+    es: [Durián]
+    de: [Durian]
+    zh-Hans: [榴莲]
+    zh-Hant: [榴槤]
+  servings: { piece: 80, cup: 243 }
+  similarFoodId: avocado
+
+- id: mangosteen
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Mangosteen]
+    fr: [Mangoustan]
+    es: [Mangostán]
+    de: [Mangostane]
+    zh-Hans: [山竹]
+    zh-Hant: [山竹]
+  servings: { portion: 90, piece: 30 }
+  similarFoodId: mango
+
+- id: prickly-pear
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Prickly pear, cactus fruit]
+    fr: [Figue de Barbarie]
+    es: [Higo chumbo, tuna de nopal]
+    de: [Kaktusfeige]
+    zh-Hans: [仙人掌果]
+    zh-Hant: [仙人掌果]
+  servings: { medium: 103, cup: 149 }
+  similarFoodId: dragon-fruit
