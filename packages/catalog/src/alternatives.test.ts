@@ -1,0 +1,41 @@
+import { compareVerdicts } from '@gout/domain';
+import { findAlternatives } from './alternatives';
+import { getFood, listFoods } from './catalog';
+
+const results = listFoods()
+  .filter(({ verdict }) => verdict !== 'safe')
+  .map((food) => ({ food, alternatives: findAlternatives(food) }));
+
+function listIdsWithAlternative(isMatch) {
+  return results
+    .filter(({ food, alternatives }) => alternatives.some((other) => isMatch(other, food)))
+    .map(({ food }) => food.id);
+}
+
+it('offers one to three alternatives for every Moderate or High-risk food', () => {
+  const failures = results.filter(({ alternatives }) => ![1, 2, 3].includes(alternatives.length));
+  expect(failures.map(({ food }) => food.id)).toEqual([]);
+});
+
+it('offers none for a Safe food', () => {
+  expect(findAlternatives(getFood('cherries'))).toEqual([]);
+});
+
+it('offers only milder verdicts', () => {
+  expect(
+    listIdsWithAlternative((other, food) => compareVerdicts(other.verdict, food.verdict) >= 0),
+  ).toEqual([]);
+});
+
+it('never offers an alcoholic drink', () => {
+  expect(listIdsWithAlternative(({ alcoholFlag }) => alcoholFlag)).toEqual([]);
+});
+
+it('never offers an uncooked grain or pulse', () => {
+  expect(listIdsWithAlternative(({ preparation }) => preparation === 'dry')).toEqual([]);
+});
+
+it('keeps the meal role', () => {
+  const roles = findAlternatives(getFood('sardine-raw')).map(({ mealRole }) => mealRole);
+  expect(roles).toEqual(['protein', 'protein', 'protein']);
+});

@@ -1,0 +1,89 @@
+import { LANGUAGES, type Language } from '@gout/domain';
+import type { Food, Frequency } from '../food';
+import { matchTerm, type MatchType } from './matchTerm';
+import { parseQuery, type Query } from './parseQuery';
+import type { IndexedCatalog, SearchDocument } from './searchIndex';
+import { containsHan } from './words';
+
+/** Results are ordered by ascending sum of penalties. A match type without a penalty is rejected. */
+type MatchPenalties = Partial<Record<MatchType, number>>;
+
+const WHOLE_WORD_PENALTIES: MatchPenalties = { exact: 0, equivalent: 12, wholeWords: 100 };
+
+const PRIMARY_LANGUAGE_PENALTIES: MatchPenalties = {
+  ...WHOLE_WORD_PENALTIES,
+  prefix: 115,
+  wordPrefix: 135,
+  substring: 180,
+};
+
+// An exact match follows the usual completions in the primary language, because it can be a
+// coincidence while typing: English `sal` offers salmon before Spanish `sal`.
+const OTHER_LANGUAGE_PENALTIES: MatchPenalties = {
+  exact: 126,
+  equivalent: 138,
+  wholeWords: 220,
+  prefix: 235,
+  wordPrefix: 255,
+  substring: 300,
+};
+
+const FREQUENCY_PENALTIES: Record<Frequency, number> = { everyday: 0, common: 10, rare: 25 };
+const ALIAS_PENALTY = 11;
+
+const MIN_OTHER_LANGUAGE_QUERY_LENGTH = 3;
+
+function getDocumentPenalty(
+  { terms, qualifier }: SearchDocument,
+  query: Query,
+  matchPenalties: MatchPenalties,
+): number {
+  let minPenalty = Infinity;
+  terms.forEach((term, termIndex) => {
+    const matchType = matchTerm(term, qualifier, query);
+    if (!matchType) return;
+    const penalty = (matchPenalties[matchType] ?? Infinity) + (termIndex > 0 ? ALIAS_PENALTY : 0);
+    minPenalty = Math.min(minPenalty, penalty);
+  });
+  return minPenalty;
+}
+
+function rankFoods(
+  { foods, index }: IndexedCatalog,
+  searches: { query: Query; matchPenalties: MatchPenalties }[],
+): Food[] {
+  const matches: { food: Food; penalty: number }[] = [];
+  for (const { query, matchPenalties } of searches) {
+    index[query.language].documents.forEach((document, foodIndex) => {
+      if (!document.filterText.includes(query.requiredText)) return;
+      const food = foods[foodIndex];
+      const penalty = getDocumentPenalty(document, query, matchPenalties);
+      if (food && penalty < Infinity) {
+        matches.push({ food, penalty: penalty + FREQUENCY_PENALTIES[food.frequency] });
+      }
+    });
+  }
+  matches.sort((left, right) => left.penalty - right.penalty);
+  return [...new Set(matches.map(({ food }) => food))];
+}
+
+export function findDirectMatches(
+  catalog: IndexedCatalog,
+  words: string[],
+  primaryLanguage: Language,
+): Food[] {
+  const text = words.join('');
+  const isSpecific = containsHan(text) || text.length >= MIN_OTHER_LANGUAGE_QUERY_LENGTH;
+  const searches = (isSpecific ? LANGUAGES : [primaryLanguage]).map((language) => {
+    const isPrimaryLanguage = language === primaryLanguage;
+    return {
+      query: parseQuery(words, language, isPrimaryLanguage),
+      matchPenalties: isPrimaryLanguage ? PRIMARY_LANGUAGE_PENALTIES : OTHER_LANGUAGE_PENALTIES,
+    };
+  });
+  return rankFoods(catalog, searches);
+}
+
+export function findWholeWordMatches(catalog: IndexedCatalog, query: Query): Food[] {
+  return rankFoods(catalog, [{ query, matchPenalties: WHOLE_WORD_PENALTIES }]);
+}

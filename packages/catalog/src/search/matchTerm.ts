@@ -1,0 +1,59 @@
+import { isFillerWord } from './grammar';
+import type { Query } from './parseQuery';
+import { includesAny, padText, removeSpaces, splitWords } from './words';
+
+/**
+ * - `exact`: the same letters, ignoring spaces.
+ * - `equivalent`: the same words, ignoring order, plural endings, filler words and qualifiers.
+ * - `wholeWords`: each query word is a word of the term.
+ * - `prefix`: the term starts with the query.
+ * - `wordPrefix`: each query word starts a word of the term.
+ * - `substring`: a query word occurs only inside a word.
+ */
+export type MatchType =
+  'exact' | 'equivalent' | 'wholeWords' | 'prefix' | 'wordPrefix' | 'substring';
+
+/** A shorter prefix crosses a space by chance: `pear` in `pea risotto`. */
+const MIN_UNSPACED_PREFIX_LENGTH = 5;
+
+/** Returns true if every word of `term`, except filler words, is a word of `query`. */
+export function isTermCovered(term: string, { words, language }: Query): boolean {
+  return splitWords(term).every(
+    (termWord) =>
+      isFillerWord(termWord, language) ||
+      words.some(({ forms }) => forms.includes(padText(termWord))),
+  );
+}
+
+function matchWords(text: string, query: Query): MatchType | undefined {
+  let matchType: MatchType = 'wholeWords';
+  for (const { forms, prefix, substrings } of query.words) {
+    if (includesAny(text, forms)) continue;
+    if (text.includes(prefix)) {
+      if (matchType === 'wholeWords') matchType = 'wordPrefix';
+    } else if (includesAny(text, substrings)) {
+      matchType = 'substring';
+    } else {
+      return undefined;
+    }
+  }
+  return matchType;
+}
+
+/** `term` and `qualifier` come from one `SearchDocument`. */
+export function matchTerm(term: string, qualifier: string, query: Query): MatchType | undefined {
+  const { unspacedText, unspacedForms, words } = query;
+  const unspacedTerm = removeSpaces(term);
+  if (unspacedTerm === unspacedText) return 'exact';
+  if (unspacedForms.includes(unspacedTerm)) return 'equivalent';
+
+  // A qualifier only narrows a match: `oil` alone does not find `Tuna (canned in oil)`.
+  const wordMatchType = matchWords(words.length > 1 ? term + qualifier : term, query);
+  if (wordMatchType === 'wholeWords') {
+    return isTermCovered(term, query) ? 'equivalent' : 'wholeWords';
+  }
+  const isPrefix =
+    unspacedTerm.startsWith(unspacedText) &&
+    (wordMatchType !== undefined || unspacedText.length >= MIN_UNSPACED_PREFIX_LENGTH);
+  return isPrefix ? 'prefix' : wordMatchType;
+}

@@ -1,0 +1,15 @@
+import { matchesQuery } from './matchesQuery';
+
+it.each([
+  ['Mum’s lentil soup', 'soup lentils'],
+  ['Bœuf aux carottes', 'boeuf car'],
+  ['Omas Käsespätzle', 'spaetzle'],
+  ['Chili (vegetarian)', 'veget'],
+  ['媽媽的滷肉飯', '飯'],
+])('matches %p to the query %p', (name, query) => {
+  expect(matchesQuery(name, query)).toBe(true);
+});
+
+it.each(['', '.*', 'lentil stew', 'lentle'])('does not match the query %p', (query) => {
+  expect(matchesQuery('Lentil soup', query)).toBe(false);
+});

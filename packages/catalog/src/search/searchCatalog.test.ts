@@ -1,0 +1,146 @@
+import { mapLanguages } from '../mapLanguages';
+import { searchCatalog } from './searchCatalog';
+import { buildSearchIndex } from './searchIndex';
+
+function buildFood(name, { language = 'en', aliases = [], frequency = 'common' } = {}) {
+  return {
+    id: name,
+    names: { ...mapLanguages(() => ''), [language]: name },
+    aliases: { ...mapLanguages(() => []), [language]: aliases },
+    frequency,
+    purineMgPer100g: 0,
+  };
+}
+
+/** A string in `items` is the name of a common food in `language`. */
+function searchItems(items, query, language) {
+  const foods = items.map((item) =>
+    typeof item === 'string' ? buildFood(item, { language }) : item,
+  );
+  return searchCatalog({ foods, index: buildSearchIndex(foods) }, query, language);
+}
+
+function listDirectNames(items, query, language = 'en') {
+  return searchItems(items, query, language)
+    .filter(({ isApproximate }) => !isApproximate)
+    .map(({ food }) => food.id);
+}
+
+function listApproximateNames(items, query, language = 'en') {
+  return searchItems(items, query, language)
+    .filter(({ isApproximate }) => isApproximate)
+    .map(({ food }) => food.id);
+}
+
+describe('direct matching', () => {
+  it.each([
+    ['en', 'ＴＯＦＵ', 'Tofu'],
+    ['en', 'rice, brown', 'Brown rice'],
+    ['en', 'cherry', 'Cherries'],
+    ['en', 'tomatoes', 'Tomato'],
+    ['en', 'hotdogs', 'Hot dog'],
+    ['en', 'water melon', 'Watermelon'],
+    ['en', 'shepherds pie', "Shepherd's pie"],
+    ['en', 'fish & chips', 'Fish and chips'],
+    ['en', 'cooked lentils', 'Lentils (cooked)'],
+    ['en', 'berries', 'Strawberry'],
+    ['fr', 'poireaux', 'Poireau'],
+    ['fr', 'tarte à la pomme', 'Tarte aux pommes'],
+    ['es', 'nueces', 'Nuez'],
+    ['es', 'cafe co', 'Café con leche'],
+    ['de', 'kaese', 'Käse'],
+    ['de', 'kase', 'Käse'],
+    ['de', 'Kartoffeln', 'Kartoffel'],
+    ['de', 'wurst', 'Bratwurst'],
+    ['zh-Hans', '干香菇', '香菇（干）'],
+    ['zh-Hans', '香菇干', '香菇（干）'],
+    ['zh-Hant', '蝦', '龍蝦'],
+  ])('in %s matches %p to %p', (language, query, name) => {
+    expect(listDirectNames([name], query, language)).toEqual([name]);
+  });
+
+  it('applies the qualifier to an alias', () => {
+    const food = buildFood('Lentils (cooked)', { aliases: ['red lentils'] });
+    expect(listDirectNames([food], 'cooked red lentils')).toEqual(['Lentils (cooked)']);
+  });
+
+  it('does not match a qualifier alone', () => {
+    expect(listDirectNames(['Tuna (canned in oil)'], 'oil')).toEqual([]);
+  });
+
+  it('does not match three letters in the middle of a word', () => {
+    expect(listDirectNames(['Steak'], 'tea')).toEqual([]);
+  });
+
+  it('does not match inside a Latin word of another language', () => {
+    expect(listDirectNames([buildFood('Erdbeere', { language: 'de' })], 'beer')).toEqual([]);
+  });
+});
+
+describe('ranking', () => {
+  it('ranks exact before prefix before substring', () => {
+    expect(listDirectNames(['Popcorn', 'Cornbread', 'Corn'], 'corn')).toEqual([
+      'Corn',
+      'Cornbread',
+      'Popcorn',
+    ]);
+  });
+
+  it('ranks common before rare', () => {
+    const items = [buildFood('Rice (dry)', { frequency: 'rare' }), 'Rice (cooked)'];
+    expect(listDirectNames(items, 'rice')[0]).toBe('Rice (cooked)');
+  });
+
+  it('ranks the typed word order first', () => {
+    const items = ['Milk chocolate', 'Chocolate milk'];
+    expect(listDirectNames(items, 'chocolate milk')[0]).toBe('Chocolate milk');
+  });
+
+  it('ranks a completion before an exact match in another language', () => {
+    const items = [buildFood('Sal', { language: 'es', frequency: 'everyday' }), 'Salmon'];
+    expect(listDirectNames(items, 'sal')).toEqual(['Salmon', 'Sal']);
+  });
+});
+
+describe('approximate matching', () => {
+  it.each([
+    ['brocoli', 'Broccoli'],
+    ['brocolli', 'Broccoli'],
+    ['slamon', 'Salmon'],
+    ['chiken brest', 'Chicken breast'],
+  ])('corrects %p to %p', (query, name) => {
+    expect(listApproximateNames([name], query)).toEqual([name]);
+  });
+
+  it('does not correct a four-letter word to another', () => {
+    expect(listApproximateNames(['Beet'], 'beef')).toEqual([]);
+  });
+
+  it('is absent when a food matches directly', () => {
+    expect(listApproximateNames(['Batter', 'Butter'], 'batter')).toEqual([]);
+  });
+
+  it('finds the foods named in a phrase', () => {
+    const items = ['Salmon', 'Rice', 'Rice cake'];
+    expect(listApproximateNames(items, 'grilled salmon with rice')).toEqual(['Salmon', 'Rice']);
+  });
+
+  it('omits a food whose name is part of a longer match', () => {
+    const items = ['Butter', 'Peanut butter'];
+    expect(listApproximateNames(items, 'organic peanut butter')).toEqual(['Peanut butter']);
+  });
+
+  it('finds the foods in a Chinese dish name', () => {
+    expect(listApproximateNames(['牛肉', '西兰花'], '西兰花炒牛肉', 'zh-Hans')).toEqual([
+      '西兰花',
+      '牛肉',
+    ]);
+  });
+
+  it.each([
+    ['清蒸鱼', ['鱼']],
+    ['鱼香茄子', []],
+  ])('accepts a one-character name only at the end of %p', (query, expected) => {
+    expect(listApproximateNames(['鱼'], query, 'zh-Hans')).toEqual(expected);
+  });
+});

@@ -1,0 +1,61 @@
+import type { Language } from '@gout/domain';
+import type { Food } from '../food';
+import { correctTypo } from './correctTypo';
+import { findDirectMatches, findWholeWordMatches } from './findDirectMatches';
+import { findPhraseMatches } from './findPhraseMatches';
+import { parseQuery, splitQuery } from './parseQuery';
+import type { IndexedCatalog } from './searchIndex';
+import { containsHan } from './words';
+
+export interface SearchResult {
+  food: Food;
+  /** True for a typo or partial-phrase match. These occur only if nothing matches directly. */
+  isApproximate: boolean;
+}
+
+const MAX_APPROXIMATE_RESULT_COUNT = 6;
+const MAX_APPROXIMATE_WORD_COUNT = 8;
+
+/** Returns the two most likely languages of `text`, given its script and the app's `language`. */
+function guessLanguages(text: string, language: Language): [Language, Language] {
+  if (containsHan(text)) {
+    return language === 'zh-Hant' ? ['zh-Hant', 'zh-Hans'] : ['zh-Hans', 'zh-Hant'];
+  }
+  return [language.startsWith('zh') ? 'en' : language, 'en'];
+}
+
+function findApproximateMatches(
+  catalog: IndexedCatalog,
+  words: string[],
+  language: Language,
+): Food[] {
+  const correctedWords = words.map((word) => correctTypo(catalog.index, word, language));
+  const typoMatches = findWholeWordMatches(catalog, parseQuery(correctedWords, language, false));
+  if (typoMatches.length > 0) return typoMatches;
+  // A phrase has words that are not foods, and correcting those would turn `lunch` into `punch`.
+  return [...new Set(findPhraseMatches(catalog, parseQuery(words, language, false)))];
+}
+
+export function searchCatalog(
+  catalog: IndexedCatalog,
+  query: string,
+  language: Language,
+): SearchResult[] {
+  const words = splitQuery(query);
+  if (words.length === 0) return [];
+
+  const languages = guessLanguages(words.join(''), language);
+  const directMatches = findDirectMatches(catalog, words, languages[0]);
+  if (directMatches.length > 0 || words.length > MAX_APPROXIMATE_WORD_COUNT) {
+    return directMatches.map((food) => ({ food, isApproximate: false }));
+  }
+
+  for (const candidateLanguage of new Set(languages)) {
+    const foods = findApproximateMatches(catalog, words, candidateLanguage);
+    if (foods.length === 0) continue;
+    return foods
+      .slice(0, MAX_APPROXIMATE_RESULT_COUNT)
+      .map((food) => ({ food, isApproximate: true }));
+  }
+  return [];
+}

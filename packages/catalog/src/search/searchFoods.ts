@@ -1,0 +1,11 @@
+import type { Language } from '@gout/domain';
+import { FOODS } from '../generated/foods';
+import { SEARCH_INDEX } from '../generated/searchIndex';
+import { searchCatalog, type SearchResult } from './searchCatalog';
+
+export type { SearchResult };
+
+/** Searches the names and aliases of all languages, best match first. `language` is the app's. */
+export function searchFoods(query: string, language: Language): SearchResult[] {
+  return searchCatalog({ foods: FOODS, index: SEARCH_INDEX }, query, language);
+}
