@@ -1,0 +1,648 @@
+# Ground beef is included: its cooked rows (89.9 to 251.9) differ by laboratory more than from the cuts.
+- id: beef-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek]
+    fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte]
+    es: [Carne de res (cocida), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res]
+    de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe]
+    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片]
+    zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片]
+  servings: { portion: 120, slice: 30, cup: 135 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Beef, ground, 73% lean meat / 27% fat, cooked', 233.3]
+    - [usda-2025, 'Beef, ground, 93% lean meat / 7% fat, cooked', 251.9]
+    - [usda-2025, 'Beef, ground, cooked (unspecified)', 89.9]
+    - [usda-2025, 'Beef roast, cooked (unspecified)', 124.8]
+    - [usda-2025, 'Beef shoulder roast, choice, boneless, cooked', 193.4]
+    - [usda-2025, 'Beef round (topside), cooked', 143.4]
+
+- id: beef-steak
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak]
+    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf]
+    es: [Bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera]
+    de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried]
+    zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊]
+    zh-Hant: [牛排（熟）, 牛扒, 沙朗, 菲力, 肋眼, 牛柳]
+  servings: { steak: 160, small: 120, large: 240 }
+  similarFoodId: beef-cooked
+
+- id: beef-ground-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Ground beef (cooked), mince, minced beef, beef mince, ground meat, beef patty, burger patty, hamburger meat]
+    fr: [Bœuf haché (cuit), steak haché, viande hachée]
+    es: [Carne picada de res (cocinada), carne picada, carne molida]
+    de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch]
+    zh-Hans: [牛肉末（熟）, 牛肉馅, 牛肉饼]
+    zh-Hant: [牛絞肉（熟）, 免治牛肉, 漢堡肉]
+  servings: { portion: 100, cup: 135 }
+  similarFoodId: beef-cooked
+
+# Wild boar is the same species. Without its row the upper median would be the outlier 333.5.
+- id: pork-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Pork (cooked), roast pork, pork roast, pork shoulder, pork butt, pork leg, pork neck]
+    fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon]
+    es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo]
+    de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel]
+    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉]
+    zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬]
+  servings: { portion: 120, slice: 30, cup: 135 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Pork loin, boneless, skinless, cooked', 333.5]
+    - [usda-2025, 'Pork roast and chops, cooked', 119.8]
+    - [cfct-2019, 野猪肉（熟）, 169]
+
+- id: pork-chop
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Pork chop (cooked), pork steak, loin chop]
+    fr: [Côte de porc (cuite), côtelette de porc]
+    es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo]
+    de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak]
+    zh-Hans: [猪排（熟）, 大排, 猪扒]
+    zh-Hant: [豬排（熟）, 豬扒]
+  servings: { chop: 120, small: 90, large: 180 }
+  similarFoodId: pork-cooked
+
+- id: pork-tenderloin-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork tenderloin (cooked), pork loin, pork fillet, pork medallions]
+    fr: [Filet mignon de porc (cuit), filet mignon, filet de porc, longe de porc]
+    es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo]
+    de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken]
+    zh-Hans: [猪里脊（熟）, 里脊肉]
+    zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳]
+  servings: { portion: 120, slice: 30 }
+  similarFoodId: pork-cooked
+
+- id: pork-ribs-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork ribs (cooked), ribs, spare ribs, baby back ribs]
+    fr: [Travers de porc (cuits), côtes levées]
+    es: [Costillas de cerdo (cocinadas), costillas, costillar]
+    de: [Schweinerippchen (gegart), Rippchen, Spareribs, Schälrippchen]
+    zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排]
+    zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排]
+  servings: { portion: 140, piece: 35 }
+  similarFoodId: pork-cooked
+
+- id: pork-belly-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork belly (cooked), belly pork, side pork]
+    fr: [Poitrine de porc (cuite), lard frais]
+    es: [Panceta de cerdo (cocinada), panceta, torreznos]
+    de: [Schweinebauch (gegart), Bauchfleisch, Wammerl]
+    zh-Hans: [五花肉（熟）, 猪五花, 三层肉]
+    zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉]
+  servings: { portion: 90, slice: 30 }
+  similarFoodId: pork-cooked
+
+- id: pork-ground-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Ground pork (cooked), pork mince, minced pork]
+    fr: [Porc haché (cuit)]
+    es: [Carne picada de cerdo (cocinada), cerdo molido]
+    de: [Schweinehackfleisch (gebraten), Schweinehack]
+    zh-Hans: [猪肉末（熟）, 肉末, 肉糜]
+    zh-Hant: [豬絞肉（熟）, 絞肉, 免治豬肉]
+  servings: { portion: 100, cup: 135 }
+  similarFoodId: pork-cooked
+
+- id: beef-roast
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Roast beef, beef joint, prime rib, topside, silverside]
+    fr: [Rôti de bœuf, rosbif]
+    es: [Rosbif, asado de res, redondo de ternera]
+    de: [Rinderbraten, Roastbeef]
+    zh-Hans: [烤牛肉]
+    zh-Hant: [烤牛肉, 燒牛肉]
+  servings: { portion: 120, slice: 60 }
+  similarFoodId: beef-cooked
+
+- id: beef-ribs-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Beef short ribs (cooked), beef ribs, short ribs]
+    fr: [Plat de côtes (cuit)]
+    es: [Costillas de res (cocinadas), asado de tira, costillas de ternera]
+    de: [Rinderrippen (gegart), Querrippe]
+    zh-Hans: [牛小排（熟）, 牛仔骨, 牛肋排]
+    zh-Hant: [牛小排（熟）, 牛仔骨]
+  servings: { portion: 140, piece: 70 }
+  similarFoodId: beef-cooked
+
+- id: lamb-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb]
+    fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau]
+    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo]
+    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack]
+    zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷]
+    zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
+  servings: { portion: 120, slice: 30, cup: 135 }
+  waterContent: { foodId: lamb-raw, fromPercent: 60.7, toPercent: 53.72, reference: sr26 17001 17002 }
+
+- id: lamb-chop
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb chop (cooked), rack of lamb, lamb cutlet]
+    fr: [Côtelette d'agneau (cuite), côte d'agneau, carré d'agneau]
+    es: [Chuleta de cordero (cocinada), chuletillas, costillas de cordero]
+    de: [Lammkotelett (gebraten), Lammkarree]
+    zh-Hans: [羊排（熟）, 烤羊排]
+    zh-Hant: [羊排（熟）, 羊小排, 羊扒, 羊架]
+  servings: { chop: 90, portion: 120 }
+  waterContent: { foodId: lamb-raw, fromPercent: 60.7, toPercent: 53.72, reference: sr26 17001 17002 }
+
+- id: veal-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Veal (cooked), veal cutlet, veal chop, veal escalope, roast veal]
+    fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau]
+    es: [Ternera blanca (cocinada), ternera lechal, escalope de ternera]
+    de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe]
+    zh-Hans: [小牛肉（熟）, 犊牛肉]
+    zh-Hant: [小牛肉（熟）, 牛仔肉]
+  servings: { portion: 120, chop: 90, slice: 30 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Veal cutlet, cooked', 142.7]
+
+- id: char-siu
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Char siu, Chinese barbecue pork, char siew, cha shao]
+    fr: [Porc laqué, char siu]
+    es: [Char siu, cerdo asado cantonés]
+    de: [Char Siu, kantonesisches Grillfleisch]
+    zh-Hans: [叉烧, 叉烧肉, 蜜汁叉烧]
+    zh-Hant: [叉燒, 叉燒肉, 蜜汁叉燒]
+  servings: { portion: 100, slice: 15 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 叉烧肉(熟), 124]
+
+- id: lamb-skewer
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb skewers, lamb kebab, yang rou chuan]
+    fr: [Brochettes d'agneau]
+    es: [Brochetas de cordero, pinchos de cordero]
+    de: [Lammspieße]
+    zh-Hans: [羊肉串, 烤羊肉串, 烤串]
+    zh-Hant: [羊肉串, 烤羊肉串]
+  servings: { portion: 100, skewer: 25 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 羊肉串(熟), 223]
+
+- id: pork-hock-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork hock (cooked), ham hock, pork knuckle, pork shank]
+    fr: [Jarret de porc (cuit), jambonneau]
+    es: [Codillo de cerdo (cocido), codillo, chamorro]
+    de: [Eisbein (gegart), Haxe, Stelze, Wädli]
+    zh-Hans: [猪肘（熟）, 肘子, 蹄髈]
+    zh-Hant: [蹄膀（熟）, 腿庫, 元蹄]
+  servings: { portion: 170, piece: 85 }
+  similarFoodId: pork-cooked
+
+- id: pork-trotter-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pig's trotters (cooked), pig's feet, pork feet]
+    fr: [Pieds de porc (cuits), pied de cochon]
+    es: [Manitas de cerdo (cocidas), patas de cerdo]
+    de: [Schweinefüße (gekocht), Spitzbein]
+    zh-Hans: [猪蹄（熟）, 猪手, 猪脚]
+    zh-Hant: [豬腳（熟）, 豬手, 豬蹄]
+  servings: { piece: 85, portion: 120 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 猪手(熟), 134]
+
+- id: rabbit-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Rabbit (cooked), hare]
+    fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin]
+    es: [Conejo (cocinado), liebre]
+    de: [Kaninchen (gegart), Hase, Kaninchenkeule]
+    zh-Hans: [兔肉（熟）]
+    zh-Hant: [兔肉（熟）]
+  servings: { portion: 120, cup: 135 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 兔肉(熟), 148]
+
+# The one deer measurement (99) is below every other cooked muscle meat, so the higher candidate is used.
+- id: venison-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Venison (cooked), game, game meat, deer, elk, moose]
+    fr: [Chevreuil (cuit), gibier, cerf, biche, venaison]
+    es: [Venado (cocinado), ciervo, corzo, carne de caza]
+    de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten]
+    zh-Hans: [鹿肉（熟）, 野味]
+    zh-Hant: [鹿肉（熟）, 野味]
+  servings: { portion: 120, steak: 160, slice: 30 }
+  similarFoodId: beef-cooked
+
+- id: beef-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Beef (raw), raw steak]
+    fr: [Bœuf (cru), viande crue]
+    es: [Carne de res (cruda), ternera cruda]
+    de: [Rindfleisch (roh)]
+    zh-Hans: [牛肉（生）, 生牛肉]
+    zh-Hant: [牛肉（生）, 生牛肉]
+  servings: { portion: 150, steak: 200 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Beef chuck roast, boneless, choice, raw', 156.6]
+    - [usda-2025, 'Beef flank steak, boneless, choice, raw', 98.6]
+    - [usda-2025, 'Beef ribeye, steak, boneless, choice, raw', 173.9]
+    - [usda-2025, 'Beef shoulder roast, choice, boneless, raw', 163.9]
+    - [usda-2025, 'Beef, sirloin, raw', 124.8]
+    - [usda-2025, 'Beef brisket, raw', 79.2]
+    - [usda-2025, 'Beef chuck ribs, raw', 77.4]
+    - [usda-2025, 'Beef clod (shoulder), raw', 103.9]
+    - [usda-2025, 'Beef front, raw (unspecified)', 77.42]
+    - [usda-2025, 'Beef neck, raw', 100.6]
+    - [usda-2025, 'Beef rib loin, raw', 74.3]
+    - [usda-2025, 'Beef shin, raw', 106.4]
+    - [usda-2025, 'Beef sirloin, raw', 90.2]
+    - [usda-2025, 'Beef, tenderloin, raw', 98.4]
+    - [kaneko-2014, Beef Topside, 110.8]
+    - [kaneko-2014, Beef Topside (raw), 135.2]
+    - [nhc-2024, 牛肉, 105]
+
+# The USDA shoulder row is the mean of four Kaneko shoulder cuts. It is kept so that one cut counts once.
+- id: pork-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Pork (raw)]
+    fr: [Porc (cru)]
+    es: [Carne de cerdo (cruda)]
+    de: [Schweinefleisch (roh)]
+    zh-Hans: [猪肉（生）, 生猪肉]
+    zh-Hant: [豬肉（生）, 生豬肉]
+  servings: { portion: 150, chop: 160 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Pork loin, boneless, skinless, raw', 237.2]
+    - [usda-2025, 'Pork loin, tenderloin, boneless, raw', 244.0]
+    - [usda-2025, 'Pork neck, raw', 70.6]
+    - [usda-2025, 'Pork ribs, raw', 75.8]
+    - [usda-2025, 'Pork rump, raw', 113.0]
+    - [usda-2025, 'Pork shoulder, raw', 93.7]
+    - [usda-2025, 'Pork sirloin, raw', 90.9]
+    - [usda-2025, 'Pork tenderloin, raw', 119.8]
+    - [nhc-2024, 猪肉, 138]
+
+- id: beef-ground-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Ground beef (raw), raw mince]
+    fr: [Bœuf haché (cru), viande hachée crue]
+    es: [Carne picada de res (cruda), carne molida cruda]
+    de: [Rinderhackfleisch (roh), Schabefleisch]
+    zh-Hans: [牛肉末（生）]
+    zh-Hant: [牛絞肉（生）]
+  servings: { portion: 125, cup: 225 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Beef, ground, 73% lean meat / 27% fat, raw', 133.3]
+    - [usda-2025, 'Beef, ground, 80% lean meat / 20% fat, raw', 160.9]
+    - [usda-2025, 'Beef, ground, 93% lean meat / 7% fat, raw', 188.9]
+
+- id: pork-ground-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ground pork (raw)]
+    fr: [Porc haché (cru)]
+    es: [Carne picada de cerdo (cruda)]
+    de: [Schweinehackfleisch (roh), Mett, Hackepeter]
+    zh-Hans: [猪肉末（生）, 肉馅, 猪肉馅]
+    zh-Hant: [豬絞肉（生）]
+  servings: { portion: 125, cup: 225 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Pork, ground, raw', 183.1]
+
+# Kaneko's "Rum" is lamb: the USDA mutton row is the mean of it and "Mutton".
+- id: lamb-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Lamb (raw), raw mutton]
+    fr: [Agneau (cru)]
+    es: [Cordero (crudo)]
+    de: [Lammfleisch (roh)]
+    zh-Hans: [羊肉（生）]
+    zh-Hant: [羊肉（生）]
+  servings: { portion: 150, chop: 120 }
+  isRedMeat: true
+  measurements:
+    - [usda-2025, 'Lamb chops and roast, raw', 127.5]
+    - [kaneko-2014, Mutton, 96.2]
+    - [kaneko-2014, Rum, 93.5]
+    - [nhc-2024, 羊肉(生), 109]
+
+- id: veal-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Veal (raw)]
+    fr: [Veau (cru)]
+    es: [Ternera blanca (cruda)]
+    de: [Kalbfleisch (roh)]
+    zh-Hans: [小牛肉（生）]
+    zh-Hant: [小牛肉（生）]
+  servings: { portion: 150, chop: 120 }
+  similarFoodId: beef-raw
+
+- id: goat-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Goat meat (cooked), goat, kid goat]
+    fr: [Chevreau (cuit), cabri, viande de chèvre]
+    es: [Cabrito (cocinado), chivo, carne de cabra]
+    de: [Ziegenfleisch (gegart), Zicklein, Gitzi]
+    zh-Hans: [山羊肉（熟）]
+    zh-Hant: [山羊肉（熟）]
+  servings: { portion: 120, cup: 135 }
+  similarFoodId: veal-cooked
+
+- id: oxtail-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Oxtail (cooked)]
+    fr: [Queue de bœuf (cuite)]
+    es: [Rabo de res (cocido), rabo de toro, cola de res]
+    de: [Ochsenschwanz (gegart), Ochsenschlepp]
+    zh-Hans: [牛尾（熟）]
+    zh-Hant: [牛尾（熟）]
+  servings: { portion: 120, piece: 30 }
+  similarFoodId: beef-cooked
+
+- id: wild-boar-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Wild boar (cooked), boar]
+    fr: [Sanglier (cuit), marcassin]
+    es: [Jabalí (cocinado)]
+    de: [Wildschwein (gegart), Wildschweinbraten]
+    zh-Hans: [野猪肉（熟）]
+    zh-Hant: [山豬肉（熟）, 野豬肉]
+  servings: { portion: 120, slice: 30 }
+  similarFoodId: pork-cooked
+
+- id: horse-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Horse meat (cooked)]
+    fr: [Viande de cheval (cuite), cheval, steak de cheval]
+    es: [Carne de caballo (cocinada), potro]
+    de: [Pferdefleisch (gegart)]
+    zh-Hans: [马肉（熟）]
+    zh-Hant: [馬肉（熟）]
+  servings: { portion: 120, steak: 160 }
+  similarFoodId: beef-cooked
+
+- id: bison-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Bison (cooked), buffalo meat]
+    fr: [Bison (cuit)]
+    es: [Bisonte (cocinado), carne de búfalo]
+    de: [Bisonfleisch (gegart), Büffelfleisch]
+    zh-Hans: [野牛肉（熟）]
+    zh-Hant: [野牛肉（熟）]
+  servings: { portion: 120, steak: 160 }
+  similarFoodId: beef-cooked
+
+- id: pork-ear-cooked
+  category: meat
+  mealRole: smallDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pig's ear (cooked), pork ear]
+    fr: [Oreille de porc (cuite)]
+    es: [Oreja de cerdo (cocida), oreja]
+    de: [Ohr vom Schwein (gekocht)]
+    zh-Hans: [猪耳朵（熟）, 猪耳, 卤猪耳]
+    zh-Hant: [豬耳朵（熟）, 豬耳, 滷豬耳]
+  servings: { portion: 60, plate: 110 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 猪耳朵(熟), 114]
+
+- id: beef-tendon
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Beef tendon]
+    fr: [Tendon de bœuf]
+    es: [Tendón de res]
+    de: [Rindersehne]
+    zh-Hans: [牛蹄筋, 牛筋, 蹄筋]
+    zh-Hant: [牛筋, 牛蹄筋]
+  servings: { portion: 100, piece: 20 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 牛蹄肉筋, 40]
+
+- id: frog-legs-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Frog legs (raw), bullfrog, frog]
+    fr: [Cuisses de grenouille (crues), grenouille]
+    es: [Ancas de rana (crudas), rana]
+    de: [Froschschenkel (roh)]
+    zh-Hans: [牛蛙（生）, 田鸡, 牛蛙腿]
+    zh-Hant: [田雞（生）, 牛蛙, 田雞腿]
+  servings: { portion: 120, piece: 30 }
+  measurements:
+    - [nhc-2024, 牛蛙腿肉, 92]
+
+- id: donkey-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Donkey meat (cooked)]
+    fr: [Viande d'âne (cuite)]
+    es: [Carne de burro (cocida)]
+    de: [Eselfleisch (gegart)]
+    zh-Hans: [驴肉（熟）, 酱驴肉]
+    zh-Hant: [驢肉（熟）]
+  servings: { portion: 100, slice: 15 }
+  isRedMeat: true
+  measurements:
+    - [nhc-2024, 驴肉(熟), 117]
+
+- id: sika-deer-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Sika deer (cooked)]
+    fr: [Cerf sika (cuit)]
+    es: [Ciervo sica (cocinado)]
+    de: [Sikahirsch (gegart)]
+    zh-Hans: [梅花鹿肉（熟）]
+    zh-Hant: [梅花鹿肉（熟）]
+  servings: { portion: 120, slice: 30 }
+  isRedMeat: true
+  measurements:
+    - [cfct-2019, 梅花鹿肉（熟）, 99]
+
+# The USDA row averages this measurement with one that is absent from the Kaneko table.
+- id: whale-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Whale meat (raw)]
+    fr: [Viande de baleine (crue)]
+    es: [Carne de ballena (cruda)]
+    de: [Walfleisch (roh)]
+    zh-Hans: [鲸肉（生）]
+    zh-Hant: [鯨魚肉（生）]
+  servings: { portion: 100, slice: 15 }
+  isRedMeat: true
+  measurements:
+    - [kaneko-2014, Whale Meat, 111.3]
+
+- id: dog-meat-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Dog meat (cooked)]
+    fr: [Viande de chien (cuite)]
+    es: [Carne de perro (cocida)]
+    de: [Hundefleisch (gegart)]
+    zh-Hans: [狗肉（熟）]
+    zh-Hant: [狗肉（熟）]
+  servings: { portion: 100 }
+  isRedMeat: true
+  measurements:
+    - [cfct-2019, 狗肉（熟）, 146]

@@ -1,0 +1,470 @@
+- id: chicken-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken]
+    fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet]
+    es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave]
+    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet]
+    zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡]
+    zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞]
+  servings: { portion: 120, cup: 135, slice: 30 }
+  measurements:
+    - [usda-2025, 'Chicken breast, boneless, skinless, cooked', 368.6]
+    - [usda-2025, 'Chicken breast, roasted', 178.5]
+    - [usda-2025, 'Chicken breast, stewed', 183.5]
+    - [usda-2025, 'Chicken thigh, roasted', 148.9]
+    - [usda-2025, 'Chicken thigh, stewed', 146.3]
+
+- id: chicken-breast-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Chicken breast (cooked), chicken fillet, grilled chicken breast]
+    fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet]
+    es: [Pechuga de pollo (cocinada), pechuga, filete de pollo]
+    de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust]
+    zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉]
+    zh-Hant: [雞胸肉（熟）, 雞胸, 雞里肌, 舒肥雞胸]
+  servings: { piece: 120, cup: 135, slice: 30 }
+  similarFoodId: chicken-cooked
+
+- id: chicken-thigh-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Chicken thigh (cooked), chicken leg]
+    fr: [Cuisse de poulet (cuite), haut de cuisse]
+    es: [Muslo de pollo (cocinado), contramuslo]
+    de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel]
+    zh-Hans: [鸡腿（熟）, 鸡腿肉]
+    zh-Hant: [雞腿（熟）, 雞腿排, 雞髀, 雞扒]
+  servings: { piece: 80, portion: 120, cup: 135 }
+  similarFoodId: chicken-cooked
+
+- id: chicken-drumstick-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken drumstick (cooked), drumstick]
+    fr: [Pilon de poulet (cuit)]
+    es: [Jamoncito de pollo (cocinado), pierna de pollo]
+    de: [Hähnchenunterkeule (gegart), Drumstick]
+    zh-Hans: [琵琶腿（熟）, 小鸡腿]
+    zh-Hant: [棒棒腿（熟）, 小雞腿]
+  servings: { portion: 120, piece: 60 }
+  similarFoodId: chicken-cooked
+
+- id: chicken-wing-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken wings (cooked), wings, drumette]
+    fr: [Ailes de poulet (cuites), manchons de poulet]
+    es: [Alitas de pollo (cocinadas), alitas, alas de pollo]
+    de: [Hähnchenflügel (gegart), Chicken Wings]
+    zh-Hans: [鸡翅（熟）, 鸡翅膀, 翅中, 翅根, 烤鸡翅]
+    zh-Hant: [雞翅（熟）, 雞翼, 烤雞翅, 二節翅]
+  servings: { portion: 105, piece: 35 }
+  similarFoodId: chicken-cooked
+
+- id: turkey-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak]
+    fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde]
+    es: [Pavo (cocinado), pechuga de pavo, pavo asado, guajolote]
+    de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule]
+    zh-Hans: [火鸡肉（熟）, 火鸡, 火鸡胸]
+    zh-Hant: [火雞肉（熟）, 火雞, 火雞胸]
+  servings: { portion: 120, slice: 60, cup: 135 }
+  similarFoodId: chicken-cooked
+
+- id: turkey-ground-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Ground turkey (cooked), turkey mince, turkey patty]
+    fr: [Dinde hachée (cuite)]
+    es: [Carne picada de pavo (cocinada), pavo molido]
+    de: [Putenhackfleisch (gebraten), Putenhack]
+    zh-Hans: [火鸡肉末（熟）]
+    zh-Hant: [火雞絞肉（熟）]
+  servings: { portion: 100, cup: 135 }
+  similarFoodId: chicken-cooked
+
+# The only duck and goose measurements are of fatty Chinese roasts, so the meat takes the higher candidate.
+- id: duck-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Duck (cooked), duck breast, duck leg, roast duck]
+    fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette]
+    es: [Pato (cocinado), pechuga de pato, magret de pato]
+    de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten]
+    zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子]
+    zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸]
+  servings: { portion: 120, piece: 90, cup: 140 }
+  similarFoodId: chicken-cooked
+
+- id: goose-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Goose (cooked), roast goose]
+    fr: [Oie (cuite), oie rôtie]
+    es: [Ganso (cocinado), oca]
+    de: [Gans (gegart), Gänsebraten, Gänsekeule, Gänsebrust]
+    zh-Hans: [鹅肉（熟）, 鹅]
+    zh-Hant: [鵝肉（熟）, 鵝]
+  servings: { portion: 120, cup: 140 }
+  similarFoodId: chicken-cooked
+
+- id: duck-roast-cantonese
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Chinese roast duck (with skin), Cantonese roast duck, siu aap]
+    fr: [Canard rôti à la cantonaise]
+    es: [Pato asado cantonés]
+    de: [Kantonesische Bratente]
+    zh-Hans: [烧鸭, 广式烧鸭]
+    zh-Hant: [燒鴨, 港式燒鴨]
+  servings: { portion: 120, piece: 20 }
+  measurements:
+    - [nhc-2024, 烧鸭(熟), 88]
+    - [cfct-2019, 烧鸭（熟，北京）, 86]
+
+- id: goose-roast-cantonese
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Chinese roast goose (with skin), Cantonese roast goose, siu ngo]
+    fr: [Oie rôtie à la cantonaise]
+    es: [Ganso asado cantonés]
+    de: [Kantonesische Bratgans]
+    zh-Hans: [烧鹅, 深井烧鹅]
+    zh-Hant: [燒鵝, 深井燒鵝]
+  servings: { portion: 120, piece: 20 }
+  measurements:
+    - [nhc-2024, 烧鹅, 89]
+
+- id: chicken-braised-chinese
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Chinese braised whole chicken, shao ji]
+    fr: [Poulet entier braisé à la chinoise]
+    es: [Pollo entero estofado chino]
+    de: [Chinesisches Schmorhähnchen]
+    zh-Hans: [烧鸡, 扒鸡, 道口烧鸡]
+    zh-Hant: [燒雞, 扒雞]
+  servings: { portion: 120, piece: 30 }
+  measurements:
+    - [nhc-2024, 烧鸡(熟), 188]
+
+- id: chicken-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Chicken (raw), raw chicken breast, raw chicken thigh]
+    fr: [Poulet (cru)]
+    es: [Pollo (crudo)]
+    de: [Hähnchen (roh)]
+    zh-Hans: [鸡肉（生）, 生鸡肉]
+    zh-Hant: [雞肉（生）, 生雞肉]
+  servings: { portion: 150, fillet: 170 }
+  measurements:
+    - [usda-2025, 'Chicken breast, boneless, skinless, raw', 289.0]
+    - [usda-2025, 'Chicken breast, raw', 174.9]
+    - [usda-2025, 'Chicken breast, raw', 130.7]
+    - [usda-2025, 'Chicken drumstick, raw', 132.7]
+    - [usda-2025, 'Chicken thigh, raw', 141.7]
+    - [usda-2025, 'Chicken breast, raw', 141.3]
+    - [usda-2025, 'Chicken wing, raw', 137.5]
+    - [kaneko-2014, Chicken Leg, 122.9]
+    - [kaneko-2014, Chicken White meat, 153.9]
+    - [nhc-2024, 鸡肉(鸡胸), 208]
+
+- id: chicken-feet-cooked
+  category: poultry
+  mealRole: smallDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken feet (cooked)]
+    fr: [Pattes de poulet (cuites)]
+    es: [Patas de pollo (cocidas)]
+    de: [Hühnerfüße (gegart)]
+    zh-Hans: [鸡爪（熟）, 凤爪, 鸡脚]
+    zh-Hant: [雞腳（熟）, 鳳爪, 雞爪]
+  servings: { portion: 70, piece: 35 }
+  similarFoodId: chicken-cooked
+
+- id: quail-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Quail (cooked)]
+    fr: [Caille (cuite)]
+    es: [Codorniz (cocinada)]
+    de: [Wachtel (gegart)]
+    zh-Hans: [鹌鹑（熟）, 鹌鹑肉]
+    zh-Hant: [鵪鶉（熟）, 鵪鶉肉]
+  servings: { piece: 75, portion: 120 }
+  similarFoodId: chicken-cooked
+
+- id: pigeon-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pigeon (cooked), squab]
+    fr: [Pigeon (cuit), pigeonneau, palombe]
+    es: [Pichón (cocinado)]
+    de: [Taube (gegart)]
+    zh-Hans: [鸽肉（熟）, 乳鸽, 鸽子]
+    zh-Hant: [鴿肉（熟）, 乳鴿]
+  servings: { piece: 110, half: 55 }
+  similarFoodId: chicken-cooked
+
+- id: pheasant-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pheasant (cooked), game bird, partridge, grouse]
+    fr: [Faisan (cuit), perdrix, gibier à plumes]
+    es: [Faisán (cocinado), perdiz]
+    de: [Fasan (gegart), Rebhuhn, Wildgeflügel]
+    zh-Hans: [野鸡（熟）, 山鸡]
+    zh-Hant: [雉雞（熟）, 山雞]
+  servings: { portion: 130, piece: 75 }
+  similarFoodId: chicken-cooked
+
+- id: guinea-fowl-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Guinea fowl (cooked)]
+    fr: [Pintade (cuite)]
+    es: [Pintada (cocinada), gallina de Guinea]
+    de: [Perlhuhn (gegart)]
+    zh-Hans: [珍珠鸡（熟）]
+    zh-Hant: [珠雞（熟）, 珍珠雞]
+  servings: { portion: 120, cup: 135 }
+  similarFoodId: chicken-cooked
+
+- id: silkie-chicken-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Silkie chicken (cooked), black chicken]
+    fr: [Poule soie (cuite), poulet noir]
+    es: [Gallina sedosa (cocida), pollo negro]
+    de: [Seidenhuhn (gegart)]
+    zh-Hans: [乌鸡（熟）, 乌骨鸡]
+    zh-Hant: [烏骨雞（熟）, 竹絲雞, 烏雞]
+  servings: { portion: 120, piece: 30 }
+  measurements:
+    - [nhc-2024, 乌鸡肉(熟), 159]
+
+- id: silkie-chicken-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Silkie chicken (raw)]
+    fr: [Poule soie (crue)]
+    es: [Gallina sedosa (cruda)]
+    de: [Seidenhuhn (roh)]
+    zh-Hans: [乌鸡（生）]
+    zh-Hant: [烏骨雞（生）]
+  servings: { portion: 150 }
+  measurements:
+    - [nhc-2024, 乌鸡肉(生), 173]
+
+- id: duck-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Duck (raw)]
+    fr: [Canard (cru)]
+    es: [Pato (crudo)]
+    de: [Ente (roh)]
+    zh-Hans: [鸭肉（生）]
+    zh-Hant: [鴨肉（生）]
+  servings: { portion: 150 }
+  similarFoodId: chicken-raw
+
+- id: chicken-ground-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ground chicken (raw), chicken mince]
+    fr: [Poulet haché (cru)]
+    es: [Carne picada de pollo (cruda), pollo molido]
+    de: [Hähnchenhackfleisch (roh), Geflügelhack]
+    zh-Hans: [鸡肉末（生）, 鸡肉馅]
+    zh-Hant: [雞絞肉（生）, 免治雞肉]
+  servings: { portion: 125, cup: 225 }
+  measurements:
+    - [usda-2025, 'Chicken, ground, raw', 158.7]
+    - [usda-2025, 'Chicken, ground, raw', 235.6]
+
+- id: turkey-ground-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ground turkey (raw)]
+    fr: [Dinde hachée (crue)]
+    es: [Carne picada de pavo (cruda)]
+    de: [Putenhackfleisch (roh)]
+    zh-Hans: [火鸡肉末（生）]
+    zh-Hant: [火雞絞肉（生）]
+  servings: { portion: 125, cup: 225 }
+  measurements:
+    - [usda-2025, 'Turkey, ground, raw', 96.0]
+    - [usda-2025, 'Turkey, ground, raw', 95.7]
+
+- id: chicken-skin-cooked
+  category: poultry
+  mealRole: smallDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Chicken skin (cooked)]
+    fr: [Peau de poulet (cuite)]
+    es: [Piel de pollo (cocinada)]
+    de: [Hähnchenhaut (gegart)]
+    zh-Hans: [鸡皮（熟）]
+    zh-Hant: [雞皮（熟）]
+  servings: { portion: 55, skewer: 25 }
+  measurements:
+    - [usda-2025, 'Chicken skin (from drumsticks and thighs), braised', 93.8]
+
+- id: chicken-skin-raw
+  category: poultry
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chicken skin (raw)]
+    fr: [Peau de poulet (crue)]
+    es: [Piel de pollo (cruda)]
+    de: [Hähnchenhaut (roh)]
+    zh-Hans: [鸡皮（生）]
+    zh-Hant: [雞皮（生）]
+  servings: { portion: 60 }
+  measurements:
+    - [usda-2025, 'Chicken skin, raw', 58.94]
+    - [usda-2025, 'Chicken skin, raw', 106.3]
+    - [usda-2025, 'Chicken skin, raw', 119.6]
+
+- id: chicken-neck-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chicken neck (raw)]
+    fr: [Cou de poulet (cru)]
+    es: [Cuello de pollo (crudo), pescuezo de pollo]
+    de: [Hühnerhals (roh)]
+    zh-Hans: [鸡脖（生）, 鸡脖子]
+    zh-Hant: [雞脖子（生）, 雞頸]
+  servings: { portion: 100, piece: 50 }
+  measurements:
+    - [usda-2025, 'Chicken neck, raw', 122.9]
+
+- id: chicken-tail-raw
+  category: poultry
+  mealRole: smallDish
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chicken tail (raw), parson's nose, bonjiri]
+    fr: [Croupion de poulet (cru)]
+    es: [Rabadilla de pollo (cruda)]
+    de: [Hühnerbürzel (roh)]
+    zh-Hans: [鸡屁股（生）]
+    zh-Hant: [雞屁股（生）, 七里香]
+  servings: { skewer: 60, piece: 30 }
+  measurements:
+    - [kaneko-2014, Chicken Buttocks, 68.8]
+
+- id: chicken-mechanically-separated
+  category: poultry
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Mechanically separated chicken (raw)]
+    fr: [Poulet séparé mécaniquement (cru)]
+    es: [Pollo separado mecánicamente (crudo)]
+    de: [Hühnerseparatorenfleisch (roh)]
+    zh-Hans: [机械分离鸡肉（生）]
+    zh-Hant: [機械去骨雞肉（生）]
+  servings: { portion: 100 }
+  measurements:
+    - [usda-2025, 'Poultry, mechanically deboned, from backs and necks with skin, raw', 93.6]
+    - [usda-2025, 'Poultry, mechanically deboned, from backs and necks with skin, raw', 72.9]
+    - [usda-2025, 'Poultry, mechanically deboned, from mature hens, raw', 79.81]
+
+- id: turkey-mechanically-separated
+  category: poultry
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Mechanically separated turkey (raw)]
+    fr: [Dinde séparée mécaniquement (crue)]
+    es: [Pavo separado mecánicamente (crudo)]
+    de: [Putenseparatorenfleisch (roh)]
+    zh-Hans: [机械分离火鸡肉（生）]
+    zh-Hant: [機械去骨火雞肉（生）]
+  servings: { portion: 100 }
+  measurements:
+    - [usda-2025, 'Turkey, mechanically deboned, from turkey frames, raw', 79.08]
