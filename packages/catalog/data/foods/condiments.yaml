@@ -263,7 +263,7 @@
   names:
     en: [Tomato sauce, marinara, pasta sauce, passata, pizza sauce]
     fr: [Sauce tomate, coulis de tomate, purée de tomates]
-    es: [Salsa de tomate, tomate frito, tomate triturado, sofrito]
+    es: [Salsa de tomate, tomate frito, sofrito]
     de: [Tomatensoße, Tomatensauce, passierte Tomaten, Passata]
     zh-Hans: [番茄意面酱, 披萨酱]
     zh-Hant: [番茄紅醬, 紅醬, 義大利麵醬]
