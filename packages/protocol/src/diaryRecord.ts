@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_KEY_LENGTH = 200;
 export const MAX_SERIALIZED_VALUE_LENGTH = 16_000;
+export const MAX_VALUE_DEPTH = 32;
 
 /** One stored and synchronized unit of the diary. */
 export interface DiaryRecord {
@@ -16,6 +17,11 @@ export interface DiaryRecord {
 /** Integer milliseconds since the epoch; 0 means never. */
 export const timestampSchema = z.int().nonnegative();
 
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}
+
 export const diaryRecordSchema: z.ZodType<DiaryRecord> = z.object({
   key: z
     .string()
@@ -23,6 +29,11 @@ export const diaryRecordSchema: z.ZodType<DiaryRecord> = z.object({
     .regex(/^[\x21-\x7e]+$/),
   value: z
     .unknown()
+    // JSON.stringify overflows the stack on deep nesting, so this check aborts the next one.
+    .refine((value) => isWithinDepth(value, MAX_VALUE_DEPTH), {
+      error: `value must be nested at most ${MAX_VALUE_DEPTH} levels deep`,
+      abort: true,
+    })
     .refine(
       (value) => value !== undefined && JSON.stringify(value).length <= MAX_SERIALIZED_VALUE_LENGTH,
       `value must be JSON of at most ${MAX_SERIALIZED_VALUE_LENGTH} characters`,
