@@ -1,0 +1,102 @@
+import { describeOnEachDatabase } from '../../test/describeOnEachDatabase';
+import { buildEmail } from '../../test/ServerFixture';
+
+const variables = { OPERATOR_NAME: 'A & B <Health>', CONTACT_EMAIL: 'privacy@example.com' };
+
+describeOnEachDatabase('web pages', { variables }, (server) => {
+  function postForm(path, fields) {
+    return server.request(`POST ${path}`, {
+      body: new URLSearchParams(fields).toString(),
+      headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+    });
+  }
+
+  async function requestDeletionCode(email) {
+    await postForm('/delete-account', { email });
+    return server.mailbox.getLastCode(email);
+  }
+
+  it.each([
+    ['/privacy?language=en', 'Privacy policy'],
+    ['/privacy?language=fr', 'Politique de confidentialité'],
+    ['/terms?language=es', 'Condiciones de uso'],
+    ['/terms?language=de', 'Nutzungsbedingungen'],
+    ['/delete-account?language=zh-Hans', '删除账户'],
+    ['/delete-account?language=zh-Hant', '刪除帳號'],
+  ])('serves %s in the requested language', async (path, title) => {
+    const { body } = await server.request(`GET ${path}`, { headers: { 'Accept-Language': 'de' } });
+    expect(body).toContain(`<h1>${title}</h1>`);
+  });
+
+  it.each([
+    ['zh-TW,zh;q=0.9', 'zh-Hant'],
+    ['zh-CN', 'zh-Hans'],
+    ['ja,de;q=0.5,fr-CA;q=0.8', 'fr'],
+    ['*', 'en'],
+  ])('resolves Accept-Language %s to %s', async (header, language) => {
+    const { body } = await server.request('GET /terms', { headers: { 'Accept-Language': header } });
+    expect(body).toContain(`<html lang="${language}">`);
+  });
+
+  it('names the operator as text', async () => {
+    expect((await server.request('GET /privacy')).body).toContain('A &amp; B &lt;Health&gt;');
+  });
+
+  it('deletes the account with the mailed code', async () => {
+    const { email, token } = await server.createPremiumAccount();
+    const code = await requestDeletionCode(email);
+    const { body } = await postForm('/delete-account/confirm', { email, code });
+    expect(body).toContain('have been deleted');
+    expect(await server.postSync(token)).toMatchObject({ status: 401 });
+  });
+
+  it("keeps the account when another user's code is submitted", async () => {
+    const { email, token } = await server.createPremiumAccount();
+    const code = await requestDeletionCode(buildEmail());
+    const { body } = await postForm('/delete-account/confirm', { email, code });
+    expect(body).toContain('This code is wrong');
+    expect(await server.postSync(token)).toMatchObject({ status: 200 });
+  });
+
+  it('does not accept a sign-in code for deletion', async () => {
+    const { email } = await server.signIn();
+    const code = await server.requestCode(email);
+    expect((await postForm('/delete-account/confirm', { email, code })).status).toBe(401);
+  });
+
+  it('tells the owner of an address that it has no account', async () => {
+    const email = buildEmail();
+    const code = await requestDeletionCode(email);
+    expect((await postForm('/delete-account/confirm', { email, code })).body).toContain(
+      'There is no account',
+    );
+  });
+
+  it('states the purpose of the code in the language of the page', async () => {
+    const email = buildEmail();
+    await postForm('/delete-account?language=fr', { email });
+    expect(server.mailbox.getLastText(email)).toContain('supprimer définitivement votre compte');
+  });
+
+  it('shows an invalid address again as text, with its error', async () => {
+    const { body } = await postForm('/delete-account', { email: '"><b>' });
+    expect(body).toContain('value="&quot;&gt;&lt;b&gt;"');
+    expect(body).toContain('Check the e-mail address.');
+  });
+
+  it('limits form posts per IP despite an untrusted X-Forwarded-For header', async () => {
+    const postFromIp = (index) =>
+      server.request('POST /delete-account', {
+        headers: { 'X-Forwarded-For': `192.0.2.${index}` },
+      });
+    await Promise.all(Array.from({ length: 60 }, (_, index) => postFromIp(index)));
+    const response = await postFromIp(60);
+    // A restart resets the limiter for other tests.
+    await server.stopServer();
+    await server.startServer();
+    expect(response).toMatchObject({
+      status: 429,
+      body: expect.stringContaining('Too many attempts'),
+    });
+  });
+});
