@@ -1,0 +1,103 @@
+import type { Verdict } from '@gout/domain';
+import { findAlcoholicDrinks, isNamedSweetJuice } from './drinks';
+import { INGREDIENT_FLAGS, type IngredientFlag } from './ingredientFlags';
+import { extractIngredientLists } from './labelText';
+import { selectMainIngredients } from './mainIngredients';
+import {
+  flattenIngredients,
+  isUnmatched,
+  matchIngredient,
+  type MatchedIngredient,
+} from './matchIngredient';
+import { parseIngredientList } from './parseIngredientList';
+import { getHighestVerdict, listFindings, type IngredientCause } from './verdictRules';
+
+export interface IngredientAnalysis {
+  /** Null if the text is not enough to tell. */
+  verdict: Verdict | null;
+  flags: IngredientFlag[];
+  /** The foods of the main ingredients come first. */
+  foodIds: string[];
+  /** The ingredients, as printed, that were not recognized. */
+  unmatchedTerms: string[];
+  /** The ingredients that made the verdict worse than Safe. */
+  causes: IngredientCause[];
+}
+
+const MAX_TEXT_LENGTH = 8000;
+const MAX_PRODUCT_NAME_LENGTH = 200;
+
+function removeDuplicateCauses(causes: IngredientCause[]): IngredientCause[] {
+  const causesByKey = new Map<string, IngredientCause>();
+  for (const cause of causes) {
+    const key = `${cause.foodId ?? cause.text.toLowerCase()} ${cause.flag}`;
+    if (!causesByKey.has(key)) causesByKey.set(key, cause);
+  }
+  return [...causesByKey.values()];
+}
+
+/** The brackets of a derivative or additive name its source, which is not in the product. */
+function listFoodIds({ kind, foods, children }: MatchedIngredient): string[] {
+  const components = kind === 'derivative' || kind === 'additive' ? [] : children;
+  return [...foods.map(({ id }) => id), ...components.flatMap(listFoodIds)];
+}
+
+function listUnrecognized(ingredient: MatchedIngredient): MatchedIngredient[] {
+  const { kind, foods, flags, children } = ingredient;
+  if (kind === 'derivative' || kind === 'additive') return [];
+  const isUnrecognized = kind === 'unknown' && foods.length === 0 && flags.length === 0;
+  return [...(isUnrecognized ? [ingredient] : []), ...children.flatMap(listUnrecognized)];
+}
+
+function isFullyMatched(mainIngredients: MatchedIngredient[]): boolean {
+  return (
+    !mainIngredients.some(isUnmatched) && mainIngredients.some(({ foods }) => foods.length > 0)
+  );
+}
+
+/** Analyzes an ingredient list, or the OCR text of a whole label, in any of the six languages. */
+export function analyzeIngredients(text: string, productName = ''): IngredientAnalysis {
+  const labelText = text.slice(0, MAX_TEXT_LENGTH);
+  const lists = extractIngredientLists(labelText).map((listText) =>
+    parseIngredientList(listText).map(matchIngredient),
+  );
+  const label = {
+    text: labelText,
+    list: lists.flat(),
+    productName: matchIngredient({
+      text: productName.slice(0, MAX_PRODUCT_NAME_LENGTH),
+      children: [],
+    }),
+  };
+  const allIngredients = flattenIngredients(label.list);
+  const mainLists = lists.map((list) => selectMainIngredients(list));
+  const mainIngredients = [
+    ...mainLists.flat(),
+    ...(isNamedSweetJuice(label) ? [label.productName] : []),
+  ];
+  const findings = listFindings(mainIngredients, allIngredients, findAlcoholicDrinks(label));
+  const causes = findings.map(({ cause }) => cause);
+
+  // A label repeats its list in several languages, so one fully matched list is enough for Safe.
+  const hasVerdict =
+    findings.length > 0 || (mainLists.some(isFullyMatched) && text.length <= MAX_TEXT_LENGTH);
+  const unmatchedIngredients = [
+    ...(hasVerdict ? [] : mainIngredients.filter(isUnmatched)),
+    ...label.list.flatMap(listUnrecognized),
+  ];
+  const foundFlags = new Set([
+    ...allIngredients.flatMap(({ flags }) => flags),
+    ...causes.map(({ flag }) => flag),
+  ]);
+  const mainFoodIds = mainIngredients.flatMap(({ foods }) => foods.map(({ id }) => id));
+
+  return {
+    verdict: hasVerdict ? getHighestVerdict(findings) : null,
+    flags: INGREDIENT_FLAGS.filter((flag) => foundFlags.has(flag)),
+    foodIds: [...new Set([...mainFoodIds, ...label.list.flatMap(listFoodIds)])],
+    unmatchedTerms: [...new Set(unmatchedIngredients.map((ingredient) => ingredient.text))].filter(
+      Boolean,
+    ),
+    causes: removeDuplicateCauses(causes),
+  };
+}

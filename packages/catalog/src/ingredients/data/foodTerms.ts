@@ -1,0 +1,82 @@
+export const YEAST_IDS = ['yeast-dry', 'yeast-fresh', 'brewers-yeast'];
+
+/** Label words that are not catalog names, by the id of a catalog food of the same kind. */
+export const FOOD_TERMS: Record<string, string> = {
+  water: 'water, eau, agua, Wasser, 水',
+  salt: 'salt, brine, sel, saumure, sal, salmuera, Salz, Salzlake, Nitritpökelsalz, 盐, 鹽',
+  sugar: `sucrose, saccharose, dextrose, glucose, fructose, maltose, caramel, demerara, sweetened,
+    candied, cane juice, sucre, sucrée, sacarosa, dextrosa, glucosa, fructosa, Glukose, Fruktose,
+    Fruchtzucker, Traubenzucker, Rübenzucker, Karamell, gezuckert, suc de canne, trehalose,
+    糖, 蔗糖, 砂糖, 果糖, 葡萄糖, 麦芽糖, 麥芽糖, 海藻糖`,
+  syrup: `syrup, molasses, treacle, invert, inverted, sirop, mélasse, inverti, jarabe, sirope, melaza,
+    invertido, Sirup, 糖浆, 糖漿, 果葡糖浆, 果葡糖漿, 高果糖`,
+  'agave-syrup': 'agave, Agavendicksaft',
+  'wheat-flour': `wheat, wheatflour, gluten, durum, blé, froment, trigo, Weizen,
+    sourdough, levain, masa madre, Sauerteig, 小麦, 小麥`,
+  'spelt-flour':
+    'spelt, épeautre, espelta, Dinkel, farro, kamut, khorasan, amidonnier, einkorn, emmer',
+  'rye-flour': 'rye, seigle, centeno, Roggen, 黑麦, 黑麥',
+  'barley-cooked': 'malt, malta, Malz, Gerste, 麦芽, 麥芽',
+  'oats-dry': 'oat, oatmeal, avoine, avena, Hafer, 燕麦, 燕麥',
+  cornmeal: 'maize',
+  'buckwheat-dry': 'sarraceno, trigo de sarraceno',
+  'mixed-nuts': 'Nusskern',
+  'soybeans-cooked': 'soy, soya, soja, soybean, fèves de soja, Sojabohne, 大豆',
+  'milk-whole': 'milk, goat milk, lait, lait caillé, leche, leche de vaca, Milch, 乳, 奶, 牛乳',
+  'milk-skim': 'whey, casein, lactosérum, petit lait, suero, Molke, 乳清',
+  butter: 'butterfat, milkfat, butter oil, butteroil, milk fat, Butterreinfett',
+  'cocoa-powder':
+    'cocoa, cocoa mass, cocoa liquor, chocolate liquor, cacao, fèves de cacao, Kakao, 可可',
+  'yeast-fresh': 'yeast, levure, levadura, Hefe, 酵母',
+  'yeast-extract': '酵母抽提物, 酵母提取物, 酵母萃取物, 酵母抽出物',
+  'bouillon-powder': `meat extract, beef extract, extrait de viande, extracto de carne, Fleischextrakt`,
+  'sunflower-seeds': 'sunflower, tournesol, girasol, Sonnenblume, 葵花',
+  flaxseed: 'flax, lin, lino',
+  'chia-seeds': 'chia',
+  'hemp-seeds': 'hemp, chanvre, cáñamo, Hanf',
+  'poppy-seeds': 'poppy, pavot',
+  'brazil-nuts': 'Paranusskern',
+  coconut: 'coconut meat, Kokos, 椰肉',
+  'rice-white-cooked': 'basmati, jasmine rice, carnaroli, arborio',
+  'quinoa-cooked': 'amaranth',
+  'millet-cooked': 'teff',
+  'bulgur-cooked': 'boulghour',
+  'pasta-cooked': 'Muschelnudel',
+  'white-beans-cooked': 'haricot, judía, lingot',
+  breadcrumbs: 'crumb, panure, Panade',
+  lettuce: 'salade, lollo, escarola lisa, romaine heart',
+  sauerkraut: 'choucroute',
+  raisins: 'currant',
+  prunes: 'prune d Ente',
+  egg: 'Vollei, ceuf',
+  camembert: 'brie',
+  'raclette-cheese': 'raclette',
+  'oat-milk': 'oatmilk',
+  'herbal-tea': 'hibiscus, chamomile, tilleul, mélisse, chicorée soluble',
+  'salad-dressing': 'sauce cocktail, cocktail sauce, Cocktailsauce',
+  chocolate: 'choco, Schoko',
+  thyme: `oregano, marjoram, bay, tarragon, lovage, origan, marjolaine, laurier, estragon, livèche,
+    sarriette, cerfeuil, laurel, Majoran, Lorbeer, Liebstöckel, Bohnenkraut`,
+  spices: `coriander, fenugreek, mace, cayenne, curry, anise, galangal, lemongrass, tamarind, caper,
+    horseradish, muscade, fenugrec, macis, carvi, girofle, citronnelle, câpre, raifort, Muskat, Würze,
+    spice, seasoning, herb, hops, assaisonnement, aromate, plante, houblon, especia, hierba,
+    condimento, lúpulo, Gewürz, Kräuter, Hopfen, 香辛料, 调味料, 調味料, 啤酒花`,
+};
+
+/** Words that stand for a typical food unless the ingredient names another source: "rice flour". */
+export const DEFAULT_FOOD_TERMS: Record<string, string> = {
+  'beef-cooked': 'meat, viande, carne, Fleisch, 肉',
+  'wheat-flour': 'flour, farine, harina, Mehl',
+  'semolina-dry': 'semolina, semoule, sémola, Grieß',
+  cornstarch: 'starch, amidon, fécule, almidón, fécula, Stärke, 淀粉, 澱粉',
+};
+
+/** Products that lack the purines of their source, which the word beside them names. */
+export const DERIVATIVE_TERMS: Record<string, string> = {
+  'vegetable-oil': `oil, fat, shortening, palm, palmolein, olein, shea, canola, rapeseed, safflower,
+    cottonseed, cocoa butter, huile, graisse, grasse, gras, palme, palmiste, colza, karité, coprah,
+    beurre de cacao, aceite, grasa, palma, manteca de cacao, Öl, Öle, Fett, Raps, Kakaobutter,
+    油, 油脂, 棕榈, 棕櫚, 起酥油, 可可脂`,
+  vinegar: 'vinegar, vinaigre, vinagre, Essig, 醋',
+  'chicken-broth': 'broth, stock, bouillon, fond, fumet, caldo, Brühe, 高汤, 高湯',
+};

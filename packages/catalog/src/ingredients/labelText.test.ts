@@ -1,0 +1,53 @@
+import { analyzeIngredients } from './analyzeIngredients';
+
+it.each([
+  'Oats. May contain shellfish.',
+  'Oats. Contains: crustaceans, milk.',
+  'Oats (may contain prawns, honey)',
+  'Oats. No artificial colors, honey or fructose syrup.',
+  'Avoine. Peut contenir des traces de crustacés, miel.',
+  "Avoine* issue de l'agriculture biologique",
+  'Avena. Puede contener moluscos.',
+  '_Hafer_. Kann Spuren von Krebstieren enthalten.',
+  '配料：燕麦。可能含有虾、蟹。',
+  '成分：燕麥。本產品生產線亦處理蝦、蟹。',
+  'Great with honey!\nINGREDIENTS: oats\nNutrition per 100 g\nSugars 1.1 g\nSalt 0 g',
+  'Honey lovers choice Ingredients oats. Store in a cool, dry place.',
+])('reads %j as oats only', (text) => {
+  expect(analyzeIngredients(text)).toEqual({
+    verdict: 'safe',
+    flags: [],
+    foodIds: ['oats-dry'],
+    unmatchedTerms: [],
+    causes: [],
+  });
+});
+
+it.each(['without honey', 'sans alcool', 'sin fructosa', 'ohne Hefeextrakt', '不添加果糖'])(
+  'sets no flag for the negation "%s"',
+  (negation) => {
+    expect(analyzeIngredients(`water, oats, salt, ${negation}`).flags).toEqual([]);
+  },
+);
+
+it.each(['yeast\nextract', 'Hefe-\nextrakt', '酵 母 抽\n提 物', 'yeast extraot', 'Hefeextrakl'])(
+  'reads the OCR text %j as yeast extract',
+  (text) => {
+    expect(analyzeIngredients(`water, ${text}`).flags).toEqual(['yeastExtract']);
+  },
+);
+
+it('reads one ingredient per line if the list has no separators', () => {
+  expect(analyzeIngredients('water\nsalt\noats\nsugar').verdict).toBe('safe');
+});
+
+it('does not read "contains 2% or less of" as an allergen summary', () => {
+  expect(analyzeIngredients('Milk. Contains 2% or less of: honey, salt.')).toMatchObject({
+    verdict: 'safe',
+    flags: ['fructoseRichSweetener'],
+  });
+});
+
+it('uses the list in a supported language on a multilingual label', () => {
+  expect(analyzeIngredients('Ingredienti: farro spezzato. Zutaten: Dinkel.').verdict).toBe('safe');
+});

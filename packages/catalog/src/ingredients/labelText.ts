@@ -1,0 +1,85 @@
+import { createLazyValue } from './createLazyValue';
+import {
+  ALLERGEN_SUMMARY_VERBS,
+  INGREDIENT_HEADINGS,
+  INGREDIENT_NOTES,
+  MINOR_INGREDIENT_MARKERS,
+  NEGATIONS,
+  STATEMENTS,
+  TRAILING_SECTIONS,
+} from './data/labelPatterns';
+
+const VOWEL_CLASSES: Record<string, string> = {
+  a: '[aàáâä]',
+  e: '[eèéêë]',
+  i: '[iíîï]',
+  o: '[oóôö]',
+  u: '[uùúûü]',
+};
+const SENTENCE_REST = '(?:[^.。()]|\\.\\d|\\([^()]*\\))*';
+
+function joinSources(sources: string[]): string {
+  const source = sources.join('|').replace(/[aeiou]/g, (vowel) => VOWEL_CLASSES[vowel] ?? vowel);
+  return `(?<![a-zà-ÿ])(?:${source})`;
+}
+
+const getPatterns = createLazyValue(() => {
+  const heading = joinSources(INGREDIENT_HEADINGS);
+  const allergenVerb = joinSources(ALLERGEN_SUMMARY_VERBS);
+  return {
+    heading: new RegExp(`(?<![*养養]|\\* )${heading} ?[:;]|^ ?${heading}(?: |$)(?!issu|in )`, 'im'),
+    unpunctuatedHeading: new RegExp(`^[^,*]{0,200}?${heading}[. ](?!issu|in |from|agri|d)`, 'i'),
+    trailingSection: new RegExp(`${joinSources(TRAILING_SECTIONS)}.*`, 'i'),
+    statement: new RegExp(joinSources(STATEMENTS) + SENTENCE_REST, 'gi'),
+    allergenSummary: new RegExp(`[.。][ *(]*${allergenVerb}(?! al[ck]o)${SENTENCE_REST}`, 'gi'),
+    note: new RegExp(`${joinSources(INGREDIENT_NOTES)}[^,;.:、()\\d]*`, 'gi'),
+    minorMarker: new RegExp(`${joinSources(MINOR_INGREDIENT_MARKERS)} ?:?`, 'gi'),
+    negation: new RegExp(`${joinSources(NEGATIONS)}.*`, 'i'),
+  };
+});
+
+/** Removes Open Food Facts' markup and the hyphens and spaces that OCR leaves in words. */
+function normalizeTypography(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/_([^_]*)_/g, '$1')
+    .replace(/&[a-z]{2,6};/g, ' ')
+    .replace(/[[{【〔]/g, '(')
+    .replace(/[\]}】〕]/g, ')')
+    .replace(/(?:[^\S\n]|_)+/g, ' ')
+    .replace(/ ?\n\s*/g, '\n')
+    .replace(/(\p{L})[-\u00ad]\n/gu, '$1')
+    .replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1');
+}
+
+/** A line break separates ingredients only in a list that has no other separator. */
+function joinLines(text: string): string {
+  if (!/[,;、]/.test(text)) return text.replace(/\n/g, ',');
+  return text.replace(/\n(?=[\u3400-\u9fff])/g, '').replace(/\n/g, ' ');
+}
+
+function removeStatements(text: string): string {
+  const { trailingSection, minorMarker, allergenSummary, statement, note } = getPatterns();
+  return (
+    text
+      .replace(trailingSection, '')
+      // The parser reads a bare percentage as the upper limit of the ingredients after it.
+      .replace(minorMarker, ', 2%, ')
+      .replace(allergenSummary, '.')
+      .replace(statement, '')
+      .replace(note, '')
+  );
+}
+
+/** Returns the text under each ingredient heading of a label, or all of it if it has no heading. */
+export function extractIngredientLists(labelText: string): string[] {
+  const { heading, unpunctuatedHeading } = getPatterns();
+  const [preamble = '', ...sections] = normalizeTypography(labelText).split(heading);
+  const headedLists = sections.filter((section) => section.trim() !== '');
+  const lists = headedLists.length > 0 ? headedLists : [preamble.replace(unpunctuatedHeading, '')];
+  return lists.map(joinLines).map(removeStatements);
+}
+
+export function removeNegation(ingredientText: string): string {
+  return ingredientText.replace(getPatterns().negation, '');
+}
