@@ -32,7 +32,23 @@ it('never offers an alcoholic drink', () => {
 });
 
 it('never offers an uncooked grain or pulse', () => {
-  expect(listIdsWithAlternative(({ preparation }) => preparation === 'dry')).toEqual([]);
+  expect(
+    listIdsWithAlternative(
+      ({ preparation, mealRole }) => preparation === 'dry' && mealRole !== 'cookingIngredient',
+    ),
+  ).toEqual([]);
+});
+
+it('never offers raw fish', () => {
+  expect(
+    listIdsWithAlternative(
+      ({ preparation, category }) => preparation === 'raw' && category === 'fish',
+    ),
+  ).toEqual([]);
+});
+
+it('includes a Safe alternative for a High-risk fish', () => {
+  expect(findAlternatives(getFood('sardine-raw')).map(({ verdict }) => verdict)).toContain('safe');
 });
 
 it('keeps the meal role', () => {

@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '@gout/domain';
 export function mapLanguages<Value>(
   getValue: (language: Language) => Value,
 ): Record<Language, Value> {
-  const entries = LANGUAGES.map((language) => [language, getValue(language)]);
-  return Object.fromEntries(entries) as Record<Language, Value>;
+  const values = {} as Record<Language, Value>;
+  for (const language of LANGUAGES) values[language] = getValue(language);
+  return values;
 }

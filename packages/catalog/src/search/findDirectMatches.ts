@@ -2,7 +2,8 @@ import { LANGUAGES, type Language } from '@gout/domain';
 import type { Food, Frequency } from '../food';
 import { matchTerm, type MatchType } from './matchTerm';
 import { parseQuery, type Query } from './parseQuery';
-import type { IndexedCatalog, SearchDocument } from './searchIndex';
+import { parseDocument, type SearchDocument } from './searchDocument';
+import type { IndexedCatalog } from './searchIndex';
 import { containsHan } from './words';
 
 /** Results are ordered by ascending sum of penalties. A match type without a penalty is rejected. */
@@ -54,10 +55,13 @@ function rankFoods(
 ): Food[] {
   const matches: { food: Food; penalty: number }[] = [];
   for (const { query, matchPenalties } of searches) {
-    index[query.language].documents.forEach((document, foodIndex) => {
-      if (!document.filterText.includes(query.requiredText)) return;
+    const { requiredText, language } = query;
+    const { documentTexts, unspacedDocumentTexts } = index[language];
+    const filterTexts = requiredText.startsWith(' ') ? documentTexts : unspacedDocumentTexts;
+    documentTexts.forEach((documentText, foodIndex) => {
+      if (!filterTexts[foodIndex]?.includes(requiredText)) return;
       const food = foods[foodIndex];
-      const penalty = getDocumentPenalty(document, query, matchPenalties);
+      const penalty = getDocumentPenalty(parseDocument(documentText), query, matchPenalties);
       if (food && penalty < Infinity) {
         matches.push({ food, penalty: penalty + FREQUENCY_PENALTIES[food.frequency] });
       }

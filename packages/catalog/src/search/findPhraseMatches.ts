@@ -2,12 +2,13 @@ import type { Food } from '../food';
 import { compareByFrequency } from '../frequency';
 import { isTermCovered } from './matchTerm';
 import { getCommonPrefix, type Query } from './parseQuery';
+import { parseDocument } from './searchDocument';
 import type { IndexedCatalog } from './searchIndex';
 import { containsHan, includesAny, removeSpaces } from './words';
 
 /** Locates a food's term within a longer phrase. */
 interface PhraseMatcher {
-  /** The `filterText` of a matching document contains at least one of these. */
+  /** A matching document contains at least one of these. */
   filterTexts: string[];
   /** Returns the indexes of the phrase's words or characters that `term` accounts for. */
   locateTerm: (term: string, qualifier: string) => number[];
@@ -48,9 +49,10 @@ export function findPhraseMatches({ foods, index }: IndexedCatalog, query: Query
     : createWordMatcher(query);
 
   const matches: { food: Food; indexes: number[] }[] = [];
-  index[query.language].documents.forEach(({ filterText, terms, qualifier }, foodIndex) => {
+  index[query.language].documentTexts.forEach((documentText, foodIndex) => {
     const food = foods[foodIndex];
-    if (!food || !includesAny(filterText, filterTexts)) return;
+    if (!food || !includesAny(documentText, filterTexts)) return;
+    const { terms, qualifier } = parseDocument(documentText);
     for (const term of terms) {
       const indexes = locateTerm(term, qualifier);
       if (indexes.length > 0) matches.push({ food, indexes });

@@ -21,6 +21,8 @@ const PLURAL_ENDINGS: Record<Language, Record<string, string[]>> = {
 };
 
 const MIN_STEM_LENGTH = 2;
+/** German `Eis` is not the plural of `Ei`. */
+const MIN_PLURAL_LENGTH = 4;
 
 export function isFillerWord(word: string, language: Language): boolean {
   return FILLER_WORDS[language].has(word);
@@ -31,9 +33,9 @@ export function listWordForms(word: string, language: Language): string[] {
   const forms = new Set([word]);
   function replaceEnding(ending: string, replacement: string): void {
     const stemLength = word.length - ending.length;
-    if (stemLength >= MIN_STEM_LENGTH && word.endsWith(ending)) {
-      forms.add(word.slice(0, stemLength) + replacement);
-    }
+    if (stemLength < MIN_STEM_LENGTH || !word.endsWith(ending)) return;
+    const form = word.slice(0, stemLength) + replacement;
+    if (Math.max(word.length, form.length) >= MIN_PLURAL_LENGTH) forms.add(form);
   }
   for (const [singularEnding, pluralEndings] of Object.entries(PLURAL_ENDINGS[language])) {
     for (const pluralEnding of pluralEndings) {

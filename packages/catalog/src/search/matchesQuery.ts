@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@gout/domain';
 import { matchTerm } from './matchTerm';
 import { parseQuery, splitQuery } from './parseQuery';
-import { createSearchDocument } from './searchIndex';
+import { createSearchDocument } from './searchDocument';
 
 /** Applies the direct matching of `searchFoods` to one `name` of unknown language. */
 export function matchesQuery(name: string, query: string): boolean {

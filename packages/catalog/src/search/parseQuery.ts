@@ -20,7 +20,7 @@ export interface Query {
   /** The query without spaces. */
   unspacedText: string;
   unspacedForms: string[];
-  /** Occurs in the `filterText` of every document that matches. */
+  /** Occurs in every matching document: in its unspaced text, unless it starts with a space. */
   requiredText: string;
 }
 
@@ -50,13 +50,13 @@ function listSubstrings(word: string, forms: string[], isPrimaryLanguage: boolea
   return [word, ...longForms.map((form) => `${form} `)];
 }
 
-function getRequiredText(words: QueryWord[]): string {
-  const stems = words.map(({ forms, substrings }) => {
-    const paddedStem = getCommonPrefix(forms);
-    // In a query of several words, a word can be part of a compound: `hot dog` matches `hotdog`.
-    return words.length === 1 && substrings.length === 0 ? paddedStem.trimEnd() : paddedStem.trim();
-  });
-  return stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest), '');
+function getRequiredText(words: QueryWord[], unspacedText: string): string {
+  const longestStem = words
+    .map(({ forms }) => getCommonPrefix(forms).trim())
+    .reduce((longest, stem) => (stem.length > longest.length ? stem : longest), '');
+  // A Latin query this short occurs in most documents, but can match only at the start of a word.
+  const isShort = unspacedText.length < MIN_SUFFIX_LENGTH && !containsHan(unspacedText);
+  return isShort ? ` ${longestStem}` : longestStem;
 }
 
 /** Only the primary language matches inside Latin words; in the others that gives chance matches. */
@@ -73,6 +73,6 @@ export function parseQuery(texts: string[], language: Language, isPrimaryLanguag
     words,
     unspacedText,
     unspacedForms: listWordForms(unspacedText, language),
-    requiredText: getRequiredText(words),
+    requiredText: getRequiredText(words, unspacedText),
   };
 }

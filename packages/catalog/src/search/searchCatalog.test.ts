@@ -1,6 +1,6 @@
 import { mapLanguages } from '../mapLanguages';
 import { searchCatalog } from './searchCatalog';
-import { buildSearchIndex } from './searchIndex';
+import { buildSearchIndex, loadSearchIndex } from './searchIndex';
 
 function buildFood(name, { language = 'en', aliases = [], frequency = 'common' } = {}) {
   return {
@@ -17,7 +17,7 @@ function searchItems(items, query, language) {
   const foods = items.map((item) =>
     typeof item === 'string' ? buildFood(item, { language }) : item,
   );
-  return searchCatalog({ foods, index: buildSearchIndex(foods) }, query, language);
+  return searchCatalog({ foods, index: loadSearchIndex(buildSearchIndex(foods)) }, query, language);
 }
 
 function listDirectNames(items, query, language = 'en') {
@@ -64,6 +64,10 @@ describe('direct matching', () => {
     expect(listDirectNames([food], 'cooked red lentils')).toEqual(['Lentils (cooked)']);
   });
 
+  it('does not read a three-letter word as a plural', () => {
+    expect(listDirectNames(['Ei'], 'Eis', 'de')).toEqual([]);
+  });
+
   it('does not match a qualifier alone', () => {
     expect(listDirectNames(['Tuna (canned in oil)'], 'oil')).toEqual([]);
   });
@@ -94,6 +98,10 @@ describe('ranking', () => {
   it('ranks the typed word order first', () => {
     const items = ['Milk chocolate', 'Chocolate milk'];
     expect(listDirectNames(items, 'chocolate milk')[0]).toBe('Chocolate milk');
+  });
+
+  it('ranks the name with the typed accents first', () => {
+    expect(listDirectNames(['Pâte', 'Pâté'], 'pâté', 'fr')[0]).toBe('Pâté');
   });
 
   it('ranks a completion before an exact match in another language', () => {

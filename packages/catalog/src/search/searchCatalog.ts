@@ -1,9 +1,11 @@
 import type { Language } from '@gout/domain';
 import type { Food } from '../food';
+import { normalizeText } from '../normalizeText';
 import { correctTypo } from './correctTypo';
 import { findDirectMatches, findWholeWordMatches } from './findDirectMatches';
 import { findPhraseMatches } from './findPhraseMatches';
 import { parseQuery, splitQuery } from './parseQuery';
+import { removeQualifier } from './searchDocument';
 import type { IndexedCatalog } from './searchIndex';
 import { containsHan } from './words';
 
@@ -13,6 +15,7 @@ export interface SearchResult {
   isApproximate: boolean;
 }
 
+const LITERAL_MATCH_CANDIDATE_COUNT = 5;
 const MAX_APPROXIMATE_RESULT_COUNT = 6;
 const MAX_APPROXIMATE_WORD_COUNT = 8;
 
@@ -22,6 +25,20 @@ function guessLanguages(text: string, language: Language): [Language, Language] 
     return language === 'zh-Hant' ? ['zh-Hant', 'zh-Hans'] : ['zh-Hans', 'zh-Hant'];
   }
   return [language.startsWith('zh') ? 'en' : language, 'en'];
+}
+
+/** Accents and punctuation, when typed, decide between the best matches: `pâté` or `pâtes`. */
+function promoteLiteralMatch(foods: Food[], query: string, language: Language): Food[] {
+  const text = query.trim().toLowerCase();
+  if (text === normalizeText(text)) return foods;
+  const literalMatch = foods
+    .slice(0, LITERAL_MATCH_CANDIDATE_COUNT)
+    .find(({ names, aliases }) =>
+      [names[language], removeQualifier(names[language]), ...aliases[language]].some(
+        (name) => name.toLowerCase() === text,
+      ),
+    );
+  return literalMatch ? [...new Set([literalMatch, ...foods])] : foods;
 }
 
 function findApproximateMatches(
@@ -47,7 +64,8 @@ export function searchCatalog(
   const languages = guessLanguages(words.join(''), language);
   const directMatches = findDirectMatches(catalog, words, languages[0]);
   if (directMatches.length > 0 || words.length > MAX_APPROXIMATE_WORD_COUNT) {
-    return directMatches.map((food) => ({ food, isApproximate: false }));
+    const foods = promoteLiteralMatch(directMatches, query, languages[0]);
+    return foods.map((food) => ({ food, isApproximate: false }));
   }
 
   for (const candidateLanguage of new Set(languages)) {

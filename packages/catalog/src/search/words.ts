@@ -7,7 +7,7 @@ export function splitWords(text: string): string[] {
 }
 
 export function removeSpaces(text: string): string {
-  return text.replaceAll(' ', '');
+  return text.split(' ').join('');
 }
 
 /** Adds a space at both ends, so that every word boundary in `text` is a space. */
