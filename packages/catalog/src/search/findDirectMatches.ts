@@ -55,11 +55,8 @@ function rankFoods(
 ): Food[] {
   const matches: { food: Food; penalty: number }[] = [];
   for (const { query, matchPenalties } of searches) {
-    const { requiredText, language } = query;
-    const { documentTexts, unspacedDocumentTexts } = index[language];
-    const filterTexts = requiredText.startsWith(' ') ? documentTexts : unspacedDocumentTexts;
-    documentTexts.forEach((documentText, foodIndex) => {
-      if (!filterTexts[foodIndex]?.includes(requiredText)) return;
+    index[query.language].documentTexts.forEach((documentText, foodIndex) => {
+      if (!documentText.includes(query.requiredText)) return;
       const food = foods[foodIndex];
       const penalty = getDocumentPenalty(parseDocument(documentText), query, matchPenalties);
       if (food && penalty < Infinity) {

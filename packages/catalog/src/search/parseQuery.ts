@@ -20,7 +20,7 @@ export interface Query {
   /** The query without spaces. */
   unspacedText: string;
   unspacedForms: string[];
-  /** Occurs in every matching document: in its unspaced text, unless it starts with a space. */
+  /** Occurs in the serialized text of every matching document. */
   requiredText: string;
 }
 

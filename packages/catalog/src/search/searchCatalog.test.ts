@@ -1,6 +1,6 @@
 import { mapLanguages } from '../mapLanguages';
 import { searchCatalog } from './searchCatalog';
-import { buildSearchIndex, loadSearchIndex } from './searchIndex';
+import { buildSearchIndex } from './searchIndex';
 
 function buildFood(name, { language = 'en', aliases = [], frequency = 'common' } = {}) {
   return {
@@ -17,7 +17,7 @@ function searchItems(items, query, language) {
   const foods = items.map((item) =>
     typeof item === 'string' ? buildFood(item, { language }) : item,
   );
-  return searchCatalog({ foods, index: loadSearchIndex(buildSearchIndex(foods)) }, query, language);
+  return searchCatalog({ foods, index: buildSearchIndex(foods) }, query, language);
 }
 
 function listDirectNames(items, query, language = 'en') {

@@ -1,5 +1,5 @@
 import { normalizeText } from '../normalizeText';
-import { containsHan, padText, splitWords } from './words';
+import { containsHan, padText, removeSpaces, splitWords } from './words';
 
 /** The names of one food in one language. All text is normalized and padded with `padText`. */
 export interface SearchDocument {
@@ -44,12 +44,13 @@ export function createSearchDocument(names: string[]): SearchDocument {
   };
 }
 
+/** Appends the terms without their spaces, so that a substring test for `hotdog` finds `hot dog`. */
 export function serializeDocument({ terms, qualifier }: SearchDocument): string {
-  return [...terms, qualifier].join(FIELD_SEPARATOR);
+  const unspacedTerms = terms.filter((term) => splitWords(term).length > 1).map(removeSpaces);
+  return [qualifier, ...terms, unspacedTerms.join(' ')].join(FIELD_SEPARATOR);
 }
 
 export function parseDocument(text: string): SearchDocument {
-  const terms = text.split(FIELD_SEPARATOR);
-  const qualifier = terms.pop() ?? '';
-  return { terms, qualifier };
+  const fields = text.split(FIELD_SEPARATOR);
+  return { qualifier: fields[0] ?? '', terms: fields.slice(1, -1) };
 }

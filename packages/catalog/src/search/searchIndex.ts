@@ -2,22 +2,15 @@ import type { Language } from '@gout/domain';
 import type { Food } from '../food';
 import { mapLanguages } from '../mapLanguages';
 import { createSearchDocument, serializeDocument, type SearchDocument } from './searchDocument';
-import { containsHan, removeSpaces, splitWords } from './words';
+import { containsHan, splitWords } from './words';
 
-interface StoredLanguageIndex {
-  /** One serialized document per line. One long string loads faster than many short ones. */
-  documentLines: string;
+interface LanguageIndex {
+  /** Serialized documents in catalog order. A substring test rules out most without parsing. */
+  documentTexts: string[];
   /** The padded vocabulary for typo correction, keyed by first letter. */
   wordsByInitial: Record<string, string>;
 }
 
-interface LanguageIndex extends Pick<StoredLanguageIndex, 'wordsByInitial'> {
-  /** Serialized documents in catalog order. A substring test rules out most without parsing. */
-  documentTexts: string[];
-  unspacedDocumentTexts: string[];
-}
-
-export type StoredSearchIndex = Record<Language, StoredLanguageIndex>;
 export type SearchIndex = Record<Language, LanguageIndex>;
 
 export interface IndexedCatalog {
@@ -38,25 +31,14 @@ function groupWordsByInitial(documents: SearchDocument[]): Record<string, string
   return wordsByInitial;
 }
 
-export function buildSearchIndex(foods: Pick<Food, 'names' | 'aliases'>[]): StoredSearchIndex {
+export function buildSearchIndex(foods: Pick<Food, 'names' | 'aliases'>[]): SearchIndex {
   return mapLanguages((language) => {
     const documents = foods.map(({ names, aliases }) =>
       createSearchDocument([names[language], ...aliases[language]]),
     );
     return {
-      documentLines: documents.map(serializeDocument).join('\n'),
+      documentTexts: documents.map(serializeDocument),
       wordsByInitial: groupWordsByInitial(documents),
-    };
-  });
-}
-
-export function loadSearchIndex(storedIndex: StoredSearchIndex): SearchIndex {
-  return mapLanguages((language) => {
-    const { documentLines, wordsByInitial } = storedIndex[language];
-    return {
-      documentTexts: documentLines.split('\n'),
-      unspacedDocumentTexts: removeSpaces(documentLines).split('\n'),
-      wordsByInitial,
     };
   });
 }
