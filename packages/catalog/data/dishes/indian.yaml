@@ -1,0 +1,448 @@
+- id: chicken-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Chicken curry, curry, chicken madras, chicken jalfrezi, chicken karahi, chicken balti, chicken vindaloo]
+    fr: [Poulet au curry, curry de poulet, curry]
+    es: [Pollo al curry, curry]
+    de: [Hähnchencurry, Curryhuhn, Hühnercurry, curry]
+    zh-Hans: [咖喱鸡, 鸡肉咖喱, 印度咖喱, 咖喱]
+    zh-Hant: [咖哩雞, 雞肉咖哩, 印度咖哩, 咖哩, 咖喱雞]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { chicken-raw: 175, onion: 65, tomato: 80, yogurt-plain: 25, water: 30, vegetable-oil: 14, garlic: 5, curry-powder: 5 }, yieldGrams: 300 }
+
+- id: chicken-tikka-masala
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Chicken tikka masala, tikka masala]
+    fr: [Poulet tikka masala, tikka masala]
+    es: [Pollo tikka masala, tikka masala]
+    de: [Chicken Tikka Masala, tikka masala]
+    zh-Hans: [玛萨拉咖喱鸡, 玛莎拉咖喱鸡, 印度烤鸡咖喱]
+    zh-Hant: [瑪莎拉咖哩雞, 印度烤雞咖哩]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { chicken-raw: 170, tomato-canned: 90, onion: 45, cream: 35, yogurt-plain: 25, vegetable-oil: 12, curry-powder: 5 }, yieldGrams: 300 }
+
+- id: dal
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Dal, dhal, daal, dahl, lentil curry, tarka dal, dal makhani]
+    fr: [Dal de lentilles, curry de lentilles, dhal, daal, dahl]
+    es: [Dal de lentejas, curry de lentejas, dhal, daal, dahl]
+    de: [Linsen-Dal, Linsencurry, dhal, daal, dahl]
+    zh-Hans: [印度扁豆咖喱, 印度豆泥, 达尔豆汤]
+    zh-Hant: [印度扁豆咖哩, 印度豆泥, 達爾豆湯]
+  servings: { cup: 240, smallBowl: 150 }
+  recipe: { origin: fndds, reference: '41305050', ingredients: { lentils-cooked: 95.2, ghee: 4, salt: 0.8 } }
+
+- id: butter-chicken
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Butter chicken, murgh makhani]
+    fr: [Poulet au beurre, butter chicken, murgh makhani]
+    es: [Pollo a la mantequilla, murgh makhani]
+    de: [Butter Chicken, Butterhähnchen, murgh makhani]
+    zh-Hans: [黄油鸡, 奶油咖喱鸡, 印度奶油鸡, 牛油鸡]
+    zh-Hant: [奶油咖哩雞, 印度奶油雞, 牛油雞]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { chicken-raw: 170, tomato-canned: 100, cream: 50, butter: 18, yogurt-plain: 25, cashews: 8, curry-powder: 4 }, yieldGrams: 300 }
+
+- id: chicken-korma
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken korma, korma, pasanda]
+    fr: [Poulet korma, korma]
+    es: [Pollo korma, korma]
+    de: [Hähnchen-Korma, korma]
+    zh-Hans: [腰果咖喱鸡, 科尔马咖喱鸡]
+    zh-Hant: [腰果咖哩雞, 科爾馬咖哩雞]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { chicken-raw: 165, onion: 65, yogurt-plain: 50, cream: 45, cashews: 20, ghee: 12, curry-powder: 4 }, yieldGrams: 300 }
+
+- id: lamb-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb curry, rogan josh, mutton curry, lamb vindaloo, goat curry]
+    fr: [Curry d’agneau, rogan josh]
+    es: [Curry de cordero, cordero al curry, rogan josh]
+    de: [Lammcurry, rogan josh]
+    zh-Hans: [咖喱羊肉, 羊肉咖喱]
+    zh-Hant: [咖哩羊肉, 羊肉咖哩]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { lamb-raw: 190, onion: 70, tomato: 65, yogurt-plain: 40, water: 30, vegetable-oil: 14, curry-powder: 5 }, yieldGrams: 300 }
+
+- id: beef-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Beef curry, beef madras, nihari]
+    fr: [Curry de bœuf]
+    es: [Curry de ternera, ternera al curry]
+    de: [Rindfleischcurry]
+    zh-Hans: [咖喱牛肉, 牛肉咖喱, 咖喱牛腩]
+    zh-Hant: [咖哩牛肉, 牛肉咖哩, 咖喱牛腩]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: fndds, reference: '27116100', ingredients: { tomato-sauce: 31.2, beef-cooked: 19.5, onion: 11.5, potato-boiled: 9.8, tomato: 7.3, carrot: 4.1, cauliflower: 4.1, yogurt-plain: 2.7, coconut-milk: 2.7, bell-pepper-green: 2.1, green-beans: 2, peas-green: 2, vegetable-oil: 4.2 }, yieldGrams: 100 }
+
+- id: fish-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fish curry, machher jhol, fish head curry, seafood curry]
+    fr: [Curry de poisson]
+    es: [Curry de pescado, pescado al curry]
+    de: [Fischcurry]
+    zh-Hans: [咖喱鱼, 鱼肉咖喱, 咖喱鱼头, 海鲜咖喱]
+    zh-Hant: [咖哩魚, 魚肉咖哩, 咖哩魚頭, 海鮮咖哩]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: fndds, reference: '27150320', ingredients: { tomato-sauce: 31.2, cod-raw: 12.3, shrimp-raw: 12.3, onion: 11.5, potato-boiled: 9.8, tomato: 7.3, carrot: 4.1, cauliflower: 4.1, yogurt-plain: 2.7, coconut-milk: 2.7, bell-pepper-green: 2.1, green-beans: 2, peas-green: 2, vegetable-oil: 4.2 }, yieldGrams: 100 }
+
+- id: shrimp-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Shrimp curry, prawn curry, prawn masala]
+    fr: [Curry de crevettes]
+    es: [Curry de gambas, camarones al curry]
+    de: [Garnelencurry]
+    zh-Hans: [咖喱虾, 鲜虾咖喱]
+    zh-Hant: [咖哩蝦, 鮮蝦咖哩]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: project, ingredients: { shrimp-raw: 150, onion: 55, tomato: 65, coconut-milk: 80, vegetable-oil: 10, curry-powder: 5 }, yieldGrams: 300 }
+
+- id: vegetable-curry
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Vegetable curry, veggie curry, vegetable korma, sabzi]
+    fr: [Curry de légumes, sabzi]
+    es: [Curry de verduras, sabzi]
+    de: [Gemüsecurry, sabzi]
+    zh-Hans: [蔬菜咖喱, 素咖喱, 咖喱杂菜]
+    zh-Hant: [蔬菜咖哩, 素咖哩, 咖喱雜菜]
+  servings: { portion: 300, cup: 240 }
+  recipe: { origin: fndds, reference: '75440600', ingredients: { tomato-sauce: 31.2, onion: 17.2, potato-boiled: 14.6, tomato: 11, carrot: 6.1, cauliflower: 6.1, bell-pepper-green: 3.1, green-beans: 3, peas-green: 2.9, yogurt-plain: 2.7, coconut-milk: 2.7, vegetable-oil: 4.2 }, yieldGrams: 100 }
+
+- id: chana-masala
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chana masala, chickpea curry, chole]
+    fr: [Curry de pois chiches, chana masala, chole]
+    es: [Curry de garbanzos, garbanzos al curry, chana masala, chole]
+    de: [Kichererbsencurry, Chana Masala, chole]
+    zh-Hans: [鹰嘴豆咖喱]
+    zh-Hant: [鷹嘴豆咖哩]
+  servings: { cup: 240, smallBowl: 150 }
+  recipe: { origin: project, ingredients: { chickpeas-cooked: 150, tomato: 65, onion: 45, vegetable-oil: 10, curry-powder: 4 }, yieldGrams: 240 }
+
+- id: palak-paneer
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Palak paneer, saag paneer]
+    fr: [Palak paneer, saag paneer]
+    es: [Palak paneer, saag paneer]
+    de: [Palak Paneer, saag paneer]
+    zh-Hans: [菠菜奶酪咖喱, 菠菜起司咖喱, 菠菜芝士咖喱]
+    zh-Hant: [菠菜起司咖哩, 菠菜芝士咖喱]
+  servings: { cup: 200 }
+  recipe: { origin: fndds, reference: '72125310', ingredients: { spinach: 35.2, paneer: 35.2, tomato: 12.8, onion: 10.6, vegetable-oil: 4.9, garlic: 0.4, ghee: 0.3 }, yieldGrams: 100 }
+
+- id: paneer-masala
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Paneer butter masala, shahi paneer, paneer tikka masala, paneer curry]
+    fr: [Curry de paneer, shahi paneer]
+    es: [Curry de paneer, shahi paneer]
+    de: [Paneer-Curry, shahi paneer]
+    zh-Hans: [印度奶酪咖喱, 印度起司咖喱]
+    zh-Hant: [印度起司咖哩]
+  servings: { cup: 240 }
+  recipe: { origin: project, ingredients: { paneer: 100, tomato: 100, onion: 35, cream: 25, butter: 12, cashews: 8, curry-powder: 3 }, yieldGrams: 240 }
+
+- id: aloo-gobi
+  category: dishes
+  cuisine: indian
+  mealRole: vegetable
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Aloo gobi, potato and cauliflower curry]
+    fr: [Aloo gobi]
+    es: [Aloo gobi]
+    de: [Aloo Gobi]
+    zh-Hans: [印度土豆花菜, 马铃薯花椰菜咖喱, 薯仔椰菜花咖喱]
+    zh-Hant: [馬鈴薯花椰菜咖哩, 薯仔椰菜花咖喱]
+  servings: { portion: 200 }
+  recipe: { origin: howToCook, reference: 印度土豆花菜, ingredients: { potato: 250, cauliflower: 300, onion: 100, tomato: 100, ginger: 8, garlic: 9, vegetable-oil: 28, spices: 17, cilantro: 15 }, yieldGrams: 680 }
+
+- id: chicken-tandoori
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Tandoori chicken, chicken tikka]
+    fr: [Poulet tandoori, poulet tikka, chicken tikka]
+    es: [Pollo tandoori, chicken tikka]
+    de: [Tandoori-Hähnchen, chicken tikka]
+    zh-Hans: [坦都里烤鸡, 印度烤鸡, 天多利烤鸡]
+    zh-Hant: [坦都里烤雞, 印度烤雞, 天多利烤雞]
+  servings: { portion: 170, piece: 85 }
+  recipe: { origin: project, ingredients: { chicken-raw: 210, yogurt-plain: 30, lemon: 5, vegetable-oil: 6, curry-powder: 4 }, yieldGrams: 170 }
+
+- id: biryani-chicken
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken biryani, biryani, Hyderabadi biryani]
+    fr: [Biryani au poulet, biryani]
+    es: [Biryani de pollo, biryani]
+    de: [Hähnchen-Biryani, biryani]
+    zh-Hans: [印度鸡肉焖饭, 印度焖饭, 印度鸡肉香饭, 印度香饭]
+    zh-Hant: [印度雞肉香飯, 印度香飯]
+  servings: { plate: 380, cup: 196 }
+  recipe: { origin: howToCook, reference: 印度焖饭, ingredients: { chicken-raw: 500, rice-white-dry: 300, water: 500, yogurt-plain: 100, onion: 300, vegetable-oil: 46, ghee: 30, milk-whole: 30, ginger: 15, garlic: 18, mint: 20, cilantro: 20 }, yieldGrams: 1500 }
+
+- id: biryani-lamb
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb biryani, mutton biryani]
+    fr: [Biryani à l’agneau]
+    es: [Biryani de cordero]
+    de: [Lamm-Biryani]
+    zh-Hans: [印度羊肉香饭]
+    zh-Hant: [印度羊肉香飯]
+  servings: { plate: 380, cup: 196 }
+  recipe: { origin: fndds, reference: '27213010', ingredients: { lamb-cooked: 27.5, potato-boiled: 20.3, rice-white-cooked: 19.2, onion: 13.3, yogurt-low-fat: 5, chili-pepper: 2.7, water: 2.7, milk-whole: 5.5, cilantro: 1, tomato-paste: 1, butter: 0.8 }, yieldGrams: 100 }
+
+- id: biryani-vegetable
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Vegetable biryani, vegetable pulao, tahri]
+    fr: [Biryani aux légumes]
+    es: [Biryani de verduras]
+    de: [Gemüse-Biryani]
+    zh-Hans: [印度蔬菜香饭]
+    zh-Hant: [印度蔬菜香飯]
+  servings: { plate: 340, cup: 172 }
+  recipe: { origin: fndds, reference: '58160000', ingredients: { water: 46.1, rice-white-dry: 18, onion: 9.7, tomato: 8, potato: 4.9, peas-green: 4.7, carrot: 4.1, butter: 3.6 }, yieldGrams: 100 }
+
+- id: samosa
+  category: dishes
+  cuisine: indian
+  mealRole: smallDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Samosa, vegetable samosa]
+    fr: [Samoussa aux légumes, samoussa, samosa]
+    es: [Samosa]
+    de: [Samosa]
+    zh-Hans: [印度咖喱角, 咖喱饺, 咖喱角]
+    zh-Hant: [印度咖哩角, 咖哩餃, 咖喱角]
+  servings: { piece: 100, small: 25 }
+  recipe: { origin: fndds, reference: '58124500', ingredients: { wheat-flour: 35.5, potato-boiled: 35.5, yogurt-plain: 9.5, vegetable-oil: 11.9, butter: 3.5, peas-green: 3.5, salt: 0.7 }, yieldGrams: 100 }
+
+- id: pakora
+  category: dishes
+  cuisine: indian
+  mealRole: smallDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pakora, onion bhaji, bhaji]
+    fr: [Pakora, onion bhaji]
+    es: [Pakora, onion bhaji]
+    de: [Pakora, onion bhaji]
+    zh-Hans: [印度炸蔬菜, 印度炸洋葱饼]
+    zh-Hant: [印度炸蔬菜, 印度炸洋蔥餅]
+  servings: { portion: 96, piece: 12 }
+  recipe: { origin: project, ingredients: { chickpea-flour: 30, onion: 40, potato: 25, water: 22, vegetable-oil: 13 }, yieldGrams: 96 }
+
+- id: dosa
+  category: dishes
+  cuisine: indian
+  mealRole: breakfast
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Dosa, masala dosa]
+    fr: [Dosa, masala dosa]
+    es: [Dosa, masala dosa]
+    de: [Dosa, masala dosa]
+    zh-Hans: [印度米豆薄饼, 多莎饼]
+    zh-Hant: [印度米豆薄餅, 多莎餅]
+  servings: { medium: 80, small: 35 }
+  recipe: { origin: fndds, reference: '55702100', ingredients: { water: 46.6, rice-white-dry: 36.4, lentils-dry: 12.6, vegetable-oil: 3.8, salt: 0.8 }, yieldGrams: 100 }
+
+- id: paratha
+  category: bakery
+  cuisine: indian
+  mealRole: staple
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Paratha, aloo paratha, roti canai, roti prata]
+    fr: [Paratha, aloo paratha, roti canai]
+    es: [Paratha, aloo paratha, roti canai]
+    de: [Paratha, aloo paratha, roti canai]
+    zh-Hans: [印度飞饼, 印度煎饼, 印度甩饼]
+    zh-Hant: [印度煎餅, 印度甩餅]
+  servings: { piece: 70 }
+  recipe: { origin: project, ingredients: { wheat-flour-whole: 42, water: 26, ghee: 9 }, yieldGrams: 70 }
+
+- id: raita
+  category: dishes
+  cuisine: indian
+  mealRole: vegetable
+  preparation: ready
+  frequency: common
+  names:
+    en: [Raita, cucumber raita]
+    fr: [Raïta]
+    es: [Raita]
+    de: [Raita]
+    zh-Hans: [印度黄瓜酸奶, 印度黄瓜优格]
+    zh-Hant: [印度黃瓜優格]
+  servings: { smallBowl: 100, tablespoon: 15 }
+  recipe: { origin: project, ingredients: { yogurt-plain: 70, cucumber: 28, mint: 2 } }
+
+- id: gulab-jamun
+  category: sweets
+  cuisine: indian
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [Gulab jamun, pantua]
+    fr: [Gulab jamun]
+    es: [Gulab jamun]
+    de: [Gulab Jamun]
+    zh-Hans: [印度玫瑰奶球, 玫瑰甜球]
+    zh-Hant: [印度玫瑰奶球, 玫瑰甜球]
+  servings: { portion: 100, piece: 50 }
+  fructoseFlag: true
+  recipe: { origin: project, ingredients: { milk-powder: 10, wheat-flour: 3, ghee: 5, sugar: 18, water: 14 } }
+
+- id: rajma
+  category: dishes
+  cuisine: indian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Rajma (kidney bean curry)]
+    fr: [Rajma (curry de haricots rouges)]
+    es: [Rajma (curry de alubias rojas)]
+    de: [Rajma (Kidneybohnencurry)]
+    zh-Hans: [红腰豆咖喱]
+    zh-Hant: [紅腰豆咖哩]
+  servings: { cup: 240 }
+  recipe: { origin: project, ingredients: { kidney-beans-dry: 50, water: 120, tomato: 60, onion: 40, vegetable-oil: 9, curry-powder: 3 }, yieldGrams: 240 }
+
+- id: idli
+  category: dishes
+  cuisine: indian
+  mealRole: breakfast
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Idli]
+    fr: [Idli]
+    es: [Idli]
+    de: [Idli]
+    zh-Hans: [印度蒸米糕]
+    zh-Hant: [印度蒸米糕]
+  servings: { portion: 114, piece: 38 }
+  recipe: { origin: fndds, reference: '55702000', ingredients: { split-peas-cooked: 62.7, rice-glutinous-cooked: 55.7, salt: 0.6 }, yieldGrams: 100 }
+
+- id: sambar
+  category: soups
+  cuisine: indian
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Sambar]
+    fr: [Sambar]
+    es: [Sambar]
+    de: [Sambar]
+    zh-Hans: [南印酸豆蔬菜汤, 桑巴汤]
+    zh-Hant: [南印酸豆蔬菜湯, 桑巴湯]
+  servings: { cup: 248 }
+  recipe: { origin: fndds, reference: '41311020', ingredients: { lentils-cooked: 42.7, water: 40.9, tomato: 7.8, onion: 6.4, okra: 4.1, potato-boiled: 4, green-beans: 3.4, vegetable-oil: 2.4 }, yieldGrams: 100 }
+
+- id: kheer
+  category: sweets
+  cuisine: indian
+  mealRole: dessert
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Kheer (Indian rice pudding), firni, payasam]
+    fr: [Kheer (riz au lait indien), firni]
+    es: [Kheer (arroz con leche indio), firni]
+    de: [Kheer (indischer Milchreis), firni]
+    zh-Hans: [印度米布丁]
+    zh-Hant: [印度米布丁]
+  servings: { smallBowl: 130, cup: 260 }
+  recipe: { origin: fndds, reference: '13210450', ingredients: { milk-whole: 76.4, rice-white-dry: 11.8, sugar: 11.8, almonds: 0.7, pistachios: 0.4 }, yieldGrams: 100 }

@@ -1,0 +1,335 @@
+- id: bibimbap
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: everyday
+  names:
+    en: [Bibimbap, dolsot bibimbap, Korean rice bowl]
+    fr: [Bibimbap]
+    es: [Bibimbap]
+    de: [Bibimbap]
+    zh-Hans: [韩式拌饭, 石锅拌饭, 拌饭]
+    zh-Hant: [韓式拌飯, 石鍋拌飯, 拌飯]
+  servings: { bowl: 480, cup: 162 }
+  recipe: { origin: howToCook, reference: 韩式拌饭, ingredients: { rice-white-cooked: 400, egg: 50, beef-raw: 60, mung-bean-sprouts: 80, mushrooms: 50, carrot: 30, zucchini: 50, gochujang: 28, lemon-lime-soda: 20, sesame-seeds: 10, sesame-oil: 18, soy-sauce: 15 }, yieldGrams: 750 }
+
+- id: bulgogi
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Bulgogi, Korean barbecue beef, Korean BBQ]
+    fr: [Bulgogi, barbecue coréen]
+    es: [Bulgogi, barbacoa coreana]
+    de: [Bulgogi, koreanisches Feuerfleisch]
+    zh-Hans: [韩式烤牛肉, 韩式烤肉, 铜盘烤肉, 韩烧]
+    zh-Hant: [韓式烤牛肉, 韓式烤肉, 銅盤烤肉, 韓燒]
+  servings: { portion: 190 }
+  recipe: { origin: project, ingredients: { beef-raw: 180, onion: 35, soy-sauce: 16, asian-pear: 15, sugar: 7, sesame-oil: 5 }, yieldGrams: 190 }
+
+- id: galbi
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Galbi (Korean short ribs), kalbi, galbi-jjim]
+    fr: [Galbi (côtes de bœuf coréennes), kalbi]
+    es: [Galbi (costillas coreanas), kalbi]
+    de: [Galbi (koreanische Rinderrippe), kalbi]
+    zh-Hans: [韩式牛小排, 韩式炖牛排骨, 韩式牛肋骨]
+    zh-Hant: [韓式牛小排, 韓式燉牛排骨, 韓式牛肋骨]
+  servings: { portion: 180 }
+  recipe: { origin: project, ingredients: { beef-ribs-cooked: 140, soy-sauce: 15, asian-pear: 13, sugar: 8, sesame-oil: 4 } }
+
+- id: samgyeopsal
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Korean pork belly wraps, samgyeopsal, bossam]
+    fr: [Poitrine de porc à la coréenne, samgyeopsal, bossam]
+    es: [Panceta a la coreana, samgyeopsal, bossam]
+    de: [Koreanischer Schweinebauch, samgyeopsal, bossam]
+    zh-Hans: [韩式烤五花肉, 菜包肉, 生菜包肉]
+    zh-Hant: [韓式烤五花肉, 菜包肉, 生菜包肉]
+  servings: { portion: 200 }
+  recipe: { origin: project, ingredients: { pork-belly-cooked: 140, lettuce: 40, soybean-paste: 15, garlic: 5 } }
+
+- id: fried-chicken-korean
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Korean fried chicken, yangnyeom chicken, dakgangjeong]
+    fr: [Poulet frit coréen, yangnyeom chicken]
+    es: [Pollo frito coreano, yangnyeom chicken]
+    de: [Koreanisches Backhähnchen, yangnyeom chicken]
+    zh-Hans: [韩式炸鸡, 洋酿炸鸡, 韩国炸鸡]
+    zh-Hant: [韓式炸雞, 洋釀炸雞, 韓國炸雞]
+  servings: { portion: 200, piece: 40 }
+  recipe: { origin: project, ingredients: { chicken-raw: 200, potato-starch: 22, vegetable-oil: 20, gochujang: 12, syrup: 15, soy-sauce: 6 }, yieldGrams: 200 }
+
+- id: dak-galbi
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Dak-galbi (spicy stir-fried chicken), dak-bokkeum-tang]
+    fr: [Dak-galbi (poulet épicé)]
+    es: [Dak-galbi (pollo picante)]
+    de: [Dak-galbi (scharfe Hähnchenpfanne)]
+    zh-Hans: [春川辣炒鸡, 韩式辣炒鸡, 春川炒鸡排]
+    zh-Hant: [春川辣炒雞, 韓式辣炒雞, 春川炒雞排]
+  servings: { portion: 310 }
+  recipe: { origin: project, ingredients: { chicken-raw: 180, cabbage: 90, sweet-potato: 45, onion: 30, gochujang: 25, soy-sauce: 8, vegetable-oil: 10 }, yieldGrams: 310 }
+
+- id: pork-spicy-korean
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Korean spicy pork, jeyuk bokkeum, kimchi pork]
+    fr: [Porc épicé coréen, jeyuk bokkeum]
+    es: [Cerdo picante coreano, jeyuk bokkeum]
+    de: [Scharfes koreanisches Schweinefleisch, jeyuk bokkeum]
+    zh-Hans: [韩式辣炒猪肉, 泡菜猪肉, 泡菜炒肉]
+    zh-Hant: [韓式辣炒豬肉, 泡菜豬肉, 泡菜炒肉]
+  servings: { portion: 210 }
+  recipe: { origin: project, ingredients: { pork-raw: 160, kimchi: 45, onion: 35, gochujang: 18, soy-sauce: 6, vegetable-oil: 7 }, yieldGrams: 210 }
+
+- id: kimchi-jjigae
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Kimchi stew, kimchi-jjigae, jjigae]
+    fr: [Ragoût de kimchi, kimchi-jjigae]
+    es: [Guiso de kimchi, kimchi-jjigae]
+    de: [Kimchi-Eintopf, kimchi-jjigae]
+    zh-Hans: [泡菜锅, 韩式泡菜锅, 泡菜汤]
+    zh-Hant: [泡菜鍋, 韓式泡菜鍋, 泡菜湯]
+  servings: { bowl: 450 }
+  recipe: { origin: project, ingredients: { kimchi: 110, pork-cooked: 50, tofu: 70, pork-broth: 200, onion: 15, gochujang: 5 } }
+
+- id: sundubu-jjigae
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Korean soft tofu stew, sundubu-jjigae]
+    fr: [Ragoût coréen de tofu soyeux, sundubu-jjigae]
+    es: [Guiso coreano de tofu suave, sundubu-jjigae]
+    de: [Koreanischer Seidentofu-Eintopf, sundubu-jjigae]
+    zh-Hans: [韩式豆腐锅, 嫩豆腐锅, 海鲜豆腐锅, 韩式嫩豆腐汤]
+    zh-Hant: [韓式豆腐鍋, 嫩豆腐鍋, 海鮮豆腐鍋, 韓式嫩豆腐湯]
+  servings: { bowl: 450 }
+  recipe: { origin: project, ingredients: { tofu: 180, clams-raw: 25, shrimp-raw: 25, egg: 50, fish-broth: 150, onion: 20, chili-powder: 4, sesame-oil: 6 }, yieldGrams: 450 }
+
+- id: doenjang-jjigae
+  category: soups
+  cuisine: korean
+  mealRole: soup
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Soybean paste stew, doenjang-jjigae]
+    fr: [Ragoût à la pâte de soja, doenjang-jjigae]
+    es: [Guiso de pasta de soja, doenjang-jjigae]
+    de: [Sojapasten-Eintopf, doenjang-jjigae]
+    zh-Hans: [大酱汤, 韩式大酱汤, 大酱锅]
+    zh-Hant: [大醬湯, 韓式大醬湯, 大醬鍋]
+  servings: { bowl: 350 }
+  recipe: { origin: project, ingredients: { fish-broth: 200, soybean-paste: 25, tofu: 60, zucchini: 35, potato: 30 } }
+
+- id: budae-jjigae
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Army stew, budae jjigae]
+    fr: [Ragoût militaire coréen, budae jjigae]
+    es: [Guiso militar coreano, budae jjigae]
+    de: [Koreanischer Armee-Eintopf, budae jjigae]
+    zh-Hans: [部队锅, 部队火锅]
+    zh-Hant: [部隊鍋, 部隊火鍋]
+  servings: { bowl: 550 }
+  recipe: { origin: project, ingredients: { luncheon-meat: 55, frankfurter: 45, kimchi: 55, tofu: 45, instant-noodles-dry: 45, pork-broth: 270, gochujang: 15, cheese-processed: 20 } }
+
+- id: tteokbokki
+  category: dishes
+  cuisine: korean
+  mealRole: smallDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Tteokbokki (spicy rice cakes), topokki]
+    fr: [Tteokbokki, topokki]
+    es: [Tteokbokki, topokki]
+    de: [Tteokbokki, topokki]
+    zh-Hans: [辣炒年糕, 韩式炒年糕, 韩式年糕]
+    zh-Hant: [辣炒年糕, 韓式炒年糕, 韓式年糕]
+  servings: { portion: 250 }
+  recipe: { origin: project, ingredients: { rice-flour: 90, water: 90, satsuma-age: 35, gochujang: 22, sugar: 8, spring-onion: 5 } }
+
+- id: gimbap
+  category: dishes
+  cuisine: korean
+  mealRole: handheld
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Gimbap, kimbap]
+    fr: [Gimbap, kimbap]
+    es: [Gimbap, kimbap]
+    de: [Gimbap, kimbap]
+    zh-Hans: [紫菜包饭, 韩式饭卷, 海苔饭卷, 紫菜饭卷]
+    zh-Hant: [韓式飯捲, 紫菜包飯, 海苔飯捲, 紫菜飯卷]
+  servings: { portion: 250, piece: 25 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 155, egg: 25, ham: 20, pickled-radish: 17, carrot: 14, spinach-cooked: 13, nori: 3, sesame-oil: 3 } }
+
+- id: japchae
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Japchae, Korean glass noodles]
+    fr: [Japchae]
+    es: [Japchae]
+    de: [Japchae]
+    zh-Hans: [韩式炒杂菜, 韩式杂菜, 韩式炒冬粉, 杂菜冬粉, 韩式炒粉丝]
+    zh-Hant: [韓式雜菜, 韓式炒冬粉, 雜菜冬粉, 韓式炒粉絲]
+  servings: { plate: 250 }
+  recipe: { origin: project, ingredients: { glass-noodles-cooked: 150, beef-cooked: 25, spinach-cooked: 22, carrot: 18, shiitake: 15, soy-sauce: 12, sesame-oil: 8 } }
+
+- id: kimchi-fried-rice
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Kimchi fried rice, kimchi bokkeumbap]
+    fr: [Riz sauté au kimchi, kimchi bokkeumbap]
+    es: [Arroz frito con kimchi, kimchi bokkeumbap]
+    de: [Gebratener Kimchi-Reis, kimchi bokkeumbap]
+    zh-Hans: [泡菜炒饭, 辣白菜炒饭, 韩式泡菜炒饭]
+    zh-Hant: [泡菜炒飯, 韓式泡菜炒飯]
+  servings: { plate: 370 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 230, kimchi: 80, egg: 50, pork-raw: 30, gochujang: 8, vegetable-oil: 12 }, yieldGrams: 370 }
+
+- id: pajeon-seafood
+  category: dishes
+  cuisine: korean
+  mealRole: smallDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Korean seafood pancake, pajeon, haemul pajeon]
+    fr: [Galette coréenne aux fruits de mer, pajeon]
+    es: [Tortita coreana de marisco, pajeon]
+    de: [Koreanischer Meeresfrüchte-Pfannkuchen, pajeon]
+    zh-Hans: [海鲜煎饼, 韩式海鲜煎饼, 韩式煎饼, 海鲜葱饼]
+    zh-Hant: [海鮮煎餅, 韓式海鮮煎餅, 韓式煎餅, 海鮮蔥餅]
+  servings: { half: 160, slice: 40 }
+  recipe: { origin: project, ingredients: { wheat-flour: 80, water: 90, egg: 50, spring-onion: 60, squid-raw: 50, shrimp-raw: 40, vegetable-oil: 22 }, yieldGrams: 320 }
+
+- id: naengmyeon
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Naengmyeon (Korean cold noodles), mak-guksu]
+    fr: [Naengmyeon (nouilles froides)]
+    es: [Naengmyeon (fideos fríos)]
+    de: [Naengmyeon (kalte Nudeln)]
+    zh-Hans: [朝鲜冷面, 冷面, 延吉冷面, 韩式冷面, 水冷面, 韩式凉面]
+    zh-Hant: [韓式冷麵, 水冷麵, 韓式涼麵]
+  servings: { bowl: 600 }
+  recipe: { origin: project, ingredients: { soba-cooked: 220, beef-broth: 200, water: 80, beef-cooked: 20, egg-boiled: 25, cucumber: 25, pickled-radish: 20, vinegar: 10 } }
+
+- id: samgyetang
+  category: dishes
+  cuisine: korean
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Ginseng chicken soup, samgye-tang, samgyetang]
+    fr: [Soupe de poulet au ginseng, samgye-tang]
+    es: [Sopa de pollo con ginseng, samgye-tang]
+    de: [Ginseng-Hühnersuppe, samgye-tang]
+    zh-Hans: [参鸡汤, 人参鸡汤, 人参鸡]
+    zh-Hant: [人參雞湯, 蔘雞湯, 人蔘雞]
+  servings: { bowl: 650, half: 325 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 210, rice-glutinous-cooked: 80, chicken-broth: 345, garlic: 10, jujube-dried: 5 } }
+
+- id: kimchi-pancake
+  category: dishes
+  cuisine: korean
+  mealRole: smallDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Kimchi pancake, kimchijeon, kimchi-buchimgae]
+    fr: [Galette au kimchi, kimchijeon]
+    es: [Tortita de kimchi, kimchijeon]
+    de: [Kimchi-Pfannkuchen, kimchijeon]
+    zh-Hans: [泡菜煎饼, 泡菜饼]
+    zh-Hant: [泡菜煎餅, 泡菜餅]
+  servings: { half: 130, slice: 35 }
+  recipe: { origin: project, ingredients: { wheat-flour: 80, water: 80, kimchi: 130, vegetable-oil: 20 }, yieldGrams: 260 }
+
+- id: seolleongtang
+  category: soups
+  cuisine: korean
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Korean beef bone soup, seolleongtang, galbi-tang, gomtang]
+    fr: [Soupe coréenne à l’os de bœuf, seolleongtang, galbi-tang]
+    es: [Sopa coreana de hueso de res, seolleongtang, galbi-tang]
+    de: [Koreanische Rinderknochensuppe, seolleongtang, galbi-tang]
+    zh-Hans: [雪浓汤, 韩式牛骨汤, 韩式牛排骨汤]
+    zh-Hant: [雪濃湯, 韓式牛骨湯, 韓式牛排骨湯]
+  servings: { bowl: 500 }
+  recipe: { origin: project, ingredients: { beef-broth: 400, beef-cooked: 60, wheat-noodles-cooked: 30, spring-onion: 10 } }
+
+- id: miyeok-guk
+  category: soups
+  cuisine: korean
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Korean seaweed soup, miyeok-guk]
+    fr: [Soupe coréenne aux algues, miyeok-guk]
+    es: [Sopa coreana de algas, miyeok-guk]
+    de: [Koreanische Algensuppe, miyeok-guk]
+    zh-Hans: [韩式海带汤, 韩式海带芽汤]
+    zh-Hant: [韓式海帶湯, 韓式海帶芽湯]
+  servings: { bowl: 300 }
+  recipe: { origin: project, ingredients: { beef-broth: 140, water: 90, wakame-soaked: 42, beef-cooked: 20, soy-sauce: 5, sesame-oil: 3 } }
