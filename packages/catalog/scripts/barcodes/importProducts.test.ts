@@ -44,7 +44,7 @@ it('reads a quotation mark in a tab-separated export as text', async () => {
   expect(await importNames(content)).toEqual(['"Best oats', 'Rice']);
 });
 
-it.each(['96385075,Oats,oats', '96385074,,oats', '96385074,Oats,'])(
+it.each(['9.64E+7,Oats,oats', '96385074,,oats', '96385074,Oats,'])(
   'skips the incomplete or invalid row "%s"',
   async (row) => {
     expect(await importNames(SODA_CSV + row)).toEqual(['Soda pétillant']);

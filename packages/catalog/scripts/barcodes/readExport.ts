@@ -69,6 +69,7 @@ export async function readExport(
   await new Promise((resolve, reject) => {
     Papa.parse<string[]>(input, {
       delimiter,
+      newline: '\n',
       // The tab-separated export does not quote its fields, so a quotation mark is ordinary text.
       fastMode: delimiter === '\t',
       step: ({ data, errors: [error] }) => {

@@ -26,9 +26,13 @@ describe.each([
   });
 });
 
-it.each(['', '0', '012345678906', 'https://example.com', '1.23457E+11', '12345678901231'])(
+it.each(['', '0', 'https://example.com', '1.23457E+11', '12345678901231'])(
   'lists no code for "%s"',
   (code) => {
     expect(listEquivalentCodes(code)).toEqual([]);
   },
 );
+
+it('does not expand an EAN-8 code that starts with 0', () => {
+  expect(listEquivalentCodes('04252610')).toEqual(['0000004252610']);
+});

@@ -15,7 +15,7 @@ function padToEan13(code: string): string | undefined {
 
 /**
  * UPC-E omits a run of zeros from a UPC-A number; its sixth data digit tells which run.
- * Both patterns are over 13-digit codes, and the first rule that matches applies.
+ * A conversion maps one 13-digit code to another, and the first that matches applies.
  */
 type Conversion = [pattern: RegExp, replacement: string];
 
@@ -44,15 +44,14 @@ function compressUpcA(code: string): string | undefined {
 
 /**
  * Lists the 13-digit codes under which the product with an EAN-13, EAN-8, UPC-A or UPC-E `code` can
- * be recorded, starting with `code` itself. Returns no codes if its check digit is wrong.
+ * be recorded, starting with `code` itself. Returns no codes for any other text.
  */
 export function listEquivalentCodes(code: string): string[] {
   const paddedCode = padToEan13(code);
   if (paddedCode === undefined) return [];
-  // The check digit of a UPC-E code is that of its expansion.
+  // Only the check digit tells UPC-E from EAN-8: a UPC-E code has that of its expansion.
   const upcA = expandUpcE(paddedCode);
   if (upcA !== undefined && hasValidCheckDigit(upcA)) return [paddedCode, upcA];
-  if (!hasValidCheckDigit(paddedCode)) return [];
   const isEan8 = paddedCode.startsWith('00000');
   const upcE = isEan8 ? undefined : compressUpcA(paddedCode);
   return upcE === undefined ? [paddedCode] : [paddedCode, upcE];

@@ -4,7 +4,7 @@ import { findTableProduct, type BarcodeTable, type Product } from './barcodeTabl
 export type { Product };
 
 function loadBarcodeTable(): BarcodeTable {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at launch.
+  // An import statement would load the table at app launch.
   return require('./data/products.json');
 }
 

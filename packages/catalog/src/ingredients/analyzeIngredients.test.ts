@@ -21,6 +21,8 @@ describe('main ingredients', () => {
     ['skips the source of a fat', 'potatoes, duck fat, salt', 'safe'],
     ['skips the source of a flavouring', 'potatoes, oil, chicken flavour', 'safe'],
     ['counts meat beside its fat', 'viande et gras de porc, sel', 'moderate'],
+    ['skips the bird that laid an egg', 'œufs de poules', 'safe'],
+    ['skips tea leaves', 'green tea leaves', 'safe'],
     ['counts a fish in oil', 'tuna in sunflower oil', 'moderate'],
     ['splits German compounds', 'Makrelenfiletstücke, Trinkwasser', 'high'],
   ])('%s: "%s" is %s', (_rule, text, expectedVerdict) => {
@@ -63,6 +65,9 @@ describe('drinks', () => {
   it.each([
     ['hops, rice, barley malt', '', 'high'],
     ['Wasser, Gerstenmalz, Hopfenextrakt', 'Pils alkoholfrei', 'safe'],
+    ['water, barley, hops', 'Lager 0.0', 'safe'],
+    ['water, barley, hops. Fat 0.0', '', 'high'],
+    ['grapes, sulphites. 12,5% vol', '', 'moderate'],
     ['grapes, sulphites', 'Red wine', 'moderate'],
     ['water, alcohol, juniper', 'Dry gin', 'high'],
     ['flour, water, beer, salt', 'Beer bread', 'safe'],

@@ -68,7 +68,8 @@ export function findAlcoholicDrinks(label: DrinkLabel): AlcoholicDrink[] {
   const isAlcoholFree = [label.productName.text, label.text].some((text) =>
     getPatterns().alcoholFree.test(normalizeText(text)),
   );
-  return isAlcoholFree ? [] : drinks;
+  const isZeroPercent = /\b0[.,]0\b|(^| )0 ?%/.test(label.productName.text);
+  return isAlcoholFree || isZeroPercent ? [] : drinks;
 }
 
 /** A juice can list only its fruit, so that nothing but the product name shows it to be a juice. */

@@ -50,6 +50,7 @@ it.each([
   'rum flavouring',
   'Bourbon vanilla',
   'Schwein',
+  'gibier',
   '酒石酸',
   'oligofructose',
   '低聚果糖',
@@ -57,6 +58,7 @@ it.each([
   'red kidney beans',
   '牛肝菌',
   'oyster mushrooms',
+  'pleurotes en huître',
   'semoule',
 ])('finds no flag in "%s"', (text) => {
   expect(findIngredientFlags(normalizeText(text))).toEqual([]);

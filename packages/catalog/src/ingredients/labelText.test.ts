@@ -7,6 +7,7 @@ it.each([
   'Oats. No artificial colors, honey or fructose syrup.',
   'Avoine. Peut contenir des traces de crustacés, miel.',
   "Avoine* issue de l'agriculture biologique",
+  '<span class="allergen">Oats</span>&nbsp;',
   'Avena. Puede contener moluscos.',
   '_Hafer_. Kann Spuren von Krebstieren enthalten.',
   '配料：燕麦。可能含有虾、蟹。',
@@ -50,4 +51,13 @@ it('does not read "contains 2% or less of" as an allergen summary', () => {
 
 it('uses the list in a supported language on a multilingual label', () => {
   expect(analyzeIngredients('Ingredienti: farro spezzato. Zutaten: Dinkel.').verdict).toBe('safe');
+});
+
+it.each([
+  'trace minerals',
+  'tomatoes packed in juice',
+  'avena libre de gluten',
+  'rice product of Peru',
+])('keeps the ingredients after "%s"', (text) => {
+  expect(analyzeIngredients(`${text}, anchovies`).flags).toEqual(['anchovyOrSardine']);
 });

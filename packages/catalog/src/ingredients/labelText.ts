@@ -1,10 +1,10 @@
 import { createLazyValue } from './createLazyValue';
 import {
-  ALLERGEN_SUMMARY_VERBS,
   INGREDIENT_HEADINGS,
   INGREDIENT_NOTES,
   MINOR_INGREDIENT_MARKERS,
   NEGATIONS,
+  SENTENCE_STATEMENTS,
   STATEMENTS,
   TRAILING_SECTIONS,
 } from './data/labelPatterns';
@@ -25,13 +25,13 @@ function joinSources(sources: string[]): string {
 
 const getPatterns = createLazyValue(() => {
   const heading = joinSources(INGREDIENT_HEADINGS);
-  const allergenVerb = joinSources(ALLERGEN_SUMMARY_VERBS);
+  const sentenceStart = joinSources(SENTENCE_STATEMENTS);
   return {
     heading: new RegExp(`(?<![*养養]|\\* )${heading} ?[:;]|^ ?${heading}(?: |$)(?!issu|in )`, 'im'),
     unpunctuatedHeading: new RegExp(`^[^,*]{0,200}?${heading}[. ](?!issu|in |from|agri|d)`, 'i'),
     trailingSection: new RegExp(`${joinSources(TRAILING_SECTIONS)}.*`, 'i'),
     statement: new RegExp(joinSources(STATEMENTS) + SENTENCE_REST, 'gi'),
-    allergenSummary: new RegExp(`[.。][ *(]*${allergenVerb}(?! al[ck]o)${SENTENCE_REST}`, 'gi'),
+    sentenceStatement: new RegExp(`[.。][ *(]*${sentenceStart}${SENTENCE_REST}`, 'gi'),
     note: new RegExp(`${joinSources(INGREDIENT_NOTES)}[^,;.:、()\\d]*`, 'gi'),
     minorMarker: new RegExp(`${joinSources(MINOR_INGREDIENT_MARKERS)} ?:?`, 'gi'),
     negation: new RegExp(`${joinSources(NEGATIONS)}.*`, 'i'),
@@ -43,7 +43,7 @@ function normalizeTypography(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/_([^_]*)_/g, '$1')
-    .replace(/&[a-z]{2,6};/g, ' ')
+    .replace(/&[a-z]{2,6};|<\/?(?:span|strong|em|br|[bipu])\b[^<>]{0,40}>/g, ' ')
     .replace(/[[{【〔]/g, '(')
     .replace(/[\]}】〕]/g, ')')
     .replace(/(?:[^\S\n]|_)+/g, ' ')
@@ -59,13 +59,13 @@ function joinLines(text: string): string {
 }
 
 function removeStatements(text: string): string {
-  const { trailingSection, minorMarker, allergenSummary, statement, note } = getPatterns();
+  const { trailingSection, minorMarker, sentenceStatement, statement, note } = getPatterns();
   return (
     text
       .replace(trailingSection, '')
       // The parser reads a bare percentage as the upper limit of the ingredients after it.
       .replace(minorMarker, ', 2%, ')
-      .replace(allergenSummary, '.')
+      .replace(sentenceStatement, '.')
       .replace(statement, '')
       .replace(note, '')
   );

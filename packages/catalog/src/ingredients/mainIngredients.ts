@@ -8,11 +8,15 @@ const MIN_MAJOR_PERCENT = 20;
 /** A shorter bracket can be an allergen or origin note instead of a composition. */
 const MIN_COMPOSITION_LENGTH = 3;
 
+function isBread(list: MatchedIngredient[]): boolean {
+  const isDough = list[0]?.foods[0]?.category === 'grains' && list[1]?.foods[0]?.id === 'water';
+  return isDough || list.some((ingredient) => hasFood(ingredient, YEAST_IDS));
+}
+
 function isSavory(list: MatchedIngredient[]): boolean {
   const baseFoods = list[0]?.foods.slice(0, 1) ?? [];
-  const isBread = list.some((ingredient) => hasFood(ingredient, YEAST_IDS));
   return (
-    isBread ||
+    isBread(list) ||
     baseFoods.some(
       (food) => isMeatOrFish(food) || ['vegetables', 'legumes'].includes(food.category),
     )

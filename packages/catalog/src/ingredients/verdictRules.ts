@@ -44,7 +44,9 @@ function toCause(
 /** Yeast has its own rule. Herbs never count; stock powder counts if it is the product itself. */
 function isPurineSource(food: Food, isFirst: boolean): boolean {
   if (YEAST_IDS.includes(food.id) || SAVORY_YEAST_IDS.includes(food.id)) return false;
-  return food.mealRole !== 'seasoning' || (isFirst && food.category !== 'vegetables');
+  return (
+    food.mealRole !== 'seasoning' || (isFirst && ['condiments', 'fish'].includes(food.category))
+  );
 }
 
 function applyPurineRule(mainIngredients: MatchedIngredient[]): Finding[] {

@@ -6,8 +6,10 @@ export const CONNECTOR_TERMS = `
 
 /** Words that select the dried form of a food, if the catalog has one. */
 export const DRIED_TERMS = `
-  dried, sundried, dehydrated, séché, séchée, déshydraté, déshydratée, lyophilisé, lyophilisée, deshidratado,
-  deshidratada, seco, seca, getrocknet, getrockneter, gefriergetrocknet, sonnengetrocknet, 干, 乾, 脱水, 脫水
+  dried, sundried, dehydrated, séché, séchée, déshydraté, déshydratée,
+  lyophilisé, lyophilisée, deshidratado,
+  deshidratada, seco, seca, getrocknet, getrockneter, gefriergetrocknet,
+  sonnengetrocknet, 干, 乾, 脱水, 脫水
 `;
 
 export const JUICE_TERMS = 'juice, nectar, jus, moût, zumo, jugo, mosto, Saft, Nektar, 汁';
@@ -25,7 +27,7 @@ export const DESCRIPTOR_TERMS = `
   roasted, toasted, dry, cooked, precooked, baked, fried, grilled, steamed, boiled, parboiled,
   blanched, smoked, cured, fermented, sprouted, malted, puffed, rolled, milled, ground, stone, cracked,
   crushed, chopped, diced, sliced, cut, shredded, grated, minced, peeled, pitted, shelled, hulled,
-  frozen, prepared, processed, reconstituted, rehydrated, concentrated, concentrate, evaporated,
+  frozen, packed, prepared, processed, reconstituted, rehydrated, concentrated, concentrate, evaporated,
   condensed, distilled, brewed, instant, powder, powdered, paste, puree, pulp, extract, solids, flakes,
   pieces, halves, chunks, cubes, granules, kernel, seed, leaf, leaves, root, peel, florets, meal,
   protein, isolate, fillet, blend, mix, mixed, mixture, base, preparation, filling, topping, coating,
@@ -64,7 +66,10 @@ export const DESCRIPTOR_TERMS = `
   molido, pelado, pelada, triturado, concentrado, carbonatada, yodada, polvo, pulpa, extracto, copos,
   semilla, grano, trozos, proteína, mezcla, relleno, cobertura, preparado, masa, partir, caña, marina,
   blanco, blanca, negro, negra, rojo, roja, verde, duro, moreno, dulce, contiene, origen,
-  alto oleico, crudo, laminada, mínimo, parcialmente, producto, vaporizado, oveja,
+  alto oleico, crudo, laminada, mínimo, parcialmente, producto, vaporizado, oveja, asado, asada,
+  biológico, campero, confitado, confitada, cruda, dorado, eco, fino, fortificada, inflado, inflada,
+  laminado, nixtamalizado, nixtamalizada, picado, picada, plana, precocido, precocida, raíz, redondo,
+  redonda, rehidratado, rehidratada, repelada, salado, salada, seleccionado, tiras, troceada,
   aus, von, enthält, kontrolliert, biologisch, biologischer, biologischem, Anbau, Landwirtschaft,
   natürlich, natürlicher, frisch, roh, ganz, voll, Vollkorn, Korn, nativ, raffiniert, modifiziert,
   pasteurisiert, entrahmt, fettarm, mager, jodiert, Jod, geröstet, gekocht, gegart, blanchiert,
@@ -75,8 +80,12 @@ export const DESCRIPTOR_TERMS = `
   weich, doppelt, einfach, zweifach, dreifach, konzentrierter, flüssig, geölt, gepufft, gereift,
   gegrillt, entsteint, zerkleinert, ungeschält, ungeschwefelt, glutenfrei, Körner, Langkorn, Scheibe,
   Würfel, Granulat, Blüte, Tafel, Kuh, Schaf, zartbitter,
-  食用, 食品, 用, 饮用, 飲用, 生活, 纯净, 純淨, 纯, 純, 天然, 有机, 有機, 非转基因, 非基因改造, 非基改, 精炼,
-  精煉, 精制, 精製, 精选, 精選, 优质, 優質, 新鲜, 新鮮, 鲜, 鮮, 生, 熟, 全脂, 脱脂, 脫脂, 浓缩, 濃縮, 还原,
-  還原, 酿造, 釀造, 氢化, 氫化, 植物, 复合, 複合, 调味, 調味, 提取, 萃取, 抽出, 物, 液, 粉, 粒, 片, 仁, 泥,
-  酱, 醬, 馅, 餡, 包, 制品, 製品, 蛋白, 白, 黑, 红, 紅, 黄, 黃
+  食用, 食品, 用, 饮用, 飲用, 生活, 纯净, 純淨, 纯, 純, 天然, 有机, 有機,
+  非转基因, 非基因改造, 非基改, 精炼,
+  精煉, 精制, 精製, 精选, 精選, 优质, 優質, 新鲜, 新鮮, 鲜, 鮮, 生, 熟, 全脂,
+  脱脂, 脫脂, 浓缩, 濃縮, 还原,
+  還原, 酿造, 釀造, 氢化, 氫化, 植物, 复合, 複合, 调味, 調味, 提取, 萃取, 抽出,
+  物, 液, 粉, 粒, 片, 仁, 泥,
+  酱, 醬, 馅, 餡, 包, 制品, 製品, 蛋白, 碎, 块, 塊, 颗粒, 顆粒, 发酵, 發酵,
+  全麦, 全麥, 白, 黑, 红, 紅, 黄, 黃
 `;

@@ -20,7 +20,7 @@ export const ALCOHOL_PATTERNS = {
   other: [
     '\\b(alcohol|alcools?|eth?anol|liqueurs?|licor(es)?|amaretto|cointreau|grand marnier)\\b',
     '\\b(triple sec|sake|mirin|cidre|sidra|(?<!apple )cider|mead|hydromel)\\b|alkohol\\b|likor',
-    '酒|乙醇|味[醂霖淋]',
+    '\\b(?<!\\b0 )[1-9]\\d?( \\d)? (vol|abv)\\b|酒|乙醇|味[醂霖淋]',
   ],
 };
 
@@ -29,7 +29,7 @@ export const FLAG_PATTERNS = {
     'fru[ck]tos[ae]|fruchtzucker|levulos[ae]|isoglu[ck]os[ae]|\\bhfcs\\b|果糖|果葡|[异異]構?构?化糖',
   ],
   fructoseRichSweetener: [
-    '\\b(honey|miels?|mieles)\\b|honig|agave|golden syrup|dicksaft|蜂蜜|蜂糖|[龙龍]眼蜜|花蜜|[龙龍]舌[兰蘭]',
+    '\\b(honeys?|miels?|mieles)\\b|honig|agave|golden syrup|dicksaft|蜂蜜|蜂糖|[龙龍]眼蜜|花蜜|[龙龍]舌[兰蘭]',
     '\\binvert(ed|is?|idos?|ida)?\\b|invertzucker|invertiert|[转轉]化(液)?糖',
   ],
   yeastExtract: [
@@ -64,7 +64,7 @@ export const FLAG_PATTERNS = {
     '[虾蝦蟹蚝蠔蚵蛤蚬蜆蛏蟶鱿魷]|牡[蛎蠣]|[扇干乾贻貽][贝貝]|[瑶瑤]柱|[鲍鮑墨章][鱼魚]|花枝|甲[壳殼]|[贝貝][类類]|螺肉',
   ],
   nucleotideAdditive: [
-    'inosinat|guan[iy]lat|inosini[cq]|guan[iy]li[cq]|inosinsaure|guanylsaure|ribonu[ck]leotid|ribotide',
+    'inosine|guanosine|inosinat|guan[iy]lat|inosini[cq]|guan[iy]li[cq]|inosinsaure|guanylsaure|ribonu[ck]leotid|ribotide',
     '\\b(e|ins) ?6(2[6-9]|3[0-5])\\b|^6(27|31|35)$|^i g$|核[苷甘]酸|肌[苷甘]酸|[鸟鳥][苷甘]酸|嘌呤核[苷甘]|核[苷甘]磷酸',
   ],
 };
@@ -76,17 +76,20 @@ export const FALSE_FLAG_PATTERNS = [
   '\\b(aromes?|aromas?|saveur|sabor|(?<!de )gout)( naturels?| natural(es)?)?( de| d| a)? (?!e ?\\d|guan|inos)\\w+',
   '.{1,3}(香精|香料)',
   // Vinegars
-  '(sherry )?(wine|cider|sherry|champagne|alcohol|beer) vinegar|(branntwein|wein|sherry|alkohol) ?essig',
-  '(vinaigres?|vinagres?)( \\w+)? (de|d) (vino? de )?\\w+',
+  '(sherry )?(wine|cider|sherry|champagne|brandy|alcohol|beer) vinegar',
+  '(wein )?(branntwein|wein|sherry|alkohol) ?ess?ig',
+  '(vinaigres?|vinagres?)( \\w+)? (de|d) (vino? de )?\\w+( blanc| rouge)?( et (de vin|d alcool))?',
   // Not alcohol
   '(root|ginger|birch) (beer|ale)|(sugar|benzyl|cetyl|polyvinyl) alcohol|alcool benzylique',
   '(beer|ale|wine) yeast|levures? (\\w+ )?de biere|levadura de cerveza|(liqueur|licor) de (cacao|chocolate?)',
   '(alcohol free|non alcoholic|dealcoholi[sz]ed|alkoholfreie?[nrs]?)( \\w+)?|\\b\\w+ desalcoolisee?',
+  '\\b(gibier|morbier|sorbier|caroubier|jujubier)\\b',
   '酒石|酒花|啤酒(花|酵母)|酒精?醋|[酿釀]酒酵母',
   // Not fructose or honey
   'oligo ?fru[ck]tos[ae]|honigmelone|melon miel|honey ?(dew|bush)|miel de (cana|maple|arce|maiz)|(低聚|寡|聚|水)果糖',
   // Not an organ or shellfish
-  '(red|white) kidney|kidney ?(bean|bohne)|haricots? (rouges? )?kidney|langues? (de chat|d oiseau)|kleber',
+  '(red|white) kidney|kidney ?(and \\w+ )?(bean|bohne)|haricots? (rouges? )?kidney|langues? (de chat|d oiseau)|kleber',
+  'pleurotes? (en )?(forme d )?huitre|tomates? coeur de boeuf',
   'oyster (mushroom|cracker)|king oyster|crab ?apple|austern ?(pilz|seitling)|muschelnudel',
   '牛肝菌|羊肚菌|蟹味菇|[蚝蠔]菇|素[蚝蠔]油|[虾蝦](青|[红紅])素|[虾蝦]夷[葱蔥]',
 ];

@@ -18,20 +18,19 @@ export const TRAILING_SECTIONS = [
 export const STATEMENTS = [
   // Allergen warnings
   '(?:this product )?(?:may|might|can|could) (?:also )?contain(?! one or more)',
-  'allerg(?!en?e?s?\\))|alerg|for allerg|(?:not |un)?suitable for|traces?\\b|trazas',
-  '(?:made|produced|processed|packed|packaged|manufactured|prepared) (?:in|on|by|for|at)\\b',
+  'allerg(?!en?e?s?\\))|alerg|for allerg|(?:not |un)?suitable for|traces? ?(?:of|d|event|possi|:)|trazas',
+  '(?:made|produced|processed|packed|packaged|manufactured|prepared) (?:in|on) (?:\\S{1,20} ){0,3}' +
+    '(?:facilit|factor|plant |equipment|line|environment|bakery)',
   '(?:ce produit )?(?:peut|peuvent|pourrait|susceptibles? de) (?:\\S+ )?contenir|presence ',
-  '(?:fabrique|elabore|conditionne|produit|emballe|prepare)e?s? (?:dans|sur|par|sous|en france)',
-  '(?:este producto )?pueden? contener|(?:elaborad|fabricad|envasad|procesad|hech)(?:o|a) (?:en|por)',
-  '(?:das produkt )?kann |(?:enthalt )?spuren|hergestellt (?:in|fur|von)|unter schutz|in einem betrieb',
+  '(?:fabrique|elabore|conditionne|produit|emballe|prepare)e?s? (?:dans|sur) (?:une?|des) ',
+  '(?:este producto )?pueden? contener|(?:elaborad|fabricad|envasad|procesad|hech)(?:o|a) en (?:una? |instalac|equipo|linea)',
+  '(?:das produkt )?kann |(?:enthalt )?spuren|in einem betrieb',
   '可能含|[过過致]敏|(?:本|此|该|該)(?:[产產]品|品|生?[产產][线線]|食品)(?:亦|也|还|還)?(?:含|可能|与|與|生[产產]|加工|[处處]理|[制製]程)',
   '生[产產](?:此|本|[线線]|[设設][备備]|[制製]程|[厂廠]房)',
-  // Claims that list what is absent
-  'contains? no\\b|does not contain|free (?:from|of)\\b|made without|no artificial',
-  'ne contient (?:pas|ni|aucun)|no contiene|libre de|frei von|enthalt kein',
-  // Storage, dates, origin and footnotes
+  // Storage, dates, weights and addresses
   'store (?:in|at|below)|storage|keep (?:refri|fro|cool|in|away|dry)|refrigerate |best (?:before|by)',
-  'once opened|shake well|product of|distributed by|(?:a )?conserver\\b|a consommer|apres ouverture',
+  'once opened|shake well|net w(?:eigh)?t|distributed by',
+  'poids net|distribue par|tenir au |(?:a )?conserver\\b|a consommer|apres ouverture',
   'dietary advice|ne pas recongeler|plus d.informations|bilan massique',
   'conserv(?:ar|ese)\\b|mantener|consumir |una vez abierto|mindestens haltbar|nach dem offnen',
   '(?:kuhl|trocken) (?:und|lagern)|vor warme|www\\.',
@@ -46,11 +45,16 @@ export const INGREDIENT_NOTES = [
   '(?:zutaten )?aus (?:kontrolliert|biolog|okolog|bodenh|freiland)|in veranderlichen',
   '(?:ingredients? )?from organic (?:farm|agri)|in (?:varying|variable) prop|greatest first',
   '(?:added )?to (?:prevent|preserve|maintain|protect|retain|promote)|(?:added )?for (?:fresh|colo)',
-  '添加量',
+  '(?:made|produced|packed|packaged|manufactured) (?:by|for) |made in |product of|in a protective',
+  '(?:fabrique|conditionne|emballe)e?s? (?:en|par|sous) |(?:elaborad|envasad|hech)(?:o|a) (?:en|por) ',
+  'hergestellt (?:in|fur|von)|unter schutz|添加量',
 ];
 
-/** Starts an allergen summary when it starts a sentence, but not in "contains 2% or less of". */
-export const ALLERGEN_SUMMARY_VERBS = ['contains?|contient|contiene|enthalt|含有'];
+/** An allergen summary or a list of absent ingredients, but only at the start of a sentence. */
+export const SENTENCE_STATEMENTS = [
+  '(?:contains?|contient|contiene|enthalt)\\b(?! al[ck]o)|含有',
+  'does not contain|free (?:from|of)|made without|no |ne contient|sans |libre de|sin |frei von|ohne ',
+];
 
 /** Every later ingredient in the list is minor. */
 export const MINOR_INGREDIENT_MARKERS = [
@@ -60,6 +64,6 @@ export const MINOR_INGREDIENT_MARKERS = [
 
 /** Negates the rest of one ingredient's text. */
 export const NEGATIONS = [
-  '(?:with )?no (?!\\d)|without |sans |sin |ohne |keine? ',
+  '(?:with )?no (?!\\d)|without |sans |sin |ohne |keine? |free (?:from|of) |libre de |frei von ',
   '不含|[不未无無零]添加|[无無](?:加?蔗?糖|果糖|酒精|醇)',
 ];
