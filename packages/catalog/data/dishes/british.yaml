@@ -1,0 +1,436 @@
+- id: fish-and-chips
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fish and chips, fish n chips, cod and chips, fish supper]
+    fr: [Fish and chips, poisson-frites]
+    es: [Pescado con patatas fritas, fish and chips]
+    de: [Fish and Chips, Backfisch mit Pommes]
+    zh-Hans: [炸鱼薯条]
+    zh-Hant: [炸魚薯條]
+  servings: { plate: 430, small: 280 }
+  recipe:
+    origin: project
+    ingredients: { battered-fish: 200, french-fries: 230 }
+
+- id: battered-fish
+  category: dishes
+  cuisine: british
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Battered fish, fried fish, battered cod, fish fry]
+    fr: [Beignet de poisson, poisson frit]
+    es: [Pescado rebozado, pescado capeado, merluza rebozada]
+    de: [Backfisch, Fisch im Bierteig]
+    zh-Hans: [炸鱼排, 炸鱼]
+    zh-Hant: [炸魚排, 炸魚, 炸魚柳]
+  servings: { fillet: 180, small: 110 }
+  recipe:
+    origin: project
+    ingredients: { cod-cooked: 68, wheat-flour: 13, vegetable-oil: 12, water: 7 }
+
+- id: full-english-breakfast
+  category: dishes
+  cuisine: british
+  mealRole: breakfast
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Full English breakfast, English breakfast, fry-up, cooked breakfast, full Irish, full Scottish]
+    fr: [Petit-déjeuner anglais]
+    es: [Desayuno inglés]
+    de: [Englisches Frühstück]
+    zh-Hans: [英式早餐]
+    zh-Hant: [英式早餐, 全日早餐]
+  servings: { plate: 480, small: 300 }
+  recipe:
+    origin: project
+    ingredients: { pork-sausage-cooked: 80, bacon-cooked: 30, fried-egg: 100, baked-beans: 120, mushrooms-cooked: 45, tomato: 60, bread-white: 45 }
+
+- id: cottage-pie
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Cottage pie, mince and tatties, Cumberland pie]
+    fr: [Cottage pie, pâté chinois]
+    es: [Pastel de carne y patata, pastel de papa]
+    de: [Cottage Pie, Hackauflauf mit Kartoffelpüree]
+    zh-Hans: [农舍派]
+    zh-Hant: [農舍派, 牛肉薯蓉批]
+  servings: { portion: 350, cup: 240 }
+  recipe:
+    origin: project
+    ingredients: { mashed-potatoes: 160, beef-ground-cooked: 85, beef-broth: 40, onion: 25, carrot: 25, peas-green: 15 }
+
+- id: shepherds-pie
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Shepherd's pie]
+    fr: [Parmentier d'agneau, shepherd's pie]
+    es: [Pastel de cordero, pastel del pastor]
+    de: [Shepherd's Pie]
+    zh-Hans: [牧羊人派]
+    zh-Hant: [牧羊人派, 牧羊人批]
+  servings: { portion: 350, cup: 240 }
+  recipe:
+    origin: project
+    ingredients: { mashed-potatoes: 160, lamb-cooked: 85, beef-broth: 40, onion: 25, carrot: 25, peas-green: 15 }
+
+- id: bangers-and-mash
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Bangers and mash, sausage and mash]
+    fr: [Saucisses-purée]
+    es: [Salchichas con puré]
+    de: [Würstchen mit Kartoffelbrei]
+    zh-Hans: [香肠土豆泥]
+    zh-Hant: [香腸馬鈴薯泥, 香腸薯蓉]
+  servings: { plate: 400 }
+  recipe:
+    origin: project
+    ingredients: { pork-sausage-cooked: 120, mashed-potatoes: 210, gravy: 55, onion: 15 }
+
+- id: sunday-roast
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Sunday roast, roast dinner, roast beef dinner, carvery]
+    fr: [Rôti du dimanche à l'anglaise]
+    es: [Asado dominical inglés]
+    de: [Englischer Sonntagsbraten]
+    zh-Hans: [英式周日烤肉]
+    zh-Hant: [英式週日烤肉]
+  servings: { plate: 500 }
+  recipe:
+    origin: project
+    ingredients: { beef-roast: 120, potatoes-roast: 160, yorkshire-pudding: 40, carrot: 60, broccoli-cooked: 60, gravy: 60 }
+
+- id: beans-on-toast
+  category: dishes
+  cuisine: british
+  mealRole: breakfast
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Beans on toast]
+    fr: [Haricots à la tomate sur toast]
+    es: [Tostada con alubias]
+    de: [Baked Beans auf Toast]
+    zh-Hans: [焗豆吐司]
+    zh-Hant: [焗豆吐司, 茄汁豆多士]
+  servings: { plate: 280 }
+  recipe:
+    origin: project
+    ingredients: { baked-beans: 205, bread-white: 65, butter: 10 }
+
+- id: bacon-sandwich
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Bacon sandwich, bacon butty, bacon roll, bacon sarnie, bacon bap]
+    fr: [Sandwich au bacon]
+    es: [Sándwich de beicon, sándwich de tocino]
+    de: [Bacon-Sandwich]
+    zh-Hans: [培根三明治]
+    zh-Hant: [培根三明治, 煙肉三文治]
+  servings: { piece: 125 }
+  recipe:
+    origin: project
+    ingredients: { bread-white: 75, bacon-cooked: 35, butter: 7, ketchup: 8 }
+
+- id: sausage-roll
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Sausage roll, pigs in a blanket]
+    fr: [Feuilleté à la saucisse, friand à la viande, roulé à la saucisse]
+    es: [Hojaldre de salchicha]
+    de: [Würstchen im Schlafrock, Wurstweggen]
+    zh-Hans: [酥皮香肠卷]
+    zh-Hant: [酥皮香腸捲, 腸仔卷]
+  servings: { piece: 105, small: 35 }
+  recipe:
+    origin: project
+    ingredients: { puff-pastry: 62, pork-sausage-cooked: 38, breadcrumbs: 5 }
+
+- id: steak-pie
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Steak pie, meat pie, steak and ale pie, beef pie, Scotch pie, steak bake]
+    fr: [Tourte au bœuf, tourte à la viande]
+    es: [Pastel inglés de ternera, pay de carne]
+    de: [Rindfleischpastete, Steak Pie]
+    zh-Hans: [牛肉派]
+    zh-Hant: [牛肉派, 牛肉批]
+  servings: { piece: 240, slice: 180 }
+  recipe:
+    origin: project
+    ingredients: { shortcrust-pastry: 95, beef-cooked: 70, gravy: 60, onion: 15 }
+
+- id: steak-and-kidney-pie
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Steak and kidney pie, steak and kidney pudding]
+    fr: [Tourte au bœuf et aux rognons]
+    es: [Pastel de carne y riñones]
+    de: [Rindfleisch-Nieren-Pastete]
+    zh-Hans: [牛肉腰子派]
+    zh-Hant: [牛肉腰子派, 牛肉牛腰批]
+  servings: { piece: 240, slice: 180 }
+  recipe:
+    origin: project
+    ingredients: { shortcrust-pastry: 85, beef-cooked: 60, beef-kidney-cooked: 30, gravy: 50, onion: 15 }
+
+- id: cornish-pasty
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Cornish pasty, pasty]
+    fr: [Chausson de Cornouailles, Cornish pasty]
+    es: [Empanada de Cornualles]
+    de: [Cornish Pasty]
+    zh-Hans: [康沃尔馅饼]
+    zh-Hant: [康瓦爾餡餅]
+  servings: { piece: 230, small: 145 }
+  recipe:
+    origin: project
+    ingredients: { shortcrust-pastry: 105, beef-cooked: 40, potato: 50, rutabaga: 20, onion: 15 }
+
+- id: pork-pie
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork pie, Melton Mowbray pie]
+    fr: [Tourte au porc anglaise, pork pie]
+    es: [Pastel inglés de cerdo]
+    de: [Englische Schweinefleischpastete, Pork Pie]
+    zh-Hans: [英式猪肉派]
+    zh-Hant: [英式豬肉派, 豬肉批]
+  servings: { piece: 140, small: 50 }
+  recipe:
+    origin: project
+    ingredients: { shortcrust-pastry: 75, pork-cooked: 52, pork-broth: 13 }
+
+- id: fish-pie
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fish pie, fisherman's pie]
+    fr: [Parmentier de poisson, gratin de poisson]
+    es: [Pastel de pescado con puré]
+    de: [Fischauflauf]
+    zh-Hans: [英式鱼派]
+    zh-Hant: [英式魚派, 魚批]
+  servings: { portion: 380, cup: 240 }
+  recipe:
+    origin: project
+    ingredients: { mashed-potatoes: 160, white-sauce: 100, cod-cooked: 50, salmon-cooked: 35, shrimp-cooked: 20, cheddar: 15 }
+
+- id: fishcake
+  category: dishes
+  cuisine: british
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fishcake (with potato), cod fishcake, fish patty]
+    fr: [Croquette de poisson, galette de poisson]
+    es: [Tortita de pescado]
+    de: [Fischfrikadelle, Fischbulette, Fischlaibchen]
+    zh-Hans: [英式土豆鱼饼]
+    zh-Hant: [英式馬鈴薯魚餅]
+  servings: { portion: 180, piece: 90 }
+  recipe:
+    origin: project
+    ingredients: { cod-cooked: 40, potato-boiled: 36, breadcrumbs: 12, egg: 5, vegetable-oil: 7 }
+
+- id: yorkshire-pudding
+  category: dishes
+  cuisine: british
+  mealRole: staple
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Yorkshire pudding, popover]
+    fr: [Yorkshire pudding]
+    es: [Pudin de Yorkshire]
+    de: [Yorkshire Pudding]
+    zh-Hans: [约克郡布丁]
+    zh-Hant: [約克郡布丁]
+  servings: { piece: 40, large: 100 }
+  recipe:
+    origin: project
+    ingredients: { wheat-flour: 140, egg: 200, milk-whole: 200, vegetable-oil: 30 }
+    yieldGrams: 400
+
+- id: toad-in-the-hole
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Toad in the hole]
+    fr: [Saucisses en pâte à l'anglaise, toad in the hole]
+    es: [Salchichas horneadas en masa, toad in the hole]
+    de: [Würstchen im Eierteig, Toad in the Hole]
+    zh-Hans: [英式面糊烤香肠]
+    zh-Hant: [英式麵糊烤香腸]
+  servings: { portion: 230 }
+  recipe:
+    origin: project
+    ingredients: { pork-sausage-cooked: 100, yorkshire-pudding: 130 }
+
+- id: scotch-egg
+  category: dishes
+  cuisine: british
+  mealRole: smallDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Scotch egg]
+    fr: [Œuf à l'écossaise]
+    es: [Huevo a la escocesa]
+    de: [Schottisches Ei]
+    zh-Hans: [苏格兰蛋]
+    zh-Hant: [蘇格蘭蛋]
+  servings: { piece: 115 }
+  recipe:
+    origin: project
+    ingredients: { egg-boiled: 50, pork-sausage-cooked: 45, breadcrumbs: 14, vegetable-oil: 6 }
+
+- id: liver-and-onions
+  category: dishes
+  cuisine: british
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Liver and onions, liver and bacon, calf's liver and bacon]
+    fr: [Foie aux oignons, foie de veau à la lyonnaise]
+    es: [Hígado encebollado]
+    de: [Leber mit Zwiebeln]
+    zh-Hans: [洋葱煎牛肝]
+    zh-Hant: [洋蔥煎牛肝]
+  servings: { portion: 180 }
+  recipe:
+    origin: project
+    ingredients: { beef-liver-cooked: 125, onion: 70, wheat-flour: 5, butter: 10, gravy: 15 }
+    yieldGrams: 180
+
+- id: irish-stew
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Irish stew, lamb stew, Lancashire hotpot, cawl, scouse]
+    fr: [Ragoût irlandais, Irish stew]
+    es: [Estofado irlandés, estofado de cordero]
+    de: [Irish Stew, Lammeintopf]
+    zh-Hans: [爱尔兰炖羊肉]
+    zh-Hant: [愛爾蘭燉羊肉]
+  servings: { bowl: 400, cup: 250 }
+  recipe:
+    origin: project
+    ingredients: { lamb-cooked: 105, potato: 130, carrot: 45, onion: 35, beef-broth: 85 }
+
+- id: haggis
+  category: dishes
+  cuisine: british
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Haggis]
+    fr: [Haggis, panse de brebis farcie]
+    es: [Haggis]
+    de: [Haggis]
+    zh-Hans: [哈吉斯, 苏格兰羊杂]
+    zh-Hant: [哈吉斯, 蘇格蘭羊雜]
+  servings: { portion: 170, slice: 60 }
+  # Pork lung substitutes for sheep lung, which has no measurement.
+  recipe:
+    origin: project
+    ingredients: { lamb-liver-cooked: 22, lamb-heart-raw: 18, pork-lung-raw: 25, oats-dry: 18, lard: 12, onion: 8, beef-broth: 12 }
+    yieldGrams: 100
+
+- id: mushy-peas
+  category: dishes
+  cuisine: british
+  mealRole: vegetable
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Mushy peas, pease pudding]
+    fr: [Purée de pois]
+    es: [Puré de guisantes, puré de arvejas]
+    de: [Erbsenpüree]
+    zh-Hans: [豌豆泥]
+    zh-Hant: [豌豆泥, 青豆蓉]
+  servings: { portion: 100, cup: 240 }
+  recipe:
+    origin: project
+    ingredients: { split-peas-cooked: 80, water: 18, butter: 2 }
+
+- id: cauliflower-cheese
+  category: dishes
+  cuisine: british
+  mealRole: vegetable
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Cauliflower cheese, cauliflower gratin]
+    fr: [Chou-fleur gratiné au cheddar]
+    es: [Coliflor gratinada]
+    de: [Blumenkohlauflauf, Blumenkohlgratin]
+    zh-Hans: [芝士焗菜花]
+    zh-Hant: [焗烤白花椰菜, 芝士焗椰菜花]
+  servings: { portion: 200, cup: 230 }
+  recipe:
+    origin: project
+    ingredients: { cauliflower: 130, white-sauce: 70, cheddar: 22 }
+    yieldGrams: 200
