@@ -190,6 +190,22 @@
   servings: { plate: 310 }
   recipe: { origin: project, ingredients: { beef-steak: 150, potato: 270, vegetable-oil: 20, butter: 10 }, yieldGrams: 310 }
 
+- id: hachis-parmentier
+  category: dishes
+  cuisine: french
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Hachis Parmentier]
+    fr: [Hachis parmentier, parmentier, parmentier de bœuf]
+    es: [Parmentier de carne]
+    de: [Hachis Parmentier, Kartoffel-Hack-Auflauf]
+    zh-Hans: [法式牛肉末焗土豆泥]
+    zh-Hant: [法式焗烤牛肉薯泥]
+  servings: { plate: 320, cup: 240 }
+  recipe: { origin: project, ingredients: { potato-boiled: 800, beef-ground-raw: 500, milk-whole: 200, onion: 120, butter: 50, emmental: 60 }, yieldGrams: 1550 }
+
 - id: galette-complete
   category: dishes
   cuisine: french
@@ -446,6 +462,22 @@
   servings: { portion: 120, cup: 150 }
   recipe: { origin: project, ingredients: { carrot: 100, vinaigrette: 15, lemon: 5 } }
 
+- id: tomato-salad
+  category: dishes
+  cuisine: french
+  mealRole: vegetable
+  preparation: ready
+  frequency: common
+  names:
+    en: [Tomato salad]
+    fr: [Salade de tomates, tomates vinaigrette]
+    es: [Ensalada de tomate, tomate aliñado, pipirrana]
+    de: [Tomatensalat, Paradeisersalat]
+    zh-Hans: [番茄沙拉]
+    zh-Hant: [番茄沙拉, 番茄沙律]
+  servings: { portion: 180 }
+  recipe: { origin: project, ingredients: { tomato: 150, onion: 15, vinaigrette: 15 } }
+
 - id: french-onion-soup
   category: soups
   cuisine: french
@@ -493,6 +525,22 @@
     zh-Hant: [馬賽魚湯, 法式海鮮湯]
   servings: { bowl: 450, cup: 240 }
   recipe: { origin: project, ingredients: { rockfish-raw: 100, gurnard-raw: 50, monkfish-raw: 40, mussels-raw: 25, fish-broth: 200, tomato: 60, onion: 30, fennel-bulb: 20, olive-oil: 12 }, yieldGrams: 450 }
+
+- id: lobster-bisque
+  category: soups
+  cuisine: french
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Lobster bisque, bisque, shrimp bisque]
+    fr: [Bisque de homard, bisque]
+    es: [Crema de marisco, bisque de langosta]
+    de: [Hummersuppe, Hummercremesuppe]
+    zh-Hans: [龙虾浓汤]
+    zh-Hant: [龍蝦濃湯, 龍蝦湯]
+  servings: { bowl: 280, cup: 245 }
+  recipe: { origin: project, ingredients: { fish-broth: 900, lobster-cooked: 150, cream: 200, tomato: 150, wine-white: 100, onion: 80, butter: 40, wheat-flour: 30 }, yieldGrams: 1400 }
 
 - id: sole-meuniere
   category: dishes
@@ -832,6 +880,22 @@
     zh-Hant: [克拉芙緹]
   servings: { slice: 140 }
   recipe: { origin: project, ingredients: { cherries: 500, milk-whole: 300, egg: 200, sugar: 100, wheat-flour: 90, butter: 25 }, yieldGrams: 1080 }
+
+- id: flan-patissier
+  category: sweets
+  cuisine: french
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [French custard tart, Parisian flan]
+    fr: [Flan pâtissier, flan parisien]
+    es: [Flan parisino]
+    de: [Puddingkuchen, Flan pâtissier]
+    zh-Hans: [法式布丁挞]
+    zh-Hant: [法式布丁塔]
+  servings: { slice: 150 }
+  recipe: { origin: project, ingredients: { milk-whole: 1000, shortcrust-pastry: 250, egg: 200, sugar: 180, cornstarch: 90 }, yieldGrams: 1550 }
 
 - id: galette-des-rois
   category: sweets

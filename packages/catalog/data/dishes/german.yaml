@@ -38,7 +38,7 @@
   frequency: everyday
   names:
     en: [German meat patty, frikadelle, frikadeller, rissole]
-    fr: [Fricadelle allemande, fricadelle]
+    fr: [Fricadelle allemande]
     es: [Filete ruso, frikadelle]
     de: [Frikadelle, Bulette, Boulette, Fleischpflanzerl, Fleischküchle, Fleischlaberl, faschierte Laibchen, Hacktätschli]
     zh-Hans: [德式煎肉饼]
@@ -302,6 +302,22 @@
   servings: { portion: 230, slice: 115 }
   recipe: { origin: project, ingredients: { pork-cooked: 160, gravy: 70 } }
 
+- id: schweinshaxe
+  category: dishes
+  cuisine: german
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [German roast pork knuckle, Schweinshaxe]
+    fr: [Jarret de porc rôti]
+    es: [Codillo asado, codillo al horno]
+    de: [Schweinshaxe, Schweinehaxe, Grillhaxe, Schweinsstelze]
+    zh-Hans: [德式烤猪肘, 德国猪肘]
+    zh-Hant: [德國豬腳, 德國鹹豬手]
+  servings: { piece: 350, half: 175 }
+  recipe: { origin: project, ingredients: { pork-hock-cooked: 300, gravy: 50 } }
+
 - id: rinderroulade
   category: dishes
   cuisine: german
@@ -392,7 +408,7 @@
     en: [Chicken fricassee, chicken à la king]
     fr: [Fricassée de poulet, poulet à la crème, blanquette de poulet, blanquette de dinde]
     es: [Fricasé de pollo, pollo a la crema]
-    de: [Hühnerfrikassee, Frikassee, Hähnchengeschnetzeltes in Rahm]
+    de: [Hühnerfrikassee, Frikassee, Hähnchengeschnetzeltes]
     zh-Hans: [白汁烩鸡, 奶油炖鸡]
     zh-Hant: [白醬燉雞, 白汁燴雞]
   servings: { plate: 300, cup: 244 }
@@ -423,7 +439,7 @@
   names:
     en: [Cabbage rolls, stuffed cabbage, gołąbki, sarma]
     fr: [Chou farci, feuilles de chou farcies]
-    es: [Rollitos de col, repollo relleno, niños envueltos]
+    es: [Rollitos de col, repollo relleno]
     de: [Kohlroulade, Krautwickel, Krautroulade]
     zh-Hans: [卷心菜肉卷]
     zh-Hant: [高麗菜捲, 椰菜肉卷]
@@ -461,6 +477,38 @@
     zh-Hant: [德式燉紫高麗菜]
   servings: { portion: 150 }
   recipe: { origin: project, ingredients: { red-cabbage: 1000, apple: 250, onion: 100, vinegar: 40, sugar: 30, butter: 30 }, yieldGrams: 1250 }
+
+- id: cucumber-salad
+  category: dishes
+  cuisine: german
+  mealRole: vegetable
+  preparation: ready
+  frequency: common
+  names:
+    en: [Cucumber salad]
+    fr: [Salade de concombre, concombre à la crème]
+    es: [Ensalada de pepino]
+    de: [Gurkensalat]
+    zh-Hans: [黄瓜沙拉]
+    zh-Hant: [小黃瓜沙拉, 青瓜沙律]
+  servings: { portion: 150 }
+  recipe: { origin: project, ingredients: { cucumber: 120, sour-cream: 15, vinaigrette: 8, onion: 6, dill: 1 } }
+
+- id: bircher-muesli
+  category: dishes
+  cuisine: german
+  mealRole: breakfast
+  preparation: ready
+  frequency: common
+  names:
+    en: [Bircher muesli]
+    fr: [Bircher, bircher muesli]
+    es: [Muesli Bircher]
+    de: [Birchermüsli, Birchermüesli, Bircher Müsli]
+    zh-Hans: [瑞士冷麦片粥]
+    zh-Hant: [瑞士冷燕麥粥]
+  servings: { bowl: 270 }
+  recipe: { origin: project, ingredients: { oats-dry: 40, yogurt-plain: 80, milk-whole: 50, apple: 90, hazelnuts: 10 } }
 
 - id: asparagus-hollandaise
   category: dishes
@@ -654,6 +702,70 @@
   servings: { portion: 80, tablespoon: 18 }
   recipe: { origin: project, ingredients: { camembert: 250, cream-cheese: 80, butter: 50, onion: 50 } }
 
+- id: quark-cheesecake
+  category: sweets
+  cuisine: german
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [German cheesecake, quark cake]
+    fr: [Tarte au fromage blanc]
+    es: [Tarta de queso alemana]
+    de: [Käsekuchen, Quarkkuchen, Topfentorte, Quarktorte, Käsesahnetorte]
+    zh-Hans: [德式芝士蛋糕]
+    zh-Hant: [德式乳酪蛋糕]
+  servings: { slice: 140 }
+  recipe: { origin: project, ingredients: { quark: 1000, shortcrust-pastry: 350, egg: 200, sugar: 200, butter: 80, cornstarch: 40 }, yieldGrams: 1700 }
+
+- id: apple-cake
+  category: sweets
+  cuisine: german
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [Apple cake]
+    fr: [Gâteau aux pommes, moelleux aux pommes]
+    es: [Bizcocho de manzana]
+    de: [Apfelkuchen, versunkener Apfelkuchen]
+    zh-Hans: [苹果蛋糕]
+    zh-Hant: [蘋果蛋糕]
+  servings: { slice: 110 }
+  recipe: { origin: project, ingredients: { apple: 650, wheat-flour: 200, egg: 150, sugar: 125, butter: 125, milk-whole: 30 }, yieldGrams: 1140 }
+
+- id: streusel-cake
+  category: sweets
+  cuisine: german
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [Crumb cake, streusel cake]
+    fr: [Gâteau streusel, streusel]
+    es: [Pastel de migas dulces, kuchen de migas]
+    de: [Streuselkuchen, Streuseltaler]
+    zh-Hans: [德式酥粒蛋糕]
+    zh-Hant: [德式奶酥蛋糕]
+  servings: { slice: 90 }
+  recipe: { origin: project, ingredients: { wheat-flour: 700, butter: 280, sugar: 250, milk-whole: 220, egg: 50, yeast-fresh: 30 }, yieldGrams: 1400 }
+
+- id: berliner
+  category: sweets
+  cuisine: german
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [Berliner (jam doughnut), pączki]
+    fr: [Boule de Berlin, beignet à la confiture]
+    es: [Berlinesa, berlina, bola de fraile]
+    de: [Berliner, Krapfen, Kreppel, Berliner Pfannkuchen, Faschingskrapfen]
+    zh-Hans: [柏林果酱包]
+    zh-Hant: [柏林果醬甜甜圈]
+  servings: { piece: 75 }
+  recipe: { origin: project, ingredients: { wheat-flour: 34, milk-whole: 15, jam: 12, egg: 7, sugar: 6, vegetable-oil: 9, yeast-fresh: 2 }, yieldGrams: 75 }
+
 - id: apple-strudel
   category: sweets
   cuisine: german
@@ -782,6 +894,39 @@
     zh-Hant: [德式紅莓果羹]
   servings: { smallBowl: 150 }
   recipe: { origin: project, ingredients: { mixed-berries: 500, cherry-juice: 250, sugar: 70, cornstarch: 30 }, yieldGrams: 820 }
+
+- id: semolina-pudding
+  category: sweets
+  cuisine: german
+  mealRole: dessert
+  preparation: ready
+  frequency: common
+  names:
+    en: [Semolina pudding]
+    fr: [Semoule au lait, gâteau de semoule]
+    es: [Sémola con leche]
+    de: [Grießbrei, Grießpudding, Grießkoch]
+    zh-Hans: [粗麦粉布丁]
+    zh-Hant: [粗麥粉布丁]
+  servings: { bowl: 250, container: 130 }
+  recipe: { origin: project, ingredients: { milk-whole: 500, semolina-dry: 50, sugar: 30 }, yieldGrams: 550 }
+
+- id: lebkuchen
+  category: sweets
+  cuisine: german
+  mealRole: snack
+  preparation: ready
+  frequency: common
+  names:
+    en: [Gingerbread, Lebkuchen]
+    fr: [Pain d'épices, nonnette]
+    es: [Pan de jengibre, pan de especias]
+    de: [Lebkuchen, Pfefferkuchen, Honigkuchen, Printen, Läckerli]
+    zh-Hans: [德式姜饼]
+    zh-Hant: [德式薑餅]
+  servings: { piece: 35 }
+  fructoseFlag: true
+  recipe: { origin: project, ingredients: { wheat-flour: 300, honey: 200, sugar: 120, hazelnuts: 100, egg: 100, spices: 10 }, yieldGrams: 760 }
 
 - id: stollen
   category: sweets

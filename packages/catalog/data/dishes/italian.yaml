@@ -334,6 +334,54 @@
   servings: { plate: 350, cup: 240 }
   recipe: { origin: project, ingredients: { pasta-cooked: 200, ham: 50, cream: 45, tomato-sauce: 45, cheese-grated: 40 }, yieldGrams: 350 }
 
+- id: spaghetti-meatballs
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Spaghetti and meatballs]
+    fr: [Spaghettis aux boulettes]
+    es: [Espaguetis con albóndigas]
+    de: [Spaghetti mit Hackbällchen]
+    zh-Hans: [肉丸意面]
+    zh-Hant: [肉丸義大利麵, 肉丸意粉]
+  servings: { plate: 430, cup: 250 }
+  recipe: { origin: project, ingredients: { pasta-cooked: 210, tomato-sauce: 115, beef-ground-cooked: 80, breadcrumbs: 10, egg: 8, parmesan: 7 } }
+
+- id: chicken-parmesan
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken Parmesan, chicken parmigiana, chicken parm]
+    fr: [Poulet à la parmigiana]
+    es: [Pollo a la parmesana]
+    de: [Hähnchen Parmigiana]
+    zh-Hans: [帕玛森鸡排]
+    zh-Hant: [帕瑪森雞排]
+  servings: { piece: 250 }
+  recipe: { origin: project, ingredients: { chicken-breast-cooked: 130, tomato-sauce: 55, mozzarella: 30, breadcrumbs: 20, egg: 10, vegetable-oil: 12, parmesan: 8 }, yieldGrams: 250 }
+
+- id: frittata
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Frittata]
+    fr: [Frittata]
+    es: [Frittata, tortilla de verduras, tortilla de calabacín]
+    de: [Frittata]
+    zh-Hans: [意式烘蛋]
+    zh-Hant: [義式烘蛋]
+  servings: { slice: 150 }
+  recipe: { origin: project, ingredients: { egg: 400, zucchini: 200, bell-pepper-red: 100, onion: 80, parmesan: 40, olive-oil: 20 }, yieldGrams: 720 }
+
 - id: lasagna-vegetable
   category: dishes
   cuisine: italian
@@ -669,6 +717,39 @@
     zh-Hant: [義式奶酪, 意式奶凍]
   servings: { portion: 120 }
   recipe: { origin: project, ingredients: { cream: 85, milk-whole: 22, sugar: 13 } }
+
+- id: biscotti
+  category: sweets
+  cuisine: italian
+  mealRole: snack
+  preparation: ready
+  frequency: common
+  names:
+    en: [Biscotti, cantuccini]
+    fr: [Croquant aux amandes, cantuccini]
+    es: [Carquiñoles, cantuccini]
+    de: [Cantuccini, Biscotti]
+    zh-Hans: [意式脆饼]
+    zh-Hant: [義式脆餅]
+  servings: { piece: 32, small: 10 }
+  fructoseFlag: true
+  recipe: { origin: fndds, reference: '53203500', ingredients: { wheat-flour: 49.3, sugar: 28.2, egg: 11.3, egg-white: 7.4, vegetable-oil: 6.3, baking-powder: 1.3 }, yieldGrams: 100 }
+
+- id: cannoli
+  category: sweets
+  cuisine: italian
+  mealRole: dessert
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Cannoli]
+    fr: [Cannoli siciliens]
+    es: [Cannoli]
+    de: [Cannoli]
+    zh-Hans: [西西里奶酪卷]
+    zh-Hant: [西西里卡諾里捲]
+  servings: { piece: 85 }
+  recipe: { origin: project, ingredients: { ricotta: 50, wheat-flour: 18, sugar: 14, vegetable-oil: 6, chocolate: 3 }, yieldGrams: 85 }
 
 - id: panettone
   category: sweets

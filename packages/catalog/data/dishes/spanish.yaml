@@ -247,7 +247,7 @@
   names:
     en: [Fried calamari, calamari rings, fried squid]
     fr: [Calamars frits, calamars à la romaine, beignets de calamars]
-    es: [Calamares a la romana, calamares fritos, rabas, chopitos, chipirones fritos]
+    es: [Calamares a la romana, calamares fritos, rabas, chipirones fritos]
     de: [Frittierte Calamari, Calamari fritti, panierte Tintenfischringe]
     zh-Hans: [炸鱿鱼圈]
     zh-Hant: [炸魷魚圈, 炸花枝圈]
@@ -445,6 +445,22 @@
     zh-Hant: [鮪魚燉馬鈴薯]
   servings: { plate: 400 }
   recipe: { origin: project, ingredients: { tuna-raw: 110, potato: 170, bell-pepper-green: 30, onion: 30, tomato: 30, fish-broth: 130, olive-oil: 12 }, yieldGrams: 400 }
+
+- id: fish-soup
+  category: soups
+  cuisine: spanish
+  mealRole: soup
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fish soup, seafood soup, fisherman's soup, ukha]
+    fr: [Soupe de poisson]
+    es: [Sopa de pescado, sopa marinera]
+    de: [Fischsuppe]
+    zh-Hans: [西式鱼汤]
+    zh-Hant: [西式魚湯]
+  servings: { bowl: 330, cup: 245 }
+  recipe: { origin: project, ingredients: { fish-broth: 1200, cod-raw: 300, shrimp-raw: 100, tomato: 150, onion: 100, rice-white-dry: 50, olive-oil: 30 }, yieldGrams: 1700 }
 
 - id: patatas-riojana
   category: dishes
