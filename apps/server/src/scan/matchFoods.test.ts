@@ -1,0 +1,47 @@
+import { indexFoodIdsByLabel, matchFoods } from './matchFoods';
+
+const foodIdsByLabel = indexFoodIdsByLabel({
+  pizza: ['Neapolitan pizza', 'Detroit-style pizza'],
+  ramen: ['Ramen'],
+  udon: ['Udon'],
+  pho: ['Pho'],
+});
+
+function matchScores(scoresByLabel) {
+  const labelScores = Object.entries(scoresByLabel).map(([name, confidence]) => ({
+    name,
+    confidence,
+  }));
+  return matchFoods(labelScores, foodIdsByLabel);
+}
+
+it('sums the scores of labels that map to one food', () => {
+  const matches = matchScores({ 'Neapolitan pizza': 0.25, 'Detroit-style pizza': 0.5 });
+  expect(matches).toEqual([{ foodId: 'pizza', confidence: 0.75 }]);
+});
+
+it('returns the three best foods in descending order', () => {
+  const matches = matchScores({ 'Neapolitan pizza': 0.1, Udon: 0.3, Pho: 0.2, Ramen: 0.4 });
+  expect(matches.map(({ foodId }) => foodId)).toEqual(['ramen', 'udon', 'pho']);
+});
+
+it('does not redistribute the score of an unmapped label', () => {
+  expect(matchScores({ Chaudin: 0.6, Ramen: 0.4 })).toEqual([{ foodId: 'ramen', confidence: 0.4 }]);
+});
+
+it('returns no match when an unmapped label dominates', () => {
+  expect(matchScores({ Chaudin: 0.9, Ramen: 0.1 })).toEqual([]);
+});
+
+it('matches similar dishes that share the score', () => {
+  expect(matchScores({ Ramen: 0.15, Udon: 0.15, Pho: 0.15 })).toHaveLength(3);
+});
+
+it('omits a food below 1% confidence', () => {
+  expect(matchScores({ Ramen: 0.9, Udon: 0.004 })).toEqual([{ foodId: 'ramen', confidence: 0.9 }]);
+});
+
+it('limits a summed confidence to 1', () => {
+  const matches = matchScores({ 'Neapolitan pizza': 0.504, 'Detroit-style pizza': 0.5 });
+  expect(matches).toEqual([{ foodId: 'pizza', confidence: 1 }]);
+});

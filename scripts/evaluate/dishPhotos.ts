@@ -1,0 +1,101 @@
+import { searchFoods } from '@gout/catalog';
+import type { Language } from '@gout/domain';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { createModelRecognizer } from '../../apps/server/src/scan/createModelRecognizer';
+import labelsByFoodId from '../../apps/server/src/scan/data/labelsByFoodId.json';
+import { matchFoods } from '../../apps/server/src/scan/matchFoods';
+import { formatPercent, reportTarget } from '../reportTarget';
+
+const PHOTO_DIRECTORY = path.join(process.argv[2] ?? '', 'photos');
+const MIN_MAPPED_LABEL_COUNT = 400;
+
+interface Photo {
+  file: string;
+  /** The class name, or null for a photo without food. */
+  dish: string | null;
+  language: Language;
+}
+
+interface PhotoResult extends Photo {
+  expectedFoodId: string | undefined;
+  matchedFoodIds: string[];
+}
+
+function findExpectedFoodId({ dish, language }: Photo): string | undefined {
+  if (dish === null) return undefined;
+  return searchFoods(dish, language).find(({ isApproximate }) => !isApproximate)?.food.id;
+}
+
+async function scanPhotos(): Promise<PhotoResult[]> {
+  const lines = readFileSync(path.join(PHOTO_DIRECTORY, 'index.jsonl'), 'utf8').trim().split('\n');
+  const recognizer = await createModelRecognizer();
+  const results: PhotoResult[] = [];
+  for (const line of lines) {
+    const photo: Photo = JSON.parse(line);
+    const jpeg = readFileSync(path.join(PHOTO_DIRECTORY, photo.file));
+    const { candidates } = await recognizer.recognizePlate(jpeg, new AbortController().signal);
+    const matchedFoodIds = matchFoods(candidates).map(({ foodId }) => foodId);
+    results.push({ ...photo, expectedFoodId: findExpectedFoodId(photo), matchedFoodIds });
+  }
+  await recognizer.close();
+  return results;
+}
+
+function countCorrect(results: PhotoResult[]): number {
+  return results.filter(({ expectedFoodId, matchedFoodIds }) =>
+    matchedFoodIds.some((foodId) => foodId === expectedFoodId),
+  ).length;
+}
+
+function countMatched(results: PhotoResult[]): number {
+  return results.filter(({ matchedFoodIds }) => matchedFoodIds.length > 0).length;
+}
+
+function countClasses(results: PhotoResult[]): number {
+  return new Set(results.map(({ dish }) => dish)).size;
+}
+
+function hasMappedLabel({ expectedFoodId }: PhotoResult): boolean {
+  return expectedFoodId !== undefined && expectedFoodId in labelsByFoodId;
+}
+
+function reportRate(name: string, count: number, totalCount: number, minPercent: number): void {
+  const isMet = (100 * count) / totalCount >= minPercent;
+  reportTarget(name, formatPercent(count, totalCount), `at least ${minPercent}%`, isMet);
+}
+
+function reportResults(results: PhotoResult[]): void {
+  const labelCount = Object.values(labelsByFoodId).flat().length;
+  reportTarget(
+    'mapped labels',
+    `${labelCount}`,
+    `at least ${MIN_MAPPED_LABEL_COUNT}`,
+    labelCount >= MIN_MAPPED_LABEL_COUNT,
+  );
+
+  const dishes = results.filter(({ dish }) => dish !== null);
+  const nonFood = results.filter(({ dish }) => dish === null);
+  const mapped = dishes.filter(hasMappedLabel);
+  const unmapped = dishes.filter((result) => !hasMappedLabel(result));
+  reportRate(
+    `top-3 on ${countClasses(mapped)} classes with a mapped label`,
+    countCorrect(mapped),
+    mapped.length,
+    75,
+  );
+  reportRate(
+    'non-food photos with no match',
+    nonFood.length - countMatched(nonFood),
+    nonFood.length,
+    95,
+  );
+  console.log(
+    `top-3 on all ${countClasses(dishes)} classes: ${formatPercent(countCorrect(dishes), dishes.length)}`,
+  );
+  console.log(
+    `photos of unmapped classes with a suggestion: ${formatPercent(countMatched(unmapped), unmapped.length)}`,
+  );
+}
+
+void scanPhotos().then(reportResults);
