@@ -18,3 +18,15 @@ export function parseDecimal(text: string): ParsedDecimal {
   }
   return { isValid: true, value: Number(normalizedText) };
 }
+
+export type ParsedAmount =
+  | { isValid: true; value: number }
+  | { isValid: false; reason: 'notANumber' | 'ambiguousSeparator' | 'tooLarge'; max: number };
+
+/** Parses a number that must be greater than 0 and at most `max`. */
+export function parseAmount(text: string, max: number): ParsedAmount {
+  const parsed = parseDecimal(text);
+  if (!parsed.isValid) return { ...parsed, max };
+  if (parsed.value === 0) return { isValid: false, reason: 'notANumber', max };
+  return parsed.value > max ? { isValid: false, reason: 'tooLarge', max } : parsed;
+}

@@ -105,3 +105,9 @@ export interface Recipe {
   finishedGrams: number | null;
   portionCount: number;
 }
+
+/** Personal values that are part of the diary. Each field is its own record. */
+export interface Profile {
+  targetMgDl: number;
+  patientName: string;
+}

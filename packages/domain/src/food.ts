@@ -65,6 +65,9 @@ export const UNIT_KEYS = [
 ] as const;
 export type UnitKey = (typeof UNIT_KEYS)[number];
 
+export const UNIT_SYSTEMS = ['metric', 'us'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
 export interface Serving {
   unitKey: UnitKey;
   grams: number;

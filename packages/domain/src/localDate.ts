@@ -44,3 +44,9 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return toEpochDay(endDate) - toEpochDay(startDate);
 }
+
+/** Comparator for ascending date order. */
+export function compareByDate(left: { date: LocalDate }, right: { date: LocalDate }): number {
+  if (left.date === right.date) return 0;
+  return left.date < right.date ? -1 : 1;
+}

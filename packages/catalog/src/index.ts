@@ -1,0 +1,11 @@
+export { findAlternatives } from './alternatives';
+export { findProductByBarcode, type Product } from './barcodes/findProductByBarcode';
+export { findFood, getFood, listFoods, listFoodsInCategory, listProtectiveFoods } from './catalog';
+export { listPurineContributions } from './contributions';
+export type { Food, Measurement, Source, SourceId } from './food';
+export { analyzeIngredients, type IngredientAnalysis } from './ingredients/analyzeIngredients';
+export type { IngredientFlag } from './ingredients/ingredientFlags';
+export { createRecipeFood } from './recipeFood';
+export { matchesQuery } from './search/matchesQuery';
+export { searchFoods } from './search/searchFoods';
+export { SOURCES } from './sources';
