@@ -1,0 +1,47 @@
+export const common = {
+  appName: 'Gout Food Tracker',
+  tabs: {
+    Check: 'Check',
+    Log: 'Log',
+    Insights: 'Insights',
+    Labs: 'Labs',
+    Settings: 'Settings',
+  },
+  save: 'Save',
+  cancel: 'Cancel',
+  close: 'Close',
+  back: 'Back',
+  delete: 'Delete',
+  edit: 'Edit',
+  undo: 'Undo',
+  ok: 'OK',
+  retry: 'Try again',
+  loading: 'Loading your diary…',
+  increase: 'Increase: {{label}}',
+  decrease: 'Decrease: {{label}}',
+  listSeparator: ', ',
+  source: 'Source: {{citation}}',
+  notMedicalAdvice: 'For education only. This is not medical advice.',
+  discardPrompt: {
+    title: 'Discard your changes?',
+    keep: 'Keep editing',
+    discard: 'Discard',
+  },
+  amountErrors: {
+    notANumber: 'Enter a number above 0.',
+    ambiguousSeparator: 'Leave out the thousands separator, or use at most two decimals.',
+    tooLarge: 'The most you can enter is {{max, number}}.',
+  },
+  writeFailed: 'That change was not saved. Check your phone’s free storage and try again.',
+  unreadableDiary: {
+    title: 'Your diary could not be opened',
+    message:
+      'The file is still on this phone and has not been changed. You can keep checking foods. Try again, or start a new diary and restore it from an export or your account.',
+    startNew: 'Start a new diary',
+    startNewMessage: 'The new diary starts empty. The unreadable file is kept on this phone.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+  },
+};

@@ -1,0 +1,33 @@
+export const diary = {
+  joints: {
+    'left-bigToe': 'Left big toe',
+    'right-bigToe': 'Right big toe',
+    'left-foot': 'Left foot',
+    'right-foot': 'Right foot',
+    'left-ankle': 'Left ankle',
+    'right-ankle': 'Right ankle',
+    'left-knee': 'Left knee',
+    'right-knee': 'Right knee',
+    'left-hand': 'Left hand',
+    'right-hand': 'Right hand',
+    'left-wrist': 'Left wrist',
+    'right-wrist': 'Right wrist',
+    'left-elbow': 'Left elbow',
+    'right-elbow': 'Right elbow',
+  },
+  warningSigns: {
+    tingle: 'Tingle',
+    warmth: 'Warmth',
+    stiffness: 'Stiffness',
+  },
+  medications: {
+    allopurinol: 'Allopurinol',
+    febuxostat: 'Febuxostat',
+    benzbromarone: 'Benzbromarone',
+    probenecid: 'Probenecid',
+    colchicine: 'Colchicine',
+    nsaid: 'Anti-inflammatory (NSAID)',
+    steroid: 'Steroid',
+  },
+  otherMedication: 'Other medicine',
+};

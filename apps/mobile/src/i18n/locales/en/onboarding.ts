@@ -1,0 +1,9 @@
+export const onboarding = {
+  tagline: 'Know what is on your plate, and what sets off your gout.',
+  features: {
+    check: 'Check foods against published purine values',
+    log: 'Log days and flares with a few taps',
+    labs: 'Track your uric acid, even offline',
+  },
+  accept: 'I understand',
+};

@@ -1,0 +1,3 @@
+import type { ChineseMessages } from '../../messages';
+
+export const scan: ChineseMessages['scan'] = {};
