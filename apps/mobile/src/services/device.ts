@@ -27,3 +27,7 @@ export interface Network {
   isOnline(): Promise<boolean>;
   addConnectivityListener(listener: (isOnline: boolean) => void): Unsubscribe;
 }
+
+export function getRegionCode(device: Device): string | null {
+  return device.getLocales()[0]?.regionCode ?? null;
+}

@@ -1,4 +1,12 @@
-export type PaperSize = 'a4' | 'letter';
+export const PAPER_SIZES_PT = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+export type PaperSize = keyof typeof PAPER_SIZES_PT;
+
+/** iOS takes the margin as a print option. For Android, the HTML repeats it in an `@page` rule. */
+export const PAGE_MARGIN_PT = 40;
+
 export type DocumentMimeType = 'application/pdf' | 'application/json' | 'text/csv';
 
 export interface PickedFile {

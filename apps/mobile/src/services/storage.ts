@@ -14,7 +14,7 @@ export interface SqlDatabase {
 export interface Databases {
   /** Creates the file `name` if it does not exist. */
   openDatabase(name: string): SqlDatabase;
-  /** The database must be closed. */
+  /** The database must be closed. Does nothing if the file does not exist. */
   deleteDatabase(name: string): void;
 }
 

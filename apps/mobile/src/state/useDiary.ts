@@ -1,0 +1,30 @@
+import { groupEpisodes, type Episode, type LocalDate } from '@gout/domain';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import type { DiaryStatus } from './diary/Diary';
+import type { DiaryView } from './diary/DiaryView';
+import { useAppStores } from './useAppStores';
+
+/** `readValue` must return a primitive or the unchanged result of a `DiaryView` method. */
+export function useDiaryView<Value>(readValue: (view: DiaryView) => Value): Value {
+  const { view } = useAppStores().diary;
+  return useSyncExternalStore(view.subscribe, () => readValue(view));
+}
+
+export function useDiaryLoadState(): DiaryStatus['loadState'] {
+  return useStore(useAppStores().diary.status, (status) => status.loadState);
+}
+
+export function useIsDayLoaded(date: LocalDate): boolean {
+  return useStore(
+    useAppStores().diary.status,
+    ({ loadState, loadedFromDate }) =>
+      loadState === 'loaded' || (loadState === 'loadingHistory' && date >= loadedFromDate),
+  );
+}
+
+/** In ascending date order, including those that the free tier hides. */
+export function useEpisodes(): Episode[] {
+  const flareLogs = useDiaryView((view) => view.listFlareLogs());
+  return useMemo(() => groupEpisodes(flareLogs), [flareLogs]);
+}
