@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+
+// PLACEHOLDER
+export function LabTargetScreen(): ReactElement {
+  return <Screen />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+
+// PLACEHOLDER
+export function MedicationsScreen(): ReactElement {
+  return <Screen />;
+}

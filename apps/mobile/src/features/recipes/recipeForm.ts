@@ -1,0 +1,103 @@
+import { getFood, type Food } from '@gout/catalog';
+import { parseAmount, sumGrams, type ParsedAmount, type Recipe } from '@gout/domain';
+import type { Formatter } from '../../i18n/Formatter';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_INGREDIENT_COUNT = 50;
+export const MAX_PORTION_COUNT = 50;
+const MAX_GRAMS = 20_000;
+/** A finished weight below this share of the ingredients was probably typed in kilograms. */
+const MIN_YIELD_SHARE = 0.1;
+/** Below this share of the ingredients, a dry one absorbs too little water to matter. */
+const MIN_DRY_SHARE = 0.1;
+
+export interface RecipeForm {
+  name: string;
+  /** An ingredient without an entry has the weight of its default serving. */
+  gramsTextByFoodId: Record<string, string>;
+  yieldMode: 'addedWater' | 'finishedWeight';
+  yieldText: string;
+  portionCount: number;
+}
+
+export interface ParsedIngredient {
+  food: Food;
+  gramsText: string;
+  grams: ParsedAmount;
+}
+
+export interface ParsedRecipeForm {
+  ingredients: ParsedIngredient[];
+  /** Null if the field is empty or 0. */
+  yieldGrams: ParsedAmount | null;
+  isFinishedWeightTooLow: boolean;
+  /** Dry ingredients for which the form states neither a liquid nor a finished weight. */
+  unhydratedFoods: Food[];
+  /** Null while an amount is invalid. The name can still be empty. */
+  recipe: Recipe | null;
+}
+
+export function createRecipeForm(recipe: Recipe | undefined, formatter: Formatter): RecipeForm {
+  const yieldGrams = recipe?.finishedGrams ?? recipe?.addedWaterGrams;
+  return {
+    name: recipe?.name ?? '',
+    gramsTextByFoodId: Object.fromEntries(
+      (recipe?.ingredients ?? []).map(({ foodId, grams }) => [
+        foodId,
+        formatter.formatNumber(grams),
+      ]),
+    ),
+    yieldMode: recipe?.finishedGrams ? 'finishedWeight' : 'addedWater',
+    yieldText: yieldGrams ? formatter.formatNumber(yieldGrams) : '',
+    portionCount: recipe?.portionCount ?? 2,
+  };
+}
+
+function listUnhydratedFoods(amounts: Recipe['ingredients']): Food[] {
+  const minGrams = sumGrams(amounts) * MIN_DRY_SHARE;
+  const foods = amounts
+    .filter(({ grams }) => grams >= minGrams)
+    .map(({ foodId }) => getFood(foodId));
+  if (foods.some(({ mealRole }) => mealRole === 'drink' || mealRole === 'stock')) return [];
+  return foods.filter(({ preparation }) => preparation === 'dry' || preparation === 'dried');
+}
+
+export function parseRecipeForm(id: string, foodIds: string[], form: RecipeForm): ParsedRecipeForm {
+  const ingredients = foodIds.map(getFood).map((food) => {
+    const gramsText = form.gramsTextByFoodId[food.id] ?? String(Math.ceil(food.servings[0].grams));
+    return { food, gramsText, grams: parseAmount(gramsText, MAX_GRAMS) };
+  });
+  const amounts = ingredients.flatMap(({ food, grams }) =>
+    grams.isValid ? { foodId: food.id, grams: grams.value } : [],
+  );
+
+  const yieldText = form.yieldText.trim();
+  const yieldGrams =
+    yieldText === '' || yieldText === '0' ? null : parseAmount(yieldText, MAX_GRAMS);
+  const yieldValue = yieldGrams?.isValid ? yieldGrams.value : null;
+  const finishedGrams = form.yieldMode === 'finishedWeight' ? yieldValue : null;
+  const addedWaterGrams = form.yieldMode === 'addedWater' ? (yieldValue ?? 0) : 0;
+  const isFinishedWeightTooLow =
+    finishedGrams !== null && finishedGrams < sumGrams(amounts) * MIN_YIELD_SHARE;
+
+  const hasValidIngredients = amounts.length > 0 && amounts.length === ingredients.length;
+  const hasValidYield = yieldGrams?.isValid !== false && !isFinishedWeightTooLow;
+  const { name, portionCount } = form;
+  return {
+    ingredients,
+    yieldGrams,
+    isFinishedWeightTooLow,
+    unhydratedFoods: yieldText === '' ? listUnhydratedFoods(amounts) : [],
+    recipe:
+      hasValidIngredients && hasValidYield
+        ? {
+            id,
+            name: name.trim(),
+            ingredients: amounts,
+            addedWaterGrams,
+            finishedGrams,
+            portionCount,
+          }
+        : null,
+  };
+}

@@ -1,0 +1,49 @@
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+
+// fireEvent is used because userEvent holds each press for 130 ms of real time.
+export function pressControl(role, name) {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function pressDialogButton(name) {
+  return fireEventAsync.press(within(screen.getByTestId('dialog')).getByRole('button', { name }));
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+export function enterText(label, text) {
+  return fireEventAsync.changeText(
+    screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput'),
+    text,
+  );
+}
+
+/** Opens a date or time field and picks `value`, given as `yyyy-mm-dd` or `HH:mm`. */
+export async function pickValue(fieldName, value) {
+  await pressButton(fieldName);
+  await fireEventAsync.changeText(screen.getByTestId('picker'), value);
+}
+
+/** LegendList renders no rows until it has a size. */
+export async function layOutList(testId = 'foodList') {
+  const list = screen.queryByTestId(testId);
+  const layout = { x: 0, y: 0, width: 390, height: 600 };
+  if (list) await fireEventAsync(list, 'layout', { nativeEvent: { layout } });
+}
+
+export async function searchFood(query) {
+  await fireEventAsync.changeText(screen.getByRole('searchbox'), query);
+  await layOutList();
+}
+
+/** Searches for `query` and opens the first result. */
+export async function openFood(query) {
+  await searchFood(query);
+  await fireEventAsync.press(within(screen.getByTestId('foodList')).getAllByRole('button')[0]);
+}

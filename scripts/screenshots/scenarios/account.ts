@@ -1,0 +1,4 @@
+import type { Scenario } from '../scenario';
+
+// PLACEHOLDER
+export const ACCOUNT_SCENARIOS: Scenario[] = [];
