@@ -1,17 +1,28 @@
 import { buildRecords } from '../test/buildRecord';
+import { buildEmail } from '../test/ServerFixture';
 import { ServerProcess } from '../test/ServerProcess';
 import { DATABASE_KINDS } from '../test/testDatabase';
+import { TestServer } from '../test/TestServer';
 
-describe('without SESSION_SECRET and SMTP_URL', () => {
-  const server = new ServerProcess({ variables: { SESSION_SECRET: '', SMTP_URL: '' } });
+const BATCH_COUNT = 20;
+const BATCH_SIZE = 100;
+
+describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (databaseKind) => {
+  const server = new ServerProcess({
+    databaseKind,
+    variables: { SESSION_SECRET: '', SMTP_URL: '' },
+  });
   beforeAll(() => server.start());
   afterAll(() => server.stop());
 
-  it('prints a valid sign-in code', async () => {
-    const email = 'a@example.com';
+  async function signInWithPrintedCode(email) {
     await server.request('POST /auth/code', { body: { email, language: 'en' } });
-    const [, code] = await server.waitForOutput(/Sign-in code for a@example.com: (\d{8})/);
-    expect((await server.request('POST /auth/verify', { body: { email, code } })).status).toBe(200);
+    const [, code] = await server.waitForOutput(new RegExp(`Sign-in code for ${email}: (\\d{8})`));
+    return server.request('POST /auth/verify', { body: { email, code } });
+  }
+
+  it('prints a valid sign-in code', async () => {
+    expect(await signInWithPrintedCode(buildEmail())).toMatchObject({ status: 200 });
   });
 
   it('answers the preflight request of the browser preview', async () => {
@@ -26,20 +37,13 @@ describe('without SESSION_SECRET and SMTP_URL', () => {
       'access-control-allow-headers': 'authorization',
     });
   });
-});
 
-describe.each(DATABASE_KINDS)('SIGKILL during a sync on %s', (databaseKind) => {
-  const BATCH_COUNT = 20;
-  const BATCH_SIZE = 100;
-  const server = new ServerProcess({ databaseKind });
-  const acknowledgedKeys = [];
-  let storedKeys;
+  // This block kills the shared server, so it must be the last one.
+  describe('after SIGKILL during a sync', () => {
+    const acknowledgedKeys = [];
+    let storedKeys;
 
-  beforeAll(async () => {
-    await server.start();
-    const { token } = await server.createPremiumAccount();
-
-    async function uploadBatches(deviceName) {
+    async function uploadUntilKilled(token, deviceName) {
       for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++) {
         const changes = buildRecords(BATCH_SIZE, `${deviceName}/${batchIndex}-`);
         const { status } = await server.postSync(token, { changes });
@@ -48,18 +52,31 @@ describe.each(DATABASE_KINDS)('SIGKILL during a sync on %s', (databaseKind) => {
       }
     }
 
-    await Promise.allSettled(['a', 'b', 'c', 'd'].map(uploadBatches));
-    await server.startServer();
-    storedKeys = (await server.downloadRecords(token)).map(({ key }) => key);
-  });
-  afterAll(() => server.stop());
+    async function downloadAfterRestart(email) {
+      const { SQLITE_PATH, DATABASE_URL } = server.variables;
+      const newServer = await new TestServer({ variables: { SQLITE_PATH, DATABASE_URL } }).start();
+      try {
+        return await newServer.downloadRecords((await newServer.signIn(email)).token);
+      } finally {
+        await newServer.stop();
+      }
+    }
 
-  it('loses no acknowledged record', () => {
-    expect(acknowledgedKeys.length).toBeGreaterThanOrEqual(5 * BATCH_SIZE);
-    expect(acknowledgedKeys.filter((key) => !storedKeys.includes(key))).toEqual([]);
-  });
+    beforeAll(async () => {
+      const email = buildEmail();
+      const { token } = (await signInWithPrintedCode(email)).body;
+      await server.buyPremium(token);
+      await Promise.allSettled(['a', 'b', 'c', 'd'].map((name) => uploadUntilKilled(token, name)));
+      storedKeys = (await downloadAfterRestart(email)).map(({ key }) => key);
+    });
 
-  it('stores no partial batch', () => {
-    expect(storedKeys.length % BATCH_SIZE).toBe(0);
+    it('has every acknowledged record', () => {
+      expect(acknowledgedKeys.length).toBeGreaterThanOrEqual(5 * BATCH_SIZE);
+      expect(acknowledgedKeys.filter((key) => !storedKeys.includes(key))).toEqual([]);
+    });
+
+    it('has no partial batch', () => {
+      expect(storedKeys.length % BATCH_SIZE).toBe(0);
+    });
   });
 });

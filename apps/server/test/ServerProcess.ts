@@ -1,9 +1,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import rootPackage from '../../../package.json';
 import { ServerFixture, type ServerOptions } from './ServerFixture';
 
 const SERVER_DIRECTORY = path.join(__dirname, '..');
+/** `npm start` without its entry path, so tests and benchmarks use its memory settings. */
+const NODE_COMMAND = rootPackage.scripts.start
+  .replace(/^exec /, '')
+  .split(' ')
+  .slice(0, -1);
 
 interface EntryProcess {
   child: ChildProcess;
@@ -17,7 +23,7 @@ export function spawnEntry(
   commandArguments: string[],
   variables: Record<string, string>,
 ): EntryProcess {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], {
+  const child = spawn('env', [...NODE_COMMAND, ...commandArguments], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, NODE_ENV: 'production', ...variables },
   });

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Client } from 'pg';
 import { SCHEMA_LOCK_ID } from '../src/database/openDatabase';
 
-const { TEST_DATABASE_URL = '' } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? '';
 
 export type DatabaseKind = 'SQLite' | 'PostgreSQL';
 export const DATABASE_KINDS: DatabaseKind[] = TEST_DATABASE_URL

@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import type { AppContext } from '../appContext';
 import { createTokenError, verifyBearerToken } from '../auth/tokens';
-import { consumeQuota } from '../database/quotas';
+import { consumeQuota, releaseQuotas } from '../database/quotas';
 import { HttpError } from '../httpError';
 import { DAY_MS } from '../time';
 import { findActivePurchase } from './purchases';

@@ -1,20 +1,20 @@
 :root {
   color-scheme: light dark;
-  --background: #fff;
-  --text: #17202a;
-  --notice: #eef2f7;
-  --border: #6b7684;
-  --accent: #1d4f9c;
-  --danger: #b3261e;
+  --background: #f6f5f1;
+  --text: #1a2329;
+  --notice: #e1edf8;
+  --border: #707c85;
+  --accent: #17507e;
+  --danger: #9a1b2b;
 }
 @media (prefers-color-scheme: dark) {
   :root {
-    --background: #12161c;
-    --text: #e9edf2;
-    --notice: #1f2630;
-    --border: #8b96a5;
-    --accent: #9cc0ff;
-    --danger: #ffb4ab;
+    --background: #111619;
+    --text: #edf0f2;
+    --notice: #1a3347;
+    --border: #83919b;
+    --accent: #93c5f2;
+    --danger: #ff9088;
   }
 }
 
@@ -41,7 +41,7 @@ header {
 
 h1 {
   margin: 1rem 0;
-  font-size: 1.625rem;
+  font-size: clamp(1.25rem, 6.5vw, 2rem);
   line-height: 1.2;
 }
 
