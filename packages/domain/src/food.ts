@@ -86,3 +86,8 @@ export function calculateServingPurineMg(
   }
   return Math.round((purineMgPer100g * servingGrams * quantity) / 100);
 }
+
+/** A large bowl can be Safe per 100 g and still hold half of the daily reference or more. */
+export function isHighPurineServing(servingPurineMg: number): boolean {
+  return servingPurineMg >= DAILY_PURINE_REFERENCE_MG / 2;
+}

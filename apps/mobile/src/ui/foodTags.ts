@@ -1,15 +1,18 @@
 import type { Food } from '@gout/catalog';
+import { calculateServingPurineMg, isHighPurineServing } from '@gout/domain';
 
-const TAGGED_FIELDS = [
-  ['protective', 'protective'],
-  ['redMeat', 'isRedMeat'],
-  ['organMeat', 'isOrganMeat'],
-  ['fructose', 'fructoseFlag'],
-  ['alcohol', 'alcoholFlag'],
-] as const;
-
-type FoodTag = (typeof TAGGED_FIELDS)[number][0];
+type FoodTag =
+  'protective' | 'redMeat' | 'organMeat' | 'fructose' | 'alcohol' | 'highPurineServing';
 
 export function listFoodTags(food: Food): FoodTag[] {
-  return TAGGED_FIELDS.filter(([, field]) => food[field]).map(([tag]) => tag);
+  const servingPurineMg = calculateServingPurineMg(food.purineMgPer100g, food.servings[0].grams, 1);
+  const tags: [FoodTag, boolean][] = [
+    ['protective', food.protective],
+    ['redMeat', food.isRedMeat],
+    ['organMeat', food.isOrganMeat],
+    ['fructose', food.fructoseFlag],
+    ['alcohol', food.alcoholFlag],
+    ['highPurineServing', food.verdict === 'safe' && isHighPurineServing(servingPurineMg)],
+  ];
+  return tags.filter(([, isPresent]) => isPresent).map(([tag]) => tag);
 }

@@ -1,7 +1,7 @@
 import { FOOD_CATEGORIES, type FoodCategory } from '@gout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import type { IconName } from '../../ui/icons';
 import { layout } from '../../ui/layout';
@@ -9,6 +9,8 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 const CATEGORY_ICONS: Record<FoodCategory, IconName> = {
   meat: 'beef',
@@ -43,6 +45,8 @@ export function CategoryGrid({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '45%' : '100%';
   return (
     <View style={layout.wrappingRow}>
       {FOOD_CATEGORIES.map((category) => (
@@ -50,7 +54,7 @@ export function CategoryGrid({
           key={category}
           label={t(`food.categories.${category}`)}
           onPress={() => onPressCategory(category)}
-          style={[styles.tile, { backgroundColor: colors.surface }]}
+          style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
         >
           <Icon name={CATEGORY_ICONS[category]} color="primary" />
           <Text variant="secondaryLabel" style={layout.shrink}>
@@ -63,16 +67,15 @@ export function CategoryGrid({
 }
 
 const styles = StyleSheet.create({
-  // Two tiles share a row; a longer label widens its tile instead of breaking a word.
   tile: {
     flexGrow: 1,
-    minWidth: '40%',
-    maxWidth: '100%',
+    alignSelf: 'stretch',
     minHeight: TOUCH_TARGET.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
 });

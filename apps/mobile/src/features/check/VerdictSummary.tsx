@@ -16,7 +16,8 @@ export function VerdictSummary({ food }: { food: Food }): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const reason = getVerdictReason(food);
-  const tags = listFoodTags(food).filter((tag) => tag !== 'protective');
+  const tags = listFoodTags(food);
+  const badgeTags = tags.filter((tag) => tag !== 'protective' && tag !== 'highPurineServing');
   return (
     <Card>
       <VerdictChip verdict={food.verdict} isLarge />
@@ -27,12 +28,19 @@ export function VerdictSummary({ food }: { food: Food }): ReactElement {
         </Text>
         <Text variant="secondary">{describeValueMethod(t, food, language)}</Text>
       </View>
-      {tags.length > 0 && (
+      {badgeTags.length > 0 && (
         <View style={layout.wrappingRow}>
-          {tags.map((tag) => (
+          {badgeTags.map((tag) => (
             <Badge key={tag} label={t(`food.tags.${tag}`)} />
           ))}
         </View>
+      )}
+      {tags.includes('highPurineServing') && (
+        <Notice
+          tone="warning"
+          title={t('food.tags.highPurineServing')}
+          message={t('check.highPurineServing')}
+        />
       )}
       {food.protectiveKind && (
         <Notice

@@ -76,4 +76,6 @@ export const check: Messages['check'] = {
   measurementRange:
     'Die veröffentlichten Werte reichen von {{min, number}} bis {{max, number}} mg pro 100 g. Die App nutzt den mittleren oder den höheren der beiden mittleren.',
   spansVerdicts: 'Die Labore sind uneins: Ihre Werte reichen von „{{from}}“ bis „{{to}}“.',
+  highPurineServing:
+    'Eine übliche Portion ist so groß, dass sie mindestens den halben Tagesrichtwert enthält.',
 };

@@ -12,6 +12,7 @@ export const food: Messages['food'] = {
     organMeat: 'Innereien',
     fructose: 'Fruktose',
     alcohol: 'Alkohol',
+    highPurineServing: 'Auf die Portion achten',
   },
   milligrams: '{{value, number}} mg',
   spokenMilligrams_one: '{{count, number}} Milligramm',

@@ -36,4 +36,5 @@ export const settings: Messages['settings'] = {
       'Diese App dient nur der Information. Sie ist kein Medizinprodukt und diagnostiziert, behandelt, heilt oder verhütet keine Krankheit.',
     treatment: 'Ernährung ersetzt weder eine Behandlung noch ärztlichen Rat.',
   },
+  data: 'Ihre Daten',
 };

@@ -69,4 +69,6 @@ export const check = {
   measurementRange:
     'Published figures range from {{min, number}} to {{max, number}} mg per 100 g. The app uses the middle one, or the higher of the middle two.',
   spansVerdicts: 'Laboratories disagree: their figures run from {{from}} to {{to}}.',
+  highPurineServing:
+    'A usual serving is so large that it holds half of the daily reference or more.',
 };

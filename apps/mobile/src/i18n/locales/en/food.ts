@@ -10,6 +10,7 @@ export const food = {
     organMeat: 'Organ meat',
     fructose: 'Fructose',
     alcohol: 'Alcohol',
+    highPurineServing: 'Watch the portion',
   },
   milligrams: '{{value, number}} mg',
   spokenMilligrams_one: '{{count, number}} milligram',

@@ -33,4 +33,5 @@ export const settings = {
       'This app is for education only. It is not a medical device and does not diagnose, treat, cure or prevent any condition.',
     treatment: 'Diet does not replace treatment or your doctor’s advice.',
   },
+  data: 'Your data',
 };

@@ -74,4 +74,6 @@ export const check: Messages['check'] = {
   measurementRange:
     'Los valores publicados van de {{min, number}} a {{max, number}} mg por 100 g. La app usa el central, o el mayor de los dos centrales.',
   spansVerdicts: 'Los laboratorios discrepan: sus valores van de «{{from}}» a «{{to}}».',
+  highPurineServing:
+    'Una porción habitual es tan grande que aporta la mitad de la referencia diaria o más.',
 };

@@ -12,6 +12,7 @@ export const food: Messages['food'] = {
     organMeat: 'Vísceras',
     fructose: 'Fructosa',
     alcohol: 'Alcohol',
+    highPurineServing: 'Ojo con la porción',
   },
   milligrams: '{{value, number}} mg',
   spokenMilligrams_one: '{{count, number}} miligramo',

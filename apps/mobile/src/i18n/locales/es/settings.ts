@@ -36,4 +36,5 @@ export const settings: Messages['settings'] = {
       'Esta app es solo informativa. No es un dispositivo médico y no diagnostica, trata, cura ni previene ninguna enfermedad.',
     treatment: 'La dieta no sustituye al tratamiento ni al consejo de tu médico.',
   },
+  data: 'Tus datos',
 };

@@ -78,4 +78,6 @@ export const check: Messages['check'] = {
   measurementRange:
     'Les valeurs publiées vont de {{min, number}} à {{max, number}} mg pour 100 g. L’application retient celle du milieu, ou la plus haute des deux du milieu.',
   spansVerdicts: 'Les laboratoires divergent : leurs valeurs vont de « {{from}} » à « {{to}} ».',
+  highPurineServing:
+    'Une portion habituelle est si grande qu’elle apporte au moins la moitié du repère quotidien.',
 };

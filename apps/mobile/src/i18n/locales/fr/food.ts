@@ -12,6 +12,7 @@ export const food: Messages['food'] = {
     organMeat: 'Abats',
     fructose: 'Fructose',
     alcohol: 'Alcool',
+    highPurineServing: 'Attention à la portion',
   },
   milligrams: '{{value, number}} mg',
   spokenMilligrams_one: '{{count, number}} milligramme',

@@ -36,4 +36,5 @@ export const settings: Messages['settings'] = {
       'Cette application est purement informative. Ce n’est pas un dispositif médical : elle ne diagnostique, ne traite, ne guérit et ne prévient aucune maladie.',
     treatment: 'L’alimentation ne remplace ni un traitement ni l’avis de votre médecin.',
   },
+  data: 'Vos données',
 };

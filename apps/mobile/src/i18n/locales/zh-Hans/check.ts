@@ -65,4 +65,5 @@ export const check: ChineseMessages['check'] = {
   measurementRange:
     '已发表的数值为每 100 克 {{min, number}} 至 {{max, number}} 毫克。本应用取中间值；有两个中间值时取较高者。',
   spansVerdicts: '各实验室结果不一：从“{{from}}”到“{{to}}”都有。',
+  highPurineServing: '通常一份的量很大，嘌呤可达每日参考量的一半或更多。',
 };

@@ -12,6 +12,7 @@ export const food: ChineseMessages['food'] = {
     organMeat: '内脏',
     fructose: '果糖',
     alcohol: '酒精',
+    highPurineServing: '注意份量',
   },
   milligrams: '{{value, number}} 毫克',
   spokenMilligrams_other: '{{count, number}} 毫克',

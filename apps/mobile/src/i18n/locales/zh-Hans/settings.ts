@@ -32,4 +32,5 @@ export const settings: ChineseMessages['settings'] = {
     education: '本应用仅供科普参考，不是医疗器械，不能诊断、治疗、治愈或预防任何疾病。',
     treatment: '饮食不能代替治疗或医生的建议。',
   },
+  data: '您的数据',
 };

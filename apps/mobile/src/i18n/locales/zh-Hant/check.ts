@@ -65,4 +65,5 @@ export const check: ChineseMessages['check'] = {
   measurementRange:
     '已發表的數值為每 100 公克 {{min, number}} 至 {{max, number}} 毫克。本 App 取中間值；有兩個中間值時取較高者。',
   spansVerdicts: '各實驗室結果不一：從「{{from}}」到「{{to}}」都有。',
+  highPurineServing: '一般一份的量很大，普林可達每日參考量的一半以上。',
 };

@@ -32,4 +32,5 @@ export const settings: ChineseMessages['settings'] = {
     education: '本 App 僅供衛教參考，並非醫療器材，不能診斷、治療、治癒或預防任何疾病。',
     treatment: '飲食不能取代治療或醫師的建議。',
   },
+  data: '您的資料',
 };
