@@ -1,5 +1,5 @@
 import concurrently from 'concurrently';
-import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPO_ENVIRONMENT } from './expoCli';
 
 console.log(`
 Preview, first launch           http://localhost:8082
@@ -14,7 +14,7 @@ const { result } = concurrently(
     { name: 'server', command: 'npm run --silent dev:server' },
     {
       name: 'metro',
-      command: 'expo start apps/mobile --dev-client --port 8081',
+      command: 'expo start apps/development-build --dev-client --port 8081',
       env: EXPO_ENVIRONMENT,
     },
     { name: 'preview', command: 'expo start apps/preview --port 8082', env: EXPO_ENVIRONMENT },

@@ -18,7 +18,7 @@ export function scaleText(scale: number): void {
 /** Returns the height of the content that is scrolled out of view, ignoring virtualized lists. */
 export function measureHiddenHeight(): number {
   const hiddenHeights = [...document.querySelectorAll('div')]
-    .filter((element) => !element.closest('[aria-hidden=true], [data-testid$=List]'))
+    .filter((element) => !element.closest('[aria-hidden=true], [testid]'))
     .filter((element) => getComputedStyle(element).overflowY === 'auto')
     .map((element) => element.scrollHeight - element.clientHeight);
   return Math.max(0, ...hiddenHeights);
