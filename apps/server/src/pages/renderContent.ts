@@ -1,5 +1,5 @@
 import type { Language } from '@gout/domain';
-import { escapeUTF8 as escapeHtml } from 'entities';
+import escapeHtml from 'escape-html';
 import type { PageTexts } from './locales/en';
 import { PAGE_TEXTS } from './pageTexts';
 import { PAGE_PATHS } from './renderLayout';

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@gout/domain';
-import { escapeUTF8 as escapeHtml } from 'entities';
+import escapeHtml from 'escape-html';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { APP_NAME } from '../appName';
