@@ -11,3 +11,6 @@ export * from './medications';
 export * from './recipe';
 export * from './symptoms';
 export * from './verdict';
+export * from './exposures';
+export * from './triggers';
+export * from './urateSeries';

@@ -1,7 +1,33 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../routes';
+import { useIsPremium } from '../../state/useAppStores';
+import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { InsightsOffer } from './InsightsOffer';
+import { TriggerResults } from './TriggerResults';
 
-// PLACEHOLDER
 export function InsightsScreen(): ReactElement {
-  return <Screen />;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const isPremium = useIsPremium();
+  const footer = isPremium ? (
+    <Button
+      variant="secondary"
+      icon="fileText"
+      label={t('insights.openReport')}
+      onPress={() => navigation.navigate('Report')}
+    />
+  ) : (
+    <Button label={t('insights.offer.action')} onPress={() => navigation.navigate('Paywall')} />
+  );
+  return (
+    <Screen title={t('common.tabs.Insights')} footer={footer}>
+      {isPremium ? <TriggerResults /> : <InsightsOffer />}
+      <Text variant="secondary" isCentered>
+        {t('common.notMedicalAdvice')}
+      </Text>
+    </Screen>
+  );
 }
