@@ -12,7 +12,8 @@ interface Script {
 /** Misread text yields confident fragments too, so a word counts only from four letters. */
 const LATIN: Script = { probeLanguageCode: 'eng', wordPattern: /\p{Script=Latin}{4,}/gu };
 const HAN: Script = { probeLanguageCode: 'chi_sim', wordPattern: /\p{Script=Han}+/gu };
-const LATIN_LANGUAGE_CODES = ['eng', 'fra', 'spa', 'deu'];
+/** With eng first, Tesseract keeps its readings of letters that it lacks, such as B for ß. */
+const LATIN_LANGUAGE_CODES = ['deu', 'fra', 'spa', 'eng'];
 /** Fewer readable characters occur by chance. */
 const MIN_CHARACTER_COUNT = 4;
 /** A sample with this many readable characters ends the search. */
