@@ -41,6 +41,7 @@ function expectOneError(entries, message) {
 
 const pork = buildMeasured('pork', 120, { category: 'meat', isRedMeat: true });
 const rice = buildMeasured('rice', 20);
+const sugar = buildMeasured('sugar', 0);
 
 describe('derived values', () => {
   it('takes the upper median and its source', () => {
@@ -158,6 +159,36 @@ describe('validation', () => {
   it('rejects imputation from a calculated food', () => {
     const entry = buildEntry('plate', { similarFoodId: 'bowl' });
     expectOneError([entry, buildDish('bowl', { rice: 100 }), rice], 'not a measured food');
+  });
+
+  it.each(['cooked', 'dried'])('rejects imputation of a %s food from a raw food', (preparation) => {
+    const entry = buildEntry('chop', { preparation, similarFoodId: 'pork' });
+    expectOneError([entry, pork], `"pork" is raw, but preparation is "${preparation}"`);
+  });
+
+  it('rejects a cut that is measured separately from its animal', () => {
+    const entries = [buildMeasured('duck-raw', 142), buildMeasured('duck-ground-raw', 236)];
+    expectOneError(entries, 'belong in "duck-raw"');
+  });
+
+  it('accepts a measured cut if its animal has no measured entry', () => {
+    expect(compileEntries([buildMeasured('turkey-ground-raw', 96)]).errors).toEqual([]);
+  });
+
+  it.each([
+    ['drinks', 5],
+    ['sweets', 23],
+  ])('requires fructoseFlag on %s with %d g of sugar in 100 g', (category, sugarGrams) => {
+    const dish = buildDish('sweet', { sugar: sugarGrams, rice: 100 - sugarGrams });
+    expectOneError([{ ...dish, category }, sugar, rice], 'requires fructoseFlag');
+  });
+
+  it.each([
+    ['drinks', 4.5],
+    ['sweets', 22.5],
+  ])('accepts unflagged %s with %d g of sugar in 100 g', (category, sugarGrams) => {
+    const dish = buildDish('sweet', { sugar: sugarGrams, rice: 100 - sugarGrams });
+    expect(compileEntries([{ ...dish, category }, sugar, rice]).errors).toEqual([]);
   });
 
   it('rejects a protective food that is not Safe', () => {

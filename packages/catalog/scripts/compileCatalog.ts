@@ -1,4 +1,5 @@
 import type { Food } from '../src/food';
+import { listConsistencyErrors } from './consistencyRules';
 import { parseDataFile, type DataFile } from './dataFiles';
 import { createEntryError, type CatalogError } from './entrySchema';
 import { findDuplicates } from './findDuplicates';
@@ -12,13 +13,14 @@ export function compileCatalog(dataFiles: DataFile[]): { foods: Food[]; errors: 
   const schemaErrors = parsedFiles.flatMap((file) => file.errors);
   const resolution = resolveFoods(entries, new Set(schemaErrors.map(({ id }) => id)));
 
-  const foods: Food[] = [];
+  const foods = entries.flatMap((entry) => resolution.foodsByEntry.get(entry) ?? []);
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
   const errors = [...schemaErrors, ...findDuplicates(entries), ...resolution.errors];
   for (const entry of entries) {
     const food = resolution.foodsByEntry.get(entry);
     if (!food) continue;
-    foods.push(food);
-    errors.push(...listPlausibilityErrors(food).map((message) => createEntryError(entry, message)));
+    const messages = [...listPlausibilityErrors(food), ...listConsistencyErrors(food, foodsById)];
+    errors.push(...messages.map((message) => createEntryError(entry, message)));
   }
   return { foods, errors };
 }

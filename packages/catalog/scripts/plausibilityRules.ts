@@ -26,6 +26,10 @@ const MAX_GRAMS_BY_UNIT: Partial<Record<UnitKey, number>> = {
 const MIN_YIELD_RATIO = 0.25;
 const MAX_YIELD_RATIO = 3.5;
 
+const SUGAR_IDS = ['sugar', 'sugar-brown'];
+const SWEET_DRINK_SUGAR_PERCENT = 5;
+const SWEET_FOOD_SUGAR_PERCENT = 22.5;
+
 const checkProtectiveVerdict: Rule = ({ protective, verdict }) =>
   protective && verdict !== 'safe' && `protectiveKind requires verdict "safe", got "${verdict}"`;
 
@@ -68,6 +72,17 @@ const checkWholeFruit: Rule = ({ category, preparation, fructoseFlag }) =>
   fructoseFlag &&
   'fructoseFlag is not allowed on whole fruit';
 
+const checkAddedSugar: Rule = (food) => {
+  if (food.valueMethod !== 'calculated' || food.fructoseFlag) return false;
+  const sugarGrams = sumGrams(food.ingredients.filter(({ foodId }) => SUGAR_IDS.includes(foodId)));
+  const sugarPercent = (100 * sugarGrams) / food.yieldGrams;
+  const isSweet =
+    food.category === 'drinks' || food.category === 'alcohol'
+      ? sugarPercent >= SWEET_DRINK_SUGAR_PERCENT
+      : sugarPercent > SWEET_FOOD_SUGAR_PERCENT;
+  return isSweet && `${sugarGrams} g of sugar in ${food.yieldGrams} g requires fructoseFlag`;
+};
+
 const checkMammalTag: Rule = ({ id, category, isRedMeat }) =>
   MEAT_CATEGORIES.includes(category) &&
   MAMMAL_ID_PATTERN.test(id) &&
@@ -90,6 +105,7 @@ const RULES = [
   checkYield,
   checkAlcoholType,
   checkWholeFruit,
+  checkAddedSugar,
   checkMammalTag,
   checkNonMammalTag,
   checkCuisine,

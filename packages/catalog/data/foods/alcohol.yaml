@@ -199,7 +199,7 @@
   measurements:
     - [usda-2025, Radler (beer and lemonade mixture), 3.58]
 
-# Cider's sugar is residual, as in wine, so the fructose flag does not apply.
+# Hard cider has 5.92 g of sugars per 100 g (fndds 93106500).
 - id: cider
   category: alcohol
   mealRole: socialDrink
@@ -213,6 +213,7 @@
     zh-Hans: [苹果酒]
     zh-Hant: [蘋果酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
+  fructoseFlag: true
   alcoholType: other
   similarFoodId: wine-red
 
@@ -398,6 +399,7 @@
     - [usda-2025, Shoko-shu (Chinese liquor), 9.65]
     - [cfct-2019, 黄酒, 6]
 
+# The flag follows the sweet kinds: 7.78 g of sugars per 100 g (sr26 14057).
 - id: wine-fortified
   category: alcohol
   mealRole: socialDrink
@@ -411,6 +413,7 @@
     zh-Hans: [加强葡萄酒, 波特酒, 雪利酒]
     zh-Hant: [加烈葡萄酒, 波特酒, 雪莉酒]
   servings: { glass: 75, fluidOunce: 30 }
+  fructoseFlag: true
   alcoholType: wine
   similarFoodId: wine-red
 

@@ -96,6 +96,7 @@
     - [usda-2025, Honey, 0.8]
     - [cfct-2019, 蜂蜜, 0]
 
+# Ketchup has 21.71 g of sugars per 100 g (sr26 11935), below the fructoseFlag threshold.
 - id: ketchup
   category: condiments
   mealRole: sauce

@@ -695,7 +695,7 @@
     zh-Hans: [羊奶]
     zh-Hant: [羊奶, 羊乳]
   servings: { glass: 244, cup: 244, fluidOunce: 30 }
-  similarFoodId: yogurt-plain
+  similarFoodId: milk-low-fat
 
 - id: condensed-milk
   category: dairyAndEggs

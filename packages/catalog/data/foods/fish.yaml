@@ -587,13 +587,14 @@
     - [nhc-2024, 比目鱼(熟), 134]
     - [nhc-2024, 鲽鱼(熟), 85]
 
+# Bastard halibut and 鸦片鱼 are names of the olive flounder. No table has true halibut.
 - id: flounder-raw
   category: fish
   mealRole: protein
   preparation: raw
   frequency: rare
   names:
-    en: [Flounder (raw), plaice]
+    en: [Flounder (raw), plaice, hirame]
     fr: [Plie (crue)]
     es: [Platija (cruda)]
     de: [Scholle (roh)]
@@ -604,6 +605,8 @@
     - [usda-2025, 'Flounder, yellow striped, raw', 113]
     - [nhc-2024, 鲽鱼, 175]
     - [nhc-2024, 比目鱼, 104]
+    - [usda-2025, 'Halibut, bastard, raw', 133.7]
+    - [nhc-2024, 鸦片鱼, 211]
 
 - id: sole-cooked
   category: fish
@@ -626,16 +629,14 @@
   preparation: raw
   frequency: common
   names:
-    en: [Halibut (raw), hirame]
+    en: [Halibut (raw)]
     fr: [Flétan (cru)]
     es: [Fletán (crudo), halibut]
     de: [Heilbutt (roh)]
     zh-Hans: [鸦片鱼（生）, 牙鲆, 大比目鱼]
     zh-Hant: [大比目魚（生）, 扁鱈, 左口魚]
   servings: { fillet: 170 }
-  measurements:
-    - [usda-2025, 'Halibut, bastard, raw', 133.7]
-    - [nhc-2024, 鸦片鱼, 211]
+  similarFoodId: flounder-raw
 
 - id: herring-raw
   category: fish
@@ -863,7 +864,7 @@
     zh-Hans: [鳐鱼（生）]
     zh-Hant: [魟魚（生）]
   servings: { portion: 150 }
-  similarFoodId: halibut-raw
+  similarFoodId: flounder-raw
 
 - id: shark-raw
   category: fish

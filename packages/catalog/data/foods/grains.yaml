@@ -14,7 +14,7 @@
   measurements:
     - [usda-2025, 'Rice, white, cooked', 5.9]
 
-# The table does not state dry or cooked for spaghetti, soba or udon. Cooked gives the higher amount per serving.
+# The table does not state dry or cooked for spaghetti, soba or udon. Each is under half of its flour, so it is read as cooked.
 - id: pasta-cooked
   category: grains
   mealRole: staple

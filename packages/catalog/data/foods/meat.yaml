@@ -176,6 +176,7 @@
   servings: { portion: 140, piece: 70 }
   similarFoodId: beef-cooked
 
+# The water contents are of lean meat, because rendered fat would hide part of the weight loss.
 - id: lamb-cooked
   category: meat
   mealRole: protein
@@ -189,7 +190,7 @@
     zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷]
     zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
   servings: { portion: 120, slice: 30, cup: 135 }
-  waterContent: { foodId: lamb-raw, fromPercent: 60.7, toPercent: 53.72, reference: sr26 17001 17002 }
+  waterContent: { foodId: lamb-raw, fromPercent: 73.42, toPercent: 61.96, reference: sr26 17003 17004 }
 
 - id: lamb-chop
   category: meat
@@ -204,7 +205,7 @@
     zh-Hans: [羊排（熟）, 烤羊排]
     zh-Hant: [羊排（熟）, 羊小排, 羊扒, 羊架]
   servings: { chop: 90, portion: 120 }
-  waterContent: { foodId: lamb-raw, fromPercent: 60.7, toPercent: 53.72, reference: sr26 17001 17002 }
+  waterContent: { foodId: lamb-raw, fromPercent: 73.42, toPercent: 61.96, reference: sr26 17003 17004 }
 
 - id: veal-cooked
   category: meat
@@ -354,8 +355,11 @@
     - [kaneko-2014, Beef Topside, 110.8]
     - [kaneko-2014, Beef Topside (raw), 135.2]
     - [nhc-2024, 牛肉, 105]
+    - [usda-2025, 'Beef, ground, 73% lean meat / 27% fat, raw', 133.3]
+    - [usda-2025, 'Beef, ground, 80% lean meat / 20% fat, raw', 160.9]
+    - [usda-2025, 'Beef, ground, 93% lean meat / 7% fat, raw', 188.9]
 
-# The USDA shoulder row is the mean of four Kaneko shoulder cuts. It is kept so that one cut counts once.
+# The USDA shoulder row is a mean of Kaneko rows, so the Kaneko rows that USDA lacks replace it.
 - id: pork-raw
   category: meat
   mealRole: protein
@@ -376,10 +380,13 @@
     - [usda-2025, 'Pork neck, raw', 70.6]
     - [usda-2025, 'Pork ribs, raw', 75.8]
     - [usda-2025, 'Pork rump, raw', 113.0]
-    - [usda-2025, 'Pork shoulder, raw', 93.7]
+    - [kaneko-2014, Pork Shoulder, 81.4]
+    - [kaneko-2014, Pork Shoulder sirloin, 95.1]
+    - [kaneko-2014, Pork Shoulder knee, 107.6]
     - [usda-2025, 'Pork sirloin, raw', 90.9]
     - [usda-2025, 'Pork tenderloin, raw', 119.8]
     - [nhc-2024, 猪肉, 138]
+    - [usda-2025, 'Pork, ground, raw', 183.1]
 
 - id: beef-ground-raw
   category: meat
@@ -395,10 +402,7 @@
     zh-Hant: [牛絞肉（生）]
   servings: { portion: 125, cup: 225 }
   isRedMeat: true
-  measurements:
-    - [usda-2025, 'Beef, ground, 73% lean meat / 27% fat, raw', 133.3]
-    - [usda-2025, 'Beef, ground, 80% lean meat / 20% fat, raw', 160.9]
-    - [usda-2025, 'Beef, ground, 93% lean meat / 7% fat, raw', 188.9]
+  similarFoodId: beef-raw
 
 - id: pork-ground-raw
   category: meat
@@ -414,8 +418,7 @@
     zh-Hant: [豬絞肉（生）]
   servings: { portion: 125, cup: 225 }
   isRedMeat: true
-  measurements:
-    - [usda-2025, 'Pork, ground, raw', 183.1]
+  similarFoodId: pork-raw
 
 # Kaneko's "Rum" is lamb: the USDA mutton row is the mean of it and "Mutton".
 - id: lamb-raw

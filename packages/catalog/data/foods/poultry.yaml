@@ -106,7 +106,7 @@
     zh-Hans: [火鸡肉末（熟）]
     zh-Hant: [火雞絞肉（熟）]
   servings: { portion: 100, cup: 135 }
-  similarFoodId: chicken-cooked
+  waterContent: { foodId: turkey-ground-raw, fromPercent: 72.36, toPercent: 62.07, reference: sr26 05305 05306 }
 
 # The only duck and goose measurements are of fatty Chinese roasts, so the meat takes the higher candidate.
 - id: duck-cooked
@@ -212,6 +212,8 @@
     - [kaneko-2014, Chicken Leg, 122.9]
     - [kaneko-2014, Chicken White meat, 153.9]
     - [nhc-2024, 鸡肉(鸡胸), 208]
+    - [usda-2025, 'Chicken, ground, raw', 158.7]
+    - [usda-2025, 'Chicken, ground, raw', 235.6]
 
 - id: chicken-feet-cooked
   category: poultry
@@ -348,9 +350,7 @@
     zh-Hans: [鸡肉末（生）, 鸡肉馅]
     zh-Hant: [雞絞肉（生）, 免治雞肉]
   servings: { portion: 125, cup: 225 }
-  measurements:
-    - [usda-2025, 'Chicken, ground, raw', 158.7]
-    - [usda-2025, 'Chicken, ground, raw', 235.6]
+  similarFoodId: chicken-raw
 
 - id: turkey-ground-raw
   category: poultry

@@ -199,7 +199,7 @@
     zh-Hans: [鱿鱼（熟）, 烤鱿鱼]
     zh-Hant: [魷魚（熟）, 透抽, 小卷]
   servings: { portion: 100, skewer: 60 }
-  waterContent: { foodId: squid-raw, fromPercent: 78.55, toPercent: 64.54, reference: sr26 15175 15176 }
+  waterContent: { foodId: squid-raw, fromPercent: 78.55, toPercent: 68.25, reference: sr26 15175 fndds 26213120 }
 
 - id: squid-raw
   category: shellfish

@@ -12,6 +12,7 @@
     zh-Hant: [番茄, 牛番茄, 蕃茄]
   servings: { medium: 123, cup: 180, slice: 20 }
   measurements:
+    - [usda-2025, 'Tomatoes, cherry type, raw', 3.1]
     - [usda-2025, 'Tomatoes, no further specified', 6.6]
     - [nhc-2024, '番茄[西红柿]', 17]
 
