@@ -4,7 +4,7 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Tomato, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato]
+    en: [Tomato, cherry tomatoes, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato]
     fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue]
     es: [Tomate, jitomate, tomate pera, tomate rojo]
     de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate]
