@@ -284,10 +284,8 @@
     zh-Hans: [墨西哥辣肉酱, 辣豆炖牛肉]
     zh-Hant: [墨西哥辣肉醬, 辣豆燉牛肉]
   servings: { bowl: 380, cup: 255 }
-  recipe:
-    origin: project
-    ingredients: { beef-ground-cooked: 340, kidney-beans-canned: 480, tomato-canned: 600, onion: 150, bell-pepper-green: 100, beef-broth: 240 }
-    yieldGrams: 1600
+  # Pinto beans substitute for the boiled beans of the reference.
+  recipe: { origin: fndds, reference: '27111406', ingredients: { pinto-beans-cooked: 34.4, beef-broth: 19.6, beef-ground-cooked: 14.7, beef-cooked: 9.8, tomato-sauce: 9.8, onion: 5.8, bell-pepper-green: 5.3 }, yieldGrams: 100 }
 
 - id: caesar-salad
   category: dishes
@@ -358,9 +356,7 @@
     zh-Hans: [土豆沙拉（蛋黄酱）]
     zh-Hant: [馬鈴薯沙拉（美乃滋）, 薯仔沙律, 洋芋沙拉]
   servings: { halfCup: 138, cup: 275 }
-  recipe:
-    origin: project
-    ingredients: { potato-boiled: 700, mayonnaise: 150, egg-boiled: 100, celery: 60, onion: 40, pickles: 40 }
+  recipe: { origin: fndds, reference: '71603010', ingredients: { potato-boiled: 74.4, mayonnaise: 14.7, celery: 3.6, vinegar: 2.7, onion: 1.8, mustard: 1.4, pickles: 1.4 }, yieldGrams: 100 }
 
 - id: turkey-sandwich
   category: dishes
@@ -394,10 +390,8 @@
     de: [Thunfischsandwich]
     zh-Hans: [金枪鱼三明治, 吞拿鱼三明治]
     zh-Hant: [鮪魚三明治, 吞拿魚三文治]
-  servings: { piece: 170, half: 85 }
-  recipe:
-    origin: project
-    ingredients: { bread-white: 60, tuna-salad: 110 }
+  servings: { piece: 180, half: 90 }
+  recipe: { origin: fndds, reference: '27550720', ingredients: { tuna-canned: 34.2, bread-white: 33.3, celery: 14.9, mayonnaise: 13.6, pickles: 3.8 }, yieldGrams: 100 }
 
 - id: egg-sandwich
   category: dishes
@@ -412,10 +406,8 @@
     de: [Eiersandwich, Eibrötchen]
     zh-Hans: [鸡蛋三明治]
     zh-Hant: [蛋沙拉三明治, 雞蛋三明治, 蛋治]
-  servings: { piece: 160, half: 80 }
-  recipe:
-    origin: project
-    ingredients: { bread-white: 60, egg-salad: 100 }
+  servings: { piece: 180, half: 90 }
+  recipe: { origin: fndds, reference: '32203010', ingredients: { egg-boiled: 53.4, bread-white: 33.3, mayonnaise: 13 }, yieldGrams: 100 }
 
 - id: blt-sandwich
   category: dishes
@@ -468,10 +460,8 @@
     de: [Frühstückssandwich, McMuffin]
     zh-Hans: [猪柳蛋堡, 早餐三明治, 麦满分]
     zh-Hant: [豬肉蛋堡, 滿福堡, 豬柳蛋漢堡]
-  servings: { piece: 165 }
-  recipe:
-    origin: project
-    ingredients: { english-muffin: 57, fried-egg: 50, pork-sausage-cooked: 40, cheese-processed: 18 }
+  servings: { piece: 180 }
+  recipe: { origin: fndds, reference: '34001310', ingredients: { english-muffin: 33.7, egg: 28.8, pork-sausage-cooked: 19.7, cheese-processed: 6.3, pork-cooked: 3.9, cheddar: 3.9, emmental: 1.2, vegetable-oil: 1, butter: 1 }, yieldGrams: 100 }
 
 - id: submarine-sandwich
   category: dishes
@@ -486,10 +476,8 @@
     de: [Sub-Sandwich]
     zh-Hans: [潜艇三明治, 潜艇堡]
     zh-Hant: [潛艇堡, 潛艇三文治]
-  servings: { piece: 240, large: 480 }
-  recipe:
-    origin: project
-    ingredients: { bread-roll: 90, ham: 40, salami: 35, provolone: 25, tomato: 30, lettuce: 15, vinaigrette: 5 }
+  servings: { piece: 195, large: 295 }
+  recipe: { origin: fndds, reference: '27560630', ingredients: { bread-white: 31.1, salami: 18.1, ham: 18.1, pepperoni: 18.1, cheese-processed: 7.7, cheddar: 4.8, emmental: 1.5 }, yieldGrams: 100 }
 
 - id: meatloaf
   category: dishes
@@ -563,9 +551,7 @@
     zh-Hans: [美式烤肋排, 烧烤猪肋排]
     zh-Hant: [美式烤肋排, 燒烤豬肋排, 燒豬仔骨]
   servings: { portion: 200, piece: 40 }
-  recipe:
-    origin: project
-    ingredients: { pork-ribs-cooked: 165, barbecue-sauce: 35 }
+  recipe: { origin: fndds, reference: '22701000', ingredients: { pork-ribs-cooked: 69.4, barbecue-sauce: 29.8 }, yieldGrams: 100 }
 
 - id: pulled-pork
   category: dishes
@@ -581,9 +567,7 @@
     zh-Hans: [美式手撕猪肉, 手撕猪肉]
     zh-Hant: [美式手撕豬肉, 手撕豬]
   servings: { portion: 150, cup: 250 }
-  recipe:
-    origin: project
-    ingredients: { pork-cooked: 115, barbecue-sauce: 35 }
+  recipe: { origin: fndds, reference: '27120030', ingredients: { pork-cooked: 69.4, barbecue-sauce: 30 }, yieldGrams: 100 }
 
 - id: pulled-pork-sandwich
   category: dishes
@@ -619,9 +603,7 @@
     zh-Hans: [美式烧烤鸡]
     zh-Hant: [美式燒烤雞]
   servings: { portion: 150, piece: 90 }
-  recipe:
-    origin: project
-    ingredients: { chicken-cooked: 125, barbecue-sauce: 25 }
+  recipe: { origin: fndds, reference: '27146011', ingredients: { chicken-cooked: 70, barbecue-sauce: 30 }, yieldGrams: 100 }
 
 - id: smoked-brisket
   category: dishes
@@ -675,10 +657,7 @@
     zh-Hans: [香煎土豆块]
     zh-Hant: [香煎馬鈴薯塊]
   servings: { cup: 200, halfCup: 100 }
-  recipe:
-    origin: project
-    ingredients: { potato-boiled: 200, onion: 25, vegetable-oil: 15 }
-    yieldGrams: 200
+  recipe: { origin: fndds, reference: '71403020', ingredients: { potato-baked: 86.2, vegetable-oil: 12.9 }, yieldGrams: 100 }
 
 - id: tuna-salad
   category: dishes
@@ -884,9 +863,7 @@
     zh-Hans: [肉汁比司吉]
     zh-Hant: [肉汁比司吉]
   servings: { plate: 260 }
-  recipe:
-    origin: project
-    ingredients: { buttermilk-biscuit: 90, white-sauce: 135, pork-sausage-cooked: 35 }
+  recipe: { origin: fndds, reference: '58128000', ingredients: { milk-whole: 51, buttermilk-biscuit: 30, pork-sausage-cooked: 12, butter: 5, wheat-flour: 2 }, yieldGrams: 100 }
 
 - id: cream-of-mushroom-soup
   category: soups
@@ -940,10 +917,7 @@
     zh-Hans: [蛤蜊浓汤, 周打蚬汤]
     zh-Hant: [蛤蜊巧達濃湯, 巧達濃湯, 周打蜆湯]
   servings: { bowl: 368, cup: 245 }
-  recipe:
-    origin: project
-    ingredients: { clams-cooked: 14, fish-broth: 25, milk-whole: 22, cream: 10, potato: 20, onion: 5, wheat-flour: 3, bacon-raw: 2 }
-    yieldGrams: 100
+  recipe: { origin: fndds, reference: '28355110', ingredients: { fish-broth: 34.7, potato: 31, clams-raw: 12.4, cream: 11.9, onion: 5.8, wheat-flour: 3, celery: 2.7, carrot: 2.6 }, yieldGrams: 100 }
 
 - id: broccoli-cheese-soup
   category: soups
@@ -1035,10 +1009,8 @@
     de: [Paniertes Rindersteak]
     zh-Hans: [美式炸牛排]
     zh-Hant: [美式炸牛排]
-  servings: { piece: 220 }
-  recipe:
-    origin: project
-    ingredients: { beef-cooked: 115, wheat-flour: 25, egg: 10, vegetable-oil: 15, white-sauce: 55 }
+  servings: { piece: 165 }
+  recipe: { origin: fndds, reference: '21104110', ingredients: { beef-cooked: 70.4, vegetable-oil: 8.9, wheat-flour: 8.6, water: 8.3, breadcrumbs: 1.7, egg: 1 }, yieldGrams: 100 }
 
 - id: jambalaya
   category: dishes
@@ -1250,9 +1222,7 @@
     zh-Hans: [美式肉酱汉堡]
     zh-Hant: [美式肉醬漢堡]
   servings: { piece: 185 }
-  recipe:
-    origin: project
-    ingredients: { burger-bun: 55, beef-ground-cooked: 70, tomato-sauce: 42, onion: 10, bell-pepper-green: 5, sugar: 3 }
+  recipe: { origin: fndds, reference: '27510100', ingredients: { burger-bun: 32.4, beef-ground-cooked: 30.1, tomato-sauce: 20.2, water: 8.8, onion: 4, bell-pepper-green: 3.6, sugar: 1.3 }, yieldGrams: 100 }
 
 - id: deviled-eggs
   category: dishes
@@ -1362,9 +1332,7 @@
     zh-Hans: [奶油菠菜]
     zh-Hant: [奶油菠菜, 忌廉菠菜]
   servings: { halfCup: 100, cup: 200 }
-  recipe:
-    origin: project
-    ingredients: { spinach-cooked: 70, white-sauce: 20, cream: 10 }
+  recipe: { origin: fndds, reference: '72125230', ingredients: { spinach: 70.6, water: 19.1, cream: 15.9, cornstarch: 4 }, yieldGrams: 100 }
 
 - id: meatballs
   category: dishes
@@ -1380,9 +1348,7 @@
     zh-Hans: [西式肉丸, 瑞典肉丸]
     zh-Hant: [西式肉丸, 瑞典肉丸]
   servings: { portion: 170, piece: 28 }
-  recipe:
-    origin: project
-    ingredients: { beef-ground-cooked: 45, pork-ground-cooked: 22, breadcrumbs: 10, egg: 8, milk-whole: 8, onion: 7 }
+  recipe: { origin: fndds, reference: '27160100', ingredients: { beef-ground-cooked: 65.1, beef-broth: 23.5, egg: 9.6 }, yieldGrams: 100 }
 
 - id: roasted-vegetables
   category: dishes
@@ -1436,9 +1402,7 @@
     zh-Hans: [南瓜浓汤, 南瓜汤]
     zh-Hant: [南瓜濃湯, 南瓜湯]
   servings: { bowl: 368, cup: 245 }
-  recipe:
-    origin: project
-    ingredients: { pumpkin: 45, vegetable-broth: 42, onion: 6, cream: 7 }
+  recipe: { origin: fndds, reference: '73502000', ingredients: { pumpkin: 39.6, vegetable-broth: 34.7, cream: 11.9, onion: 5.8, wheat-flour: 3, celery: 2.7, carrot: 2.6 }, yieldGrams: 100 }
 
 - id: lentil-soup
   category: soups
@@ -1454,9 +1418,7 @@
     zh-Hans: [小扁豆汤]
     zh-Hant: [小扁豆湯]
   servings: { bowl: 380, cup: 255 }
-  recipe:
-    origin: project
-    ingredients: { lentils-cooked: 38, vegetable-broth: 42, carrot: 7, onion: 7, tomato: 5, olive-oil: 1 }
+  recipe: { origin: fndds, reference: '41603010', ingredients: { lentils-cooked: 39.6, vegetable-broth: 34.6, onion: 14.5, celery: 6.6, carrot: 6.4 }, yieldGrams: 100 }
 
 - id: split-pea-soup
   category: soups

@@ -30,9 +30,7 @@
     zh-Hans: [炸鱼排, 炸鱼]
     zh-Hant: [炸魚排, 炸魚, 炸魚柳]
   servings: { fillet: 180, small: 110 }
-  recipe:
-    origin: project
-    ingredients: { cod-cooked: 68, wheat-flour: 13, vegetable-oil: 12, water: 7 }
+  recipe: { origin: fndds, reference: '26109140', ingredients: { cod-raw: 76, wheat-flour: 12.7, water: 12.2, vegetable-oil: 11.7, breadcrumbs: 2.5, egg: 1.5 }, yieldGrams: 100 }
 
 - id: full-english-breakfast
   category: dishes
@@ -66,9 +64,7 @@
     zh-Hans: [农舍派]
     zh-Hant: [農舍派, 牛肉薯蓉批]
   servings: { portion: 350, cup: 240 }
-  recipe:
-    origin: project
-    ingredients: { mashed-potatoes: 160, beef-ground-cooked: 85, beef-broth: 40, onion: 25, carrot: 25, peas-green: 15 }
+  recipe: { origin: fndds, reference: '27311510', ingredients: { mashed-potatoes: 41.1, beef-ground-cooked: 14.1, gravy: 11.7, beef-cooked: 9.4, onion: 6.9, carrot: 6.1, tomato-sauce: 5.9, peas-green: 5.9 }, yieldGrams: 100 }
 
 - id: shepherds-pie
   category: dishes
@@ -282,9 +278,7 @@
     zh-Hans: [英式土豆鱼饼]
     zh-Hant: [英式馬鈴薯魚餅]
   servings: { portion: 180, piece: 90 }
-  recipe:
-    origin: project
-    ingredients: { cod-cooked: 40, potato-boiled: 36, breadcrumbs: 12, egg: 5, vegetable-oil: 7 }
+  recipe: { origin: fndds, reference: '27250050', ingredients: { mashed-potatoes: 56.1, cod-cooked: 49.9, vegetable-oil: 8.7, egg: 6.2, wheat-flour: 3.7 }, yieldGrams: 100 }
 
 - id: yorkshire-pudding
   category: dishes
@@ -300,10 +294,7 @@
     zh-Hans: [约克郡布丁]
     zh-Hant: [約克郡布丁]
   servings: { piece: 40, large: 100 }
-  recipe:
-    origin: project
-    ingredients: { wheat-flour: 140, egg: 200, milk-whole: 200, vegetable-oil: 30 }
-    yieldGrams: 400
+  recipe: { origin: fndds, reference: '52311010', ingredients: { milk-whole: 78.7, wheat-flour: 40.3, egg: 32.2, butter: 4.5 }, yieldGrams: 100 }
 
 - id: toad-in-the-hole
   category: dishes
@@ -355,10 +346,7 @@
     zh-Hans: [洋葱煎牛肝]
     zh-Hant: [洋蔥煎牛肝]
   servings: { portion: 180 }
-  recipe:
-    origin: project
-    ingredients: { beef-liver-cooked: 125, onion: 70, wheat-flour: 5, butter: 10, gravy: 15 }
-    yieldGrams: 180
+  recipe: { origin: fndds, reference: '27460750', ingredients: { beef-liver-cooked: 60.9, onion: 37.6 }, yieldGrams: 100 }
 
 - id: irish-stew
   category: dishes

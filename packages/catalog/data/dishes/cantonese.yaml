@@ -12,7 +12,7 @@
     zh-Hans: [广式烧卖, 烧麦, 烧卖, 港式烧卖, 蟹黄烧卖, 鲜虾烧卖, 干蒸烧卖, 港式点心]
     zh-Hant: [燒賣, 港式燒賣, 蟹黃燒賣, 鮮蝦燒賣, 乾蒸燒賣, 港式點心]
   servings: { portion: 112, piece: 28 }
-  recipe: { origin: project, ingredients: { pork-raw: 70, shrimp-raw: 30, dumpling-wrapper: 20, shiitake-dried: 2, soy-sauce: 3 }, yieldGrams: 112 }
+  recipe: { origin: project, ingredients: { pork-cooked: 53, shrimp-raw: 30, dumpling-wrapper: 20, shiitake-dried: 2, soy-sauce: 3 }, yieldGrams: 112 }
 
 - id: har-gow
   category: dishes
@@ -44,7 +44,7 @@
     zh-Hans: [皮蛋瘦肉粥, 瘦肉粥, 皮蛋粥, 广东粥]
     zh-Hant: [皮蛋瘦肉粥, 瘦肉粥, 皮蛋粥, 廣東粥]
   servings: { bowl: 400, smallBowl: 250 }
-  recipe: { origin: howToCook, reference: 皮蛋瘦肉粥, ingredients: { water: 1000, century-egg: 110, pork-raw: 100, rice-white-dry: 120, lettuce: 40, ginger: 10, soy-sauce: 5, oyster-sauce: 5, vegetable-oil: 9 }, yieldGrams: 1200 }
+  recipe: { origin: howToCook, reference: 皮蛋瘦肉粥, ingredients: { water: 1000, century-egg: 110, pork-cooked: 75, rice-white-dry: 120, lettuce: 40, ginger: 10, soy-sauce: 5, oyster-sauce: 5, vegetable-oil: 9 }, yieldGrams: 1200 }
 
 - id: white-cut-chicken
   category: dishes
@@ -92,7 +92,7 @@
     zh-Hans: [咕噜肉, 菠萝咕咾肉, 咕咾肉, 古老肉, 凤梨咕咾肉, 菠萝咕噜肉]
     zh-Hant: [咕咾肉, 咕嚕肉, 古老肉, 鳳梨咕咾肉, 菠蘿咕嚕肉]
   servings: { portion: 226, plate: 440 }
-  recipe: { origin: project, ingredients: { pork-raw: 250, pineapple-canned: 75, bell-pepper-green: 50, ketchup: 45, sugar: 28, vinegar: 15, cornstarch: 30, vegetable-oil: 30 }, yieldGrams: 440 }
+  recipe: { origin: project, ingredients: { pork-cooked: 188, pineapple-canned: 75, bell-pepper-green: 50, ketchup: 45, sugar: 28, vinegar: 15, cornstarch: 30, vegetable-oil: 30 }, yieldGrams: 440 }
 
 - id: wonton-noodles
   category: dishes
@@ -204,7 +204,7 @@
     zh-Hans: [干炒牛河, 炒牛河, 牛肉炒河粉, 炒河粉]
     zh-Hant: [乾炒牛河, 炒牛河, 牛肉炒河粉, 炒河粉]
   servings: { plate: 430 }
-  recipe: { origin: project, ingredients: { rice-noodles-cooked: 280, beef-raw: 100, mung-bean-sprouts: 50, spring-onion: 15, soy-sauce: 18, vegetable-oil: 25 }, yieldGrams: 430 }
+  recipe: { origin: project, ingredients: { rice-noodles-cooked: 280, beef-cooked: 75, mung-bean-sprouts: 50, spring-onion: 15, soy-sauce: 18, vegetable-oil: 25 }, yieldGrams: 430 }
 
 - id: roast-duck-rice
   category: dishes
@@ -332,7 +332,8 @@
     zh-Hans: [豉汁排骨, 豉汁蒸排骨, 蒸排骨, 豆豉排骨]
     zh-Hant: [豉汁排骨, 豉汁蒸排骨, 蒸排骨, 豆豉排骨]
   servings: { portion: 100 }
-  recipe: { origin: howToCook, reference: 豉汁排骨, ingredients: { pork-raw: 350, soybean-paste: 15, garlic: 10, ginger: 5, soy-sauce: 18, oyster-sauce: 10, sugar: 5, cornstarch: 8, vegetable-oil: 18, water: 30 }, yieldGrams: 380 }
+  # The ribs are 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 豉汁排骨, ingredients: { pork-cooked: 263, soybean-paste: 15, garlic: 10, ginger: 5, soy-sauce: 18, oyster-sauce: 10, sugar: 5, cornstarch: 8, vegetable-oil: 18, water: 30 }, yieldGrams: 380 }
 
 - id: chicken-feet-black-bean
   category: dishes
@@ -364,7 +365,7 @@
     zh-Hans: [牛肉丸, 山竹牛肉, 陈皮牛肉球, 牛肉球, 牛丸]
     zh-Hant: [牛肉丸, 山竹牛肉, 陳皮牛肉球, 牛肉球, 牛丸]
   servings: { portion: 120, piece: 40 }
-  recipe: { origin: project, ingredients: { beef-raw: 95, water-chestnut: 10, cornstarch: 8, lard: 8, water: 15, tofu-skin: 4 }, yieldGrams: 120 }
+  recipe: { origin: project, ingredients: { beef-cooked: 71, water-chestnut: 10, cornstarch: 8, lard: 8, water: 15, tofu-skin: 4 }, yieldGrams: 120 }
 
 - id: custard-bun
   category: dishes
@@ -492,7 +493,7 @@
     zh-Hans: [蒸肉饼, 瓜仔肉, 咸蛋蒸肉饼, 梅菜蒸肉饼]
     zh-Hant: [蒸肉餅, 瓜仔肉, 鹹蛋蒸肉餅, 梅菜蒸肉餅]
   servings: { portion: 120 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, water-chestnut: 40, pickled-mustard-greens: 30, cornstarch: 10, soy-sauce: 15 }, yieldGrams: 340 }
+  recipe: { origin: project, ingredients: { pork-cooked: 225, water-chestnut: 40, pickled-mustard-greens: 30, cornstarch: 10, soy-sauce: 15 }, yieldGrams: 340 }
 
 - id: shrimp-scrambled-eggs
   category: dishes
@@ -620,6 +621,8 @@
     zh-Hans: [杨枝甘露, 芒果西米露, 西米露, 椰汁西米露]
     zh-Hant: [楊枝甘露, 芒果西米露, 西米露, 椰汁西米露]
   servings: { bowl: 250 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { mango: 110, pomelo: 20, coconut-milk: 40, tapioca-dry: 14, water: 50, sugar: 16 } }
 
 - id: mango-pudding
@@ -652,6 +655,8 @@
     zh-Hans: [红豆汤, 红豆沙, 紫米红豆汤, 陈皮红豆沙]
     zh-Hant: [紅豆湯, 紅豆沙, 紫米紅豆湯, 陳皮紅豆沙]
   servings: { bowl: 300 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { adzuki-beans-cooked: 110, water: 165, sugar: 25 } }
 
 - id: milk-pudding-steamed
@@ -701,7 +706,7 @@
     zh-Hans: [腐皮卷, 鲜竹卷, 鲜虾腐皮卷]
     zh-Hant: [腐皮捲, 鮮竹卷, 鮮蝦腐皮捲]
   servings: { portion: 120, piece: 40 }
-  recipe: { origin: project, ingredients: { tofu-skin: 22, pork-raw: 45, shrimp-raw: 30, bamboo-shoots: 20, vegetable-oil: 8, oyster-sauce: 5 }, yieldGrams: 120 }
+  recipe: { origin: project, ingredients: { tofu-skin: 22, pork-cooked: 34, shrimp-raw: 30, bamboo-shoots: 20, vegetable-oil: 8, oyster-sauce: 5 }, yieldGrams: 120 }
 
 - id: taro-dumpling
   category: dishes
@@ -733,4 +738,4 @@
     zh-Hans: [及第粥, 猪肝粥, 猪杂粥, 猪润粥]
     zh-Hant: [及第粥, 豬肝粥, 豬雜粥, 豬潤粥]
   servings: { bowl: 400 }
-  recipe: { origin: project, ingredients: { rice-white-dry: 40, water: 185, pork-broth: 100, pork-liver-raw: 35, pork-intestine-cooked: 20, pork-raw: 30 }, yieldGrams: 400 }
+  recipe: { origin: project, ingredients: { rice-white-dry: 40, water: 185, pork-broth: 100, pork-liver-raw: 35, pork-intestine-cooked: 20, pork-cooked: 23 }, yieldGrams: 400 }

@@ -28,7 +28,7 @@
     zh-Hans: [水饺, 饺子, 猪肉饺子, 猪肉白菜饺子, 猪肉大葱饺子, 韭菜猪肉饺子, 酸菜饺子, 蒸饺, 速冻水饺, 酸汤水饺, 钟水饺]
     zh-Hant: [水餃, 餃子, 高麗菜水餃, 豬肉水餃, 韭菜水餃, 蒸餃, 冷凍水餃, 白菜豬肉餃]
   servings: { plate: 250, piece: 25 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 80, pork-raw: 85, napa-cabbage: 60, spring-onion: 5, soy-sauce: 6, vegetable-oil: 4 }, yieldGrams: 250 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 80, pork-cooked: 64, napa-cabbage: 60, spring-onion: 5, soy-sauce: 6, vegetable-oil: 4 }, yieldGrams: 250 }
 
 - id: egg-fried-rice
   category: dishes
@@ -60,7 +60,7 @@
     zh-Hans: [红烧肉, 红烧五花肉, 东坡肉, 毛氏红烧肉, 把子肉, 坛子肉, 外婆红烧肉]
     zh-Hant: [紅燒肉, 東坡肉, 紅燒五花肉]
   servings: { portion: 120, piece: 25, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 500, sugar: 25, soy-sauce: 30, rice-wine: 20, water: 50 }, yieldGrams: 450 }
+  recipe: { origin: howToCook, reference: 南派红烧肉, ingredients: { pork-cooked: 750, sugar: 80, soy-sauce: 15, spring-onion: 30, water: 100 }, yieldGrams: 900 }
 
 - id: mapo-tofu
   category: dishes
@@ -76,7 +76,7 @@
     zh-Hans: [麻婆豆腐, 麻辣豆腐, 肉末豆腐, 肉沫豆腐]
     zh-Hant: [麻婆豆腐, 肉末豆腐]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { tofu: 400, pork-raw: 70, doubanjiang: 25, vegetable-oil: 25, cornstarch: 8, spring-onion: 15, chicken-broth: 100 }, yieldGrams: 570 }
+  recipe: { origin: project, ingredients: { tofu: 400, pork-cooked: 53, doubanjiang: 25, vegetable-oil: 25, cornstarch: 8, spring-onion: 15, chicken-broth: 100 }, yieldGrams: 570 }
 
 - id: kung-pao-chicken
   category: dishes
@@ -92,7 +92,7 @@
     zh-Hans: [宫保鸡丁, 宫爆鸡丁, 花生鸡丁]
     zh-Hant: [宮保雞丁, 宮爆雞丁]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { chicken-raw: 250, peanuts: 50, welsh-onion: 60, soy-sauce: 12, vinegar-black: 10, sugar: 10, cornstarch: 8, vegetable-oil: 25 }, yieldGrams: 355 }
+  recipe: { origin: howToCook, reference: 宫保鸡丁, ingredients: { chicken-cooked: 280, welsh-onion: 180, peanuts: 150, soy-sauce: 15, vinegar-black: 5, sugar: 2, cornstarch: 25, vegetable-oil: 20, sesame-oil: 10 }, yieldGrams: 640 }
 
 - id: baozi-pork
   category: dishes
@@ -108,7 +108,7 @@
     zh-Hans: [肉包子, 包子, 肉包, 鲜肉包, 猪肉包子, 猪肉大葱包子, 酱肉包]
     zh-Hant: [肉包, 包子, 鮮肉包, 肉包子, 菜肉包]
   servings: { piece: 100, small: 50 }
-  recipe: { origin: project, ingredients: { wheat-flour: 42, water: 24, pork-raw: 30, spring-onion: 4, soy-sauce: 2 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { wheat-flour: 42, water: 24, pork-cooked: 23, spring-onion: 4, soy-sauce: 2 }, yieldGrams: 100 }
 
 - id: chow-mein
   category: dishes
@@ -124,7 +124,7 @@
     zh-Hans: [炒面, 肉丝炒面, 炒面条, 上海粗炒面, 炒拉面, 炒刀削]
     zh-Hant: [炒麵, 肉絲炒麵, 上海粗炒]
   servings: { plate: 350, bowl: 250 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 250, pork-raw: 45, cabbage: 50, mung-bean-sprouts: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 385 }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 250, pork-cooked: 34, cabbage: 50, mung-bean-sprouts: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 385 }
 
 - id: wonton-soup
   category: soups
@@ -140,7 +140,7 @@
     zh-Hans: [馄饨, 鲜肉馄饨, 小馄饨, 大馄饨, 荠菜馄饨, 菜肉馄饨, 馄饨汤, 扁食, 扁肉]
     zh-Hant: [餛飩, 餛飩湯, 扁食, 鮮肉餛飩, 菜肉雲吞, 溫州大餛飩]
   servings: { bowl: 400, smallBowl: 250 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-raw: 60, pork-broth: 250, water: 30, spring-onion: 5 } }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-cooked: 45, pork-broth: 250, water: 30, spring-onion: 5 } }
 
 - id: congee-plain
   category: dishes
@@ -172,7 +172,7 @@
     zh-Hans: [火锅（不喝汤）, 清汤火锅, 鸳鸯锅, 涮锅, 牛肉火锅, 番茄火锅]
     zh-Hant: [火鍋（不喝湯）, 鴛鴦鍋, 打邊爐, 石頭火鍋]
   servings: { portion: 500, bowl: 250 }
-  recipe: { origin: project, ingredients: { beef-raw: 120, pork-raw: 60, shrimp-raw: 40, fish-balls: 40, tofu: 70, napa-cabbage: 120, enoki: 50, glass-noodles-cooked: 40, hot-pot-broth-used: 30 }, yieldGrams: 490 }
+  recipe: { origin: project, ingredients: { beef-cooked: 90, pork-cooked: 45, shrimp-raw: 40, fish-balls: 40, tofu: 70, napa-cabbage: 120, enoki: 50, glass-noodles-cooked: 40, hot-pot-broth-used: 30 }, yieldGrams: 490 }
 
 - id: stir-fried-greens
   category: dishes
@@ -204,7 +204,7 @@
     zh-Hans: [酸辣土豆丝, 土豆丝, 炒土豆丝, 醋溜土豆丝, 青椒土豆丝, 炝炒土豆丝, 凉拌土豆丝]
     zh-Hant: [酸辣馬鈴薯絲, 炒馬鈴薯絲, 酸辣土豆絲, 炒薯仔絲]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { potato: 240, bell-pepper-green: 40, soy-sauce: 5, vinegar-black: 10, vegetable-oil: 12 }, yieldGrams: 270 }
+  recipe: { origin: howToCook, reference: 酸辣土豆丝, ingredients: { potato: 240, bell-pepper-green: 25, bell-pepper-red: 25, soy-sauce: 5, vinegar-black: 10, vegetable-oil: 12 }, yieldGrams: 280 }
 
 - id: xiaolongbao
   category: dishes
@@ -220,7 +220,7 @@
     zh-Hans: [小笼包, 小笼汤包, 灌汤包, 汤包, 小笼馒头, 南翔小笼]
     zh-Hant: [小籠包, 小籠湯包, 湯包]
   servings: { portion: 180, piece: 30 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-raw: 85, pork-broth: 40, soy-sauce: 4 }, yieldGrams: 180 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-cooked: 64, pork-broth: 40, soy-sauce: 4 }, yieldGrams: 180 }
 
 - id: potstickers
   category: dishes
@@ -236,7 +236,7 @@
     zh-Hans: [锅贴, 煎饺, 猪肉锅贴, 煎饺子]
     zh-Hant: [鍋貼, 煎餃, 豬肉鍋貼]
   servings: { portion: 200, piece: 25 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 75, pork-raw: 75, cabbage: 50, vegetable-oil: 10, soy-sauce: 5 }, yieldGrams: 200 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 75, pork-cooked: 56, cabbage: 50, vegetable-oil: 10, soy-sauce: 5 }, yieldGrams: 200 }
 
 - id: pepper-pork-stir-fry
   category: dishes
@@ -252,7 +252,7 @@
     zh-Hans: [青椒肉丝, 青椒炒肉, 尖椒肉丝, 青椒炒肉丝, 炒肉丝, 青椒肉片]
     zh-Hant: [青椒肉絲, 青椒炒肉絲, 炒肉絲]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 180, bell-pepper-green: 200, soy-sauce: 12, cornstarch: 5, vegetable-oil: 20 }, yieldGrams: 345 }
+  recipe: { origin: project, ingredients: { pork-cooked: 135, bell-pepper-green: 200, soy-sauce: 12, cornstarch: 5, vegetable-oil: 20 }, yieldGrams: 345 }
 
 - id: hunan-pork-stir-fry
   category: dishes
@@ -268,7 +268,7 @@
     zh-Hans: [小炒肉, 农家小炒肉, 辣椒炒肉, 湖南小炒肉, 尖椒炒肉, 炒肉]
     zh-Hant: [湖南小炒肉, 辣椒炒肉, 農家小炒肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 280, chili-pepper: 150, soy-sauce: 15, garlic: 10, vegetable-oil: 15 }, yieldGrams: 380 }
+  recipe: { origin: howToCook, reference: 小炒肉, ingredients: { pork-cooked: 375, chili-pepper: 80, soybean-paste: 10, doubanjiang: 10, soy-sauce: 10, cornstarch: 10, vegetable-oil: 15 }, yieldGrams: 495 }
 
 - id: yuxiang-pork
   category: dishes
@@ -284,7 +284,7 @@
     zh-Hans: [鱼香肉丝]
     zh-Hant: [魚香肉絲]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 200, wood-ear-soaked: 50, bamboo-shoots: 60, carrot: 40, doubanjiang: 15, sugar: 12, vinegar-black: 12, cornstarch: 8, vegetable-oil: 25 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { pork-cooked: 150, wood-ear-soaked: 50, bamboo-shoots: 60, carrot: 40, doubanjiang: 15, sugar: 12, vinegar-black: 12, cornstarch: 8, vegetable-oil: 25 }, yieldGrams: 360 }
 
 - id: twice-cooked-pork
   category: dishes
@@ -300,7 +300,7 @@
     zh-Hans: [回锅肉, 蒜苗回锅肉, 盐煎肉, 青椒回锅肉]
     zh-Hant: [回鍋肉, 蒜苗五花肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-belly-cooked: 220, leek: 80, bell-pepper-green: 50, doubanjiang: 20, soy-sauce: 5, vegetable-oil: 10 }, yieldGrams: 350 }
+  recipe: { origin: howToCook, reference: 回锅肉, ingredients: { pork-belly-cooked: 188, leek: 80, bell-pepper-green: 30, doubanjiang: 10, soy-sauce: 5 }, yieldGrams: 290 }
 
 - id: sweet-and-sour-ribs
   category: dishes
@@ -316,7 +316,8 @@
     zh-Hans: [糖醋排骨, 糖醋小排, 无锡排骨, 话梅排骨]
     zh-Hant: [糖醋排骨, 無錫排骨, 京都排骨]
   servings: { portion: 120, piece: 20, plate: 280 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, sugar: 30, soy-sauce: 12, vinegar-black: 20, vegetable-oil: 15 }, yieldGrams: 290 }
+  # The ribs are 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 糖醋排骨, ingredients: { pork-cooked: 158, sugar: 30, soy-sauce: 10, ketchup: 10, oyster-sauce: 5, vinegar-black: 5, vegetable-oil: 10 }, yieldGrams: 215 }
 
 - id: braised-pork-ribs
   category: dishes
@@ -332,7 +333,8 @@
     zh-Hans: [红烧排骨, 炖排骨, 酱排骨, 酱骨头, 酱大骨, 烧排骨, 酱脊骨]
     zh-Hant: [紅燒排骨, 滷排骨, 醬燒排骨]
   servings: { portion: 120, piece: 20, plate: 300 }
-  recipe: { origin: project, ingredients: { pork-raw: 350, soy-sauce: 25, sugar: 12, vegetable-oil: 10, water: 40 }, yieldGrams: 320 }
+  # The ribs are 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 酱排骨, ingredients: { pork-cooked: 158, sugar: 15, soy-sauce: 20, oyster-sauce: 5, vegetable-oil: 30 }, yieldGrams: 215 }
 
 - id: steamed-egg-custard
   category: dishes
@@ -348,7 +350,7 @@
     zh-Hans: [鸡蛋羹, 蒸蛋, 蒸水蛋, 蒸鸡蛋, 蛋羹, 水蒸蛋, 炖蛋]
     zh-Hant: [蒸蛋, 蒸水蛋]
   servings: { bowl: 200, smallBowl: 125 }
-  recipe: { origin: project, ingredients: { egg: 100, water: 150, soy-sauce: 5, sesame-oil: 2 }, yieldGrams: 250 }
+  recipe: { origin: howToCook, reference: 蒸水蛋, ingredients: { egg: 100, water: 260, soy-sauce: 5, sesame-oil: 2 }, yieldGrams: 355 }
 
 - id: tea-egg
   category: dishes
@@ -380,7 +382,7 @@
     zh-Hans: [小米粥, 小米稀饭, 二米粥, 小米南瓜粥]
     zh-Hant: [小米粥, 小米稀飯]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { millet-dry: 30, water: 350 }, yieldGrams: 300 }
+  recipe: { origin: howToCook, reference: 小米粥, ingredients: { millet-dry: 100, water: 2000 }, yieldGrams: 1600 }
 
 - id: jianbing
   category: dishes
@@ -412,7 +414,7 @@
     zh-Hans: [麻辣烫（不喝汤）, 冒菜, 麻辣拌]
     zh-Hant: [麻辣燙（不喝湯）, 冒菜]
   servings: { bowl: 450, smallBowl: 300 }
-  recipe: { origin: project, ingredients: { beef-raw: 60, fish-balls: 50, luncheon-meat: 30, tofu-skin: 25, enoki: 40, bok-choy: 90, potato: 40, glass-noodles-cooked: 90, hot-pot-broth-used: 50, vegetable-oil: 15 }, yieldGrams: 450 }
+  recipe: { origin: project, ingredients: { beef-cooked: 45, fish-balls: 50, luncheon-meat: 30, tofu-skin: 25, enoki: 40, bok-choy: 90, potato: 40, glass-noodles-cooked: 90, hot-pot-broth-used: 50, vegetable-oil: 15 }, yieldGrams: 450 }
 
 - id: tomato-egg-soup
   category: soups
@@ -476,7 +478,7 @@
     zh-Hans: [炸酱面, 老北京炸酱面, 杂酱面, 肉酱拌面]
     zh-Hant: [炸醬麵]
   servings: { bowl: 400, smallBowl: 250 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 260, pork-raw: 65, soybean-paste: 20, sweet-bean-sauce: 15, cucumber: 50, vegetable-oil: 10 }, yieldGrams: 395 }
+  recipe: { origin: howToCook, reference: 炸酱面, ingredients: { wheat-noodles-dry: 150, water: 250, pork-cooked: 113, cucumber: 35, doubanjiang: 20, sweet-bean-sauce: 20, spring-onion: 15, vegetable-oil: 10 }, yieldGrams: 605 }
 
 - id: scallion-pancake
   category: dishes
@@ -508,7 +510,7 @@
     zh-Hans: [酸辣汤]
     zh-Hant: [酸辣湯]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { chicken-broth: 210, tofu: 35, pork-raw: 15, egg: 15, wood-ear-soaked: 10, bamboo-shoots: 15, vinegar-black: 10, cornstarch: 6 } }
+  recipe: { origin: project, ingredients: { chicken-broth: 210, tofu: 35, pork-cooked: 11, egg: 15, wood-ear-soaked: 10, bamboo-shoots: 15, vinegar-black: 10, cornstarch: 6 } }
 
 - id: spring-rolls-fried
   category: dishes
@@ -524,7 +526,7 @@
     zh-Hans: [春卷, 炸春卷, 三丝春卷]
     zh-Hant: [炸春捲, 春捲, 春卷]
   servings: { portion: 120, piece: 40 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 45, pork-raw: 25, cabbage: 40, carrot: 10, mung-bean-sprouts: 15, vegetable-oil: 12 }, yieldGrams: 120 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 45, pork-cooked: 19, cabbage: 40, carrot: 10, mung-bean-sprouts: 15, vegetable-oil: 12 }, yieldGrams: 120 }
 
 - id: sichuan-boiled-fish
   category: dishes
@@ -540,7 +542,7 @@
     zh-Hans: [水煮鱼, 水煮鱼片, 沸腾鱼, 麻辣鱼]
     zh-Hant: [水煮魚, 水煮魚片]
   servings: { portion: 200, bowl: 500 }
-  recipe: { origin: project, ingredients: { grass-carp-raw: 500, soybean-sprouts: 150, doubanjiang: 40, vegetable-oil: 40, cornstarch: 12 }, yieldGrams: 630 }
+  recipe: { origin: howToCook, reference: 水煮鱼, ingredients: { pangasius-raw: 500, soybean-sprouts: 200, lettuce: 100, doubanjiang: 40, vegetable-oil: 35 }, yieldGrams: 730 }
 
 - id: pickled-cabbage-fish
   category: dishes
@@ -588,7 +590,7 @@
     zh-Hans: [黄焖鸡, 香菇焖鸡, 红烧鸡块, 红烧鸡, 香菇炖鸡, 鸡公煲, 红烧鸡腿]
     zh-Hant: [黃燜雞, 紅燒雞, 香菇燒雞]
   servings: { portion: 250, bowl: 350 }
-  recipe: { origin: project, ingredients: { chicken-raw: 280, shiitake: 60, bell-pepper-green: 50, soy-sauce: 15, vegetable-oil: 12, water: 80 }, yieldGrams: 400 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 224, shiitake: 60, bell-pepper-green: 50, soy-sauce: 15, vegetable-oil: 12, water: 80 }, yieldGrams: 400 }
 
 - id: cucumber-salad-smashed
   category: dishes
@@ -604,7 +606,7 @@
     zh-Hans: [拍黄瓜, 凉拌黄瓜, 蒜泥黄瓜, 拌黄瓜, 刀拍黄瓜]
     zh-Hant: [涼拌小黃瓜, 拍黃瓜, 拍青瓜]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { cucumber: 200, garlic: 10, vinegar-black: 10, soy-sauce: 8, sesame-oil: 6 } }
+  recipe: { origin: howToCook, reference: 凉拌黄瓜, ingredients: { cucumber: 200, garlic: 10, vinegar-black: 11.5, soy-sauce: 7.5, sesame-oil: 7, oyster-sauce: 5 } }
 
 - id: cabbage-hand-torn
   category: dishes
@@ -652,7 +654,7 @@
     zh-Hans: [蒜蓉西兰花, 清炒西兰花, 炒西兰花, 蒜蓉西蓝花]
     zh-Hant: [蒜炒青花菜, 炒綠花椰菜, 蒜蓉西蘭花]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { broccoli: 300, garlic: 15, vegetable-oil: 12, water: 20 }, yieldGrams: 330 }
+  recipe: { origin: howToCook, reference: 蒜蓉西兰花, ingredients: { broccoli: 200, garlic: 10, soy-sauce: 10, oyster-sauce: 5, sugar: 2 } }
 
 - id: napa-cabbage-vinegar
   category: dishes
@@ -684,7 +686,7 @@
     zh-Hans: [地三鲜, 茄子烧土豆, 土豆炖茄子]
     zh-Hant: [地三鮮]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { eggplant: 200, potato: 150, bell-pepper-green: 90, cornstarch: 8, soy-sauce: 15, vegetable-oil: 35 }, yieldGrams: 435 }
+  recipe: { origin: howToCook, reference: 地三鲜, ingredients: { eggplant: 200, potato: 150, bell-pepper-green: 120, cornstarch: 8, soy-sauce: 15, vegetable-oil: 35 }, yieldGrams: 460 }
 
 - id: green-beans-dry-fried
   category: dishes
@@ -700,7 +702,7 @@
     zh-Hans: [干煸四季豆, 干煸豆角, 干煸芸豆, 豆角炒肉, 炒豆角, 榄菜四季豆, 肉末豆角]
     zh-Hant: [乾煸四季豆, 乾扁四季豆]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { green-beans: 350, pork-raw: 50, pickled-mustard-greens: 20, soy-sauce: 10, vegetable-oil: 25 }, yieldGrams: 330 }
+  recipe: { origin: project, ingredients: { green-beans: 350, pork-cooked: 38, pickled-mustard-greens: 20, soy-sauce: 10, vegetable-oil: 25 }, yieldGrams: 330 }
 
 - id: yuxiang-eggplant
   category: dishes
@@ -716,7 +718,7 @@
     zh-Hans: [鱼香茄子, 肉末茄子, 肉沫茄子, 茄子煲, 鱼香茄条]
     zh-Hant: [魚香茄子, 肉末茄子]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { eggplant: 400, pork-raw: 60, doubanjiang: 25, sugar: 8, vinegar-black: 10, soy-sauce: 12, vegetable-oil: 35 }, yieldGrams: 480 }
+  recipe: { origin: howToCook, reference: 鱼香茄子, ingredients: { eggplant: 400, pork-cooked: 15, doubanjiang: 25, soy-sauce: 15, vinegar-black: 10, sugar: 8, cornstarch: 10, water: 90, vegetable-oil: 35 }, yieldGrams: 500 }
 
 - id: home-style-tofu
   category: dishes
@@ -748,7 +750,7 @@
     zh-Hans: [韭菜炒鸡蛋, 韭菜炒蛋, 韭黄炒蛋, 大葱炒鸡蛋, 葱花炒蛋]
     zh-Hant: [韭菜炒蛋, 韭黃炒蛋, 蔥花蛋]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { egg: 150, garlic-chives: 150, vegetable-oil: 15 }, yieldGrams: 280 }
+  recipe: { origin: howToCook, reference: 韭菜炒蛋, ingredients: { egg: 100, garlic-chives: 100, vegetable-oil: 10 }, yieldGrams: 187 }
 
 - id: pepper-egg-stir-fry
   category: dishes
@@ -844,7 +846,7 @@
     zh-Hans: [蚝油生菜, 白灼生菜, 蒜蓉生菜, 炒生菜]
     zh-Hant: [蠔油生菜, 蠔油萵苣]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { lettuce: 350, oyster-sauce: 15, garlic: 10, vegetable-oil: 10 }, yieldGrams: 335 }
+  recipe: { origin: howToCook, reference: 蚝油生菜, ingredients: { lettuce: 200, oyster-sauce: 7, soy-sauce: 6, garlic: 6, vegetable-oil: 6 }, yieldGrams: 200 }
 
 - id: a-choy-garlic
   category: dishes
@@ -876,7 +878,7 @@
     zh-Hans: [干锅花菜, 干锅菜花, 炒花菜, 有机花菜, 花菜炒肉, 大盆花菜]
     zh-Hant: [乾鍋花椰菜, 乾鍋椰菜花]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: howToCook, reference: 干锅花菜, ingredients: { cauliflower: 400, pork-raw: 100, chili-pepper: 10, soy-sauce: 10, sugar: 5, vegetable-oil: 10 }, yieldGrams: 455 }
+  recipe: { origin: howToCook, reference: 干锅花菜, ingredients: { cauliflower: 400, pork-cooked: 75, chili-pepper: 10, soy-sauce: 10, sugar: 5, vegetable-oil: 10 }, yieldGrams: 455 }
 
 - id: moo-shu-pork
   category: dishes
@@ -892,7 +894,7 @@
     zh-Hans: [木须肉, 木樨肉, 木耳炒肉, 苜蓿肉]
     zh-Hant: [木須肉, 木耳炒肉絲]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, egg: 100, wood-ear-soaked: 60, cucumber: 80, soy-sauce: 12, vegetable-oil: 25 }, yieldGrams: 370 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, egg: 100, wood-ear-soaked: 60, cucumber: 80, soy-sauce: 12, vegetable-oil: 25 }, yieldGrams: 370 }
 
 - id: sichuan-boiled-pork
   category: dishes
@@ -908,7 +910,8 @@
     zh-Hans: [水煮肉片, 水煮肉]
     zh-Hant: [水煮肉片]
   servings: { portion: 200, bowl: 500 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, mung-bean-sprouts: 100, celery: 50, doubanjiang: 25, cornstarch: 8, vegetable-oil: 40 }, yieldGrams: 425 }
+  # Most of the reference's oil stays in the bowl.
+  recipe: { origin: howToCook, reference: 水煮肉片, ingredients: { pork-cooked: 225, mung-bean-sprouts: 100, celery: 60, a-choy: 60, egg-white: 30, pickled-peppers: 20, doubanjiang: 5, soy-sauce: 5, potato-starch: 7, vegetable-oil: 40 }, yieldGrams: 530 }
 
 - id: sichuan-boiled-beef
   category: dishes
@@ -924,7 +927,7 @@
     zh-Hans: [水煮牛肉, 水煮肥牛]
     zh-Hant: [水煮牛肉, 水煮牛]
   servings: { portion: 200, bowl: 500 }
-  recipe: { origin: project, ingredients: { beef-raw: 300, mung-bean-sprouts: 100, doubanjiang: 20, cornstarch: 12, vegetable-oil: 35 }, yieldGrams: 380 }
+  recipe: { origin: howToCook, reference: 水煮牛肉, ingredients: { beef-cooked: 225, mung-bean-sprouts: 100, egg: 50, doubanjiang: 10, cornstarch: 15, oyster-sauce: 8, vegetable-oil: 35 }, yieldGrams: 435 }
 
 - id: sweet-and-sour-tenderloin
   category: dishes
@@ -940,7 +943,7 @@
     zh-Hans: [糖醋里脊, 锅包肉, 溜肉段, 糖醋肉, 锅爆肉]
     zh-Hant: [糖醋里肌, 鍋包肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, cornstarch: 50, egg: 30, sugar: 35, vinegar-black: 20, ketchup: 25, vegetable-oil: 35 }, yieldGrams: 415 }
+  recipe: { origin: howToCook, reference: 糖醋里脊, ingredients: { pork-cooked: 375, cornstarch: 50, egg: 50, sugar: 30, ketchup: 30, vinegar-black: 10, soy-sauce: 10, oyster-sauce: 10, vegetable-oil: 45 }, yieldGrams: 600 }
 
 - id: jing-jiang-pork
   category: dishes
@@ -956,7 +959,7 @@
     zh-Hans: [京酱肉丝, 酱爆肉丝]
     zh-Hant: [京醬肉絲]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 280, sweet-bean-sauce: 40, welsh-onion: 60, tofu-pressed: 50, vegetable-oil: 20 }, yieldGrams: 370 }
+  recipe: { origin: project, ingredients: { pork-cooked: 210, sweet-bean-sauce: 40, welsh-onion: 60, tofu-pressed: 50, vegetable-oil: 20 }, yieldGrams: 370 }
 
 - id: pork-belly-preserved-greens
   category: dishes
@@ -972,7 +975,8 @@
     zh-Hans: [梅菜扣肉, 扣肉, 梅干菜扣肉, 咸烧白, 烧白, 梅干菜烧肉]
     zh-Hant: [梅干扣肉, 梅菜扣肉, 扣肉]
   servings: { portion: 130, slice: 30, bowl: 350 }
-  recipe: { origin: project, ingredients: { pork-belly-cooked: 280, pickled-mustard-greens: 100, soy-sauce: 25, sugar: 8 } }
+  # The reference's 30 g of dried greens are counted soaked.
+  recipe: { origin: howToCook, reference: 梅菜扣肉, ingredients: { pork-belly-cooked: 150, pickled-mustard-greens: 90, soy-sauce: 50, sugar: 5 }, yieldGrams: 275 }
 
 - id: pork-steamed-rice-flour
   category: dishes
@@ -988,7 +992,7 @@
     zh-Hans: [粉蒸肉, 米粉肉, 粉蒸排骨]
     zh-Hant: [粉蒸肉, 粉蒸排骨]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: howToCook, reference: 粉蒸肉, ingredients: { pork-raw: 250, rice-flour: 50, soy-sauce: 12.5, doubanjiang: 5, sugar: 2.5, pumpkin: 150 }, yieldGrams: 385 }
+  recipe: { origin: howToCook, reference: 粉蒸肉, ingredients: { pork-cooked: 188, rice-flour: 50, soy-sauce: 12.5, doubanjiang: 5, sugar: 2.5, pumpkin: 150 }, yieldGrams: 385 }
 
 - id: lions-head-meatballs
   category: dishes
@@ -1004,7 +1008,7 @@
     zh-Hans: [狮子头, 红烧狮子头, 四喜丸子, 红烧丸子, 红烧肉丸, 清炖狮子头, 炸丸子, 干炸丸子]
     zh-Hant: [獅子頭, 紅燒獅子頭, 四喜丸子]
   servings: { piece: 100, small: 25 }
-  recipe: { origin: project, ingredients: { pork-raw: 500, water-chestnut: 60, egg: 50, cornstarch: 20, soy-sauce: 25, vegetable-oil: 20 }, yieldGrams: 535 }
+  recipe: { origin: project, ingredients: { pork-cooked: 375, water-chestnut: 60, egg: 50, cornstarch: 20, soy-sauce: 25, vegetable-oil: 20 }, yieldGrams: 535 }
 
 - id: garlic-scape-pork
   category: dishes
@@ -1020,7 +1024,7 @@
     zh-Hans: [蒜薹炒肉, 蒜苔炒肉, 蒜苔肉丝, 蒜苗炒肉, 蒜薹肉丝]
     zh-Hant: [蒜苔炒肉絲, 蒜芯炒肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, garlic-scapes: 250, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, garlic-scapes: 250, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 360 }
 
 - id: celery-pork
   category: dishes
@@ -1036,7 +1040,7 @@
     zh-Hans: [芹菜炒肉, 芹菜肉丝, 芹菜炒肉丝]
     zh-Hant: [芹菜炒肉絲, 西芹炒肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, celery: 250, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, celery: 250, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 360 }
 
 - id: pressed-tofu-pork
   category: dishes
@@ -1052,7 +1056,7 @@
     zh-Hans: [香干肉丝, 香干炒肉, 豆干炒肉, 千张肉丝, 攸县香干]
     zh-Hant: [豆乾肉絲, 豆干炒肉絲, 香干肉絲]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, tofu-pressed: 150, bell-pepper-green: 60, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 345 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, tofu-pressed: 150, bell-pepper-green: 60, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 345 }
 
 - id: mushroom-pork
   category: dishes
@@ -1068,7 +1072,7 @@
     zh-Hans: [香菇炒肉, 蘑菇炒肉, 香菇肉片, 平菇炒肉, 杏鲍菇炒肉]
     zh-Hant: [香菇炒肉片, 杏鮑菇炒肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 170, shiitake: 120, oyster-mushrooms: 100, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 335 }
+  recipe: { origin: project, ingredients: { pork-cooked: 128, shiitake: 120, oyster-mushrooms: 100, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 335 }
 
 - id: bamboo-shoot-pork
   category: dishes
@@ -1084,7 +1088,7 @@
     zh-Hans: [竹笋炒肉, 冬笋炒肉, 笋干炒肉, 春笋炒肉丝]
     zh-Hant: [竹筍炒肉絲, 筍絲炒肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, bamboo-shoots: 230, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 340 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, bamboo-shoots: 230, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 340 }
 
 - id: cured-pork-stir-fry
   category: dishes
@@ -1116,7 +1120,7 @@
     zh-Hans: [蚂蚁上树, 肉末粉丝, 肉末粉条]
     zh-Hant: [螞蟻上樹, 肉末冬粉]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: howToCook, reference: 蚂蚁上树, ingredients: { glass-noodles-dry: 80, pork-raw: 150, doubanjiang: 15, soy-sauce: 15, vegetable-oil: 10, water: 300 }, yieldGrams: 440 }
+  recipe: { origin: howToCook, reference: 蚂蚁上树, ingredients: { glass-noodles-dry: 80, pork-cooked: 113, doubanjiang: 15, soy-sauce: 15, vegetable-oil: 10, water: 300 }, yieldGrams: 440 }
 
 - id: pork-glass-noodle-stew
   category: dishes
@@ -1132,7 +1136,7 @@
     zh-Hans: [猪肉炖粉条, 白菜猪肉炖粉条, 白菜炖粉条, 大锅菜, 大烩菜]
     zh-Hant: [豬肉燉粉條, 白菜豬肉燉冬粉]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, napa-cabbage: 500, glass-noodles-dry: 50, soy-sauce: 15, water: 200 }, yieldGrams: 900 }
+  recipe: { origin: howToCook, reference: 白菜猪肉炖粉条, ingredients: { pork-cooked: 225, napa-cabbage: 500, glass-noodles-dry: 50, soy-sauce: 10, water: 200 }, yieldGrams: 900 }
 
 - id: pork-suan-cai-stew
   category: dishes
@@ -1148,7 +1152,8 @@
     zh-Hans: [酸菜白肉, 酸菜炖粉条, 杀猪菜, 汆白肉, 酸菜炖排骨]
     zh-Hant: [酸菜白肉, 酸菜白肉鍋]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { pork-raw: 250, suan-cai: 400, glass-noodles-cooked: 100, pork-broth: 250 }, yieldGrams: 880 }
+  # The ribs are 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 猪肉烩酸菜, ingredients: { pork-cooked: 788, suan-cai: 1000, welsh-onion: 100, soy-sauce: 15, pork-broth: 600 }, yieldGrams: 2350 }
 
 - id: ribs-green-bean-stew
   category: dishes
@@ -1164,7 +1169,7 @@
     zh-Hans: [排骨炖豆角, 东北乱炖, 土豆炖排骨, 排骨炖土豆, 豆角炖肉, 土豆烧肉]
     zh-Hant: [排骨燉四季豆, 馬鈴薯燉排骨]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, green-beans: 200, potato: 200, soy-sauce: 25, vegetable-oil: 15, water: 150 }, yieldGrams: 720 }
+  recipe: { origin: project, ingredients: { pork-cooked: 225, green-beans: 200, potato: 200, soy-sauce: 25, vegetable-oil: 15, water: 150 }, yieldGrams: 720 }
 
 - id: pork-trotter-braised
   category: dishes
@@ -1228,7 +1233,7 @@
     zh-Hans: [小酥肉, 酥肉, 炸酥肉, 软炸里脊, 干炸里脊]
     zh-Hant: [小酥肉, 炸酥肉]
   servings: { portion: 100, plate: 250 }
-  recipe: { origin: project, ingredients: { pork-raw: 300, egg: 60, cornstarch: 70, vegetable-oil: 40 }, yieldGrams: 370 }
+  recipe: { origin: howToCook, reference: 小酥肉, ingredients: { pork-cooked: 375, egg: 100, potato-starch: 120, wheat-flour: 30, water: 80, soy-sauce: 8, vegetable-oil: 65 }, yieldGrams: 680 }
 
 - id: pork-liver-stir-fry
   category: dishes
@@ -1372,7 +1377,7 @@
     zh-Hans: [番茄牛腩, 西红柿炖牛腩, 西红柿牛腩, 番茄炖牛肉, 番茄肥牛]
     zh-Hant: [番茄燉牛腩, 番茄牛肉]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { beef-cooked: 330, tomato: 500, vegetable-oil: 25, soy-sauce: 15, water: 100 }, yieldGrams: 850 }
+  recipe: { origin: howToCook, reference: 西红柿牛腩, ingredients: { beef-cooked: 375, tomato: 700, vegetable-oil: 25 }, yieldGrams: 975 }
 
 - id: beef-red-braised
   category: dishes
@@ -1404,7 +1409,7 @@
     zh-Hans: [酱牛肉, 卤牛肉, 五香牛肉, 凉拌牛肉, 卤牛腱]
     zh-Hant: [滷牛腱, 醬牛肉, 五香牛腱, 滷水牛𦟌]
   servings: { portion: 100, slice: 12, plate: 200 }
-  recipe: { origin: project, ingredients: { beef-cooked: 300, soy-sauce: 15, sugar: 3 } }
+  recipe: { origin: howToCook, reference: 酱牛肉, ingredients: { beef-cooked: 1500, soy-sauce: 30, soybean-paste: 15, sugar: 15 }, yieldGrams: 1560 }
 
 - id: hunan-beef-stir-fry
   category: dishes
@@ -1420,7 +1425,7 @@
     zh-Hans: [小炒黄牛肉, 小炒牛肉, 芹菜炒牛肉, 炒牛肉, 泡椒牛肉, 香菜牛肉]
     zh-Hant: [小炒黃牛肉, 芹菜炒牛肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: howToCook, reference: 小炒黄牛肉, ingredients: { beef-raw: 400, celery: 200, chili-pepper: 30, pickled-peppers: 30, cilantro: 30, vegetable-oil: 15, soy-sauce: 6 }, yieldGrams: 575 }
+  recipe: { origin: howToCook, reference: 小炒黄牛肉, ingredients: { beef-cooked: 300, celery: 200, chili-pepper: 30, pickled-peppers: 30, cilantro: 30, vegetable-oil: 15, soy-sauce: 6 }, yieldGrams: 575 }
 
 - id: beef-black-pepper
   category: dishes
@@ -1436,7 +1441,7 @@
     zh-Hans: [黑椒牛柳, 杭椒牛柳, 青椒牛肉, 黑椒牛肉粒, 铁板牛肉, 尖椒牛柳]
     zh-Hant: [黑胡椒牛柳, 青椒牛肉, 鐵板牛柳]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { beef-raw: 280, bell-pepper-green: 80, onion: 50, oyster-sauce: 15, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 365 }
+  recipe: { origin: howToCook, reference: 黑椒牛柳, ingredients: { beef-cooked: 225, onion: 50, bell-pepper-green: 40, cornstarch: 9, vegetable-oil: 30 }, yieldGrams: 340 }
 
 - id: beef-scallion
   category: dishes
@@ -1452,7 +1457,7 @@
     zh-Hans: [葱爆牛肉, 洋葱炒牛肉, 洋葱肥牛]
     zh-Hant: [蔥爆牛肉, 洋蔥炒牛肉, 薑蔥牛肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { beef-raw: 280, welsh-onion: 120, soy-sauce: 18, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 355 }
+  recipe: { origin: project, ingredients: { beef-cooked: 210, welsh-onion: 120, soy-sauce: 18, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 355 }
 
 - id: beef-sour-broth
   category: dishes
@@ -1468,7 +1473,7 @@
     zh-Hans: [酸汤肥牛, 金汤肥牛, 金针菇肥牛, 金针肥牛]
     zh-Hant: [酸湯肥牛, 金菇肥牛]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { beef-raw: 250, enoki: 150, pickled-peppers: 40, beef-broth: 200, vegetable-oil: 15 }, yieldGrams: 580 }
+  recipe: { origin: project, ingredients: { beef-cooked: 188, enoki: 150, pickled-peppers: 40, beef-broth: 200, vegetable-oil: 15 }, yieldGrams: 580 }
 
 - id: lamb-cumin
   category: dishes
@@ -1484,7 +1489,7 @@
     zh-Hans: [孜然羊肉, 炒烤肉]
     zh-Hant: [孜然羊肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { lamb-raw: 350, onion: 50, cilantro: 15, cumin: 6, soy-sauce: 10, vegetable-oil: 20 }, yieldGrams: 355 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 263, onion: 50, cilantro: 15, cumin: 6, soy-sauce: 10, vegetable-oil: 20 }, yieldGrams: 355 }
 
 - id: lamb-scallion
   category: dishes
@@ -1500,7 +1505,7 @@
     zh-Hans: [葱爆羊肉, 大葱炒羊肉]
     zh-Hant: [蔥爆羊肉]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { lamb-raw: 320, welsh-onion: 110, soy-sauce: 15, vegetable-oil: 18 }, yieldGrams: 370 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 240, welsh-onion: 110, soy-sauce: 15, vegetable-oil: 18 }, yieldGrams: 370 }
 
 - id: lamb-red-braised
   category: dishes
@@ -1516,7 +1521,7 @@
     zh-Hans: [红烧羊肉, 红焖羊肉, 黄焖羊肉, 羊蝎子, 炖羊肉, 红烧羊排]
     zh-Hant: [紅燒羊肉, 羊蠍子]
   servings: { portion: 180, bowl: 400 }
-  recipe: { origin: project, ingredients: { lamb-raw: 500, carrot: 70, soy-sauce: 25, vegetable-oil: 15, water: 80 }, yieldGrams: 510 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 375, carrot: 70, soy-sauce: 25, vegetable-oil: 15, water: 80 }, yieldGrams: 510 }
 
 - id: mutton-hot-pot
   category: dishes
@@ -1532,7 +1537,7 @@
     zh-Hans: [涮羊肉, 老北京涮肉, 铜锅涮肉, 羊肉火锅]
     zh-Hant: [涮羊肉]
   servings: { portion: 200, plate: 170 }
-  recipe: { origin: project, ingredients: { lamb-raw: 250, tahini: 15, soy-sauce: 5 }, yieldGrams: 210 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 188, tahini: 15, soy-sauce: 5 }, yieldGrams: 210 }
 
 - id: sichuan-hot-pot
   category: dishes
@@ -1548,7 +1553,7 @@
     zh-Hans: [重庆火锅（不喝汤）, 四川火锅, 毛肚火锅, 牛油火锅, 九宫格火锅, 麻辣火锅]
     zh-Hant: [重慶火鍋（不喝湯）, 四川火鍋, 毛肚火鍋]
   servings: { portion: 500, bowl: 250 }
-  recipe: { origin: project, ingredients: { beef-raw: 120, beef-tripe-cooked: 80, duck-intestine-cooked: 50, duck-blood: 50, luncheon-meat: 30, lotus-root: 50, enoki: 40, potato: 50, hot-pot-broth-used: 30, vegetable-oil: 25 }, yieldGrams: 475 }
+  recipe: { origin: project, ingredients: { beef-cooked: 90, beef-tripe-cooked: 80, duck-intestine-cooked: 50, duck-blood: 50, luncheon-meat: 30, lotus-root: 50, enoki: 40, potato: 50, hot-pot-broth-used: 30, vegetable-oil: 25 }, yieldGrams: 475 }
 
 - id: chuan-chuan
   category: dishes
@@ -1564,7 +1569,7 @@
     zh-Hans: [串串香, 串串, 冷锅串串, 钵钵鸡]
     zh-Hant: [串串香, 缽缽雞]
   servings: { portion: 300, skewer: 12 }
-  recipe: { origin: project, ingredients: { beef-raw: 90, chicken-raw: 70, chicken-gizzard-cooked: 40, tofu-skin: 20, lotus-root: 60, kelp: 30, hot-pot-broth-used: 20, vegetable-oil: 15 }, yieldGrams: 295 }
+  recipe: { origin: project, ingredients: { beef-cooked: 68, chicken-cooked: 56, chicken-gizzard-cooked: 40, tofu-skin: 20, lotus-root: 60, kelp: 30, hot-pot-broth-used: 20, vegetable-oil: 15 }, yieldGrams: 295 }
 
 - id: mala-dry-pot
   category: dishes
@@ -1580,7 +1585,7 @@
     zh-Hans: [麻辣香锅, 香锅, 干锅]
     zh-Hant: [麻辣香鍋, 麻辣乾鍋]
   servings: { portion: 350, bowl: 600 }
-  recipe: { origin: project, ingredients: { shrimp-raw: 60, beef-raw: 60, chicken-raw: 50, luncheon-meat: 30, lotus-root: 50, potato: 50, cauliflower: 50, tofu-skin: 20, doubanjiang: 20, vegetable-oil: 30 }, yieldGrams: 360 }
+  recipe: { origin: howToCook, reference: 麻辣香锅, ingredients: { bok-choy: 230, a-choy: 225, pork-cooked: 75, beef-cooked: 75, chicken-cooked: 80, fish-balls: 70, ham-sausage-chinese: 60, tofu-pressed: 152, instant-noodles-dry: 65, doubanjiang: 55, vegetable-oil: 55 }, yieldGrams: 1130 }
 
 - id: big-plate-chicken
   category: dishes
@@ -1596,7 +1601,8 @@
     zh-Hans: [大盘鸡, 新疆大盘鸡, 土豆炖鸡, 土豆烧鸡, 土豆鸡块]
     zh-Hant: [大盤雞, 新疆大盤雞, 馬鈴薯燒雞]
   servings: { portion: 300, plate: 900 }
-  recipe: { origin: project, ingredients: { chicken-raw: 700, potato: 500, bell-pepper-green: 100, welsh-onion: 60, doubanjiang: 25, vegetable-oil: 45, water: 200 }, yieldGrams: 1300 }
+  # The chicken is 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 新疆大盘鸡, ingredients: { chicken-cooked: 560, potato: 750, welsh-onion: 100, bell-pepper-green: 50, bell-pepper-red: 50, sugar: 20, vegetable-oil: 50, water: 200 }, yieldGrams: 1550 }
 
 - id: laziji
   category: dishes
@@ -1612,7 +1618,7 @@
     zh-Hans: [辣子鸡, 辣子鸡丁, 重庆辣子鸡, 干煸鸡, 干锅鸡, 炒鸡, 小炒鸡]
     zh-Hant: [辣子雞, 辣子雞丁]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { chicken-raw: 400, chili-pepper: 40, peanuts: 20, soy-sauce: 12, cornstarch: 10, vegetable-oil: 35 }, yieldGrams: 410 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 320, chili-pepper: 40, peanuts: 20, soy-sauce: 12, cornstarch: 10, vegetable-oil: 35 }, yieldGrams: 410 }
 
 - id: mouthwatering-chicken
   category: dishes
@@ -1628,7 +1634,8 @@
     zh-Hans: [口水鸡, 棒棒鸡, 椒麻鸡, 凉拌鸡丝, 手撕鸡, 怪味鸡, 红油鸡, 藤椒鸡]
     zh-Hant: [口水雞, 棒棒雞, 涼拌雞絲]
   servings: { portion: 130, plate: 320 }
-  recipe: { origin: project, ingredients: { chicken-cooked: 250, cucumber: 30, peanuts: 10, soy-sauce: 15, vinegar-black: 8, vegetable-oil: 25 } }
+  # The chicken is 70% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 口水鸡, ingredients: { chicken-cooked: 280, peanuts: 30, chili-powder: 20, vegetable-oil: 20, sugar: 5, soy-sauce: 5, vinegar-black: 5, cilantro: 5 }, yieldGrams: 353 }
 
 - id: cola-chicken-wings
   category: dishes
@@ -1644,7 +1651,8 @@
     zh-Hans: [可乐鸡翅, 红烧鸡翅, 红烧鸡翅根]
     zh-Hant: [可樂雞翅, 紅燒雞翅, 可樂雞翼]
   servings: { portion: 120, piece: 28 }
-  recipe: { origin: project, ingredients: { chicken-wing-cooked: 250, cola: 250, soy-sauce: 20, vegetable-oil: 8 }, yieldGrams: 300 }
+  # The reference's 11 wings are counted without bone.
+  recipe: { origin: howToCook, reference: 可乐鸡翅, ingredients: { chicken-wing-cooked: 250, cola: 500, sugar: 10, soy-sauce: 18 }, yieldGrams: 340 }
 
 - id: chicken-chestnut
   category: dishes
@@ -1660,7 +1668,7 @@
     zh-Hans: [板栗烧鸡, 栗子鸡, 板栗鸡, 栗子焖鸡]
     zh-Hant: [栗子燒雞, 栗子炆雞]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { chicken-raw: 400, chestnuts: 180, soy-sauce: 25, vegetable-oil: 15, water: 80 }, yieldGrams: 580 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 320, chestnuts: 180, soy-sauce: 25, vegetable-oil: 15, water: 80 }, yieldGrams: 580 }
 
 - id: chicken-cashew
   category: dishes
@@ -1676,7 +1684,7 @@
     zh-Hans: [腰果鸡丁, 酱爆鸡丁, 炒鸡丁]
     zh-Hant: [腰果雞丁, 醬爆雞丁]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { chicken-raw: 250, cashews: 50, bell-pepper-green: 70, soy-sauce: 12, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 335 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 200, cashews: 50, bell-pepper-green: 70, soy-sauce: 12, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 335 }
 
 - id: chicken-mushroom-stew
   category: dishes
@@ -1692,7 +1700,7 @@
     zh-Hans: [小鸡炖蘑菇, 小鸡炖榛蘑, 蘑菇炖鸡]
     zh-Hant: [小雞燉蘑菇]
   servings: { portion: 250, bowl: 400 }
-  recipe: { origin: project, ingredients: { chicken-raw: 500, honey-mushrooms-dried: 50, glass-noodles-dry: 50, soy-sauce: 25, vegetable-oil: 15, water: 500 }, yieldGrams: 880 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 400, honey-mushrooms-dried: 50, glass-noodles-dry: 50, soy-sauce: 25, vegetable-oil: 15, water: 500 }, yieldGrams: 880 }
 
 - id: beggars-chicken
   category: dishes
@@ -1708,7 +1716,7 @@
     zh-Hans: [叫花鸡, 叫化鸡, 荷叶鸡]
     zh-Hant: [叫化雞, 富貴雞]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { chicken-raw: 700, shiitake: 50, soy-sauce: 25, rice-wine: 15 }, yieldGrams: 605 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 560, shiitake: 50, soy-sauce: 25, rice-wine: 15 }, yieldGrams: 605 }
 
 - id: chicken-giblets-stir-fry
   category: dishes
@@ -1772,7 +1780,8 @@
     zh-Hans: [啤酒鸭, 红烧鸭, 红烧鸭块, 啤酒烧鸭]
     zh-Hant: [啤酒鴨, 紅燒鴨]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { duck-raw: 650, beer: 500, soy-sauce: 20, doubanjiang: 20, sugar: 10 }, yieldGrams: 620 }
+  # The duck is 65% of the reference weight, which includes bone.
+  recipe: { origin: howToCook, reference: 啤酒鸭, ingredients: { duck-cooked: 520, beer: 800, soy-sauce: 20, doubanjiang: 20, sugar: 10 }, yieldGrams: 620 }
 
 - id: salted-duck
   category: dishes
@@ -2044,14 +2053,14 @@
     zh-Hans: [响油鳝丝, 响油鳝糊, 爆炒鳝鱼, 红烧鳝段, 红烧黄鳝]
     zh-Hant: [韭黃鱔糊, 響油鱔糊]
   servings: { portion: 150, plate: 350 }
-  recipe: { origin: project, ingredients: { swamp-eel-raw: 400, garlic: 40, soy-sauce: 15, sugar: 10, cornstarch: 10, water: 50, lard: 20 }, yieldGrams: 450 }
+  recipe: { origin: howToCook, reference: 响油鳝丝, ingredients: { swamp-eel-raw: 400, garlic: 80, ginger: 20, spring-onion: 15, soy-sauce: 5, sugar: 10, cornstarch: 10, water: 50, lard: 20 }, yieldGrams: 490 }
 
 - id: bullfrog-dry-pot
   category: dishes
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Dry pot bullfrog]
     fr: [Grenouille sautée au piment]
@@ -2108,7 +2117,7 @@
     zh-Hans: [蒜蓉茄子, 蒜泥茄子, 烤茄子, 凉拌茄子, 蒸茄子]
     zh-Hant: [涼拌茄子, 蒜蓉茄子]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { eggplant: 300, garlic: 25, soy-sauce: 12, vegetable-oil: 12 }, yieldGrams: 305 }
+  recipe: { origin: howToCook, reference: 烤茄子, ingredients: { eggplant: 200, vegetable-oil: 25, chili-pepper: 20, garlic: 15, soy-sauce: 5 }, yieldGrams: 230 }
 
 - id: tiger-skin-peppers
   category: dishes
@@ -2236,7 +2245,7 @@
     zh-Hans: [红烧冬瓜, 炒冬瓜, 海米冬瓜, 虾皮冬瓜]
     zh-Hant: [紅燒冬瓜, 開陽冬瓜]
   servings: { portion: 200, plate: 400 }
-  recipe: { origin: project, ingredients: { winter-melon: 450, shrimp-dried: 8, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 425 }
+  recipe: { origin: howToCook, reference: 红烧冬瓜, ingredients: { winter-melon: 300, vegetable-oil: 50, soy-sauce: 25, oyster-sauce: 15, cornstarch: 10 }, yieldGrams: 355 }
 
 - id: bamboo-shoots-braised
   category: dishes
@@ -2268,7 +2277,7 @@
     zh-Hans: [松仁玉米, 松子玉米, 炒玉米粒]
     zh-Hant: [松子玉米, 松子粟米]
   servings: { portion: 150, plate: 300 }
-  recipe: { origin: project, ingredients: { sweet-corn: 250, pine-nuts: 30, carrot: 30, peas-green: 30, vegetable-oil: 12 }, yieldGrams: 315 }
+  recipe: { origin: howToCook, reference: 松仁玉米, ingredients: { sweet-corn: 200, carrot: 50, pine-nuts: 30, vegetable-oil: 15, sugar: 10, cornstarch: 5, water: 20 }, yieldGrams: 300 }
 
 - id: potato-dry-pot
   category: dishes
@@ -2460,7 +2469,7 @@
     zh-Hans: [扬州炒饭, 什锦炒饭, 火腿炒饭, 火腿蛋炒饭]
     zh-Hant: [揚州炒飯, 什錦炒飯, 火腿蛋炒飯]
   servings: { plate: 350, bowl: 200 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 240, egg: 50, shrimp-raw: 25, ham: 25, peas-green: 15, carrot: 10, vegetable-oil: 14 }, yieldGrams: 350 }
+  recipe: { origin: howToCook, reference: 扬州炒饭, ingredients: { rice-white-cooked: 500, egg: 125, luncheon-meat: 150, shrimp-raw: 100, peas-green: 30, carrot: 30, sweet-corn: 30, vegetable-oil: 35 }, yieldGrams: 940 }
 
 - id: pork-fried-rice
   category: dishes
@@ -2476,7 +2485,7 @@
     zh-Hans: [肉丝炒饭, 猪肉炒饭, 肉丝蛋炒饭]
     zh-Hant: [肉絲炒飯, 肉絲蛋炒飯]
   servings: { plate: 350, bowl: 200 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 240, egg: 40, pork-raw: 65, onion: 20, soy-sauce: 8, vegetable-oil: 14 }, yieldGrams: 350 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 240, egg: 40, pork-cooked: 49, onion: 20, soy-sauce: 8, vegetable-oil: 14 }, yieldGrams: 350 }
 
 - id: shrimp-fried-rice
   category: dishes
@@ -2508,7 +2517,7 @@
     zh-Hans: [鸡肉炒饭, 鸡丁炒饭]
     zh-Hant: [雞肉炒飯, 雞粒炒飯]
   servings: { plate: 350, bowl: 200 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 240, egg: 40, chicken-raw: 65, onion: 20, soy-sauce: 8, vegetable-oil: 14 }, yieldGrams: 350 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 240, egg: 40, chicken-cooked: 52, onion: 20, soy-sauce: 8, vegetable-oil: 14 }, yieldGrams: 350 }
 
 - id: chicken-chow-mein
   category: dishes
@@ -2524,7 +2533,7 @@
     zh-Hans: [鸡肉炒面, 鸡丝炒面]
     zh-Hant: [雞肉炒麵, 雞絲炒麵]
   servings: { plate: 350, bowl: 250 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 230, chicken-raw: 70, cabbage: 50, mung-bean-sprouts: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 380 }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 230, chicken-cooked: 56, cabbage: 50, mung-bean-sprouts: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 380 }
 
 - id: spinach-stir-fry
   category: dishes
@@ -2556,7 +2565,7 @@
     zh-Hans: [盖浇饭（猪肉）, 盖饭, 鱼香肉丝盖饭, 青椒肉丝盖饭, 回锅肉盖饭, 木桶饭, 盒饭]
     zh-Hant: [肉絲燴飯, 蓋澆飯, 豬肉燴飯]
   servings: { plate: 480, bowl: 350 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 280, pork-raw: 90, bell-pepper-green: 70, carrot: 30, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 465 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 280, pork-cooked: 68, bell-pepper-green: 70, carrot: 30, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 465 }
 
 - id: xinjiang-pilaf
   category: dishes
@@ -2572,7 +2581,7 @@
     zh-Hans: [手抓饭, 新疆抓饭, 羊肉抓饭, 抓饭]
     zh-Hant: [新疆手抓飯, 羊肉抓飯]
   servings: { plate: 400, bowl: 250 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 240, lamb-raw: 100, carrot: 70, onion: 25, vegetable-oil: 20 }, yieldGrams: 415 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 240, lamb-cooked: 75, carrot: 70, onion: 25, vegetable-oil: 20 }, yieldGrams: 415 }
 
 - id: tomato-egg-noodles
   category: dishes
@@ -2620,7 +2629,7 @@
     zh-Hans: [葱油拌面, 葱油面, 拌面]
     zh-Hant: [蔥油拌麵, 蔥油麵]
   servings: { bowl: 280, smallBowl: 180 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 240, spring-onion: 15, soy-sauce: 15, vegetable-oil: 15 } }
+  recipe: { origin: howToCook, reference: 葱油拌面, ingredients: { wheat-noodles-dry: 80, water: 130, vegetable-oil: 7, soy-sauce: 6, spring-onion: 7, sugar: 1 }, yieldGrams: 225 }
 
 - id: hot-dry-noodles
   category: dishes
@@ -2636,7 +2645,7 @@
     zh-Hans: [热干面, 武汉热干面]
     zh-Hant: [熱乾麵]
   servings: { bowl: 320, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 250, tahini: 30, pickled-radish: 20, spring-onion: 8, soy-sauce: 8, sesame-oil: 6 } }
+  recipe: { origin: howToCook, reference: 热干面, ingredients: { ramen-noodles-cooked: 250, pickled-radish: 50, tahini: 40, pork-cooked: 23, pork-broth: 30, yardlong-beans: 20, soy-sauce: 5, vegetable-oil: 5 }, yieldGrams: 420 }
 
 - id: dandan-noodles
   category: dishes
@@ -2652,7 +2661,7 @@
     zh-Hans: [担担面, 宜宾燃面, 燃面]
     zh-Hant: [擔擔麵]
   servings: { bowl: 320, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 210, pork-raw: 45, pickled-mustard-greens: 15, tahini: 12, peanuts: 8, soy-sauce: 10, vegetable-oil: 12, pork-broth: 30 }, yieldGrams: 330 }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 210, pork-cooked: 34, pickled-mustard-greens: 15, tahini: 12, peanuts: 8, soy-sauce: 10, vegetable-oil: 12, pork-broth: 30 }, yieldGrams: 330 }
 
 - id: chongqing-noodles
   category: dishes
@@ -2668,7 +2677,7 @@
     zh-Hans: [重庆小面, 小面, 麻辣小面, 豌杂面]
     zh-Hant: [重慶小麵, 豌雜麵]
   servings: { bowl: 480, smallBowl: 300 }
-  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, pork-broth: 160, bok-choy: 35, pork-raw: 20, split-peas-cooked: 20, soy-sauce: 12, vegetable-oil: 18 } }
+  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, pork-broth: 160, bok-choy: 35, pork-cooked: 15, split-peas-cooked: 20, soy-sauce: 12, vegetable-oil: 18 } }
 
 - id: biangbiang-noodles
   category: dishes
@@ -2700,7 +2709,7 @@
     zh-Hans: [臊子面, 岐山臊子面, 打卤面, 山西刀削面, 哨子面, 饸饹面]
     zh-Hant: [大滷麵, 打滷麵, 臊子麵]
   servings: { bowl: 500, smallBowl: 320 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 240, pork-raw: 50, tofu: 25, wood-ear-soaked: 15, carrot: 20, egg: 15, pork-broth: 150, vegetable-oil: 10 } }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 240, pork-cooked: 38, tofu: 25, wood-ear-soaked: 15, carrot: 20, egg: 15, pork-broth: 150, vegetable-oil: 10 } }
 
 - id: pork-noodle-soup
   category: dishes
@@ -2716,7 +2725,7 @@
     zh-Hans: [肉丝面, 榨菜肉丝面, 雪菜肉丝面, 青椒肉丝面, 片儿川]
     zh-Hant: [榨菜肉絲麵, 雪菜肉絲麵, 肉絲麵]
   servings: { bowl: 550, smallBowl: 350 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 230, pork-raw: 55, pickled-mustard-greens: 30, pork-broth: 240, vegetable-oil: 8 } }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 230, pork-cooked: 41, pickled-mustard-greens: 30, pork-broth: 240, vegetable-oil: 8 } }
 
 - id: green-bean-braised-noodles
   category: dishes
@@ -2732,7 +2741,8 @@
     zh-Hans: [豆角焖面, 焖面, 扁豆焖面, 河南卤面, 蒸面]
     zh-Hant: [四季豆燜麵, 燜麵]
   servings: { plate: 350, bowl: 250 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 220, green-beans: 90, pork-raw: 50, soy-sauce: 15, vegetable-oil: 14 }, yieldGrams: 365 }
+  # The reference's 300 g of fresh noodles are counted as flour and water.
+  recipe: { origin: howToCook, reference: 豆角焖面, ingredients: { wheat-flour: 220, water: 230, green-beans: 150, pork-cooked: 75, soy-sauce: 15, oyster-sauce: 5, spring-onion: 10, vegetable-oil: 14 }, yieldGrams: 650 }
 
 # Beef broth substitutes for lamb broth, which has no measurement.
 - id: lamb-noodle-soup
@@ -2765,7 +2775,7 @@
     zh-Hans: [新疆拌面, 拉条子, 过油肉拌面, 丁丁炒面]
     zh-Hant: [新疆拌麵, 拉條子]
   servings: { plate: 480, bowl: 350 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 290, lamb-raw: 80, tomato: 60, bell-pepper-green: 40, onion: 30, vegetable-oil: 20 }, yieldGrams: 480 }
+  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 290, lamb-cooked: 60, tomato: 60, bell-pepper-green: 40, onion: 30, vegetable-oil: 20 }, yieldGrams: 480 }
 
 - id: sesame-cold-noodles-chicken
   category: dishes
@@ -2797,7 +2807,7 @@
     zh-Hans: [凉皮, 陕西凉皮, 擀面皮, 米皮, 酿皮, 麻酱凉皮]
     zh-Hant: [涼皮, 陝西涼皮]
   servings: { bowl: 350, smallBowl: 220 }
-  recipe: { origin: project, ingredients: { starch-sheet-noodles: 240, seitan: 30, cucumber: 35, mung-bean-sprouts: 20, tahini: 10, vinegar-black: 10, vegetable-oil: 12 } }
+  recipe: { origin: howToCook, reference: 凉皮, ingredients: { starch-sheet-noodles: 300, cucumber: 100, mung-bean-sprouts: 50, tahini: 30 } }
 
 - id: liangfen
   category: dishes
@@ -2893,7 +2903,7 @@
     zh-Hans: [过桥米线, 云南米线, 砂锅米线, 小锅米线, 鸡汤米线]
     zh-Hant: [過橋米線, 雲南米線]
   servings: { bowl: 600, smallBowl: 400 }
-  recipe: { origin: project, ingredients: { rice-noodles-cooked: 230, chicken-broth: 280, chicken-raw: 30, pork-raw: 25, quail-egg-boiled: 18, tofu-skin: 8, mung-bean-sprouts: 30 } }
+  recipe: { origin: project, ingredients: { rice-noodles-cooked: 230, chicken-broth: 280, chicken-cooked: 24, pork-cooked: 19, quail-egg-boiled: 18, tofu-skin: 8, mung-bean-sprouts: 30 } }
 
 - id: duck-blood-vermicelli-soup
   category: soups
@@ -2942,7 +2952,7 @@
     zh-Hans: [上海炒年糕, 炒年糕, 肉丝炒年糕, 青菜炒年糕]
     zh-Hant: [寧波炒年糕, 上海炒年糕, 炒年糕]
   servings: { plate: 300, bowl: 200 }
-  recipe: { origin: project, ingredients: { rice-flour: 100, water: 85, pork-raw: 40, napa-cabbage: 80, soy-sauce: 12, vegetable-oil: 12 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { rice-flour: 100, water: 85, pork-cooked: 30, napa-cabbage: 80, soy-sauce: 12, vegetable-oil: 12 }, yieldGrams: 300 }
 
 - id: flatbread-stir-fried
   category: dishes
@@ -2990,7 +3000,7 @@
     zh-Hans: [牛肉饺子, 牛肉水饺, 牛肉大葱饺子, 牛肉蒸饺]
     zh-Hant: [牛肉水餃, 牛肉蒸餃]
   servings: { plate: 250, piece: 25 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 80, beef-raw: 100, welsh-onion: 40, soy-sauce: 6, vegetable-oil: 6 }, yieldGrams: 250 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 80, beef-cooked: 75, welsh-onion: 40, soy-sauce: 6, vegetable-oil: 6 }, yieldGrams: 250 }
 
 - id: wontons-chili-oil
   category: dishes
@@ -3006,7 +3016,7 @@
     zh-Hans: [红油抄手, 抄手, 龙抄手, 酸辣抄手, 红油馄饨]
     zh-Hant: [紅油抄手, 抄手]
   servings: { bowl: 200, piece: 20 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 60, pork-raw: 75, water: 35, soy-sauce: 12, vinegar-black: 6, vegetable-oil: 12 } }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 60, pork-cooked: 56, water: 35, soy-sauce: 12, vinegar-black: 6, vegetable-oil: 12 } }
 
 - id: baozi-vegetable
   category: dishes
@@ -3054,7 +3064,7 @@
     zh-Hans: [生煎包, 生煎, 生煎馒头, 上海生煎]
     zh-Hant: [生煎包, 上海生煎包]
   servings: { portion: 200, piece: 50 }
-  recipe: { origin: project, ingredients: { wheat-flour: 70, water: 38, pork-raw: 75, pork-broth: 20, soy-sauce: 4, vegetable-oil: 10 }, yieldGrams: 200 }
+  recipe: { origin: project, ingredients: { wheat-flour: 70, water: 38, pork-cooked: 56, pork-broth: 20, soy-sauce: 4, vegetable-oil: 10 }, yieldGrams: 200 }
 
 - id: shaomai-sticky-rice
   category: dishes
@@ -3070,7 +3080,7 @@
     zh-Hans: [糯米烧卖, 糯米烧麦]
     zh-Hant: [糯米燒賣]
   servings: { portion: 150, piece: 50 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 35, rice-glutinous-cooked: 90, pork-raw: 15, shiitake: 8, soy-sauce: 5, lard: 4 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 35, rice-glutinous-cooked: 90, pork-cooked: 11, shiitake: 8, soy-sauce: 5, lard: 4 }, yieldGrams: 150 }
 
 - id: roujiamo
   category: dishes
@@ -3118,7 +3128,7 @@
     zh-Hans: [馅饼, 肉饼, 猪肉馅饼, 牛肉馅饼, 香河肉饼, 鲜肉锅盔, 锅盔, 褡裢火烧]
     zh-Hant: [餡餅, 豬肉餡餅, 牛肉餡餅]
   servings: { piece: 120 }
-  recipe: { origin: project, ingredients: { wheat-flour: 45, water: 26, pork-raw: 45, welsh-onion: 12, soy-sauce: 3, vegetable-oil: 7 }, yieldGrams: 120 }
+  recipe: { origin: project, ingredients: { wheat-flour: 45, water: 26, pork-cooked: 34, welsh-onion: 12, soy-sauce: 3, vegetable-oil: 7 }, yieldGrams: 120 }
 
 - id: chive-pocket
   category: dishes
@@ -3134,7 +3144,7 @@
     zh-Hans: [韭菜盒子, 韭菜合子, 韭菜饼, 韭菜馅饼]
     zh-Hant: [韭菜盒子, 韭菜盒]
   servings: { piece: 110 }
-  recipe: { origin: project, ingredients: { wheat-flour: 38, water: 20, garlic-chives: 35, egg: 18, glass-noodles-cooked: 8, shrimp-tiny-dried: 1, vegetable-oil: 6 }, yieldGrams: 110 }
+  recipe: { origin: howToCook, reference: 韭菜盒子, ingredients: { garlic-chives: 500, wheat-flour: 250, water: 140, egg: 150, shrimp-raw: 100, sesame-oil: 10 }, yieldGrams: 1020 }
 
 - id: egg-filled-pancake
   category: dishes
@@ -3166,7 +3176,7 @@
     zh-Hans: [烙饼, 大饼, 家常饼, 春饼, 发面饼, 死面饼]
     zh-Hant: [烙餅, 大餅, 荷葉餅]
   servings: { slice: 80, piece: 240 }
-  recipe: { origin: project, ingredients: { wheat-flour: 170, water: 100, vegetable-oil: 12 }, yieldGrams: 240 }
+  recipe: { origin: howToCook, reference: 烙饼, ingredients: { wheat-flour: 400, water: 260, vegetable-oil: 28 }, yieldGrams: 580 }
 
 - id: wotou
   category: bakery
@@ -3183,22 +3193,6 @@
     zh-Hant: [窩窩頭, 窩頭]
   servings: { piece: 60 }
   recipe: { origin: project, ingredients: { cornmeal: 28, wheat-flour: 10, water: 22 } }
-
-- id: cifantuan
-  category: dishes
-  cuisine: chinese
-  mealRole: breakfast
-  preparation: cooked
-  frequency: common
-  names:
-    en: [Shanghai sticky rice roll, cifantuan]
-    fr: [Rouleau de riz gluant de Shanghai]
-    es: [Rollo de arroz glutinoso de Shanghái]
-    de: [Shanghai-Klebreisrolle]
-    zh-Hans: [粢饭团, 粢饭, 糯米饭团]
-    zh-Hant: [粢飯, 粢飯糰]
-  servings: { piece: 220 }
-  recipe: { origin: project, ingredients: { rice-glutinous-cooked: 170, youtiao: 28, pork-floss: 10, pickled-radish: 12 } }
 
 - id: grilled-cold-noodles
   category: dishes
@@ -3358,7 +3352,8 @@
     zh-Hans: [玉米排骨汤, 排骨玉米汤, 山药排骨汤]
     zh-Hant: [玉米排骨湯, 山藥排骨湯]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { pork-ribs-cooked: 50, sweet-corn: 40, chinese-yam: 30, pork-broth: 190 } }
+  # Bone and cob are not counted. The broth is the reference's water after simmering.
+  recipe: { origin: howToCook, reference: 排骨山药玉米汤, ingredients: { pork-ribs-cooked: 263, chinese-yam: 300, carrot: 150, sweet-corn: 140, vegetable-oil: 10, pork-broth: 1200 } }
 
 - id: chicken-soup-chinese
   category: soups
@@ -3423,7 +3418,7 @@
     zh-Hans: [羊肉汤, 羊汤, 萝卜羊肉汤, 清炖羊肉, 水盆羊肉]
     zh-Hant: [羊肉湯, 清燉羊肉]
   servings: { bowl: 400, smallBowl: 250 }
-  recipe: { origin: project, ingredients: { lamb-cooked: 70, daikon: 40, beef-broth: 290 } }
+  recipe: { origin: howToCook, reference: 羊肉汤, ingredients: { lamb-cooked: 225, beef-broth: 1000, welsh-onion: 50, cilantro: 20, vegetable-oil: 10 }, yieldGrams: 1335 }
 
 # Beef broth and tripe substitute for lamb broth and tripe, which have no measurement.
 - id: lamb-offal-soup
@@ -3472,7 +3467,7 @@
     zh-Hans: [冬瓜丸子汤, 丸子汤, 肉丸汤, 汆丸子]
     zh-Hant: [冬瓜丸子湯, 肉丸湯]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { pork-raw: 55, winter-melon: 80, cornstarch: 4, water: 170 } }
+  recipe: { origin: project, ingredients: { pork-cooked: 41, winter-melon: 80, cornstarch: 4, water: 170 } }
 
 - id: greens-tofu-soup
   category: soups
@@ -3520,7 +3515,7 @@
     zh-Hans: [西湖牛肉羹, 牛肉羹]
     zh-Hant: [西湖牛肉羹]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { beef-raw: 30, egg-white: 20, tofu: 20, chicken-broth: 225, cornstarch: 7 } }
+  recipe: { origin: project, ingredients: { beef-cooked: 23, egg-white: 20, tofu: 20, chicken-broth: 225, cornstarch: 7 } }
 
 - id: yan-du-xian
   category: soups

@@ -108,10 +108,7 @@
     zh-Hans: [炸鸡块, 鸡块, 麦乐鸡]
     zh-Hant: [雞塊, 麥克雞塊, 麥樂雞]
   servings: { portion: 96, piece: 16 }
-  recipe:
-    origin: project
-    ingredients: { chicken-raw: 60, wheat-flour: 12, breadcrumbs: 8, vegetable-oil: 13, water: 20 }
-    yieldGrams: 100
+  recipe: { origin: fcid, reference: '22974', ingredients: { chicken-cooked: 65.8, wheat-flour: 17.7, vegetable-oil: 17.2 }, yieldGrams: 100 }
 
 - id: chicken-sandwich
   category: fastFood
@@ -145,9 +142,7 @@
     zh-Hans: [双层芝士汉堡, 巨无霸, 皇堡]
     zh-Hant: [雙層起司漢堡, 大麥克, 巨無霸, 華堡]
   servings: { piece: 230, small: 165 }
-  recipe:
-    origin: project
-    ingredients: { beef-ground-cooked: 95, burger-bun: 70, cheese-processed: 25, salad-dressing: 18, lettuce: 12, pickles: 10 }
+  recipe: { origin: fndds, reference: '27510254', ingredients: { beef-ground-cooked: 63.8, burger-bun: 25.5, cheese-processed: 5.5, cheddar: 3.4, emmental: 1 }, yieldGrams: 100 }
 
 - id: bacon-cheeseburger
   category: fastFood
@@ -199,9 +194,7 @@
     zh-Hans: [炸鸡柳, 鸡柳]
     zh-Hant: [炸雞柳, 雞柳條]
   servings: { portion: 135, piece: 45 }
-  recipe:
-    origin: project
-    ingredients: { chicken-breast-cooked: 66, wheat-flour: 10, breadcrumbs: 8, egg: 6, vegetable-oil: 10 }
+  recipe: { origin: fcid, reference: '21401', ingredients: { chicken-cooked: 65.8, wheat-flour: 17.7, vegetable-oil: 17.2 }, yieldGrams: 100 }
 
 - id: fish-fingers
   category: fastFood
@@ -288,10 +281,8 @@
     de: [Veggie-Burger (im Brötchen), Gemüseburger]
     zh-Hans: [素食汉堡, 植物肉汉堡]
     zh-Hant: [素食漢堡, 植物肉漢堡]
-  servings: { piece: 185 }
-  recipe:
-    origin: project
-    ingredients: { veggie-patty: 85, burger-bun: 58, tomato: 20, lettuce: 10, mayonnaise: 12 }
+  servings: { piece: 160 }
+  recipe: { origin: fndds, reference: '41901010', ingredients: { veggie-patty: 53.8, burger-bun: 46.2 }, yieldGrams: 100 }
 
 - id: onion-rings
   category: fastFood
@@ -363,10 +354,9 @@
     de: [Chili-Hotdog]
     zh-Hans: [辣肉酱热狗]
     zh-Hant: [辣肉醬熱狗堡]
-  servings: { piece: 170 }
-  recipe:
-    origin: project
-    ingredients: { hot-dog: 102, chili-con-carne: 68 }
+  servings: { piece: 166 }
+  # Pinto beans substitute for the boiled beans of the reference.
+  recipe: { origin: fndds, reference: '27564440', ingredients: { frankfurter: 34.3, burger-bun: 27.1, pinto-beans-cooked: 14.4, water: 9, beef-ground-cooked: 4.3, tomato-sauce: 3.6, beef-cooked: 2.9, onion: 2.1, bell-pepper-green: 1.9 }, yieldGrams: 100 }
 
 - id: cheese-fries
   category: fastFood
@@ -418,6 +408,4 @@
     zh-Hans: [火鸡汉堡]
     zh-Hant: [火雞漢堡]
   servings: { piece: 145 }
-  recipe:
-    origin: project
-    ingredients: { turkey-ground-cooked: 85, burger-bun: 60 }
+  recipe: { origin: fndds, reference: '27545100', ingredients: { turkey-ground-cooked: 58.5, burger-bun: 41.3 }, yieldGrams: 100 }

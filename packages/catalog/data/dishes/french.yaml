@@ -60,7 +60,7 @@
     zh-Hans: [洛林咸派, 法式咸派, 乳蛋饼]
     zh-Hant: [洛林鹹派, 法式鹹派, 鹹批]
   servings: { slice: 192, small: 113 }
-  recipe: { origin: project, ingredients: { shortcrust-pastry: 230, bacon-raw: 200, egg: 200, cream: 200, milk-whole: 150, emmental: 70 }, yieldGrams: 920 }
+  recipe: { origin: fndds, reference: '58125110', ingredients: { cream: 32.3, emmental: 22, egg: 20.3, shortcrust-pastry: 17.1, bacon-cooked: 15.4, onion: 4.7 }, yieldGrams: 100 }
 
 - id: quiche-vegetable
   category: dishes
@@ -172,7 +172,7 @@
     zh-Hans: [勃艮第红酒炖牛肉, 红酒炖牛肉]
     zh-Hant: [紅酒燉牛肉, 勃根地燉牛肉]
   servings: { cup: 244, plate: 320 }
-  recipe: { origin: fndds, reference: '27111200', ingredients: { beef-raw: 80, onion: 25, mushrooms: 15, wheat-flour: 1.4, vegetable-oil: 1.9 }, yieldGrams: 100 }
+  recipe: { origin: fndds, reference: '27111200', ingredients: { beef-cooked: 60, onion: 25, mushrooms: 15, wheat-flour: 1.4, vegetable-oil: 1.9 }, yieldGrams: 100 }
 
 - id: steak-frites
   category: dishes
@@ -204,7 +204,7 @@
     zh-Hans: [法式牛肉末焗土豆泥]
     zh-Hant: [法式焗烤牛肉薯泥]
   servings: { plate: 320, cup: 240 }
-  recipe: { origin: project, ingredients: { potato-boiled: 800, beef-ground-raw: 500, milk-whole: 200, onion: 120, butter: 50, emmental: 60 }, yieldGrams: 1550 }
+  recipe: { origin: project, ingredients: { potato-boiled: 800, beef-ground-cooked: 375, milk-whole: 200, onion: 120, butter: 50, emmental: 60 }, yieldGrams: 1550 }
 
 - id: galette-complete
   category: dishes
@@ -268,7 +268,7 @@
     zh-Hans: [法式白汁炖小牛肉]
     zh-Hant: [法式白醬燉小牛肉]
   servings: { plate: 320, cup: 245 }
-  recipe: { origin: project, ingredients: { veal-raw: 900, carrot: 250, mushrooms: 250, onion: 120, chicken-broth: 500, cream: 150, butter: 40, wheat-flour: 40 }, yieldGrams: 1750 }
+  recipe: { origin: project, ingredients: { veal-cooked: 675, carrot: 250, mushrooms: 250, onion: 120, chicken-broth: 500, cream: 150, butter: 40, wheat-flour: 40 }, yieldGrams: 1750 }
 
 - id: pot-au-feu
   category: dishes
@@ -284,7 +284,7 @@
     zh-Hans: [法式清炖牛肉锅]
     zh-Hant: [法式蔬菜燉牛肉鍋]
   servings: { plate: 480 }
-  recipe: { origin: project, ingredients: { beef-raw: 180, carrot: 80, leek: 60, turnip: 50, potato: 100, beef-broth: 100 }, yieldGrams: 480 }
+  recipe: { origin: project, ingredients: { beef-cooked: 135, carrot: 80, leek: 60, turnip: 50, potato: 100, beef-broth: 100 }, yieldGrams: 480 }
 
 - id: coq-au-vin
   category: dishes
@@ -300,7 +300,7 @@
     zh-Hans: [法式红酒炖鸡, 红酒烩鸡]
     zh-Hant: [紅酒燉雞, 紅酒燴雞]
   servings: { plate: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 900, wine-red: 500, bacon-raw: 120, mushrooms: 250, onion: 200, carrot: 150, chicken-broth: 200, wheat-flour: 25 }, yieldGrams: 1650 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 720, wine-red: 500, bacon-raw: 120, mushrooms: 250, onion: 200, carrot: 150, chicken-broth: 200, wheat-flour: 25 }, yieldGrams: 1650 }
 
 - id: poulet-basquaise
   category: dishes
@@ -316,7 +316,7 @@
     zh-Hans: [巴斯克炖鸡, 猎人烩鸡]
     zh-Hant: [巴斯克燉雞, 獵人燉雞]
   servings: { plate: 330, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 700, bell-pepper-red: 250, bell-pepper-green: 200, tomato-canned: 400, onion: 150, wine-white: 100, olive-oil: 30 }, yieldGrams: 1350 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 560, bell-pepper-red: 250, bell-pepper-green: 200, tomato-canned: 400, onion: 150, wine-white: 100, olive-oil: 30 }, yieldGrams: 1350 }
 
 - id: cassoulet
   category: dishes
@@ -412,7 +412,7 @@
     zh-Hans: [鞑靼牛肉, 生牛肉塔塔]
     zh-Hant: [韃靼牛肉, 牛肉他他]
   servings: { portion: 200, small: 100 }
-  recipe: { origin: project, ingredients: { beef-raw: 160, egg-yolk: 17, shallot: 10, pickles: 8, mustard: 5 } }
+  recipe: { origin: fndds, reference: '27116400', ingredients: { beef-ground-raw: 85, egg: 10, pickles: 5 } }
 
 - id: salade-nicoise
   category: dishes
@@ -604,7 +604,7 @@
     zh-Hans: [法式番茄酿肉]
     zh-Hant: [法式番茄鑲肉]
   servings: { portion: 320, piece: 160 }
-  recipe: { origin: project, ingredients: { tomato: 260, pork-sausage-raw: 130, onion: 20, breadcrumbs: 10 }, yieldGrams: 320 }
+  recipe: { origin: project, ingredients: { tomato: 260, pork-sausage-cooked: 98, onion: 20, breadcrumbs: 10 }, yieldGrams: 320 }
 
 - id: endives-au-jambon
   category: dishes
@@ -764,7 +764,7 @@
     zh-Hans: [闪电泡芙]
     zh-Hant: [閃電泡芙]
   servings: { piece: 102, small: 40 }
-  recipe: { origin: project, ingredients: { milk-whole: 50, egg: 20, water: 15, wheat-flour: 12, butter: 8, sugar: 15, chocolate: 10 }, yieldGrams: 102 }
+  recipe: { origin: fcid, reference: '18969', ingredients: { milk-whole: 32, egg: 29.7, water: 14.4, wheat-flour: 12.9, sugar: 9.1, vegetable-oil: 7.3, cornstarch: 2.9 }, yieldGrams: 100 }
 
 - id: cream-puff
   category: sweets

@@ -12,7 +12,7 @@
     zh-Hans: [德式炸猪排]
     zh-Hant: [德式炸豬排]
   servings: { piece: 180, small: 120 }
-  recipe: { origin: project, ingredients: { pork-raw: 160, breadcrumbs: 25, egg: 20, wheat-flour: 10, vegetable-oil: 18 }, yieldGrams: 180 }
+  recipe: { origin: project, ingredients: { pork-cooked: 120, breadcrumbs: 25, egg: 20, wheat-flour: 10, vegetable-oil: 18 }, yieldGrams: 180 }
 
 - id: currywurst
   category: fastFood
@@ -44,7 +44,7 @@
     zh-Hans: [德式煎肉饼]
     zh-Hant: [德式煎肉餅]
   servings: { portion: 180, piece: 90 }
-  recipe: { origin: project, ingredients: { beef-ground-raw: 250, pork-ground-raw: 250, bread-roll: 55, milk-whole: 60, egg: 50, onion: 80, vegetable-oil: 15 }, yieldGrams: 630 }
+  recipe: { origin: project, ingredients: { beef-ground-cooked: 188, pork-ground-cooked: 188, bread-roll: 55, milk-whole: 60, egg: 50, onion: 80, vegetable-oil: 15 }, yieldGrams: 630 }
 
 - id: bratkartoffeln
   category: dishes
@@ -124,7 +124,7 @@
     zh-Hans: [维也纳炸牛排, 维也纳炸肉排]
     zh-Hant: [維也納炸小牛排, 維也納炸肉排]
   servings: { piece: 180, large: 250 }
-  recipe: { origin: project, ingredients: { veal-raw: 150, breadcrumbs: 30, egg: 22, wheat-flour: 10, butter: 20 }, yieldGrams: 180 }
+  recipe: { origin: project, ingredients: { veal-cooked: 113, breadcrumbs: 30, egg: 22, wheat-flour: 10, butter: 20 }, yieldGrams: 180 }
 
 - id: jaegerschnitzel
   category: dishes
@@ -156,7 +156,7 @@
     zh-Hans: [蓝带鸡排]
     zh-Hant: [藍帶雞排]
   servings: { piece: 190, small: 100 }
-  recipe: { origin: project, ingredients: { chicken-raw: 130, ham: 30, emmental: 30, breadcrumbs: 20, egg: 15, vegetable-oil: 12 }, yieldGrams: 190 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 104, ham: 30, emmental: 30, breadcrumbs: 20, egg: 15, vegetable-oil: 12 }, yieldGrams: 190 }
 
 - id: spaetzle
   category: dishes
@@ -204,7 +204,7 @@
     zh-Hans: [德式方饺]
     zh-Hant: [德式方餃]
   servings: { portion: 240, piece: 80 }
-  recipe: { origin: project, ingredients: { wheat-flour: 250, egg: 200, pork-ground-raw: 200, pork-sausage-raw: 200, spinach-cooked: 150, bread-roll: 60, onion: 80, water: 160 } }
+  recipe: { origin: project, ingredients: { wheat-flour: 250, egg: 200, pork-ground-cooked: 150, pork-sausage-cooked: 150, spinach-cooked: 150, bread-roll: 60, onion: 80, water: 160 } }
 
 - id: potato-dumplings
   category: dishes
@@ -252,7 +252,7 @@
     zh-Hans: [德式土豆煎饼]
     zh-Hant: [德式馬鈴薯煎餅]
   servings: { portion: 180, piece: 60 }
-  recipe: { origin: project, ingredients: { potato: 1000, egg: 100, onion: 100, wheat-flour: 50, vegetable-oil: 80 }, yieldGrams: 900 }
+  recipe: { origin: fndds, reference: '71701000', ingredients: { potato: 96.9, egg: 16.2, vegetable-oil: 9, onion: 6.5, wheat-flour: 3.8 }, yieldGrams: 100 }
 
 - id: roesti
   category: dishes
@@ -332,7 +332,7 @@
     zh-Hans: [德式牛肉卷]
     zh-Hant: [德式牛肉捲]
   servings: { piece: 240 }
-  recipe: { origin: project, ingredients: { beef-raw: 180, bacon-raw: 20, pickles: 20, onion: 30, mustard: 8, beef-broth: 90, wheat-flour: 5 }, yieldGrams: 240 }
+  recipe: { origin: project, ingredients: { beef-cooked: 135, bacon-raw: 20, pickles: 20, onion: 30, mustard: 8, beef-broth: 90, wheat-flour: 5 }, yieldGrams: 240 }
 
 - id: sauerbraten
   category: dishes
@@ -348,7 +348,7 @@
     zh-Hans: [德式醋焖牛肉]
     zh-Hant: [德式醋燜牛肉]
   servings: { portion: 240 }
-  recipe: { origin: project, ingredients: { beef-raw: 220, wine-red: 40, vinegar: 20, onion: 30, carrot: 20, beef-broth: 70, raisins: 8 }, yieldGrams: 240 }
+  recipe: { origin: project, ingredients: { beef-cooked: 165, wine-red: 40, vinegar: 20, onion: 30, carrot: 20, beef-broth: 70, raisins: 8 }, yieldGrams: 240 }
 
 - id: goulash
   category: dishes
@@ -364,7 +364,7 @@
     zh-Hans: [匈牙利炖牛肉]
     zh-Hant: [匈牙利燉牛肉]
   servings: { plate: 300, cup: 250 }
-  recipe: { origin: project, ingredients: { beef-raw: 1000, onion: 600, bell-pepper-red: 200, beef-broth: 500, tomato-paste: 40, vegetable-oil: 40, paprika-powder: 15 }, yieldGrams: 1650 }
+  recipe: { origin: project, ingredients: { beef-cooked: 750, onion: 600, bell-pepper-red: 200, beef-broth: 500, tomato-paste: 40, vegetable-oil: 40, paprika-powder: 15 }, yieldGrams: 1650 }
 
 - id: goulash-soup
   category: soups
@@ -380,7 +380,7 @@
     zh-Hans: [匈牙利牛肉汤]
     zh-Hant: [匈牙利牛肉湯]
   servings: { bowl: 350, cup: 245 }
-  recipe: { origin: project, ingredients: { beef-raw: 400, potato: 300, onion: 200, bell-pepper-red: 200, beef-broth: 1000, tomato-paste: 40, vegetable-oil: 25 }, yieldGrams: 1850 }
+  recipe: { origin: project, ingredients: { beef-cooked: 300, potato: 300, onion: 200, bell-pepper-red: 200, beef-broth: 1000, tomato-paste: 40, vegetable-oil: 25 }, yieldGrams: 1850 }
 
 - id: zurich-veal
   category: dishes
@@ -396,7 +396,7 @@
     zh-Hans: [苏黎世奶油小牛肉]
     zh-Hant: [蘇黎世奶油小牛肉]
   servings: { portion: 270 }
-  recipe: { origin: project, ingredients: { veal-raw: 600, mushrooms: 250, cream: 200, wine-white: 100, beef-broth: 150, onion: 80, butter: 30 }, yieldGrams: 1080 }
+  recipe: { origin: project, ingredients: { veal-cooked: 450, mushrooms: 250, cream: 200, wine-white: 100, beef-broth: 150, onion: 80, butter: 30 }, yieldGrams: 1080 }
 
 - id: chicken-fricassee
   category: dishes
@@ -412,7 +412,7 @@
     zh-Hans: [白汁烩鸡, 奶油炖鸡]
     zh-Hant: [白醬燉雞, 白汁燴雞]
   servings: { plate: 300, cup: 244 }
-  recipe: { origin: project, ingredients: { chicken-cooked: 110, chicken-broth: 100, mushrooms: 30, peas-green: 20, asparagus: 20, cream: 25, butter: 8, wheat-flour: 8 }, yieldGrams: 300 }
+  recipe: { origin: fndds, reference: '27142100', ingredients: { chicken-broth: 57.2, chicken-cooked: 36.8, water: 8.1, vegetable-oil: 4.6, wheat-flour: 4.3 }, yieldGrams: 100 }
 
 - id: koenigsberger-klopse
   category: dishes
@@ -428,7 +428,7 @@
     zh-Hans: [柯尼斯堡肉丸]
     zh-Hant: [柯尼斯堡肉丸]
   servings: { portion: 280 }
-  recipe: { origin: project, ingredients: { beef-ground-raw: 65, pork-ground-raw: 60, bread-roll: 15, egg: 15, onion: 20, beef-broth: 100, cream: 30, wheat-flour: 8, butter: 8 }, yieldGrams: 280 }
+  recipe: { origin: project, ingredients: { beef-ground-cooked: 49, pork-ground-cooked: 45, bread-roll: 15, egg: 15, onion: 20, beef-broth: 100, cream: 30, wheat-flour: 8, butter: 8 }, yieldGrams: 280 }
 
 - id: cabbage-rolls
   category: dishes
@@ -611,7 +611,7 @@
   cuisine: german
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Cheese fondue (with bread), fondue]
     fr: [Fondue savoyarde, fondue, fondue au fromage, fondue moitié-moitié]

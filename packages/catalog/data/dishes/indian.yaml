@@ -12,7 +12,7 @@
     zh-Hans: [咖喱鸡, 鸡肉咖喱, 印度咖喱, 咖喱]
     zh-Hant: [咖哩雞, 雞肉咖哩, 印度咖哩, 咖哩, 咖喱雞]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 175, onion: 65, tomato: 80, yogurt-plain: 25, water: 30, vegetable-oil: 14, garlic: 5, curry-powder: 5 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 140, onion: 65, tomato: 80, yogurt-plain: 25, water: 30, vegetable-oil: 14, garlic: 5, curry-powder: 5 }, yieldGrams: 300 }
 
 - id: chicken-tikka-masala
   category: dishes
@@ -28,7 +28,7 @@
     zh-Hans: [玛萨拉咖喱鸡, 玛莎拉咖喱鸡, 印度烤鸡咖喱]
     zh-Hant: [瑪莎拉咖哩雞, 印度烤雞咖哩]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 170, tomato-canned: 90, onion: 45, cream: 35, yogurt-plain: 25, vegetable-oil: 12, curry-powder: 5 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 136, tomato-canned: 90, onion: 45, cream: 35, yogurt-plain: 25, vegetable-oil: 12, curry-powder: 5 }, yieldGrams: 300 }
 
 - id: dal
   category: dishes
@@ -60,7 +60,7 @@
     zh-Hans: [黄油鸡, 奶油咖喱鸡, 印度奶油鸡, 牛油鸡]
     zh-Hant: [奶油咖哩雞, 印度奶油雞, 牛油雞]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 170, tomato-canned: 100, cream: 50, butter: 18, yogurt-plain: 25, cashews: 8, curry-powder: 4 }, yieldGrams: 300 }
+  recipe: { origin: howToCook, reference: 黄油鸡, ingredients: { chicken-cooked: 400, tomato: 500, onion: 100, cream: 100, water: 100, yogurt-plain: 80, butter: 50, cashews: 30, lemon: 15, vegetable-oil: 15, sugar: 10, spices: 25 }, yieldGrams: 1100 }
 
 - id: chicken-korma
   category: dishes
@@ -76,7 +76,7 @@
     zh-Hans: [腰果咖喱鸡, 科尔马咖喱鸡]
     zh-Hant: [腰果咖哩雞, 科爾馬咖哩雞]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 165, onion: 65, yogurt-plain: 50, cream: 45, cashews: 20, ghee: 12, curry-powder: 4 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 132, onion: 65, yogurt-plain: 50, cream: 45, cashews: 20, ghee: 12, curry-powder: 4 }, yieldGrams: 300 }
 
 - id: lamb-curry
   category: dishes
@@ -92,7 +92,7 @@
     zh-Hans: [咖喱羊肉, 羊肉咖喱]
     zh-Hant: [咖哩羊肉, 羊肉咖哩]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { lamb-raw: 190, onion: 70, tomato: 65, yogurt-plain: 40, water: 30, vegetable-oil: 14, curry-powder: 5 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 143, onion: 70, tomato: 65, yogurt-plain: 40, water: 30, vegetable-oil: 14, curry-powder: 5 }, yieldGrams: 300 }
 
 - id: beef-curry
   category: dishes
@@ -108,7 +108,8 @@
     zh-Hans: [咖喱牛肉, 牛肉咖喱, 咖喱牛腩]
     zh-Hant: [咖哩牛肉, 牛肉咖哩, 咖喱牛腩]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: fndds, reference: '27116100', ingredients: { tomato-sauce: 31.2, beef-cooked: 19.5, onion: 11.5, potato-boiled: 9.8, tomato: 7.3, carrot: 4.1, cauliflower: 4.1, yogurt-plain: 2.7, coconut-milk: 2.7, bell-pepper-green: 2.1, green-beans: 2, peas-green: 2, vegetable-oil: 4.2 }, yieldGrams: 100 }
+  # The FNDDS curries are one vegetable base with little meat or fish, so they are not used.
+  recipe: { origin: project, ingredients: { beef-cooked: 143, onion: 70, tomato: 65, yogurt-plain: 40, water: 30, vegetable-oil: 14, curry-powder: 5 }, yieldGrams: 300 }
 
 - id: fish-curry
   category: dishes
@@ -124,7 +125,7 @@
     zh-Hans: [咖喱鱼, 鱼肉咖喱, 咖喱鱼头, 海鲜咖喱]
     zh-Hant: [咖哩魚, 魚肉咖哩, 咖哩魚頭, 海鮮咖哩]
   servings: { portion: 300, cup: 240 }
-  recipe: { origin: fndds, reference: '27150320', ingredients: { tomato-sauce: 31.2, cod-raw: 12.3, shrimp-raw: 12.3, onion: 11.5, potato-boiled: 9.8, tomato: 7.3, carrot: 4.1, cauliflower: 4.1, yogurt-plain: 2.7, coconut-milk: 2.7, bell-pepper-green: 2.1, green-beans: 2, peas-green: 2, vegetable-oil: 4.2 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { cod-cooked: 120, onion: 55, tomato: 65, coconut-milk: 80, vegetable-oil: 10, curry-powder: 5 }, yieldGrams: 300 }
 
 - id: shrimp-curry
   category: dishes
@@ -172,7 +173,8 @@
     zh-Hans: [鹰嘴豆咖喱]
     zh-Hant: [鷹嘴豆咖哩]
   servings: { cup: 240, smallBowl: 150 }
-  recipe: { origin: project, ingredients: { chickpeas-cooked: 150, tomato: 65, onion: 45, vegetable-oil: 10, curry-powder: 4 }, yieldGrams: 240 }
+  # Without the reference's side of fried bread.
+  recipe: { origin: howToCook, reference: 鹰嘴豆炸饼, ingredients: { chickpeas-dry: 200, water: 500, tomato: 300, onion: 200, vegetable-oil: 30, spices: 23 }, yieldGrams: 1000 }
 
 - id: palak-paneer
   category: dishes
@@ -236,7 +238,7 @@
     zh-Hans: [坦都里烤鸡, 印度烤鸡, 天多利烤鸡]
     zh-Hant: [坦都里烤雞, 印度烤雞, 天多利烤雞]
   servings: { portion: 170, piece: 85 }
-  recipe: { origin: project, ingredients: { chicken-raw: 210, yogurt-plain: 30, lemon: 5, vegetable-oil: 6, curry-powder: 4 }, yieldGrams: 170 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 168, yogurt-plain: 30, lemon: 5, vegetable-oil: 6, curry-powder: 4 }, yieldGrams: 170 }
 
 - id: biryani-chicken
   category: dishes
@@ -252,7 +254,7 @@
     zh-Hans: [印度鸡肉焖饭, 印度焖饭, 印度鸡肉香饭, 印度香饭]
     zh-Hant: [印度雞肉香飯, 印度香飯]
   servings: { plate: 380, cup: 196 }
-  recipe: { origin: howToCook, reference: 印度焖饭, ingredients: { chicken-raw: 500, rice-white-dry: 300, water: 500, yogurt-plain: 100, onion: 300, vegetable-oil: 46, ghee: 30, milk-whole: 30, ginger: 15, garlic: 18, mint: 20, cilantro: 20 }, yieldGrams: 1500 }
+  recipe: { origin: howToCook, reference: 印度焖饭, ingredients: { chicken-cooked: 400, rice-white-dry: 300, water: 500, yogurt-plain: 100, onion: 300, vegetable-oil: 46, ghee: 30, milk-whole: 30, ginger: 15, garlic: 18, mint: 20, cilantro: 20 }, yieldGrams: 1500 }
 
 - id: biryani-lamb
   category: dishes
@@ -397,7 +399,8 @@
     zh-Hans: [红腰豆咖喱]
     zh-Hant: [紅腰豆咖哩]
   servings: { cup: 240 }
-  recipe: { origin: project, ingredients: { kidney-beans-dry: 50, water: 120, tomato: 60, onion: 40, vegetable-oil: 9, curry-powder: 3 }, yieldGrams: 240 }
+  # Without the reference's side of rice.
+  recipe: { origin: howToCook, reference: 红芸豆拌饭, ingredients: { kidney-beans-dry: 200, water: 600, tomato: 300, onion: 200, vegetable-oil: 30, spices: 16, cilantro: 15 }, yieldGrams: 1080 }
 
 - id: idli
   category: dishes

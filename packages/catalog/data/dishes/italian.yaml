@@ -364,7 +364,7 @@
     zh-Hans: [帕玛森鸡排]
     zh-Hant: [帕瑪森雞排]
   servings: { piece: 250 }
-  recipe: { origin: project, ingredients: { chicken-breast-cooked: 130, tomato-sauce: 55, mozzarella: 30, breadcrumbs: 20, egg: 10, vegetable-oil: 12, parmesan: 8 }, yieldGrams: 250 }
+  recipe: { origin: fndds, reference: '27146300', ingredients: { chicken-cooked: 39, tomato-sauce: 30.5, mozzarella: 12.2, egg: 7.2, breadcrumbs: 5.8, vegetable-oil: 3, wheat-flour: 2.2, parmesan: 1.3 }, yieldGrams: 100 }
 
 - id: frittata
   category: dishes
@@ -396,7 +396,7 @@
     zh-Hans: [蔬菜千层面]
     zh-Hant: [蔬菜千層麵]
   servings: { portion: 350, piece: 227 }
-  recipe: { origin: project, ingredients: { pasta-dry: 250, tomato-sauce: 600, spinach: 250, zucchini: 300, ricotta: 350, mozzarella: 200, water: 100 }, yieldGrams: 1750 }
+  recipe: { origin: fndds, reference: '58130320', ingredients: { pasta-cooked: 29.2, mozzarella: 27.5, tomato-sauce: 24, ricotta: 13.1, onion: 3.8, parmesan: 3.8, spinach: 3.2, zucchini: 3.2, mushrooms: 3, bell-pepper-green: 2.1, egg: 1.5 }, yieldGrams: 100 }
 
 - id: cannelloni
   category: dishes
@@ -508,7 +508,7 @@
     zh-Hans: [意式肉酱]
     zh-Hant: [義式肉醬]
   servings: { portion: 160, cup: 250 }
-  recipe: { origin: project, ingredients: { beef-ground-raw: 500, tomato-canned: 800, onion: 120, carrot: 80, celery: 50, wine-red: 100, olive-oil: 25 }, yieldGrams: 1200 }
+  recipe: { origin: project, ingredients: { beef-ground-cooked: 375, tomato-canned: 800, onion: 120, carrot: 80, celery: 50, wine-red: 100, olive-oil: 25 }, yieldGrams: 1200 }
 
 - id: minestrone
   category: soups
@@ -620,7 +620,7 @@
     zh-Hans: [米兰炖小牛膝]
     zh-Hant: [米蘭燉牛膝]
   servings: { portion: 280 }
-  recipe: { origin: project, ingredients: { veal-raw: 230, tomato-canned: 60, carrot: 25, onion: 25, wine-white: 35, beef-broth: 70, butter: 12 }, yieldGrams: 280 }
+  recipe: { origin: project, ingredients: { veal-cooked: 173, tomato-canned: 60, carrot: 25, onion: 25, wine-white: 35, beef-broth: 70, butter: 12 }, yieldGrams: 280 }
 
 - id: saltimbocca
   category: dishes
@@ -636,7 +636,7 @@
     zh-Hans: [意式火腿煎小牛肉]
     zh-Hant: [義式火腿煎小牛肉]
   servings: { portion: 160 }
-  recipe: { origin: project, ingredients: { veal-raw: 150, prosciutto: 25, butter: 12, wine-white: 30, wheat-flour: 5 }, yieldGrams: 160 }
+  recipe: { origin: project, ingredients: { veal-cooked: 113, prosciutto: 25, butter: 12, wine-white: 30, wheat-flour: 5 }, yieldGrams: 160 }
 
 - id: carpaccio
   category: dishes

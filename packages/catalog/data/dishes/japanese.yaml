@@ -76,7 +76,7 @@
     zh-Hans: [肥牛饭, 肥牛盖饭, 日式肥牛丼饭, 牛丼, 牛肉丼, 牛肉盖饭, 牛肉饭]
     zh-Hant: [牛丼, 牛肉丼, 牛肉蓋飯, 牛肉飯]
   servings: { bowl: 420 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 250, beef-raw: 100, onion: 50, dashi: 40, soy-sauce: 15, mirin: 12, sugar: 4 }, yieldGrams: 420 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 250, beef-cooked: 75, onion: 50, dashi: 40, soy-sauce: 15, mirin: 12, sugar: 4 }, yieldGrams: 420 }
 
 - id: curry-rice-japanese
   category: dishes
@@ -108,7 +108,7 @@
     zh-Hans: [照烧鸡, 照烧鸡腿, 照烧鸡排]
     zh-Hant: [照燒雞, 照燒雞腿, 照燒雞排]
   servings: { portion: 160 }
-  recipe: { origin: project, ingredients: { chicken-thigh-cooked: 135, teriyaki-sauce: 25 } }
+  recipe: { origin: fndds, reference: '27145000', ingredients: { chicken-cooked: 93.8, teriyaki-sauce: 10.4 }, yieldGrams: 100 }
 
 - id: nigiri-salmon
   category: dishes
@@ -124,7 +124,7 @@
     zh-Hans: [三文鱼寿司, 鲑鱼握寿司, 鲑鱼寿司, 炙烧鲑鱼寿司]
     zh-Hant: [鮭魚握壽司, 鮭魚壽司, 三文魚壽司, 炙燒鮭魚壽司]
   servings: { portion: 210, piece: 35 }
-  recipe: { origin: fndds, reference: '58151420', ingredients: { rice-glutinous-cooked: 59.8, salmon-raw: 34.6, vinegar: 4, sugar: 0.8, salt: 0.7 } }
+  recipe: { origin: fndds, reference: '58151420', ingredients: { rice-white-cooked: 59.8, salmon-raw: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
 
 - id: nigiri-tuna
   category: dishes
@@ -140,7 +140,7 @@
     zh-Hans: [金枪鱼寿司, 鲔鱼握寿司, 鲔鱼寿司, 吞拿鱼寿司]
     zh-Hant: [鮪魚握壽司, 鮪魚壽司, 吞拿魚壽司]
   servings: { portion: 210, piece: 35 }
-  recipe: { origin: fndds, reference: '58151440', ingredients: { rice-glutinous-cooked: 59.8, tuna-raw: 34.6, vinegar: 4, sugar: 0.8, salt: 0.7 } }
+  recipe: { origin: fndds, reference: '58151440', ingredients: { rice-white-cooked: 59.8, tuna-raw: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
 
 - id: nigiri-shrimp
   category: dishes
@@ -156,7 +156,7 @@
     zh-Hans: [鲜虾握寿司, 虾寿司]
     zh-Hant: [鮮蝦握壽司, 蝦壽司]
   servings: { portion: 210, piece: 35 }
-  recipe: { origin: fndds, reference: '58151430', ingredients: { rice-glutinous-cooked: 59.8, shrimp-cooked: 34.6, vinegar: 4, sugar: 0.8, salt: 0.7 } }
+  recipe: { origin: fndds, reference: '58151430', ingredients: { rice-white-cooked: 59.8, shrimp-cooked: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
 
 - id: california-roll
   category: dishes
@@ -172,7 +172,7 @@
     zh-Hans: [加州卷, 花寿司]
     zh-Hant: [加州捲, 加州卷, 花壽司]
   servings: { portion: 240, piece: 30 }
-  recipe: { origin: fndds, reference: '58151180', ingredients: { rice-glutinous-cooked: 68.1, surimi-sticks: 18.3, vinegar: 4.6, avocado: 3.1, cucumber: 3.1, nori: 1.2, sugar: 0.9, salt: 0.8 } }
+  recipe: { origin: fndds, reference: '58151180', ingredients: { rice-white-cooked: 68.1, surimi-sticks: 18.3, vinegar-rice: 4.6, avocado: 3.1, cucumber: 3.1, nori: 1.2, sugar: 0.9, salt: 0.8 } }
 
 - id: maki-salmon
   category: dishes
@@ -188,7 +188,7 @@
     zh-Hans: [三文鱼寿司卷, 鲑鱼寿司卷, 寿司卷, 三文鱼卷, 海苔寿司]
     zh-Hant: [鮭魚壽司捲, 壽司捲, 三文魚卷, 海苔壽司]
   servings: { portion: 180, piece: 30 }
-  recipe: { origin: fndds, reference: '58151200', ingredients: { rice-glutinous-cooked: 68.1, salmon-raw: 24.4, vinegar: 4.6, nori: 1.2, sugar: 0.9, salt: 0.8 } }
+  recipe: { origin: fndds, reference: '58151200', ingredients: { rice-white-cooked: 68.1, salmon-raw: 24.4, vinegar-rice: 4.6, nori: 1.2, sugar: 0.9, salt: 0.8 } }
 
 - id: maki-tuna
   category: dishes
@@ -204,7 +204,7 @@
     zh-Hans: [金枪鱼寿司卷, 鲔鱼寿司卷, 铁火卷, 吞拿鱼卷]
     zh-Hant: [鮪魚壽司捲, 鐵火捲, 吞拿魚卷]
   servings: { portion: 180, piece: 30 }
-  recipe: { origin: fndds, reference: '58151220', ingredients: { rice-glutinous-cooked: 68.1, tuna-raw: 24.4, vinegar: 4.6, nori: 1.2, sugar: 0.9, salt: 0.8 } }
+  recipe: { origin: fndds, reference: '58151220', ingredients: { rice-white-cooked: 68.1, tuna-raw: 24.4, vinegar-rice: 4.6, nori: 1.2, sugar: 0.9, salt: 0.8 } }
 
 - id: maki-vegetable
   category: dishes
@@ -220,7 +220,7 @@
     zh-Hans: [蔬菜寿司卷, 牛油果寿司, 小黄瓜卷, 酪梨寿司, 素寿司]
     zh-Hant: [蔬菜壽司捲, 小黃瓜捲, 酪梨壽司, 素壽司]
   servings: { portion: 176, piece: 22 }
-  recipe: { origin: fndds, reference: '58151230', ingredients: { rice-glutinous-cooked: 74, avocado: 8.9, cucumber: 8.9, vinegar: 5, nori: 1.3, sugar: 1, salt: 0.9 } }
+  recipe: { origin: fndds, reference: '58151230', ingredients: { rice-white-cooked: 74, avocado: 8.9, cucumber: 8.9, vinegar-rice: 5, nori: 1.3, sugar: 1, salt: 0.9 } }
 
 - id: inari-sushi
   category: dishes
@@ -300,7 +300,7 @@
     zh-Hans: [亲子丼, 亲子盖饭, 滑蛋鸡肉饭]
     zh-Hant: [親子丼, 親子蓋飯, 滑蛋雞肉飯]
   servings: { bowl: 470 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 250, chicken-raw: 90, egg: 75, onion: 40, dashi: 45, soy-sauce: 15, mirin: 12 }, yieldGrams: 470 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 250, chicken-cooked: 72, egg: 75, onion: 40, dashi: 45, soy-sauce: 15, mirin: 12 }, yieldGrams: 470 }
 
 - id: katsudon
   category: dishes
@@ -380,7 +380,7 @@
     zh-Hans: [日式炸猪排, 炸猪排, 吉列猪扒, 腰内猪排]
     zh-Hant: [日式炸豬排, 炸豬排, 吉列豬扒, 腰內豬排]
   servings: { piece: 150 }
-  recipe: { origin: project, ingredients: { pork-raw: 140, breadcrumbs: 18, wheat-flour: 7, egg: 10, vegetable-oil: 18 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { pork-cooked: 105, breadcrumbs: 18, wheat-flour: 7, egg: 10, vegetable-oil: 18 }, yieldGrams: 150 }
 
 - id: chicken-karaage
   category: dishes
@@ -396,7 +396,7 @@
     zh-Hans: [日式炸鸡块, 唐扬鸡, 日式炸鸡, 唐扬炸鸡, 南蛮鸡]
     zh-Hant: [唐揚雞, 日式炸雞, 唐揚炸雞, 南蠻雞]
   servings: { portion: 150, piece: 30 }
-  recipe: { origin: project, ingredients: { chicken-raw: 175, potato-starch: 15, soy-sauce: 10, vegetable-oil: 14, ginger: 3 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 140, potato-starch: 15, soy-sauce: 10, vegetable-oil: 14, ginger: 3 }, yieldGrams: 150 }
 
 - id: salmon-teriyaki
   category: dishes
@@ -460,7 +460,7 @@
     zh-Hans: [蔬菜天妇罗, 野菜天妇罗]
     zh-Hant: [蔬菜天婦羅, 野菜天婦羅]
   servings: { portion: 125, piece: 25 }
-  recipe: { origin: project, ingredients: { sweet-potato: 40, eggplant: 35, pumpkin: 35, wheat-flour: 22, egg: 8, water: 25, vegetable-oil: 20 }, yieldGrams: 125 }
+  recipe: { origin: fndds, reference: '75440200', ingredients: { water: 32.1, wheat-flour: 21.2, vegetable-oil: 14.4, mushrooms: 6.7, cauliflower: 6.7, broccoli: 6.7, bell-pepper-green: 6.7, sweet-potato: 6.7, green-beans: 6.7, zucchini: 6.7, onion: 6.7, egg-yolk: 3.5 }, yieldGrams: 100 }
 
 - id: gyoza
   category: dishes
@@ -476,7 +476,7 @@
     zh-Hans: [日式煎饺, 日式饺子]
     zh-Hant: [日式煎餃, 日式餃子]
   servings: { portion: 150, piece: 25 }
-  recipe: { origin: project, ingredients: { dumpling-wrapper: 45, pork-raw: 60, cabbage: 50, garlic-chives: 8, soy-sauce: 4, vegetable-oil: 7 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { dumpling-wrapper: 45, pork-cooked: 45, cabbage: 50, garlic-chives: 8, soy-sauce: 4, vegetable-oil: 7 }, yieldGrams: 150 }
 
 - id: udon-soup
   category: dishes
@@ -524,7 +524,7 @@
     zh-Hans: [炒乌冬面, 炒乌龙面, 炒乌龙, 炒乌冬]
     zh-Hant: [炒烏龍麵, 炒烏龍, 炒烏冬]
   servings: { plate: 360 }
-  recipe: { origin: project, ingredients: { udon-cooked: 240, pork-raw: 60, cabbage: 60, onion: 25, soy-sauce: 15, vegetable-oil: 10, bonito-flakes: 1 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { udon-cooked: 240, pork-cooked: 45, cabbage: 60, onion: 25, soy-sauce: 15, vegetable-oil: 10, bonito-flakes: 1 }, yieldGrams: 360 }
 
 - id: yakisoba
   category: dishes
@@ -540,7 +540,7 @@
     zh-Hans: [日式炒面]
     zh-Hant: [日式炒麵]
   servings: { plate: 340 }
-  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 210, pork-raw: 60, cabbage: 70, carrot: 15, worcestershire-sauce: 25, vegetable-oil: 10 }, yieldGrams: 340 }
+  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 210, pork-cooked: 45, cabbage: 70, carrot: 15, worcestershire-sauce: 25, vegetable-oil: 10 }, yieldGrams: 340 }
 
 - id: zaru-soba
   category: dishes
@@ -572,7 +572,7 @@
     zh-Hans: [大阪烧, 御好烧, 广岛烧, 什锦烧]
     zh-Hant: [大阪燒, 御好燒, 廣島燒, 什錦燒]
   servings: { piece: 310 }
-  recipe: { origin: project, ingredients: { wheat-flour: 50, dashi: 55, egg: 50, cabbage: 130, pork-raw: 50, worcestershire-sauce: 22, mayonnaise: 12, bonito-flakes: 2 }, yieldGrams: 310 }
+  recipe: { origin: project, ingredients: { wheat-flour: 50, dashi: 55, egg: 50, cabbage: 130, pork-cooked: 38, worcestershire-sauce: 22, mayonnaise: 12, bonito-flakes: 2 }, yieldGrams: 310 }
 
 - id: takoyaki
   category: dishes
@@ -620,7 +620,7 @@
     zh-Hans: [蛋包饭, 日式蛋包饭]
     zh-Hant: [蛋包飯, 日式蛋包飯]
   servings: { plate: 390 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 200, egg: 100, chicken-raw: 45, onion: 30, ketchup: 35, butter: 12 }, yieldGrams: 390 }
+  recipe: { origin: howToCook, reference: 蛋包饭, ingredients: { rice-white-cooked: 200, egg: 100, chicken-cooked: 40, onion: 30, carrot: 30, sweet-corn: 15, peas-green: 15, ketchup: 20, vegetable-oil: 15, milk-whole: 10 }, yieldGrams: 445 }
 
 - id: bento-japanese
   category: dishes
@@ -652,7 +652,7 @@
     zh-Hans: [寿喜烧, 寿喜锅]
     zh-Hant: [壽喜燒, 壽喜鍋]
   servings: { portion: 450 }
-  recipe: { origin: project, ingredients: { beef-raw: 150, tofu: 70, napa-cabbage: 80, welsh-onion: 40, shiitake: 25, konjac: 40, egg: 50, soy-sauce: 30, mirin: 25, sugar: 10 }, yieldGrams: 450 }
+  recipe: { origin: project, ingredients: { beef-cooked: 113, tofu: 70, napa-cabbage: 80, welsh-onion: 40, shiitake: 25, konjac: 40, egg: 50, soy-sauce: 30, mirin: 25, sugar: 10 }, yieldGrams: 450 }
 
 - id: shabu-shabu
   category: dishes
@@ -668,7 +668,7 @@
     zh-Hans: [涮涮锅, 日式涮涮锅, 日式火锅]
     zh-Hant: [涮涮鍋, 日式涮涮鍋, 日式火鍋]
   servings: { portion: 440 }
-  recipe: { origin: project, ingredients: { beef-raw: 170, tofu: 70, napa-cabbage: 120, enoki: 45, shiitake: 25, dashi: 60, soy-sauce: 20 }, yieldGrams: 440 }
+  recipe: { origin: project, ingredients: { beef-cooked: 128, tofu: 70, napa-cabbage: 120, enoki: 45, shiitake: 25, dashi: 60, soy-sauce: 20 }, yieldGrams: 440 }
 
 - id: oden
   category: dishes
@@ -716,7 +716,7 @@
     zh-Hans: [生姜烧肉, 姜汁烧肉, 姜烧猪肉, 生姜烧]
     zh-Hant: [薑汁燒肉, 薑燒豬肉, 生薑燒]
   servings: { portion: 170 }
-  recipe: { origin: project, ingredients: { pork-raw: 140, onion: 45, ginger: 8, soy-sauce: 14, mirin: 12, vegetable-oil: 6 }, yieldGrams: 170 }
+  recipe: { origin: project, ingredients: { pork-cooked: 105, onion: 45, ginger: 8, soy-sauce: 14, mirin: 12, vegetable-oil: 6 }, yieldGrams: 170 }
 
 - id: nikujaga
   category: dishes
@@ -732,7 +732,7 @@
     zh-Hans: [日式土豆炖肉, 马铃薯炖肉, 日式马铃薯炖肉, 日式薯仔炆肉]
     zh-Hant: [馬鈴薯燉肉, 日式馬鈴薯燉肉, 日式薯仔炆肉]
   servings: { bowl: 300 }
-  recipe: { origin: project, ingredients: { beef-raw: 65, potato: 130, onion: 50, carrot: 30, dashi: 60, soy-sauce: 16, sugar: 7 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { beef-cooked: 49, potato: 130, onion: 50, carrot: 30, dashi: 60, soy-sauce: 16, sugar: 7 }, yieldGrams: 300 }
 
 - id: hambagu
   category: dishes
@@ -748,7 +748,7 @@
     zh-Hans: [日式汉堡排, 和风汉堡排]
     zh-Hant: [日式漢堡排, 和風漢堡排]
   servings: { piece: 160 }
-  recipe: { origin: project, ingredients: { beef-raw: 80, pork-raw: 45, onion: 35, egg: 12, breadcrumbs: 10, ketchup: 15 }, yieldGrams: 160 }
+  recipe: { origin: project, ingredients: { beef-cooked: 60, pork-cooked: 34, onion: 35, egg: 12, breadcrumbs: 10, ketchup: 15 }, yieldGrams: 160 }
 
 - id: mackerel-miso
   category: dishes
@@ -828,7 +828,7 @@
     zh-Hans: [可乐饼, 日式可乐饼]
     zh-Hant: [可樂餅, 日式可樂餅]
   servings: { portion: 150, piece: 75 }
-  recipe: { origin: project, ingredients: { potato-boiled: 50, beef-raw: 12, onion: 10, breadcrumbs: 7, egg: 4, vegetable-oil: 8 }, yieldGrams: 75 }
+  recipe: { origin: project, ingredients: { potato-boiled: 50, beef-cooked: 9, onion: 10, breadcrumbs: 7, egg: 4, vegetable-oil: 8 }, yieldGrams: 75 }
 
 - id: seaweed-salad
   category: dishes

@@ -12,7 +12,7 @@
     zh-Hans: [韩式拌饭, 石锅拌饭, 拌饭]
     zh-Hant: [韓式拌飯, 石鍋拌飯, 拌飯]
   servings: { bowl: 480, cup: 162 }
-  recipe: { origin: howToCook, reference: 韩式拌饭, ingredients: { rice-white-cooked: 400, egg: 50, beef-raw: 60, mung-bean-sprouts: 80, mushrooms: 50, carrot: 30, zucchini: 50, gochujang: 28, lemon-lime-soda: 20, sesame-seeds: 10, sesame-oil: 18, soy-sauce: 15 }, yieldGrams: 750 }
+  recipe: { origin: howToCook, reference: 韩式拌饭, ingredients: { rice-white-cooked: 400, egg: 50, beef-cooked: 45, mung-bean-sprouts: 80, mushrooms: 50, carrot: 30, zucchini: 50, gochujang: 28, lemon-lime-soda: 20, sesame-seeds: 10, sesame-oil: 18, soy-sauce: 15 }, yieldGrams: 750 }
 
 - id: bulgogi
   category: dishes
@@ -28,7 +28,7 @@
     zh-Hans: [韩式烤牛肉, 韩式烤肉, 铜盘烤肉, 韩烧]
     zh-Hant: [韓式烤牛肉, 韓式烤肉, 銅盤烤肉, 韓燒]
   servings: { portion: 190 }
-  recipe: { origin: project, ingredients: { beef-raw: 180, onion: 35, soy-sauce: 16, asian-pear: 15, sugar: 7, sesame-oil: 5 }, yieldGrams: 190 }
+  recipe: { origin: project, ingredients: { beef-cooked: 135, onion: 35, soy-sauce: 16, asian-pear: 15, sugar: 7, sesame-oil: 5 }, yieldGrams: 190 }
 
 - id: galbi
   category: dishes
@@ -76,7 +76,7 @@
     zh-Hans: [韩式炸鸡, 洋酿炸鸡, 韩国炸鸡]
     zh-Hant: [韓式炸雞, 洋釀炸雞, 韓國炸雞]
   servings: { portion: 200, piece: 40 }
-  recipe: { origin: project, ingredients: { chicken-raw: 200, potato-starch: 22, vegetable-oil: 20, gochujang: 12, syrup: 15, soy-sauce: 6 }, yieldGrams: 200 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 160, potato-starch: 22, vegetable-oil: 20, gochujang: 12, syrup: 15, soy-sauce: 6 }, yieldGrams: 200 }
 
 - id: dak-galbi
   category: dishes
@@ -92,7 +92,7 @@
     zh-Hans: [春川辣炒鸡, 韩式辣炒鸡, 春川炒鸡排]
     zh-Hant: [春川辣炒雞, 韓式辣炒雞, 春川炒雞排]
   servings: { portion: 310 }
-  recipe: { origin: project, ingredients: { chicken-raw: 180, cabbage: 90, sweet-potato: 45, onion: 30, gochujang: 25, soy-sauce: 8, vegetable-oil: 10 }, yieldGrams: 310 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 144, cabbage: 90, sweet-potato: 45, onion: 30, gochujang: 25, soy-sauce: 8, vegetable-oil: 10 }, yieldGrams: 310 }
 
 - id: pork-spicy-korean
   category: dishes
@@ -108,7 +108,7 @@
     zh-Hans: [韩式辣炒猪肉, 泡菜猪肉, 泡菜炒肉]
     zh-Hant: [韓式辣炒豬肉, 泡菜豬肉, 泡菜炒肉]
   servings: { portion: 210 }
-  recipe: { origin: project, ingredients: { pork-raw: 160, kimchi: 45, onion: 35, gochujang: 18, soy-sauce: 6, vegetable-oil: 7 }, yieldGrams: 210 }
+  recipe: { origin: project, ingredients: { pork-cooked: 120, kimchi: 45, onion: 35, gochujang: 18, soy-sauce: 6, vegetable-oil: 7 }, yieldGrams: 210 }
 
 - id: kimchi-jjigae
   category: dishes
@@ -236,7 +236,7 @@
     zh-Hans: [泡菜炒饭, 辣白菜炒饭, 韩式泡菜炒饭]
     zh-Hant: [泡菜炒飯, 韓式泡菜炒飯]
   servings: { plate: 370 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 230, kimchi: 80, egg: 50, pork-raw: 30, gochujang: 8, vegetable-oil: 12 }, yieldGrams: 370 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 230, kimchi: 80, egg: 50, pork-cooked: 23, gochujang: 8, vegetable-oil: 12 }, yieldGrams: 370 }
 
 - id: pajeon-seafood
   category: dishes

@@ -270,7 +270,5 @@
     de: [Kubanisches Sandwich]
     zh-Hans: [古巴三明治]
     zh-Hant: [古巴三明治, 古巴三文治]
-  servings: { piece: 270, half: 135 }
-  recipe:
-    origin: project
-    ingredients: { bread-roll: 100, pork-cooked: 65, ham: 50, emmental: 30, pickles: 20, mustard: 5 }
+  servings: { piece: 190, half: 95 }
+  recipe: { origin: fndds, reference: '27520410', ingredients: { burger-bun: 31.4, pork-cooked: 28.7, ham: 14.7, emmental: 11, pickles: 11, mustard: 2.6 }, yieldGrams: 100 }

@@ -141,7 +141,7 @@
     zh-Hans: [希腊酸奶黄瓜酱]
     zh-Hant: [希臘黃瓜優格醬]
   servings: { portion: 60, tablespoon: 15 }
-  recipe: { origin: project, ingredients: { yogurt-greek: 300, cucumber: 120, olive-oil: 15, garlic: 6 } }
+  recipe: { origin: fndds, reference: '11440060', ingredients: { yogurt-greek: 56.2, cucumber: 37, vegetable-oil: 3.5, lemon: 1.9 }, yieldGrams: 100 }
 
 - id: moussaka
   category: dishes
@@ -157,7 +157,7 @@
     zh-Hans: [穆萨卡, 希腊茄盒]
     zh-Hant: [慕莎卡, 希臘焗肉醬茄子]
   servings: { portion: 320 }
-  recipe: { origin: project, ingredients: { eggplant: 900, beef-ground-raw: 300, lamb-raw: 300, potato: 300, tomato-canned: 400, white-sauce: 500, onion: 150, cheese-grated: 80, olive-oil: 70 }, yieldGrams: 2250 }
+  recipe: { origin: project, ingredients: { eggplant: 900, beef-ground-cooked: 225, lamb-cooked: 225, potato: 300, tomato-canned: 400, white-sauce: 500, onion: 150, cheese-grated: 80, olive-oil: 70 }, yieldGrams: 2250 }
 
 - id: souvlaki
   category: dishes
@@ -189,7 +189,7 @@
     zh-Hans: [中东烤肉丸, 科夫塔]
     zh-Hant: [中東烤肉丸]
   servings: { portion: 160, skewer: 80, piece: 32 }
-  recipe: { origin: project, ingredients: { beef-ground-raw: 250, lamb-raw: 250, onion: 80, breadcrumbs: 25, parsley: 8 }, yieldGrams: 460 }
+  recipe: { origin: project, ingredients: { beef-ground-cooked: 188, lamb-cooked: 188, onion: 80, breadcrumbs: 25, parsley: 8 }, yieldGrams: 460 }
 
 - id: tagine-chicken
   category: dishes
@@ -205,7 +205,7 @@
     zh-Hans: [鸡肉塔吉锅, 塔吉锅]
     zh-Hant: [雞肉塔吉鍋, 塔吉鍋]
   servings: { plate: 330 }
-  recipe: { origin: project, ingredients: { chicken-raw: 700, onion: 300, carrot: 250, potato: 300, olives: 80, lemon: 40, olive-oil: 40, water: 200 }, yieldGrams: 1450 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 560, onion: 300, carrot: 250, potato: 300, olives: 80, lemon: 40, olive-oil: 40, water: 200 }, yieldGrams: 1450 }
 
 - id: tagine-lamb
   category: dishes
@@ -221,7 +221,7 @@
     zh-Hans: [羊肉塔吉锅]
     zh-Hant: [羊肉塔吉鍋]
   servings: { plate: 300 }
-  recipe: { origin: project, ingredients: { lamb-raw: 800, onion: 300, prunes: 200, almonds: 40, olive-oil: 40, water: 300 }, yieldGrams: 1250 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 600, onion: 300, prunes: 200, almonds: 40, olive-oil: 40, water: 300 }, yieldGrams: 1250 }
 
 - id: shakshuka
   category: dishes
@@ -253,7 +253,7 @@
     zh-Hans: [土耳其肉末薄饼]
     zh-Hant: [土耳其肉末薄餅]
   servings: { piece: 160 }
-  recipe: { origin: project, ingredients: { pizza-dough: 95, beef-ground-raw: 50, tomato: 30, onion: 15, bell-pepper-red: 12, parsley: 2 }, yieldGrams: 160 }
+  recipe: { origin: project, ingredients: { pizza-dough: 95, beef-ground-cooked: 38, tomato: 30, onion: 15, bell-pepper-red: 12, parsley: 2 }, yieldGrams: 160 }
 
 - id: borek
   category: dishes
@@ -318,7 +318,7 @@
     zh-Hans: [摩洛哥哈里拉汤]
     zh-Hant: [摩洛哥哈里拉湯]
   servings: { bowl: 350, cup: 245 }
-  recipe: { origin: project, ingredients: { lamb-raw: 250, lentils-dry: 100, chickpeas-cooked: 200, tomato-canned: 500, onion: 150, celery: 60, wheat-flour: 40, water: 1400 }, yieldGrams: 2300 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 188, lentils-dry: 100, chickpeas-cooked: 200, tomato-canned: 500, onion: 150, celery: 60, wheat-flour: 40, water: 1400 }, yieldGrams: 2300 }
 
 - id: baklava
   category: sweets
@@ -385,7 +385,7 @@
     zh-Hans: [俄式酸奶油牛肉]
     zh-Hant: [俄式酸奶牛肉, 俄國牛柳絲]
   servings: { cup: 256 }
-  recipe: { origin: project, ingredients: { beef-raw: 600, mushrooms: 250, sour-cream: 220, beef-broth: 200, onion: 120, butter: 30, wheat-flour: 20 }, yieldGrams: 1100 }
+  recipe: { origin: fndds, reference: '27113100', ingredients: { beef-cooked: 29, cream-of-mushroom-soup: 25.9, sour-cream: 20.5, mushrooms-canned: 11.2, onion: 6.8, wheat-flour: 2.7, vegetable-oil: 2.4 }, yieldGrams: 100 }
 
 - id: borscht
   category: soups
@@ -401,7 +401,7 @@
     zh-Hans: [红菜汤, 甜菜汤]
     zh-Hant: [甜菜湯, 紅菜湯]
   servings: { bowl: 350, cup: 245 }
-  recipe: { origin: project, ingredients: { beef-broth: 1500, beetroot: 400, cabbage: 250, potato: 250, beef-raw: 250, carrot: 100, onion: 100, tomato-paste: 30, sour-cream: 80 }, yieldGrams: 2650 }
+  recipe: { origin: project, ingredients: { beef-broth: 1500, beetroot: 400, cabbage: 250, potato: 250, beef-cooked: 188, carrot: 100, onion: 100, tomato-paste: 30, sour-cream: 80 }, yieldGrams: 2650 }
 
 - id: pierogi
   category: dishes
@@ -433,4 +433,4 @@
     zh-Hans: [俄式饺子]
     zh-Hant: [俄式餃子]
   servings: { portion: 220, piece: 14 }
-  recipe: { origin: project, ingredients: { wheat-flour: 300, water: 170, egg: 50, beef-ground-raw: 200, pork-ground-raw: 200, onion: 100 } }
+  recipe: { origin: project, ingredients: { wheat-flour: 300, water: 170, egg: 50, beef-ground-cooked: 150, pork-ground-cooked: 150, onion: 100 } }

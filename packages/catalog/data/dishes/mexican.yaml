@@ -32,9 +32,7 @@
     zh-Hans: [鸡肉塔可]
     zh-Hant: [雞肉塔可]
   servings: { portion: 210, piece: 105 }
-  recipe:
-    origin: project
-    ingredients: { tortilla-corn: 36, chicken-cooked: 45, salsa: 14, onion: 5, monterey-jack: 5 }
+  recipe: { origin: fndds, reference: '58102050', ingredients: { chicken-cooked: 47.3, tortilla-corn: 34, water: 9.5, vegetable-oil: 3.8, monterey-jack: 3.2, cheddar: 1.4 }, yieldGrams: 100 }
 
 - id: taco-al-pastor
   category: dishes
@@ -106,9 +104,7 @@
     zh-Hans: [墨西哥鸡肉卷饼]
     zh-Hant: [墨西哥雞肉捲餅]
   servings: { piece: 330, small: 220 }
-  recipe:
-    origin: project
-    ingredients: { tortilla-flour: 110, chicken-cooked: 80, rice-white-cooked: 50, refried-beans: 50, salsa: 20, monterey-jack: 20 }
+  recipe: { origin: fndds, reference: '58102540', ingredients: { tortilla-flour: 39.9, chicken-cooked: 19.9, rice-white-cooked: 15, refried-beans: 15, water: 5, monterey-jack: 3.4, cheddar: 1.5 }, yieldGrams: 100 }
 
 - id: burrito-bean
   category: dishes
@@ -124,9 +120,8 @@
     zh-Hans: [墨西哥豆泥卷饼]
     zh-Hant: [墨西哥豆泥捲餅]
   servings: { piece: 220, large: 330 }
-  recipe:
-    origin: project
-    ingredients: { tortilla-flour: 85, refried-beans: 100, cheddar: 20, salsa: 15 }
+  # Pinto beans substitute for the boiled beans of the reference.
+  recipe: { origin: fndds, reference: '58102610', ingredients: { tortilla-flour: 38, refried-beans: 28.5, pinto-beans-cooked: 28.5, monterey-jack: 3.2, cheddar: 1.4 }, yieldGrams: 100 }
 
 - id: burrito-breakfast
   category: dishes
@@ -142,9 +137,7 @@
     zh-Hans: [墨西哥早餐卷饼]
     zh-Hant: [墨西哥早餐捲餅]
   servings: { piece: 220, large: 330 }
-  recipe:
-    origin: project
-    ingredients: { tortilla-flour: 70, scrambled-eggs: 70, pork-sausage-cooked: 30, potato-boiled: 30, cheddar: 20 }
+  recipe: { origin: fndds, reference: '34003120', ingredients: { egg: 46.8, tortilla-flour: 36.5, pork-sausage-cooked: 5.2, cheese-processed: 3.7, vegetable-oil: 3.3, cheddar: 2.3, pork-cooked: 1 }, yieldGrams: 100 }
 
 - id: burrito-bowl
   category: dishes
@@ -200,9 +193,7 @@
     zh-Hans: [墨西哥鸡肉馅饼]
     zh-Hant: [墨西哥雞肉餡餅]
   servings: { piece: 180, slice: 45 }
-  recipe:
-    origin: project
-    ingredients: { quesadilla: 125, chicken-cooked: 55 }
+  recipe: { origin: fndds, reference: '58104740', ingredients: { tortilla-flour: 54.6, chicken-cooked: 23.4, monterey-jack: 10.6, cheddar: 4.7, water: 3.9, vegetable-oil: 2.3 }, yieldGrams: 100 }
 
 - id: guacamole
   category: dishes
@@ -466,9 +457,7 @@
     zh-Hans: [墨西哥玉米饼汤]
     zh-Hant: [墨西哥玉米餅湯]
   servings: { bowl: 368, cup: 245 }
-  recipe:
-    origin: project
-    ingredients: { chicken-broth: 220, chicken-cooked: 40, tomato: 55, tortilla-chips: 20, avocado: 20, onion: 13 }
+  recipe: { origin: fndds, reference: '58421080', ingredients: { chicken-broth: 49.6, tortilla-chips: 14.9, chicken-cooked: 9.9, onion: 5.8, tomato: 4.7, potato: 4.7, celery: 2.7, carrot: 2.6, zucchini: 1.8, cabbage: 1.6, sweet-corn: 1.5 }, yieldGrams: 100 }
 
 - id: birria
   category: dishes
@@ -501,10 +490,8 @@
     de: [Hähnchen mit Mole]
     zh-Hans: [墨西哥莫莱酱鸡]
     zh-Hant: [墨西哥莫雷醬雞]
-  servings: { portion: 250 }
-  recipe:
-    origin: project
-    ingredients: { chicken-cooked: 130, chicken-broth: 70, tomato: 18, peanuts: 8, sesame-seeds: 5, chocolate: 8, chili-powder: 6, lard: 5 }
+  servings: { portion: 200 }
+  recipe: { origin: fndds, reference: '27146160', ingredients: { chicken-cooked: 69.7, salsa: 26.9, chocolate: 3 }, yieldGrams: 100 }
 
 - id: chile-relleno
   category: dishes
@@ -557,10 +544,7 @@
     zh-Hans: [墨西哥炸玉米卷]
     zh-Hant: [墨西哥炸玉米捲]
   servings: { portion: 150, piece: 50 }
-  recipe:
-    origin: project
-    ingredients: { tortilla-corn: 26, chicken-cooked: 22, vegetable-oil: 5, monterey-jack: 4 }
-    yieldGrams: 50
+  recipe: { origin: fndds, reference: '58104835', ingredients: { tortilla-flour: 33.4, tortilla-corn: 33.4, chicken-cooked: 22.3, monterey-jack: 5.1, vegetable-oil: 3, cheddar: 2.2 }, yieldGrams: 100 }
 
 - id: elote
   category: dishes

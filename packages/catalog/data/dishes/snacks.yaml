@@ -29,10 +29,7 @@
     zh-Hans: [墨西哥玉米脆片, 多力多滋]
     zh-Hant: [墨西哥玉米脆片, 多力多滋]
   servings: { portion: 28, packet: 57, piece: 3 }
-  recipe:
-    origin: project
-    ingredients: { cornmeal: 85, vegetable-oil: 22, salt: 1 }
-    yieldGrams: 100
+  recipe: { origin: fcid, reference: '19056', ingredients: { cornmeal: 76.8, vegetable-oil: 23.4 }, yieldGrams: 100 }
 
 - id: cereal-bar
   category: snacks
@@ -174,10 +171,7 @@
     zh-Hant: [焦糖爆米花, 焦糖爆谷]
   servings: { portion: 57, cup: 35 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { popcorn: 35, sugar: 45, syrup: 12, butter: 10 }
-    yieldGrams: 100
+  recipe: { origin: fcid, reference: '19039', ingredients: { sugar: 60.7, popcorn: 26, vegetable-oil: 8.1, milk-whole: 4.5 }, yieldGrams: 100 }
 
 - id: trail-mix
   category: snacks
@@ -192,9 +186,7 @@
     zh-Hans: [坚果果干混合]
     zh-Hant: [綜合堅果果乾]
   servings: { handful: 35, packet: 50, cup: 140 }
-  recipe:
-    origin: project
-    ingredients: { peanuts: 30, raisins: 35, almonds: 12, cashews: 10, sunflower-seeds: 5, chocolate: 8 }
+  recipe: { origin: fndds, reference: '42500000', ingredients: { raisins: 25, cranberries-dried: 25, peanuts: 19, sunflower-seeds: 7.5, almonds: 6, cashews: 6, pumpkin-seeds: 2.5, vegetable-oil: 1.8, brazil-nuts: 1.4, hazelnuts: 1.4, pecans: 1.4, pistachios: 1.4, walnuts: 1.4 }, yieldGrams: 100 }
 
 - id: plantain-chips
   category: snacks

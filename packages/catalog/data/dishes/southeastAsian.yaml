@@ -76,7 +76,7 @@
     zh-Hans: [泰式绿咖喱, 绿咖喱鸡, 青咖喱, 泰式咖喱]
     zh-Hant: [泰式綠咖哩, 綠咖哩雞, 青咖喱, 泰式咖哩]
   servings: { bowl: 310, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 120, coconut-milk: 120, eggplant: 50, chicken-broth: 40, curry-paste: 18, fish-sauce: 9, sugar: 5 }, yieldGrams: 310 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 96, coconut-milk: 120, eggplant: 50, chicken-broth: 40, curry-paste: 18, fish-sauce: 9, sugar: 5 }, yieldGrams: 310 }
 
 - id: curry-thai-red
   category: dishes
@@ -92,7 +92,7 @@
     zh-Hans: [泰式红咖喱, 红咖喱鸡, 泰式黄咖喱]
     zh-Hant: [泰式紅咖哩, 紅咖哩雞, 泰式黃咖哩]
   servings: { bowl: 300, cup: 240 }
-  recipe: { origin: project, ingredients: { chicken-raw: 125, coconut-milk: 135, bamboo-shoots: 35, bell-pepper-red: 30, curry-paste: 20, fish-sauce: 9, sugar: 5 }, yieldGrams: 300 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 100, coconut-milk: 135, bamboo-shoots: 35, bell-pepper-red: 30, curry-paste: 20, fish-sauce: 9, sugar: 5 }, yieldGrams: 300 }
 
 - id: curry-massaman
   category: dishes
@@ -108,7 +108,7 @@
     zh-Hans: [玛莎曼咖喱, 玛莎曼牛肉咖喱]
     zh-Hant: [瑪莎曼咖哩, 瑪莎曼牛肉咖哩]
   servings: { bowl: 320 }
-  recipe: { origin: project, ingredients: { beef-raw: 140, coconut-milk: 130, potato: 70, onion: 25, peanuts: 12, curry-paste: 20, fish-sauce: 9, sugar: 8 }, yieldGrams: 320 }
+  recipe: { origin: project, ingredients: { beef-cooked: 105, coconut-milk: 130, potato: 70, onion: 25, peanuts: 12, curry-paste: 20, fish-sauce: 9, sugar: 8 }, yieldGrams: 320 }
 
 - id: tom-yum
   category: soups
@@ -156,7 +156,7 @@
     zh-Hans: [打抛猪, 打抛猪肉, 泰式打抛肉]
     zh-Hant: [打拋豬, 打拋豬肉, 泰式打拋肉]
   servings: { portion: 165 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, yardlong-beans: 20, basil: 10, garlic: 6, oyster-sauce: 8, fish-sauce: 7, vegetable-oil: 10 }, yieldGrams: 165 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, yardlong-beans: 20, basil: 10, garlic: 6, oyster-sauce: 8, fish-sauce: 7, vegetable-oil: 10 }, yieldGrams: 165 }
 
 - id: fried-rice-thai
   category: dishes
@@ -188,7 +188,7 @@
     zh-Hans: [泰式酱油炒河粉, 泰式酱油炒粄条, 泰式醉鬼炒面]
     zh-Hant: [泰式醬油炒粄條, 泰式醉鬼炒麵]
   servings: { plate: 390 }
-  recipe: { origin: project, ingredients: { rice-noodles-cooked: 220, chicken-raw: 85, egg: 45, gai-lan: 55, soy-sauce: 14, oyster-sauce: 10, vegetable-oil: 16 }, yieldGrams: 390 }
+  recipe: { origin: project, ingredients: { rice-noodles-cooked: 220, chicken-cooked: 68, egg: 45, gai-lan: 55, soy-sauce: 14, oyster-sauce: 10, vegetable-oil: 16 }, yieldGrams: 390 }
 
 - id: papaya-salad
   category: dishes
@@ -268,7 +268,7 @@
     zh-Hans: [越南炸春卷, 越式炸春卷]
     zh-Hant: [越南炸春捲, 越式炸春捲]
   servings: { portion: 140, piece: 35 }
-  recipe: { origin: project, ingredients: { rice-paper: 25, pork-raw: 70, glass-noodles-cooked: 25, carrot: 18, wood-ear-soaked: 10, egg: 10, vegetable-oil: 15, fish-sauce: 3 }, yieldGrams: 140 }
+  recipe: { origin: project, ingredients: { rice-paper: 25, pork-cooked: 53, glass-noodles-cooked: 25, carrot: 18, wood-ear-soaked: 10, egg: 10, vegetable-oil: 15, fish-sauce: 3 }, yieldGrams: 140 }
 
 - id: bun-bo-xao
   category: dishes
@@ -316,7 +316,7 @@
     zh-Hans: [越式卤肉, 越南焦糖猪肉]
     zh-Hant: [越式滷肉, 越南焦糖豬肉]
   servings: { portion: 190 }
-  recipe: { origin: project, ingredients: { pork-raw: 180, sugar: 15, fish-sauce: 14, coconut-water: 60, shallot: 12 }, yieldGrams: 190 }
+  recipe: { origin: project, ingredients: { pork-cooked: 135, sugar: 15, fish-sauce: 14, coconut-water: 60, shallot: 12 }, yieldGrams: 190 }
 
 - id: satay-chicken
   category: dishes
@@ -348,7 +348,7 @@
     zh-Hans: [印尼炒饭, 马来炒饭]
     zh-Hant: [印尼炒飯, 馬來炒飯]
   servings: { plate: 360 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 230, chicken-raw: 60, egg: 50, shallot: 20, soy-sauce: 14, shrimp-paste: 3, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 230, chicken-cooked: 48, egg: 50, shallot: 20, soy-sauce: 14, shrimp-paste: 3, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
 
 - id: mie-goreng
   category: dishes
@@ -364,7 +364,7 @@
     zh-Hans: [印尼炒面, 马来炒面]
     zh-Hant: [印尼炒麵, 馬來炒麵]
   servings: { plate: 360 }
-  recipe: { origin: project, ingredients: { egg-noodles-cooked: 220, chicken-raw: 60, egg: 40, cabbage: 50, soy-sauce: 16, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { egg-noodles-cooked: 220, chicken-cooked: 48, egg: 40, cabbage: 50, soy-sauce: 16, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
 
 - id: hainanese-chicken-rice
   category: dishes
@@ -428,7 +428,7 @@
     zh-Hans: [仁当牛肉, 巴东牛肉]
     zh-Hant: [仁當牛肉, 巴東牛肉]
   servings: { portion: 180 }
-  recipe: { origin: project, ingredients: { beef-raw: 190, coconut-milk: 90, curry-paste: 20, shallot: 20, coconut-dried: 8 }, yieldGrams: 180 }
+  recipe: { origin: project, ingredients: { beef-cooked: 143, coconut-milk: 90, curry-paste: 20, shallot: 20, coconut-dried: 8 }, yieldGrams: 180 }
 
 - id: char-kway-teow
   category: dishes
@@ -492,7 +492,7 @@
     zh-Hans: [越南煎饼, 越式煎饼]
     zh-Hant: [越南煎餅, 越式煎餅]
   servings: { piece: 220 }
-  recipe: { origin: project, ingredients: { rice-flour: 45, coconut-milk: 30, water: 60, pork-raw: 35, shrimp-raw: 35, mung-bean-sprouts: 60, vegetable-oil: 14 }, yieldGrams: 220 }
+  recipe: { origin: project, ingredients: { rice-flour: 45, coconut-milk: 30, water: 60, pork-cooked: 26, shrimp-raw: 35, mung-bean-sprouts: 60, vegetable-oil: 14 }, yieldGrams: 220 }
 
 - id: gado-gado
   category: dishes

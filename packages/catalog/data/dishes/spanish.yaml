@@ -60,7 +60,7 @@
     zh-Hans: [瓦伦西亚鸡肉饭]
     zh-Hant: [瓦倫西亞燉飯]
   servings: { plate: 380, cup: 240 }
-  recipe: { origin: project, ingredients: { rice-white-dry: 85, chicken-broth: 230, chicken-raw: 75, rabbit-cooked: 35, green-beans: 35, lima-beans-cooked: 20, tomato: 30, olive-oil: 14 }, yieldGrams: 380 }
+  recipe: { origin: project, ingredients: { rice-white-dry: 85, chicken-broth: 230, chicken-cooked: 60, rabbit-cooked: 35, green-beans: 35, lima-beans-cooked: 20, tomato: 30, olive-oil: 14 }, yieldGrams: 380 }
 
 - id: lentejas-chorizo
   category: dishes
@@ -252,7 +252,7 @@
     zh-Hans: [炸鱿鱼圈]
     zh-Hant: [炸魷魚圈, 炸花枝圈]
   servings: { portion: 160, piece: 16 }
-  recipe: { origin: project, ingredients: { squid-raw: 170, wheat-flour: 25, egg: 15, olive-oil: 16 }, yieldGrams: 160 }
+  recipe: { origin: fndds, reference: '26213140', ingredients: { squid-raw: 76, wheat-flour: 12.7, water: 12.2, vegetable-oil: 11.7, breadcrumbs: 2.5, egg: 1.5 }, yieldGrams: 100 }
 
 - id: gambas-al-ajillo
   category: dishes
@@ -396,7 +396,7 @@
     zh-Hans: [西班牙蒜香鸡]
     zh-Hant: [西班牙蒜味雞]
   servings: { portion: 190 }
-  recipe: { origin: project, ingredients: { chicken-raw: 210, olive-oil: 18, garlic: 12, wine-white: 35 }, yieldGrams: 190 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 168, olive-oil: 18, garlic: 12, wine-white: 35 }, yieldGrams: 190 }
 
 - id: bacalao-vizcaina
   category: dishes

@@ -159,10 +159,7 @@
     zh-Hans: [苹果派]
     zh-Hant: [蘋果派, 蘋果批]
   servings: { slice: 150, large: 250 }
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 420, apple: 800, sugar: 140, butter: 25, wheat-flour: 20 }
-    yieldGrams: 1200
+  recipe: { origin: fndds, reference: '53301000', ingredients: { apple-sauce: 45, shortcrust-pastry: 40, sugar: 10, butter: 5 }, yieldGrams: 100 }
 
 - id: brownie
   category: sweets
@@ -178,10 +175,7 @@
     zh-Hant: [布朗尼]
   servings: { piece: 50, large: 90 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { sugar: 250, butter: 140, chocolate: 100, egg: 110, wheat-flour: 90, cocoa-powder: 45 }
-    yieldGrams: 680
+  recipe: { origin: fcid, reference: '18151', ingredients: { sugar: 36.6, wheat-flour: 29.3, vegetable-oil: 9.9, egg: 8.1, cocoa-powder: 4.9, walnuts: 3.4 }, yieldGrams: 100 }
 
 - id: cheesecake
   category: sweets
@@ -197,10 +191,7 @@
     zh-Hant: [起司蛋糕, 乳酪蛋糕, 芝士蛋糕]
   servings: { slice: 125, large: 175 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { cream-cheese: 680, sugar: 290, egg: 150, sour-cream: 120, biscuit-plain: 160, butter: 70 }
-    yieldGrams: 1370
+  recipe: { origin: fndds, reference: '53104500', ingredients: { cream-cheese: 50.5, sugar: 21.1, graham-crackers: 14.7, egg: 10.5, butter: 8.4 }, yieldGrams: 100 }
 
 - id: waffle
   category: bakery
@@ -430,9 +421,7 @@
     zh-Hant: [聖代, 新地]
   servings: { portion: 180 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { ice-cream: 125, syrup: 25, chocolate: 12, whipped-cream: 14, peanuts: 4 }
+  recipe: { origin: fndds, reference: '13121000', ingredients: { ice-cream: 75, syrup: 22.2, cream: 2.6 }, yieldGrams: 100 }
 
 - id: sorbet
   category: sweets
@@ -613,10 +602,7 @@
     zh-Hant: [薑餅, 焦糖餅乾]
   servings: { portion: 30, piece: 10 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { wheat-flour: 280, sugar-brown: 150, syrup: 70, butter: 120, egg: 40, spices: 8 }
-    yieldGrams: 600
+  recipe: { origin: fcid, reference: '18172', ingredients: { wheat-flour: 44.7, syrup: 30.4, sugar: 21.3, vegetable-oil: 9.3 }, yieldGrams: 100 }
 
 - id: wafer-cookie
   category: sweets
@@ -764,9 +750,7 @@
     zh-Hant: [瑞士捲, 蛋糕捲, 生乳捲]
   servings: { slice: 50, large: 100 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { sponge-cake: 65, jam: 20, whipped-cream: 15 }
+  recipe: { origin: fndds, reference: '53113000', ingredients: { sponge-cake: 55, jam: 45 }, yieldGrams: 100 }
 
 - id: snack-cake
   category: sweets
@@ -820,10 +804,7 @@
     zh-Hans: [司康, 司康饼]
     zh-Hant: [司康, 司康餅]
   servings: { piece: 70 }
-  recipe:
-    origin: project
-    ingredients: { wheat-flour: 350, butter: 85, milk-whole: 175, sugar: 60, raisins: 40, baking-powder: 12 }
-    yieldGrams: 640
+  recipe: { origin: fndds, reference: '52105100', ingredients: { wheat-flour: 44.2, milk-whole: 28.7, butter: 20, sugar: 11.8, egg: 5.9, baking-powder: 2.7 }, yieldGrams: 100 }
 
 - id: hot-cross-bun
   category: bakery
@@ -917,10 +898,7 @@
     zh-Hant: [南瓜派, 南瓜批]
   servings: { slice: 150, large: 250 }
   # Not flagged: without the sugars of the milk and pumpkin, the sugar content is below the threshold.
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 220, pumpkin: 425, evaporated-milk: 350, sugar: 170, egg: 100 }
-    yieldGrams: 1100
+  recipe: { origin: fndds, reference: '53347000', ingredients: { pumpkin: 36.4, condensed-milk: 25.7, shortcrust-pastry: 19.3, egg: 8.6, sugar: 8.6, butter: 1.3 }, yieldGrams: 100 }
 
 - id: pecan-pie
   category: sweets
@@ -937,10 +915,7 @@
     zh-Hant: [胡桃派, 合桃批]
   servings: { slice: 150 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 220, pecans: 180, syrup: 250, sugar: 130, egg: 150, butter: 40 }
-    yieldGrams: 900
+  recipe: { origin: fndds, reference: '53385000', ingredients: { shortcrust-pastry: 32.9, sugar: 29, egg: 19.4, pecans: 14.5, butter: 3.9 }, yieldGrams: 100 }
 
 - id: key-lime-pie
   category: sweets
@@ -976,10 +951,7 @@
     zh-Hans: [樱桃派]
     zh-Hant: [櫻桃派, 車厘子批]
   servings: { slice: 150, large: 250 }
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 420, cherries: 700, sugar: 160, cornstarch: 35 }
-    yieldGrams: 1170
+  recipe: { origin: fndds, reference: '53305000', ingredients: { cherries: 41.4, shortcrust-pastry: 40, sugar: 13.6, butter: 5 }, yieldGrams: 100 }
 
 - id: berry-pie
   category: sweets
@@ -995,10 +967,7 @@
     zh-Hans: [蓝莓派]
     zh-Hant: [藍莓派, 藍莓批]
   servings: { slice: 150, large: 250 }
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 420, blueberries: 700, sugar: 150, cornstarch: 35 }
-    yieldGrams: 1160
+  recipe: { origin: fndds, reference: '53304000', ingredients: { blueberries: 45, shortcrust-pastry: 40, sugar: 10, butter: 5 }, yieldGrams: 100 }
 
 - id: cream-pie
   category: sweets
@@ -1014,9 +983,7 @@
     zh-Hans: [香蕉奶油派]
     zh-Hant: [香蕉奶油派, 香蕉忌廉批]
   servings: { slice: 150 }
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 200, custard: 600, banana: 250, whipped-cream: 150, sugar: 60 }
+  recipe: { origin: fndds, reference: '53341000', ingredients: { custard: 40, cream: 25, shortcrust-pastry: 20, sugar: 10, banana: 5 }, yieldGrams: 100 }
 
 - id: apple-crumble
   category: sweets
@@ -1032,10 +999,7 @@
     zh-Hans: [苹果酥粒, 烤苹果奶酥]
     zh-Hant: [烤蘋果奶酥, 蘋果金寶]
   servings: { portion: 170, cup: 250 }
-  recipe:
-    origin: project
-    ingredients: { apple: 700, wheat-flour: 150, oats-dry: 40, butter: 110, sugar: 130 }
-    yieldGrams: 980
+  recipe: { origin: fndds, reference: '53415100', ingredients: { apple-sauce: 59.8, oats-dry: 19.9, sugar: 10, butter: 10 }, yieldGrams: 100 }
 
 - id: mince-pie
   category: sweets
@@ -1072,9 +1036,7 @@
     zh-Hant: [三奶蛋糕]
   servings: { slice: 150 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { sponge-cake: 550, condensed-milk: 395, evaporated-milk: 340, whipped-cream: 240 }
+  recipe: { origin: fndds, reference: '53118550', ingredients: { condensed-milk: 24, sugar: 18, evaporated-milk: 17, egg: 14, wheat-flour: 11, cream: 10, milk-whole: 6 }, yieldGrams: 100 }
 
 - id: custard
   category: sweets
@@ -1089,10 +1051,7 @@
     zh-Hans: [香草布丁, 卡仕达酱, 蛋奶冻]
     zh-Hant: [香草布丁, 卡士達, 吉士醬]
   servings: { halfCup: 130, container: 110, cup: 260 }
-  recipe:
-    origin: project
-    ingredients: { milk-whole: 500, sugar: 55, egg-yolk: 36, cornstarch: 25 }
-    yieldGrams: 590
+  recipe: { origin: fndds, reference: '13210300', ingredients: { milk-whole: 86.5, egg: 17.7, sugar: 6.6 }, yieldGrams: 100 }
 
 - id: chocolate-pudding
   category: sweets
@@ -1144,10 +1103,7 @@
     zh-Hans: [面包布丁]
     zh-Hant: [麵包布丁, 麵包布甸]
   servings: { portion: 150, cup: 200 }
-  recipe:
-    origin: project
-    ingredients: { bread-white: 250, milk-whole: 500, egg: 150, sugar: 100, raisins: 60, butter: 40 }
-    yieldGrams: 980
+  recipe: { origin: fndds, reference: '13210110', ingredients: { milk-whole: 65.3, bread-white: 15, egg: 13.4, raisins: 9.7, sugar-brown: 4.9, butter: 1.9 }, yieldGrams: 100 }
 
 - id: sticky-toffee-pudding
   category: sweets
@@ -1183,9 +1139,7 @@
     zh-Hans: [乳脂松糕]
     zh-Hant: [英式查佛蛋糕]
   servings: { cup: 145 }
-  recipe:
-    origin: project
-    ingredients: { custard: 40, sponge-cake: 15, strawberries: 15, gelatin-dessert: 15, whipped-cream: 15 }
+  recipe: { origin: fndds, reference: '13252590', ingredients: { sponge-cake: 25, fruit-cocktail: 25, whipped-cream: 25, milk-whole: 21.6, egg: 4.4, sugar: 1.7 }, yieldGrams: 100 }
 
 - id: strawberry-shortcake
   category: sweets
@@ -1202,9 +1156,7 @@
     zh-Hant: [草莓蛋糕, 士多啤梨蛋糕]
   servings: { slice: 175 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { sponge-cake: 70, strawberries: 55, whipped-cream: 35, sugar: 15 }
+  recipe: { origin: fndds, reference: '53123070', ingredients: { sponge-cake: 50, strawberries: 30, whipped-cream: 15, sugar: 5 }, yieldGrams: 100 }
 
 - id: gelatin-dessert
   category: sweets
@@ -1239,10 +1191,7 @@
     zh-Hant: [蛋白霜餅, 馬林糖]
   servings: { piece: 22 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { sugar: 200, egg-white: 110 }
-    yieldGrams: 230
+  recipe: { origin: fndds, reference: '32401000', ingredients: { sugar: 73.6, egg-white: 67 }, yieldGrams: 100 }
 
 - id: toffee
   category: sweets
@@ -1391,10 +1340,7 @@
     zh-Hant: [檸檬蛋白派, 檸檬塔, 檸檬批]
   servings: { slice: 130 }
   fructoseFlag: true
-  recipe:
-    origin: project
-    ingredients: { shortcrust-pastry: 200, sugar: 330, water: 300, lemon: 120, egg: 200, cornstarch: 45, butter: 30 }
-    yieldGrams: 1100
+  recipe: { origin: fndds, reference: '53381000', ingredients: { shortcrust-pastry: 32.7, sugar: 25, water: 19.2, egg: 19.2, lemon: 3.8 }, yieldGrams: 100 }
 
 - id: marzipan
   category: sweets

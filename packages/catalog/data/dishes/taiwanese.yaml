@@ -44,7 +44,7 @@
     zh-Hans: [盐酥鸡, 咸酥鸡, 台湾盐酥鸡]
     zh-Hant: [鹽酥雞, 鹹酥雞, 台灣鹽酥雞]
   servings: { portion: 150, large: 250 }
-  recipe: { origin: project, ingredients: { chicken-raw: 165, tapioca-dry: 20, vegetable-oil: 15, soy-sauce: 6, basil: 3 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 132, tapioca-dry: 20, vegetable-oil: 15, soy-sauce: 6, basil: 3 }, yieldGrams: 150 }
 
 - id: chicken-cutlet-taiwanese
   category: dishes
@@ -60,7 +60,7 @@
     zh-Hans: [鸡排, 炸鸡排, 香鸡排, 大鸡排, 脆皮鸡排]
     zh-Hant: [雞排, 炸雞排, 香雞排, 大雞排, 脆皮雞排]
   servings: { piece: 230, half: 115 }
-  recipe: { origin: project, ingredients: { chicken-raw: 240, tapioca-dry: 35, vegetable-oil: 25, soy-sauce: 8 }, yieldGrams: 230 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 192, tapioca-dry: 35, vegetable-oil: 25, soy-sauce: 8 }, yieldGrams: 230 }
 
 - id: dan-bing
   category: dishes
@@ -85,12 +85,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Taiwanese rice roll, fan tuan]
-    fr: [Rouleau de riz taïwanais, fan tuan]
-    es: [Rollo de arroz taiwanés, fan tuan]
-    de: [Taiwanische Reisrolle, fan tuan]
-    zh-Hans: [台湾饭团, 饭团, 台式饭团, 传统饭团, 紫米饭团]
-    zh-Hant: [飯糰, 台式飯糰, 傳統飯糰, 紫米飯糰]
+    en: [Taiwanese rice roll, fan tuan, Shanghai sticky rice roll, cifantuan]
+    fr: [Rouleau de riz taïwanais, fan tuan, Rouleau de riz gluant de Shanghai]
+    es: [Rollo de arroz taiwanés, fan tuan, Rollo de arroz glutinoso de Shanghái]
+    de: [Taiwanische Reisrolle, fan tuan, Shanghai-Klebreisrolle]
+    zh-Hans: [台湾饭团, 饭团, 台式饭团, 传统饭团, 紫米饭团, 粢饭团, 粢饭, 糯米饭团]
+    zh-Hant: [飯糰, 台式飯糰, 傳統飯糰, 紫米飯糰, 粢飯, 粢飯糰]
   servings: { piece: 240 }
   recipe: { origin: project, ingredients: { rice-glutinous-cooked: 170, youtiao: 20, pork-floss: 12, pickled-radish: 13, egg-boiled: 25 } }
 
@@ -252,6 +252,8 @@
     zh-Hans: [甜豆花, 豆花, 豆腐花, 传统豆花, 花生豆花]
     zh-Hant: [豆花, 豆腐花, 傳統豆花, 花生豆花]
   servings: { bowl: 340 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { soy-milk: 220, water: 80, sugar-brown: 25, peanuts: 15 } }
 
 - id: three-cup-chicken
@@ -268,7 +270,7 @@
     zh-Hans: [三杯鸡, 三杯鸡腿, 塔香三杯鸡]
     zh-Hant: [三杯雞, 三杯雞腿, 塔香三杯雞]
   servings: { portion: 150, plate: 400 }
-  recipe: { origin: project, ingredients: { chicken-raw: 400, soy-sauce: 35, rice-wine: 40, sesame-oil: 25, ginger: 15, garlic: 20, basil: 15, sugar: 12 }, yieldGrams: 400 }
+  recipe: { origin: project, ingredients: { chicken-cooked: 320, soy-sauce: 35, rice-wine: 40, sesame-oil: 25, ginger: 15, garlic: 20, basil: 15, sugar: 12 }, yieldGrams: 400 }
 
 - id: oyster-omelette
   category: dishes
@@ -428,7 +430,7 @@
     zh-Hans: [炒米粉, 米粉炒, 新竹炒米粉, 南瓜米粉, 金瓜米粉, 炒粄条]
     zh-Hant: [炒米粉, 米粉炒, 新竹炒米粉, 南瓜米粉, 金瓜米粉, 炒粄條]
   servings: { plate: 290, smallBowl: 170 }
-  recipe: { origin: project, ingredients: { rice-noodles-cooked: 200, pork-raw: 30, cabbage: 45, carrot: 12, shiitake-dried: 3, shrimp-dried: 3, vegetable-oil: 12, soy-sauce: 10 }, yieldGrams: 290 }
+  recipe: { origin: project, ingredients: { rice-noodles-cooked: 200, pork-cooked: 23, cabbage: 45, carrot: 12, shiitake-dried: 3, shrimp-dried: 3, vegetable-oil: 12, soy-sauce: 10 }, yieldGrams: 290 }
 
 - id: rice-noodle-soup-taiwanese
   category: dishes
@@ -524,7 +526,7 @@
     zh-Hans: [台湾肉圆, 肉圆, 彰化肉圆, 清蒸肉圆, 炸肉圆, 新竹肉圆]
     zh-Hant: [肉圓, 彰化肉圓, 清蒸肉圓, 炸肉圓, 新竹肉圓]
   servings: { piece: 175 }
-  recipe: { origin: project, ingredients: { tapioca-dry: 35, rice-flour: 8, water: 60, pork-raw: 40, bamboo-shoots: 20, vegetable-oil: 6, sweet-chili-sauce: 20 }, yieldGrams: 175 }
+  recipe: { origin: project, ingredients: { tapioca-dry: 35, rice-flour: 8, water: 60, pork-cooked: 30, bamboo-shoots: 20, vegetable-oil: 6, sweet-chili-sauce: 20 }, yieldGrams: 175 }
 
 - id: gua-bao
   category: dishes
@@ -556,7 +558,7 @@
     zh-Hans: [胡椒饼, 福州胡椒饼]
     zh-Hant: [胡椒餅, 福州胡椒餅]
   servings: { piece: 155 }
-  recipe: { origin: project, ingredients: { wheat-flour: 55, water: 30, pork-raw: 70, spring-onion: 20, lard: 6, soy-sauce: 5, black-pepper: 1 }, yieldGrams: 155 }
+  recipe: { origin: project, ingredients: { wheat-flour: 55, water: 30, pork-cooked: 53, spring-onion: 20, lard: 6, soy-sauce: 5, black-pepper: 1 }, yieldGrams: 155 }
 
 - id: sausage-taiwanese
   category: dishes
@@ -572,7 +574,7 @@
     zh-Hans: [台式香肠, 台湾烤肠, 台湾香肠, 烤香肠, 高粱香肠, 蒜味香肠]
     zh-Hant: [台式香腸, 台灣香腸, 烤香腸, 高粱香腸, 蒜味香腸]
   servings: { piece: 60, portion: 120 }
-  recipe: { origin: project, ingredients: { pork-raw: 62, lard: 8, sugar: 5, soy-sauce: 2, garlic: 1 }, yieldGrams: 60 }
+  recipe: { origin: project, ingredients: { pork-cooked: 47, lard: 8, sugar: 5, soy-sauce: 2, garlic: 1 }, yieldGrams: 60 }
 
 - id: sausage-in-rice-sausage
   category: dishes
@@ -588,7 +590,7 @@
     zh-Hans: [大肠包小肠, 米肠包香肠]
     zh-Hant: [大腸包小腸, 米腸包香腸]
   servings: { piece: 210 }
-  recipe: { origin: project, ingredients: { rice-glutinous-cooked: 125, pork-raw: 62, lard: 8, sugar: 5, suan-cai: 20, peanuts: 5, soy-sauce: 5 }, yieldGrams: 210 }
+  recipe: { origin: project, ingredients: { rice-glutinous-cooked: 125, pork-cooked: 47, lard: 8, sugar: 5, suan-cai: 20, peanuts: 5, soy-sauce: 5 }, yieldGrams: 210 }
 
 - id: pig-blood-cake
   category: dishes
@@ -705,7 +707,7 @@
 - id: pork-balls
   category: dishes
   cuisine: taiwanese
-  mealRole: mainDish
+  mealRole: smallDish
   preparation: cooked
   frequency: common
   names:
@@ -716,7 +718,7 @@
     zh-Hans: [贡丸, 新竹贡丸, 香菇贡丸, 摃丸]
     zh-Hant: [貢丸, 新竹貢丸, 香菇貢丸, 摃丸]
   servings: { portion: 75, piece: 25 }
-  recipe: { origin: project, ingredients: { pork-raw: 80, lard: 12, tapioca-dry: 4, water: 6, sugar: 2 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { pork-cooked: 60, lard: 12, tapioca-dry: 4, water: 6, sugar: 2 }, yieldGrams: 100 }
 
 - id: fish-ball-soup
   category: soups
@@ -956,7 +958,7 @@
     zh-Hans: [台南牛肉汤, 温体牛肉汤, 清烫牛肉汤]
     zh-Hant: [台南牛肉湯, 溫體牛肉湯, 清燙牛肉湯]
   servings: { bowl: 340 }
-  recipe: { origin: project, ingredients: { beef-raw: 100, beef-broth: 250, ginger: 5 }, yieldGrams: 340 }
+  recipe: { origin: project, ingredients: { beef-cooked: 75, beef-broth: 250, ginger: 5 }, yieldGrams: 340 }
 
 - id: hakka-stir-fry
   category: dishes
@@ -972,7 +974,7 @@
     zh-Hans: [客家小炒, 客家炒肉]
     zh-Hant: [客家小炒, 客家炒肉]
   servings: { portion: 120, plate: 410 }
-  recipe: { origin: project, ingredients: { pork-raw: 150, squid-raw: 120, tofu-pressed: 120, celery: 60, spring-onion: 30, soy-sauce: 22, vegetable-oil: 15 }, yieldGrams: 410 }
+  recipe: { origin: project, ingredients: { pork-cooked: 113, squid-raw: 120, tofu-pressed: 120, celery: 60, spring-onion: 30, soy-sauce: 22, vegetable-oil: 15 }, yieldGrams: 410 }
 
 - id: pork-intestine-ginger
   category: dishes
@@ -1020,7 +1022,7 @@
     zh-Hans: [苍蝇头, 韭菜花炒肉末]
     zh-Hant: [蒼蠅頭, 韭菜花炒肉末]
   servings: { portion: 110, plate: 350 }
-  recipe: { origin: project, ingredients: { pork-raw: 180, garlic-chives: 200, soybean-paste: 20, chili-pepper: 10, vegetable-oil: 15 }, yieldGrams: 350 }
+  recipe: { origin: project, ingredients: { pork-cooked: 135, garlic-chives: 200, soybean-paste: 20, chili-pepper: 10, vegetable-oil: 15 }, yieldGrams: 350 }
 
 - id: clams-basil
   category: dishes
@@ -1116,7 +1118,7 @@
     zh-Hans: [虾卷, 炸虾卷, 台南虾卷, 月亮虾饼]
     zh-Hant: [蝦捲, 炸蝦捲, 台南蝦捲, 月亮蝦餅]
   servings: { portion: 100, piece: 50 }
-  recipe: { origin: project, ingredients: { shrimp-raw: 55, pork-raw: 25, tofu-skin: 6, wheat-flour: 12, spring-onion: 8, vegetable-oil: 12 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { shrimp-raw: 55, pork-cooked: 19, tofu-skin: 6, wheat-flour: 12, spring-onion: 8, vegetable-oil: 12 }, yieldGrams: 100 }
 
 - id: steak-night-market
   category: dishes
@@ -1212,7 +1214,7 @@
     zh-Hans: [白菜卤, 卤白菜, 开阳白菜, 西鲁肉]
     zh-Hant: [白菜滷, 滷白菜, 開陽白菜, 西魯肉]
   servings: { smallBowl: 180 }
-  recipe: { origin: project, ingredients: { napa-cabbage: 500, carrot: 30, shiitake-dried: 8, shrimp-dried: 10, pork-raw: 40, pork-broth: 150, vegetable-oil: 15 }, yieldGrams: 650 }
+  recipe: { origin: project, ingredients: { napa-cabbage: 500, carrot: 30, shiitake-dried: 8, shrimp-dried: 10, pork-cooked: 30, pork-broth: 150, vegetable-oil: 15 }, yieldGrams: 650 }
 
 - id: pineapple-cake
   category: bakery
@@ -1310,6 +1312,8 @@
     zh-Hans: [芒果冰, 芒果剉冰, 芒果雪花冰, 雪花冰, 芒果刨冰]
     zh-Hant: [芒果冰, 芒果剉冰, 芒果雪花冰, 雪花冰, 芒果刨冰]
   servings: { bowl: 450 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { water: 220, mango: 170, condensed-milk: 35, sugar: 25 } }
 
 - id: shaved-ice-red-bean
@@ -1326,6 +1330,8 @@
     zh-Hans: [红豆刨冰, 剉冰, 刨冰, 挫冰, 红豆牛奶冰, 八宝冰, 黑糖剉冰]
     zh-Hant: [剉冰, 刨冰, 挫冰, 紅豆牛奶冰, 八寶冰, 黑糖剉冰]
   servings: { bowl: 400 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { water: 250, adzuki-beans-cooked: 70, taro-cooked: 20, condensed-milk: 25, sugar-brown: 35 } }
 
 - id: taro-balls
@@ -1342,6 +1348,8 @@
     zh-Hans: [芋圆, 九份芋圆, 地瓜圆, 芋圆汤]
     zh-Hant: [芋圓, 九份芋圓, 地瓜圓, 芋圓湯]
   servings: { bowl: 300 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { taro-cooked: 70, tapioca-dry: 30, water: 170, sugar: 30 } }
 
 - id: aiyu-jelly
@@ -1358,6 +1366,8 @@
     zh-Hans: [爱玉, 爱玉冰, 柠檬爱玉, 爱玉冻]
     zh-Hant: [愛玉, 愛玉冰, 檸檬愛玉, 愛玉凍]
   servings: { bowl: 350 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   # The gel is extracted from the seeds of a fig species, so fig is the closest ingredient.
   recipe: { origin: project, ingredients: { water: 300, fig: 5, lemon: 15, sugar: 30 } }
 
@@ -1375,6 +1385,8 @@
     zh-Hans: [仙草, 仙草冻, 烧仙草, 嫩仙草, 仙草冰]
     zh-Hant: [仙草, 仙草凍, 燒仙草, 嫩仙草, 仙草冰]
   servings: { bowl: 350 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   # The jelly is a herbal infusion set with starch, so herbal-tea is the closest ingredient.
   recipe: { origin: project, ingredients: { herbal-tea: 310, tapioca-dry: 10, sugar: 30 } }
 
@@ -1456,4 +1468,6 @@
     zh-Hans: [花生汤, 花生仁汤, 花生糊]
     zh-Hant: [花生湯, 花生仁湯, 花生糊]
   servings: { bowl: 300 }
+  # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
+  fructoseFlag: true
   recipe: { origin: project, ingredients: { peanuts-raw: 45, water: 230, sugar: 25 } }
