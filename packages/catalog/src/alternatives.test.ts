@@ -1,4 +1,4 @@
-import { compareVerdicts } from '@gout/domain';
+import { calculateServingPurineMg, compareVerdicts } from '@gout/domain';
 import { findAlternatives } from './alternatives';
 import { getFood, listFoods } from './catalog';
 
@@ -10,6 +10,14 @@ function listIdsWithAlternative(isMatch) {
   return results
     .filter(({ food, alternatives }) => alternatives.some((other) => isMatch(other, food)))
     .map(({ food }) => food.id);
+}
+
+function listAlternativeIds(foodId) {
+  return findAlternatives(getFood(foodId)).map(({ id }) => id);
+}
+
+function getServingPurineMg({ purineMgPer100g, servings }) {
+  return calculateServingPurineMg(purineMgPer100g, servings[0].grams, 1);
 }
 
 it('offers one to three alternatives for every Moderate or High-risk food', () => {
@@ -54,4 +62,24 @@ it('includes a Safe alternative for a High-risk fish', () => {
 it('keeps the meal role', () => {
   const roles = findAlternatives(getFood('sardine-raw')).map(({ mealRole }) => mealRole);
   expect(roles).toEqual(['protein', 'protein', 'protein']);
+});
+
+it('never offers more purines per serving, except up to 20 mg', () => {
+  expect(
+    listIdsWithAlternative(
+      (other, food) => getServingPurineMg(other) > Math.max(getServingPurineMg(food), 20),
+    ),
+  ).toEqual([]);
+});
+
+it('ignores a negligible purine increase', () => {
+  expect(listAlternativeIds('whisky')).toContain('beer-alcohol-free');
+});
+
+it('offers only a leavening agent for yeast', () => {
+  expect(listAlternativeIds('yeast-dry')).toEqual(['baking-powder']);
+});
+
+it('does not offer chewing gum for a cookie', () => {
+  expect(listAlternativeIds('sugar-cookie')).not.toContain('chewing-gum-sugar-free');
 });

@@ -1,10 +1,19 @@
-import { compareVerdicts, type FoodCategory } from '@gout/domain';
-import { listFoods } from './catalog';
+import {
+  calculateServingPurineMg,
+  compareVerdicts,
+  isHighPurineServing,
+  type FoodCategory,
+} from '@gout/domain';
+import { getFood, listFoods } from './catalog';
 import { ASIAN_CUISINES, type Food, type Frequency, type MealRole } from './food';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 /** Leaves room for a Safe alternative to a High-risk food. */
 const MAX_MODERATE_COUNT = 2;
+/** Servings up to this amount count as equal, so tea (4 mg) can replace lemonade (0 mg). */
+const NEGLIGIBLE_SERVING_PURINE_MG = 20;
+/** A much lighter serving is another kind of food: chewing gum cannot replace a cookie. */
+const MIN_SERVING_WEIGHT_RATIO = 0.2;
 
 const ANIMAL_CATEGORIES: FoodCategory[] = ['meat', 'poultry', 'processedMeat', 'fish', 'shellfish'];
 
@@ -20,13 +29,38 @@ const FALLBACK_ROLES: Partial<Record<MealRole, MealRole>> = {
   supplement: 'vegetable',
 };
 
+/** Seasonings and cooking ingredients are not interchangeable within their role. */
+const SUBSTITUTIONS: { foodIds: string[]; substituteIds: string[] }[] = [
+  { foodIds: ['yeast-dry', 'yeast-fresh'], substituteIds: ['baking-powder'] },
+  {
+    foodIds: ['bouillon-powder', 'chicken-bouillon-powder'],
+    substituteIds: ['vegetable-broth', 'garlic', 'thyme'],
+  },
+  {
+    foodIds: ['chinese-stock-powder', 'dashi-powder'],
+    substituteIds: ['vegetable-broth', 'miso', 'ginger'],
+  },
+  {
+    foodIds: ['bonito-flakes', 'shrimp-dried', 'shrimp-tiny-dried', 'sakura-shrimp-dried'],
+    substituteIds: ['sesame-seeds', 'spring-onion'],
+  },
+  {
+    foodIds: ['bran', 'rice-bran', 'soy-flour', 'okara'],
+    substituteIds: ['wheat-flour-whole', 'flaxseed'],
+  },
+  { foodIds: ['nutritional-yeast'], substituteIds: ['parmesan'] },
+  { foodIds: ['mirin'], substituteIds: ['vinegar-rice'] },
+  { foodIds: ['green-tea-leaves-dried'], substituteIds: ['green-tea'] },
+  { foodIds: ['coconut-drink-powder'], substituteIds: ['coconut-water'] },
+];
+
 const FREQUENCY_SCORES: Record<Frequency, number> = { everyday: 3, common: 1, rare: -6 };
 
 /** Id words that unrelated foods share. */
 const GENERIC_ID_WORDS = new Set([
   ...'raw cooked dry dried fresh canned soaked smoked salted powder'.split(' '),
-  ...'fried boiled grilled roast roasted steamed braised stir'.split(' '),
-  ...'white black red green sweet hot kidney and with'.split(' '),
+  ...'fried boiled grilled roast roasted steamed braised stir fry pot'.split(' '),
+  ...'white black red green sweet hot kidney sugar scallion sauce and with'.split(' '),
 ]);
 
 function listIdWords({ id }: Food): string[] {
@@ -55,6 +89,18 @@ function isProcessed({ category, preparation }: Food): boolean {
   );
 }
 
+function hasShellfish(food: Food): boolean {
+  if (food.category === 'shellfish') return true;
+  return (
+    food.valueMethod === 'calculated' &&
+    food.ingredients.some(({ foodId }) => hasShellfish(getFood(foodId)))
+  );
+}
+
+function getServingPurineMg({ purineMgPer100g, servings }: Food): number {
+  return calculateServingPurineMg(purineMgPer100g, servings[0].grams, 1);
+}
+
 function isSuitable(candidate: Food, food: Food): boolean {
   return (
     compareVerdicts(candidate.verdict, food.verdict) < 0 &&
@@ -75,7 +121,10 @@ function scoreCandidate(candidate: Food, food: Food): number {
     [candidate.verdict === 'safe', 2],
     [candidate.fructoseFlag, -4],
     [isProcessed(candidate), -3],
-    [candidate.isRedMeat || candidate.category === 'shellfish', -5],
+    [candidate.category === 'fastFood', -3],
+    [isHighPurineServing(getServingPurineMg(candidate)), -3],
+    [candidate.servings[0].grams < food.servings[0].grams * MIN_SERVING_WEIGHT_RATIO, -4],
+    [candidate.isRedMeat || hasShellfish(candidate), -8],
   ];
   return criteria.reduce(
     (total, [isMet, score]) => (isMet ? total + score : total),
@@ -92,12 +141,25 @@ function getReplacementRole(food: Food, suitableFoods: Food[]): MealRole | undef
   return hasSameRole ? food.mealRole : FALLBACK_ROLES[food.mealRole];
 }
 
+function listCandidates(food: Food): Food[] {
+  const suitableFoods = listFoods().filter((candidate) => isSuitable(candidate, food));
+  const substitution = SUBSTITUTIONS.find(({ foodIds }) => foodIds.includes(food.id));
+  if (substitution)
+    return suitableFoods.filter(({ id }) => substitution.substituteIds.includes(id));
+  const role = getReplacementRole(food, suitableFoods);
+  return suitableFoods.filter(({ mealRole }) => mealRole === role);
+}
+
+/** Removes candidates with more purines per default serving than `food`, unless none would remain. */
+function filterByServingPurines(candidates: Food[], food: Food): Food[] {
+  const maxPurineMg = Math.max(getServingPurineMg(food), NEGLIGIBLE_SERVING_PURINE_MG);
+  const matches = candidates.filter((candidate) => getServingPurineMg(candidate) <= maxPurineMg);
+  return matches.length > 0 ? matches : candidates;
+}
+
 /** Returns up to three distinct foods with a milder verdict that can replace `food` in a meal. */
 export function findAlternatives(food: Food): Food[] {
-  const suitableFoods = listFoods().filter((candidate) => isSuitable(candidate, food));
-  const role = getReplacementRole(food, suitableFoods);
-  const rankedCandidates = suitableFoods
-    .filter(({ mealRole }) => mealRole === role)
+  const rankedCandidates = filterByServingPurines(listCandidates(food), food)
     .map((candidate) => ({ candidate, score: scoreCandidate(candidate, food) }))
     .sort((left, right) => right.score - left.score);
 
