@@ -14,3 +14,6 @@ export * from './verdict';
 export * from './exposures';
 export * from './triggers';
 export * from './urateSeries';
+export * from './calendar';
+export * from './latestEpisodes';
+export * from './medicationSchedule';

@@ -1,3 +1,50 @@
 import type { Messages } from '../../messages';
 
-export const medications: Messages['medications'] = {};
+export const medications: Messages['medications'] = {
+  title: 'Mi medicación',
+  emptyTitle: 'Aún no hay medicación',
+  emptyMessage:
+    'Añade lo que te recetó tu médico. Después marca la toma con un toque al día, con recordatorio si quieres.',
+  add: 'Añadir medicamento',
+  medicine: 'Medicamento',
+  name: 'Nombre',
+  nameWithDose: '{{name}} {{dose, number}} mg',
+  schedule: 'Cómo lo tomas',
+  schedules: {
+    daily: 'Cada día',
+    asNeeded: 'Si hace falta',
+    stopped: 'Suspendido',
+  },
+  dose: 'Dosis total al día',
+  doseHint: 'Cópiala de tu receta.',
+  doseUnit: 'mg',
+  dailyDose: '{{dose, number}} mg al día',
+  startDate: 'Lo tomas desde',
+  changeDate: 'Un cambio se aplica desde',
+  doseHistory: 'Historial de dosis',
+  removeDoseChange: 'Quitar la entrada del {{date}}',
+  remove: 'Quitar medicamento',
+  removed: 'Medicamento quitado',
+  keptForHistory: '¿Ya no lo tomas? Elige «Suspendido». Los días anteriores se conservan.',
+  errors: {
+    choiceRequired: 'Elige un medicamento.',
+    nameRequired: 'Escribe el nombre del medicamento.',
+    duplicateName: 'Este medicamento ya está en tu lista.',
+    stopBeforeLastChange: 'Esta fecha es anterior a la última entrada del historial.',
+  },
+  rash: 'Un sarpullido al tomar alopurinol requiere atención urgente. Si aparece, suele ser en los tres primeros meses.',
+  reminder: {
+    toggle: 'Aviso diario',
+    time: 'Hora',
+    summary: 'Aviso: {{time}}',
+    privacy: 'El aviso no nombra el medicamento.',
+    denied: 'Las notificaciones de esta app están desactivadas, así que no verás los avisos.',
+    openSettings: 'Abrir los ajustes',
+    failed: 'No se pudieron programar tus avisos. La app lo intentará de nuevo cuando la abras.',
+  },
+  notification: {
+    channel: 'Avisos diarios',
+    title: 'Aviso diario',
+    body: '¿Has tomado la medicación de hoy?',
+  },
+};

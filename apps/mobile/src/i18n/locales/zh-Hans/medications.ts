@@ -1,3 +1,49 @@
 import type { ChineseMessages } from '../../messages';
 
-export const medications: ChineseMessages['medications'] = {};
+export const medications: ChineseMessages['medications'] = {
+  title: '我的药物',
+  emptyTitle: '还没有药物',
+  emptyMessage: '添加医生开的药，之后每天点一下即可记录服药，也可以设置提醒。',
+  add: '添加药物',
+  medicine: '药物',
+  name: '名称',
+  nameWithDose: '{{name}} {{dose, number}} 毫克',
+  schedule: '服用方式',
+  schedules: {
+    daily: '每天',
+    asNeeded: '需要时',
+    stopped: '已停用',
+  },
+  dose: '每日总剂量',
+  doseHint: '请按处方填写。',
+  doseUnit: '毫克',
+  dailyDose: '每天 {{dose, number}} 毫克',
+  startDate: '开始日期',
+  changeDate: '变更生效日期',
+  doseHistory: '剂量记录',
+  removeDoseChange: '移除{{date}}的记录',
+  remove: '移除药物',
+  removed: '药物已移除',
+  keptForHistory: '不再服用？请选择“已停用”，以往的记录会保留。',
+  errors: {
+    choiceRequired: '请选择药物。',
+    nameRequired: '请输入药物名称。',
+    duplicateName: '列表中已有这种药物。',
+    stopBeforeLastChange: '这个日期早于最后一条剂量记录。',
+  },
+  rash: '服用别嘌醇期间如出现皮疹，请立即就医。多见于用药的前三个月。',
+  reminder: {
+    toggle: '每日提醒',
+    time: '时间',
+    summary: '{{time}} 提醒',
+    privacy: '提醒中不会显示药名。',
+    denied: '本应用的通知未开启，提醒不会显示。',
+    openSettings: '打开手机设置',
+    failed: '提醒设置失败，下次打开应用时会重试。',
+  },
+  notification: {
+    channel: '每日提醒',
+    title: '每日提醒',
+    body: '今天的药吃了吗？',
+  },
+};

@@ -1,3 +1,49 @@
 import type { ChineseMessages } from '../../messages';
 
-export const medications: ChineseMessages['medications'] = {};
+export const medications: ChineseMessages['medications'] = {
+  title: '我的藥物',
+  emptyTitle: '還沒有藥物',
+  emptyMessage: '加入醫師開的藥，之後每天點一下即可記錄服藥，也可以設定提醒。',
+  add: '新增藥物',
+  medicine: '藥物',
+  name: '名稱',
+  nameWithDose: '{{name}} {{dose, number}} 毫克',
+  schedule: '服用方式',
+  schedules: {
+    daily: '每天',
+    asNeeded: '需要時',
+    stopped: '已停用',
+  },
+  dose: '每日總劑量',
+  doseHint: '請依處方或藥袋填寫。',
+  doseUnit: '毫克',
+  dailyDose: '每天 {{dose, number}} 毫克',
+  startDate: '開始日期',
+  changeDate: '變更生效日期',
+  doseHistory: '劑量紀錄',
+  removeDoseChange: '移除{{date}}的紀錄',
+  remove: '移除藥物',
+  removed: '藥物已移除',
+  keptForHistory: '不再服用？請選擇「已停用」，過去的紀錄會保留。',
+  errors: {
+    choiceRequired: '請選擇藥物。',
+    nameRequired: '請輸入藥物名稱。',
+    duplicateName: '清單中已有這種藥物。',
+    stopBeforeLastChange: '這個日期早於最後一筆劑量紀錄。',
+  },
+  rash: '服用別嘌醇（Allopurinol）期間若出現皮疹，請立即就醫。多見於用藥的前三個月。',
+  reminder: {
+    toggle: '每日提醒',
+    time: '時間',
+    summary: '{{time}} 提醒',
+    privacy: '提醒中不會顯示藥名。',
+    denied: '這個 App 的通知未開啟，提醒不會顯示。',
+    openSettings: '開啟手機設定',
+    failed: '提醒設定失敗，下次開啟 App 時會再試一次。',
+  },
+  notification: {
+    channel: '每日提醒',
+    title: '每日提醒',
+    body: '今天的藥吃了嗎？',
+  },
+};
