@@ -16,3 +16,14 @@ it('maps each label once', () => {
 it('maps only to foods in the catalog', () => {
   expect(Object.keys(labelsByFoodId).filter((foodId) => !findFood(foodId))).toEqual([]);
 });
+
+it('maps at least 400 labels', () => {
+  expect(mappedLabels.length).toBeGreaterThanOrEqual(400);
+});
+
+// The model has two outputs named Sundae: the ice cream and the Korean blood sausage.
+it('maps no label that names more than one model output', async () => {
+  const { labels } = await readModel();
+  const ambiguousLabels = labels.filter((label, index) => labels.indexOf(label) !== index);
+  expect(ambiguousLabels.filter((label) => mappedLabels.includes(label))).toEqual([]);
+});
