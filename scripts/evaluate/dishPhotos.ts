@@ -1,4 +1,4 @@
-import { searchFoods } from '@gout/catalog';
+import { getFood, searchFoods } from '@gout/catalog';
 import type { Language } from '@gout/domain';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -9,6 +9,45 @@ import { formatPercent, reportTarget } from '../reportTarget';
 
 const PHOTO_DIRECTORY = path.join(process.argv[2] ?? '', 'photos');
 const MIN_MAPPED_LABEL_COUNT = 400;
+
+/**
+ * The expected food of each class for which catalog search finds nothing or a different dish. Most
+ * of these class names are English descriptions of Japanese dishes. Only this evaluation uses them.
+ */
+const EXPECTED_FOOD_IDS_BY_CLASS: Record<string, string> = {
+  'beef curry': 'curry-rice-japanese',
+  beignets: 'doughnut',
+  'boiled fish': 'braised-fish',
+  'chicken n egg on rice': 'oyakodon',
+  'chicken rice': 'chicken-fried-rice',
+  'chilled noodle': 'hiyashi-chuka',
+  'cold tofu': 'hiyayakko',
+  croquette: 'korokke',
+  'cutlet curry': 'katsu-curry',
+  'dried fish': 'horse-mackerel-half-dried',
+  'egg sunny side up': 'fried-egg',
+  'fish shaped pancake with bean jam': 'wheel-cake',
+  'fried noodle': 'yakisoba',
+  'ginger pork saute': 'pork-shogayaki',
+  'goya chanpuru': 'bitter-melon-egg-stir-fry',
+  'hambarg steak': 'hambagu',
+  'Japanese style pancake': 'okonomiyaki',
+  'omelet with fried rice': 'omurice',
+  'pork cutlet on rice': 'katsudon',
+  'ramen noodle': 'ramen-shoyu',
+  'rice ball': 'onigiri',
+  'sauteed spinach': 'spinach-stir-fry',
+  'seasoned beef with potatoes': 'nikujaga',
+  'simmered pork': 'red-braised-pork',
+  'sirloin cutlet': 'tonkatsu',
+  'soba noodle': 'zaru-soba',
+  'spicy chili flavored tofu': 'mapo-tofu',
+  'steamed egg hotchpotch': 'chawanmushi',
+  'steamed meat dumpling': 'siu-mai',
+  'sushi bowl': 'kaisendon',
+  'udon noodle': 'udon-soup',
+  香辣小龙虾: 'crayfish-spicy',
+};
 
 interface Photo {
   file: string;
@@ -24,6 +63,8 @@ interface PhotoResult extends Photo {
 
 function findExpectedFoodId({ dish, language }: Photo): string | undefined {
   if (dish === null) return undefined;
+  const foodId = EXPECTED_FOOD_IDS_BY_CLASS[dish];
+  if (foodId !== undefined) return getFood(foodId).id;
   return searchFoods(dish, language).find(({ isApproximate }) => !isApproximate)?.food.id;
 }
 
