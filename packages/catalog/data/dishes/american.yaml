@@ -9,8 +9,8 @@
     fr: [Œufs brouillés, brouillade]
     es: [Huevos revueltos, revuelto, huevos pericos, huevos a la mexicana]
     de: [Rührei, Rühreier, Eierspeise]
-    zh-Hans: [炒鸡蛋, 炒蛋, 美式炒蛋]
-    zh-Hant: [炒蛋, 美式炒蛋, 炒滑蛋]
+    zh-Hans: [炒鸡蛋, 炒蛋, 美式炒蛋, 洋葱炒蛋]
+    zh-Hant: [炒蛋, 美式炒蛋, 炒滑蛋, 洋蔥炒蛋]
   servings: { portion: 110, piece: 55, cup: 135 }
   recipe:
     origin: fndds
@@ -143,7 +143,7 @@
     es: [Sándwich de jamón y queso, sándwich, sándwich mixto, emparedado, sánduche]
     de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast]
     zh-Hans: [火腿芝士三明治, 三明治, 火腿三明治]
-    zh-Hant: [火腿起司三明治, 三明治, 三文治, 火腿芝士三文治]
+    zh-Hant: [火腿起司三明治, 三明治, 三文治, 火腿芝士三文治, 火腿蛋吐司, 火腿三明治]
   servings: { piece: 135, large: 205 }
   recipe:
     origin: fndds
@@ -241,7 +241,7 @@
     fr: [Soupe de légumes, soupe, potage, potage de légumes, velouté de légumes]
     es: [Sopa de verduras, sopa, sopa de vegetales, crema de verduras, sopa juliana]
     de: [Gemüsesuppe, Suppe, Gemüseeintopf]
-    zh-Hans: [蔬菜汤, 杂菜汤]
+    zh-Hans: [蔬菜汤, 杂菜汤, 素汤]
     zh-Hant: [蔬菜湯, 雜菜湯]
   servings: { bowl: 368, cup: 245 }
   recipe:

@@ -9,8 +9,8 @@
     fr: [Siu mai, bouchées au porc, shumai, dim sum]
     es: [Siu mai, shumai, dim sum]
     de: [Siu Mai, shumai, dim sum]
-    zh-Hans: [广式烧卖, 烧麦, 烧卖, 港式烧卖, 蟹黄烧卖, 鲜虾烧卖, 干蒸烧卖, 港式点心]
-    zh-Hant: [燒賣, 港式燒賣, 蟹黃燒賣, 鮮蝦燒賣, 乾蒸燒賣, 港式點心]
+    zh-Hans: [广式烧卖, 烧麦, 烧卖, 港式烧卖, 蟹黄烧卖, 鲜虾烧卖, 干蒸烧卖, 港式点心, 点心, 早茶]
+    zh-Hant: [燒賣, 港式燒賣, 蟹黃燒賣, 鮮蝦燒賣, 乾蒸燒賣, 港式點心, 點心, 飲茶]
   servings: { portion: 112, piece: 28 }
   recipe: { origin: project, ingredients: { pork-cooked: 53, shrimp-raw: 30, dumpling-wrapper: 20, shiitake-dried: 2, soy-sauce: 3 }, yieldGrams: 112 }
 
@@ -57,8 +57,8 @@
     fr: [Poulet poché cantonais, bai qie ji]
     es: [Pollo escalfado cantonés, bai qie ji]
     de: [Kantonesisches pochiertes Huhn, bai qie ji]
-    zh-Hans: [白切鸡, 白斩鸡, 葱油鸡, 文昌鸡, 贵妃鸡]
-    zh-Hant: [白斬雞, 白切雞, 蔥油雞, 文昌雞, 貴妃雞]
+    zh-Hans: [白切鸡, 白斩鸡, 葱油鸡, 文昌鸡, 贵妃鸡, 盐焗鸡]
+    zh-Hant: [白斬雞, 白切雞, 蔥油雞, 文昌雞, 貴妃雞, 鹽焗雞]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { chicken-cooked: 135, spring-onion: 6, ginger: 4, vegetable-oil: 5 } }
 
@@ -89,7 +89,7 @@
     fr: [Porc aigre-doux, porc sauce aigre-douce, gu lou yuk]
     es: [Cerdo agridulce, gu lou yuk]
     de: [Schweinefleisch süß-sauer, gu lou yuk]
-    zh-Hans: [咕噜肉, 菠萝咕咾肉, 咕咾肉, 古老肉, 凤梨咕咾肉, 菠萝咕噜肉]
+    zh-Hans: [咕噜肉, 菠萝咕咾肉, 咕咾肉, 古老肉, 菠萝咕噜肉]
     zh-Hant: [咕咾肉, 咕嚕肉, 古老肉, 鳳梨咕咾肉, 菠蘿咕嚕肉]
   servings: { portion: 226, plate: 440 }
   recipe: { origin: project, ingredients: { pork-cooked: 188, pineapple-canned: 75, bell-pepper-green: 50, ketchup: 45, sugar: 28, vinegar: 15, cornstarch: 30, vegetable-oil: 30 }, yieldGrams: 440 }
@@ -121,7 +121,7 @@
     fr: [Riz au porc laqué]
     es: [Arroz con cerdo char siu]
     de: [Char Siu auf Reis]
-    zh-Hans: [叉烧饭, 烧腊饭, 烧味饭, 烧腊便当, 叉烧便当]
+    zh-Hans: [叉烧饭, 烧腊饭, 烧味饭]
     zh-Hant: [叉燒飯, 燒臘飯, 燒味飯, 燒臘便當, 叉燒便當]
   servings: { plate: 420 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 260, char-siu: 110, choy-sum: 40, soy-sauce: 10 } }
@@ -137,7 +137,7 @@
     fr: [Gâteau de radis, lo bak go]
     es: [Pastel de nabo, lo bak go]
     de: [Rettichkuchen, lo bak go]
-    zh-Hans: [萝卜糕, 菜头粿, 港式萝卜糕, 煎萝卜糕]
+    zh-Hans: [萝卜糕, 港式萝卜糕, 煎萝卜糕]
     zh-Hant: [蘿蔔糕, 菜頭粿, 港式蘿蔔糕, 煎蘿蔔糕]
   servings: { portion: 150, slice: 50 }
   recipe: { origin: project, ingredients: { daikon: 600, rice-flour: 170, water: 250, chinese-sausage: 50, shrimp-dried: 15, vegetable-oil: 30 }, yieldGrams: 1000 }
@@ -169,8 +169,8 @@
     fr: [Tartelette aux œufs de Hong Kong, dan tat]
     es: [Tartaleta de huevo de Hong Kong, dan tat]
     de: [Hongkong-Eiertörtchen, dan tat]
-    zh-Hans: [蛋挞, 蛋塔, 酥皮蛋挞, 港式蛋塔]
-    zh-Hant: [蛋塔, 蛋撻, 酥皮蛋撻, 港式蛋塔]
+    zh-Hans: [蛋挞, 酥皮蛋挞, 港式蛋挞, 葡式蛋挞, 葡挞]
+    zh-Hant: [蛋塔, 蛋撻, 酥皮蛋撻, 港式蛋塔, 葡式蛋塔, 葡撻]
   servings: { piece: 68 }
   recipe: { origin: project, ingredients: { shortcrust-pastry: 27, egg: 17, milk-whole: 22, sugar: 8 }, yieldGrams: 68 }
 
@@ -249,8 +249,8 @@
     fr: [Porc croustillant cantonais, siu yuk]
     es: [Panceta crujiente cantonesa, siu yuk]
     de: [Kantonesischer Knusperbauch, siu yuk]
-    zh-Hans: [脆皮烧肉, 烧腩仔, 港式烧肉, 烧腩, 烧乳猪]
-    zh-Hant: [脆皮燒肉, 燒腩仔, 港式燒肉, 燒腩, 燒乳豬]
+    zh-Hans: [脆皮烧肉, 烧腩仔, 港式烧肉, 烧腩, 烧乳猪, 烧肉, 脆皮五花肉, 烤乳猪]
+    zh-Hant: [脆皮燒肉, 燒腩仔, 港式燒肉, 燒腩, 燒乳豬, 燒肉]
   servings: { portion: 120, piece: 20 }
   recipe: { origin: project, ingredients: { pork-belly-cooked: 200, salt: 3, spices: 1 } }
 
@@ -313,7 +313,7 @@
     fr: [Riz gluant en feuille de lotus, lo mai gai]
     es: [Arroz glutinoso en hoja de loto, lo mai gai]
     de: [Klebreis im Lotusblatt, lo mai gai]
-    zh-Hans: [糯米鸡, 珍珠鸡, 荷叶糯米鸡, 荷叶饭]
+    zh-Hans: [糯米鸡, 荷叶糯米鸡, 荷叶饭]
     zh-Hant: [糯米雞, 珍珠雞, 荷葉糯米雞, 荷葉飯]
   servings: { piece: 200 }
   recipe: { origin: project, ingredients: { rice-glutinous-cooked: 140, chicken-cooked: 35, chinese-sausage: 12, shiitake-dried: 3, soy-sauce: 5, vegetable-oil: 5 } }
@@ -362,7 +362,7 @@
     fr: [Boulettes de bœuf vapeur]
     es: [Albóndigas de ternera al vapor]
     de: [Gedämpfte Rindfleischbällchen]
-    zh-Hans: [牛肉丸, 山竹牛肉, 陈皮牛肉球, 牛肉球, 牛丸]
+    zh-Hans: [牛肉丸, 山竹牛肉, 陈皮牛肉球, 牛肉球, 牛丸, 撒尿牛丸, 潮汕牛肉丸]
     zh-Hant: [牛肉丸, 山竹牛肉, 陳皮牛肉球, 牛肉球, 牛丸]
   servings: { portion: 120, piece: 40 }
   recipe: { origin: project, ingredients: { beef-cooked: 71, water-chestnut: 10, cornstarch: 8, lard: 8, water: 15, tofu-skin: 4 }, yieldGrams: 120 }
@@ -474,7 +474,7 @@
     fr: [Crevettes pochées à la cantonaise]
     es: [Gambas escalfadas a la cantonesa]
     de: [Kantonesische pochierte Garnelen]
-    zh-Hans: [白灼虾, 烫虾, 白灼基围虾, 清烫白虾]
+    zh-Hans: [白灼虾, 白灼基围虾, 水煮虾, 盐水虾]
     zh-Hant: [白灼蝦, 燙蝦, 白灼基圍蝦, 清燙白蝦]
   servings: { portion: 110 }
   recipe: { origin: project, ingredients: { shrimp-cooked: 100, soy-sauce: 7, ginger: 3 } }
@@ -490,7 +490,7 @@
     fr: [Galette de porc vapeur]
     es: [Pastel de cerdo al vapor]
     de: [Gedämpfter Schweinehackfladen]
-    zh-Hans: [蒸肉饼, 瓜仔肉, 咸蛋蒸肉饼, 梅菜蒸肉饼]
+    zh-Hans: [蒸肉饼, 咸蛋蒸肉饼, 梅菜蒸肉饼, 肉饼蒸蛋]
     zh-Hant: [蒸肉餅, 瓜仔肉, 鹹蛋蒸肉餅, 梅菜蒸肉餅]
   servings: { portion: 120 }
   recipe: { origin: project, ingredients: { pork-cooked: 225, water-chestnut: 40, pickled-mustard-greens: 30, cornstarch: 10, soy-sauce: 15 }, yieldGrams: 340 }
@@ -522,7 +522,7 @@
     fr: [Brocoli chinois à la sauce d’huître]
     es: [Brócoli chino con salsa de ostras]
     de: [Kai-lan mit Austernsoße]
-    zh-Hans: [蚝油芥兰, 蚝油芥蓝, 白灼芥兰]
+    zh-Hans: [蚝油芥蓝, 白灼芥兰, 蚝油芥兰, 白灼芥蓝]
     zh-Hant: [蠔油芥蘭, 蠔油芥藍, 白灼芥蘭]
   servings: { portion: 130, plate: 260 }
   recipe: { origin: project, ingredients: { gai-lan: 250, oyster-sauce: 18, vegetable-oil: 8 }, yieldGrams: 260 }
@@ -570,7 +570,7 @@
     fr: [Gratin de riz à la côtelette de porc]
     es: [Arroz gratinado con chuleta]
     de: [Überbackener Reis mit Kotelett]
-    zh-Hans: [焗猪扒饭, 焗烤猪排饭]
+    zh-Hans: [焗猪扒饭, 猪排焗饭]
     zh-Hant: [焗豬扒飯, 焗烤豬排飯]
   servings: { plate: 550 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, pork-chop: 115, egg: 35, tomato-sauce: 80, onion: 25, mozzarella: 30, vegetable-oil: 15 } }
@@ -686,7 +686,7 @@
     fr: [Gaufre à bulles, bubble waffle]
     es: [Gofre de burbujas, bubble waffle]
     de: [Bubble-Waffel, bubble waffle]
-    zh-Hans: [鸡蛋仔, 鸡蛋糕]
+    zh-Hans: [鸡蛋仔]
     zh-Hant: [雞蛋仔, 雞蛋糕]
   servings: { portion: 140 }
   fructoseFlag: true

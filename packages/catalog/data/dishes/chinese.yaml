@@ -57,8 +57,8 @@
     fr: [Porc braisé à la sauce soja, hong shao rou]
     es: [Panceta estofada en salsa de soja, hong shao rou]
     de: [Rotgeschmorter Schweinebauch, Hong Shao Rou]
-    zh-Hans: [红烧肉, 红烧五花肉, 东坡肉, 毛氏红烧肉, 把子肉, 坛子肉, 外婆红烧肉]
-    zh-Hant: [紅燒肉, 東坡肉, 紅燒五花肉]
+    zh-Hans: [红烧肉, 红烧五花肉, 东坡肉, 毛氏红烧肉, 把子肉, 坛子肉, 外婆红烧肉, 卤肉]
+    zh-Hant: [紅燒肉, 東坡肉, 紅燒五花肉, 滷肉, 魯肉, 控肉, 爌肉, 焢肉, 肉燥]
   servings: { portion: 120, piece: 25, plate: 350 }
   recipe: { origin: howToCook, reference: 南派红烧肉, ingredients: { pork-cooked: 750, sugar: 80, soy-sauce: 15, spring-onion: 30, water: 100 }, yieldGrams: 900 }
 
@@ -122,7 +122,7 @@
     es: [Tallarines fritos chinos, chow mein, fideos salteados]
     de: [Gebratene Nudeln, Chow Mein, Bratnudeln]
     zh-Hans: [炒面, 肉丝炒面, 炒面条, 上海粗炒面, 炒拉面, 炒刀削]
-    zh-Hant: [炒麵, 肉絲炒麵, 上海粗炒]
+    zh-Hant: [炒麵, 肉絲炒麵, 上海粗炒, 炒麪]
   servings: { plate: 350, bowl: 250 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 250, pork-cooked: 34, cabbage: 50, mung-bean-sprouts: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 385 }
 
@@ -137,8 +137,8 @@
     fr: [Soupe de raviolis wonton, wonton]
     es: [Sopa de wantán, wonton]
     de: [Wan-Tan-Suppe, Wan Tan, Wonton]
-    zh-Hans: [馄饨, 鲜肉馄饨, 小馄饨, 大馄饨, 荠菜馄饨, 菜肉馄饨, 馄饨汤, 扁食, 扁肉]
-    zh-Hant: [餛飩, 餛飩湯, 扁食, 鮮肉餛飩, 菜肉雲吞, 溫州大餛飩]
+    zh-Hans: [馄饨, 鲜肉馄饨, 小馄饨, 大馄饨, 荠菜馄饨, 菜肉馄饨, 馄饨汤, 扁食, 扁肉, 云吞]
+    zh-Hant: [餛飩, 餛飩湯, 扁食, 鮮肉餛飩, 菜肉雲吞, 溫州大餛飩, 雲吞]
   servings: { bowl: 400, smallBowl: 250 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-cooked: 45, pork-broth: 250, water: 30, spring-onion: 5 } }
 
@@ -153,8 +153,8 @@
     fr: [Congee nature, bouillie de riz, congee]
     es: [Congee de arroz, gachas de arroz, congee]
     de: [Reis-Congee, Congee, chinesischer Reisbrei]
-    zh-Hans: [白粥, 粥, 稀饭, 大米粥, 白米粥, 米粥, 泡饭]
-    zh-Hant: [白粥, 稀飯, 清粥, 粥, 白稀飯]
+    zh-Hans: [白粥, 粥, 稀饭, 大米粥, 白米粥, 米粥, 泡饭, 红薯粥, 青菜粥]
+    zh-Hant: [白粥, 稀飯, 清粥, 粥, 白稀飯, 地瓜稀飯, 地瓜粥]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { rice-white-dry: 35, water: 350 }, yieldGrams: 300 }
 
@@ -170,7 +170,7 @@
     es: [Olla caliente china (sin el caldo), hot pot, fondue china]
     de: [Feuertopf (ohne Brühe), Hot Pot, Fondue chinoise]
     zh-Hans: [火锅（不喝汤）, 清汤火锅, 鸳鸯锅, 涮锅, 牛肉火锅, 番茄火锅]
-    zh-Hant: [火鍋（不喝湯）, 鴛鴦鍋, 打邊爐, 石頭火鍋]
+    zh-Hant: [火鍋（不喝湯）, 鴛鴦鍋, 打邊爐, 石頭火鍋, 小火鍋, 牛奶鍋]
   servings: { portion: 500, bowl: 250 }
   recipe: { origin: project, ingredients: { beef-cooked: 90, pork-cooked: 45, shrimp-raw: 40, fish-balls: 40, tofu: 70, napa-cabbage: 120, enoki: 50, glass-noodles-cooked: 40, hot-pot-broth-used: 30 }, yieldGrams: 490 }
 
@@ -185,8 +185,8 @@
     fr: [Pak-choï sauté, légumes verts sautés]
     es: [Pak choi salteado]
     de: [Gebratener Pak Choi]
-    zh-Hans: [炒青菜, 清炒时蔬, 清炒小白菜, 清炒油菜, 蒜蓉青菜, 炒上海青, 炒时蔬, 炒蔬菜]
-    zh-Hant: [炒青菜, 炒青江菜, 清炒時蔬, 炒小白菜]
+    zh-Hans: [炒青菜, 清炒时蔬, 清炒小白菜, 清炒油菜, 蒜蓉青菜, 炒上海青, 炒时蔬, 炒蔬菜, 炒空心菜, 蒜蓉空心菜, 炒红薯叶]
+    zh-Hant: [炒青菜, 炒青江菜, 清炒時蔬, 炒小白菜, 炒空心菜, 炒地瓜葉, 炒水蓮, 炒山蘇, 炒龍鬚菜]
   servings: { portion: 150, plate: 300 }
   recipe: { origin: project, ingredients: { bok-choy: 300, garlic: 10, vegetable-oil: 12 }, yieldGrams: 280 }
 
@@ -395,7 +395,7 @@
     fr: [Jianbing, crêpe chinoise]
     es: [Jianbing, crepe china]
     de: [Jianbing, chinesischer Crêpe]
-    zh-Hans: [煎饼果子, 煎饼馃子, 杂粮煎饼, 鸡蛋煎饼]
+    zh-Hans: [煎饼果子, 煎饼馃子, 杂粮煎饼, 鸡蛋煎饼, 煎饼]
     zh-Hant: [煎餅果子, 雜糧煎餅]
   servings: { piece: 220, half: 110 }
   recipe: { origin: project, ingredients: { grain-crepe: 90, egg: 50, youtiao: 45, sweet-bean-sauce: 15, lettuce: 20, spring-onion: 5 }, yieldGrams: 215 }
@@ -459,7 +459,7 @@
     fr: [Nouilles au bœuf de Lanzhou, lamian]
     es: [Fideos con ternera de Lanzhou, lamian]
     de: [Lanzhou-Rindfleischnudeln, Lamian]
-    zh-Hans: [兰州拉面, 兰州牛肉面, 牛肉拉面, 清汤牛肉面]
+    zh-Hans: [兰州拉面, 兰州牛肉面, 牛肉拉面, 清汤牛肉面, 拉面, 牛肉面]
     zh-Hant: [蘭州拉麵, 蘭州牛肉麵]
   servings: { bowl: 600, smallBowl: 400 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 250, beef-cooked: 35, beef-broth: 300, daikon: 30, cilantro: 5, vegetable-oil: 8 } }
@@ -587,7 +587,7 @@
     fr: [Poulet braisé huangmen]
     es: [Pollo estofado huangmen]
     de: [Huangmen-Schmorhuhn]
-    zh-Hans: [黄焖鸡, 香菇焖鸡, 红烧鸡块, 红烧鸡, 香菇炖鸡, 鸡公煲, 红烧鸡腿]
+    zh-Hans: [黄焖鸡, 香菇焖鸡, 红烧鸡块, 红烧鸡, 香菇炖鸡, 鸡公煲, 红烧鸡腿, 黄焖鸡米饭, 地锅鸡]
     zh-Hant: [黃燜雞, 紅燒雞, 香菇燒雞]
   servings: { portion: 250, bowl: 350 }
   recipe: { origin: project, ingredients: { chicken-cooked: 224, shiitake: 60, bell-pepper-green: 50, soy-sauce: 15, vegetable-oil: 12, water: 80 }, yieldGrams: 400 }
@@ -1005,7 +1005,7 @@
     fr: [Boulettes tête de lion]
     es: [Albóndigas cabeza de león]
     de: [Löwenkopf-Fleischbällchen]
-    zh-Hans: [狮子头, 红烧狮子头, 四喜丸子, 红烧丸子, 红烧肉丸, 清炖狮子头, 炸丸子, 干炸丸子]
+    zh-Hans: [狮子头, 红烧狮子头, 四喜丸子, 红烧丸子, 红烧肉丸, 清炖狮子头, 炸丸子, 干炸丸子, 肉丸, 丸子, 肉丸子, 肉圆]
     zh-Hant: [獅子頭, 紅燒獅子頭, 四喜丸子]
   servings: { piece: 100, small: 25 }
   recipe: { origin: project, ingredients: { pork-cooked: 375, water-chestnut: 60, egg: 50, cornstarch: 20, soy-sauce: 25, vegetable-oil: 20 }, yieldGrams: 535 }
@@ -1182,8 +1182,8 @@
     fr: [Pieds de porc braisés à la chinoise]
     es: [Manitas de cerdo a la china]
     de: [Rotgeschmorte Schweinefüße]
-    zh-Hans: [红烧猪蹄, 酱猪蹄, 黄豆炖猪蹄, 黄豆焖猪蹄, 香辣猪蹄]
-    zh-Hant: [紅燒豬腳, 黃豆燉豬腳]
+    zh-Hans: [红烧猪蹄, 酱猪蹄, 黄豆炖猪蹄, 黄豆焖猪蹄, 香辣猪蹄, 卤猪蹄]
+    zh-Hant: [紅燒豬腳, 黃豆燉豬腳, 滷豬腳, 萬巒豬腳]
   servings: { portion: 150, piece: 50 }
   recipe: { origin: project, ingredients: { pork-trotter-cooked: 400, soybeans-cooked: 40, soy-sauce: 25, sugar: 15 } }
 
@@ -1262,8 +1262,8 @@
     fr: [Rognons de porc sautés]
     es: [Riñones de cerdo salteados]
     de: [Schweinenieren aus dem Wok]
-    zh-Hans: [爆炒腰花, 炒腰花, 火爆腰花, 溜腰花]
-    zh-Hant: [爆炒腰花, 炒腰花]
+    zh-Hans: [爆炒腰花, 炒腰花, 火爆腰花, 溜腰花, 烤腰子]
+    zh-Hant: [爆炒腰花, 炒腰花, 麻油腰子, 麻油腰花]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { pork-kidney-raw: 300, bell-pepper-green: 50, wood-ear-soaked: 30, soy-sauce: 15, cornstarch: 8, vegetable-oil: 20 }, yieldGrams: 355 }
 
@@ -1455,7 +1455,7 @@
     es: [Ternera con cebolleta, carne mongoliana]
     de: [Rindfleisch mit Zwiebeln]
     zh-Hans: [葱爆牛肉, 洋葱炒牛肉, 洋葱肥牛]
-    zh-Hant: [蔥爆牛肉, 洋蔥炒牛肉, 薑蔥牛肉]
+    zh-Hant: [蔥爆牛肉, 洋蔥炒牛肉, 薑蔥牛肉, 沙茶牛肉]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { beef-cooked: 210, welsh-onion: 120, soy-sauce: 18, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 355 }
 
@@ -1503,7 +1503,7 @@
     es: [Cordero con cebolleta]
     de: [Lamm mit Frühlingszwiebeln]
     zh-Hans: [葱爆羊肉, 大葱炒羊肉]
-    zh-Hant: [蔥爆羊肉]
+    zh-Hant: [蔥爆羊肉, 沙茶羊肉, 炒羊肉]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { lamb-cooked: 240, welsh-onion: 110, soy-sauce: 15, vegetable-oil: 18 }, yieldGrams: 370 }
 
@@ -1551,7 +1551,7 @@
     es: [Olla de Sichuan con vísceras (sin el caldo)]
     de: [Sichuan-Feuertopf mit Innereien (ohne Brühe)]
     zh-Hans: [重庆火锅（不喝汤）, 四川火锅, 毛肚火锅, 牛油火锅, 九宫格火锅, 麻辣火锅]
-    zh-Hant: [重慶火鍋（不喝湯）, 四川火鍋, 毛肚火鍋]
+    zh-Hant: [麻辣鍋（不喝湯）, 四川火鍋, 毛肚火鍋, 麻辣火鍋, 重慶火鍋]
   servings: { portion: 500, bowl: 250 }
   recipe: { origin: project, ingredients: { beef-cooked: 90, beef-tripe-cooked: 80, duck-intestine-cooked: 50, duck-blood: 50, luncheon-meat: 30, lotus-root: 50, enoki: 40, potato: 50, hot-pot-broth-used: 30, vegetable-oil: 25 }, yieldGrams: 475 }
 
@@ -1826,8 +1826,8 @@
     fr: [Cou de canard épicé]
     es: [Cuello de pato picante]
     de: [Scharfer Entenhals]
-    zh-Hans: [鸭脖, 卤鸭脖, 麻辣鸭脖, 鸭锁骨, 卤鸭翅, 鸭货]
-    zh-Hant: [滷鴨脖, 麻辣鴨脖, 滷鴨翅]
+    zh-Hans: [鸭脖, 卤鸭脖, 麻辣鸭脖, 鸭锁骨, 卤鸭翅, 鸭货, 鸭翅]
+    zh-Hant: [滷鴨脖, 麻辣鴨脖, 滷鴨翅, 鴨翅]
   servings: { portion: 80, piece: 15 }
   recipe: { origin: project, ingredients: { duck-cooked: 200, soy-sauce: 10, sugar: 4, vegetable-oil: 5 } }
 
@@ -1970,8 +1970,8 @@
     fr: [Crabe épicé à la sichuanaise]
     es: [Cangrejo picante de Sichuan]
     de: [Scharfe Sichuan-Krabbe]
-    zh-Hans: [香辣蟹, 肉蟹煲, 炒螃蟹]
-    zh-Hant: [香辣蟹, 肉蟹煲]
+    zh-Hans: [香辣蟹, 肉蟹煲, 炒螃蟹, 避风塘炒蟹]
+    zh-Hant: [香辣蟹, 肉蟹煲, 避風塘炒蟹]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { crab-cooked: 250, onion: 40, doubanjiang: 20, vegetable-oil: 25 } }
 
@@ -2098,8 +2098,8 @@
     fr: [Brochettes chinoises, shaokao]
     es: [Brochetas chinas, shaokao]
     de: [Chinesische Grillspieße, Shaokao]
-    zh-Hans: [烧烤, 烤肉串, 撸串, 肉串, 猪肉串, 炸串]
-    zh-Hant: [中式烤串, 燒烤, 烤肉串]
+    zh-Hans: [烧烤, 烤肉串, 撸串, 肉串, 猪肉串, 炸串, 烤肉, 牛肉串]
+    zh-Hant: [中式烤串, 燒烤, 烤肉串, 烤肉]
   servings: { portion: 200, skewer: 25 }
   recipe: { origin: project, ingredients: { pork-cooked: 80, chicken-cooked: 60, lamb-skewer: 55, vegetable-oil: 5 } }
 
@@ -2563,7 +2563,7 @@
     es: [Arroz con salteado de cerdo]
     de: [Reis mit Wok-Schweinefleisch]
     zh-Hans: [盖浇饭（猪肉）, 盖饭, 鱼香肉丝盖饭, 青椒肉丝盖饭, 回锅肉盖饭, 木桶饭, 盒饭]
-    zh-Hant: [肉絲燴飯, 蓋澆飯, 豬肉燴飯]
+    zh-Hant: [肉絲燴飯, 蓋澆飯, 豬肉燴飯, 燴飯, 碟頭飯]
   servings: { plate: 480, bowl: 350 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 280, pork-cooked: 68, bell-pepper-green: 70, carrot: 30, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 465 }
 
@@ -2642,8 +2642,8 @@
     fr: [Nouilles au sésame de Wuhan, reganmian]
     es: [Fideos con sésamo de Wuhan, reganmian]
     de: [Wuhan-Sesamnudeln, Reganmian]
-    zh-Hans: [热干面, 武汉热干面]
-    zh-Hant: [熱乾麵]
+    zh-Hans: [热干面, 武汉热干面, 麻酱面]
+    zh-Hant: [熱乾麵, 麻醬麵]
   servings: { bowl: 320, smallBowl: 200 }
   recipe: { origin: howToCook, reference: 热干面, ingredients: { ramen-noodles-cooked: 250, pickled-radish: 50, tahini: 40, pork-cooked: 23, pork-broth: 30, yardlong-beans: 20, soy-sauce: 5, vegetable-oil: 5 }, yieldGrams: 420 }
 
@@ -2788,7 +2788,7 @@
     fr: [Nouilles froides au poulet]
     es: [Fideos fríos con pollo]
     de: [Kalte Nudeln mit Huhn]
-    zh-Hans: [鸡丝凉面, 四川凉面, 凉拌面]
+    zh-Hans: [鸡丝凉面, 四川凉面, 凉拌面, 凉面]
     zh-Hant: [雞絲涼麵, 四川涼麵]
   servings: { plate: 350, bowl: 250 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 240, chicken-cooked: 40, cucumber: 40, tahini: 15, soy-sauce: 12, vegetable-oil: 8 } }
@@ -3061,8 +3061,8 @@
     fr: [Brioches poêlées de Shanghai]
     es: [Bollos a la plancha de Shanghái]
     de: [Shengjian Bao]
-    zh-Hans: [生煎包, 生煎, 生煎馒头, 上海生煎]
-    zh-Hant: [生煎包, 上海生煎包]
+    zh-Hans: [生煎包, 生煎, 生煎馒头, 上海生煎, 水煎包]
+    zh-Hant: [生煎包, 上海生煎包, 水煎包]
   servings: { portion: 200, piece: 50 }
   recipe: { origin: project, ingredients: { wheat-flour: 70, water: 38, pork-cooked: 56, pork-broth: 20, soy-sauce: 4, vegetable-oil: 10 }, yieldGrams: 200 }
 
@@ -3077,7 +3077,7 @@
     fr: [Shaomai au riz gluant]
     es: [Shaomai de arroz glutinoso]
     de: [Klebreis-Shaomai]
-    zh-Hans: [糯米烧卖, 糯米烧麦]
+    zh-Hans: [糯米烧卖, 糯米烧麦, 烧麦, 烧卖]
     zh-Hant: [糯米燒賣]
   servings: { portion: 150, piece: 50 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 35, rice-glutinous-cooked: 90, pork-cooked: 11, shiitake: 8, soy-sauce: 5, lard: 4 }, yieldGrams: 150 }
@@ -3125,7 +3125,7 @@
     fr: [Galette chinoise à la viande]
     es: [Torta china rellena de carne]
     de: [Chinesischer Fleischfladen]
-    zh-Hans: [馅饼, 肉饼, 猪肉馅饼, 牛肉馅饼, 香河肉饼, 鲜肉锅盔, 锅盔, 褡裢火烧]
+    zh-Hans: [馅饼, 肉饼, 猪肉馅饼, 牛肉馅饼, 香河肉饼, 鲜肉锅盔, 锅盔, 褡裢火烧, 牛肉饼]
     zh-Hant: [餡餅, 豬肉餡餅, 牛肉餡餅]
   servings: { piece: 120 }
   recipe: { origin: project, ingredients: { wheat-flour: 45, water: 26, pork-cooked: 34, welsh-onion: 12, soy-sauce: 3, vegetable-oil: 7 }, yieldGrams: 120 }
@@ -3221,7 +3221,7 @@
     fr: [Flan de tofu salé]
     es: [Pudin de tofu salado]
     de: [Herzhafter Tofupudding]
-    zh-Hans: [豆腐脑, 咸豆腐脑, 咸豆花]
+    zh-Hans: [豆腐脑, 咸豆腐脑, 咸豆花, 豆花]
     zh-Hant: [鹹豆花, 豆腐腦]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { tofu: 180, water: 100, wood-ear-soaked: 10, soy-sauce: 10, cornstarch: 5 } }
@@ -3317,7 +3317,7 @@
     fr: [Soupe de travers à la courge cireuse]
     es: [Sopa de costillas con calabaza china]
     de: [Rippchensuppe mit Wachskürbis]
-    zh-Hans: [冬瓜排骨汤, 排骨汤, 排骨冬瓜汤, 清炖排骨]
+    zh-Hans: [冬瓜排骨汤, 排骨汤, 排骨冬瓜汤, 清炖排骨, 海带排骨汤]
     zh-Hant: [冬瓜排骨湯, 排骨湯]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { pork-ribs-cooked: 50, winter-melon: 70, pork-broth: 190 } }
@@ -3366,8 +3366,8 @@
     fr: [Soupe de poule à la chinoise]
     es: [Sopa china de gallina]
     de: [Chinesische Hühnersuppe]
-    zh-Hans: [清炖鸡汤, 鸡汤, 老母鸡汤, 炖鸡汤, 土鸡汤, 乌鸡汤, 汽锅鸡]
-    zh-Hant: [清燉雞湯, 雞湯, 烏骨雞湯]
+    zh-Hans: [清炖鸡汤, 鸡汤, 老母鸡汤, 炖鸡汤, 土鸡汤, 乌鸡汤, 汽锅鸡, 汤]
+    zh-Hant: [清燉雞湯, 雞湯, 烏骨雞湯, 湯]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { chicken-cooked: 70, chicken-broth: 225, ginger: 3, goji-berries: 2 } }
 
@@ -3398,8 +3398,8 @@
     fr: [Soupe de carassin au tofu]
     es: [Sopa de carpín con tofu]
     de: [Karauschensuppe mit Tofu]
-    zh-Hans: [鲫鱼豆腐汤, 鲫鱼汤, 鱼头豆腐汤, 鱼头汤, 萝卜丝鲫鱼汤]
-    zh-Hant: [鯽魚豆腐湯, 鯽魚湯, 魚頭豆腐湯]
+    zh-Hans: [鲫鱼豆腐汤, 鲫鱼汤, 鱼头豆腐汤, 鱼头汤, 萝卜丝鲫鱼汤, 鱼汤]
+    zh-Hant: [鯽魚豆腐湯, 鯽魚湯, 魚頭豆腐湯, 砂鍋魚頭]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { crucian-carp-cooked: 55, tofu: 55, fish-broth: 190, vegetable-oil: 3 } }
 
@@ -3695,7 +3695,7 @@
     es: [Qingtuan]
     de: [Qingtuan]
     zh-Hans: [青团, 艾草青团, 清明果, 艾粑粑]
-    zh-Hant: [青糰]
+    zh-Hant: [青糰, 艾草粿]
   servings: { piece: 60 }
   recipe: { origin: project, ingredients: { rice-flour: 22, water: 17, adzuki-beans-cooked: 12, sugar: 9 } }
 

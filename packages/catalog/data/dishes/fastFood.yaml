@@ -105,8 +105,8 @@
     fr: [Nuggets de poulet, nuggets, croquettes de poulet]
     es: [Nuggets de pollo, nuggets]
     de: [Chicken Nuggets, Nuggets, Hähnchennuggets]
-    zh-Hans: [炸鸡块, 鸡块, 麦乐鸡]
-    zh-Hant: [雞塊, 麥克雞塊, 麥樂雞]
+    zh-Hans: [炸鸡块, 鸡块, 麦乐鸡, 鸡米花]
+    zh-Hant: [雞塊, 麥克雞塊, 麥樂雞, 雞米花]
   servings: { portion: 96, piece: 16 }
   recipe: { origin: fcid, reference: '22974', ingredients: { chicken-cooked: 65.8, wheat-flour: 17.7, vegetable-oil: 17.2 }, yieldGrams: 100 }
 

@@ -585,7 +585,7 @@
     fr: [Petit salé aux lentilles, saucisses lentilles]
     es: [Lentejas con lacón]
     de: [Pökelfleisch mit Linsen, Linsen mit Kasseler]
-    zh-Hans: [法式咸肉炖扁豆]
+    zh-Hans: [法式咸肉炖小扁豆]
     zh-Hant: [法式鹹豬肉燉扁豆]
   servings: { plate: 380 }
   recipe: { origin: project, ingredients: { lentils-cooked: 220, gammon-cooked: 80, smoked-sausage: 30, carrot: 30, onion: 20 } }
@@ -649,8 +649,8 @@
     fr: [Quenelles de brochet, quenelle, quenelles sauce Nantua]
     es: [Quenelles de lucio]
     de: [Hechtklößchen, Hechtnockerl]
-    zh-Hans: [里昂梭鱼丸]
-    zh-Hant: [里昂梭魚丸]
+    zh-Hans: [里昂鱼丸]
+    zh-Hant: [里昂魚丸]
   servings: { portion: 250, piece: 125 }
   recipe: { origin: project, ingredients: { pike-cooked: 40, egg: 40, wheat-flour: 25, milk-whole: 40, butter: 15, white-sauce: 90 } }
 

@@ -121,7 +121,7 @@
     fr: [Escalope viennoise, escalope milanaise, escalope de veau panée]
     es: [Escalope vienés, escalope de ternera empanado]
     de: [Wiener Schnitzel, paniertes Kalbsschnitzel, Piccata milanese]
-    zh-Hans: [维也纳炸牛排, 维也纳炸肉排]
+    zh-Hans: [维也纳炸小牛排, 维也纳炸肉排, 维也纳炸牛排]
     zh-Hant: [維也納炸小牛排, 維也納炸肉排]
   servings: { piece: 180, large: 250 }
   recipe: { origin: project, ingredients: { veal-cooked: 113, breadcrumbs: 30, egg: 22, wheat-flour: 10, butter: 20 }, yieldGrams: 180 }

@@ -41,7 +41,7 @@
     fr: [Dal de lentilles, curry de lentilles, dhal, daal, dahl]
     es: [Dal de lentejas, curry de lentejas, dhal, daal, dahl]
     de: [Linsen-Dal, Linsencurry, dhal, daal, dahl]
-    zh-Hans: [印度扁豆咖喱, 印度豆泥, 达尔豆汤]
+    zh-Hans: [印度小扁豆咖喱, 印度豆泥, 达尔豆汤]
     zh-Hant: [印度扁豆咖哩, 印度豆泥, 達爾豆湯]
   servings: { cup: 240, smallBowl: 150 }
   recipe: { origin: fndds, reference: '41305050', ingredients: { lentils-cooked: 95.2, ghee: 4, salt: 0.8 } }
@@ -187,7 +187,7 @@
     fr: [Palak paneer, saag paneer]
     es: [Palak paneer, saag paneer]
     de: [Palak Paneer, saag paneer]
-    zh-Hans: [菠菜奶酪咖喱, 菠菜起司咖喱, 菠菜芝士咖喱]
+    zh-Hans: [菠菜奶酪咖喱, 菠菜芝士咖喱]
     zh-Hant: [菠菜起司咖哩, 菠菜芝士咖喱]
   servings: { cup: 200 }
   recipe: { origin: fndds, reference: '72125310', ingredients: { spinach: 35.2, paneer: 35.2, tomato: 12.8, onion: 10.6, vegetable-oil: 4.9, garlic: 0.4, ghee: 0.3 }, yieldGrams: 100 }
@@ -203,7 +203,7 @@
     fr: [Curry de paneer, shahi paneer]
     es: [Curry de paneer, shahi paneer]
     de: [Paneer-Curry, shahi paneer]
-    zh-Hans: [印度奶酪咖喱, 印度起司咖喱]
+    zh-Hans: [印度奶酪咖喱]
     zh-Hant: [印度起司咖哩]
   servings: { cup: 240 }
   recipe: { origin: project, ingredients: { paneer: 100, tomato: 100, onion: 35, cream: 25, butter: 12, cashews: 8, curry-powder: 3 }, yieldGrams: 240 }
@@ -219,7 +219,7 @@
     fr: [Aloo gobi]
     es: [Aloo gobi]
     de: [Aloo Gobi]
-    zh-Hans: [印度土豆花菜, 马铃薯花椰菜咖喱, 薯仔椰菜花咖喱]
+    zh-Hans: [印度土豆花菜, 土豆花菜咖喱]
     zh-Hant: [馬鈴薯花椰菜咖哩, 薯仔椰菜花咖喱]
   servings: { portion: 200 }
   recipe: { origin: howToCook, reference: 印度土豆花菜, ingredients: { potato: 250, cauliflower: 300, onion: 100, tomato: 100, ginger: 8, garlic: 9, vegetable-oil: 28, spices: 17, cilantro: 15 }, yieldGrams: 680 }
@@ -267,7 +267,7 @@
     fr: [Biryani à l’agneau]
     es: [Biryani de cordero]
     de: [Lamm-Biryani]
-    zh-Hans: [印度羊肉香饭]
+    zh-Hans: [印度羊肉焖饭, 印度羊肉香饭]
     zh-Hant: [印度羊肉香飯]
   servings: { plate: 380, cup: 196 }
   recipe: { origin: fndds, reference: '27213010', ingredients: { lamb-cooked: 27.5, potato-boiled: 20.3, rice-white-cooked: 19.2, onion: 13.3, yogurt-low-fat: 5, chili-pepper: 2.7, water: 2.7, milk-whole: 5.5, cilantro: 1, tomato-paste: 1, butter: 0.8 }, yieldGrams: 100 }
@@ -283,7 +283,7 @@
     fr: [Biryani aux légumes]
     es: [Biryani de verduras]
     de: [Gemüse-Biryani]
-    zh-Hans: [印度蔬菜香饭]
+    zh-Hans: [印度蔬菜焖饭, 印度蔬菜香饭]
     zh-Hant: [印度蔬菜香飯]
   servings: { plate: 340, cup: 172 }
   recipe: { origin: fndds, reference: '58160000', ingredients: { water: 46.1, rice-white-dry: 18, onion: 9.7, tomato: 8, potato: 4.9, peas-green: 4.7, carrot: 4.1, butter: 3.6 }, yieldGrams: 100 }
@@ -363,7 +363,7 @@
     fr: [Raïta]
     es: [Raita]
     de: [Raita]
-    zh-Hans: [印度黄瓜酸奶, 印度黄瓜优格]
+    zh-Hans: [印度黄瓜酸奶]
     zh-Hant: [印度黃瓜優格]
   servings: { smallBowl: 100, tablespoon: 15 }
   recipe: { origin: project, ingredients: { yogurt-plain: 70, cucumber: 28, mint: 2 } }

@@ -714,7 +714,7 @@
     es: [Panna cotta, panacota]
     de: [Panna cotta, Bayerische Creme]
     zh-Hans: [意式奶冻]
-    zh-Hant: [義式奶酪, 意式奶凍]
+    zh-Hant: [義式奶酪, 意式奶凍, 奶酪, 鮮奶酪]
   servings: { portion: 120 }
   recipe: { origin: project, ingredients: { cream: 85, milk-whole: 22, sugar: 13 } }
 

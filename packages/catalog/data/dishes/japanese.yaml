@@ -9,7 +9,7 @@
     fr: [Sushis (assortiment), plateau de sushis, nigiri]
     es: [Sushi (variado), nigiri]
     de: [Sushi (gemischt), Sushi-Platte, nigiri]
-    zh-Hans: [寿司, 握寿司, 综合寿司, 回转寿司, 寿司拼盘]
+    zh-Hans: [寿司, 握寿司, 回转寿司, 寿司拼盘]
     zh-Hant: [壽司, 握壽司, 綜合壽司, 迴轉壽司, 壽司拼盤]
   servings: { portion: 280, piece: 35 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 60, salmon-raw: 13, tuna-raw: 10, shrimp-cooked: 6, yellowtail-raw: 6, vinegar-rice: 4, sugar: 1 } }
@@ -25,7 +25,7 @@
     fr: [Sashimi (assortiment), poisson cru]
     es: [Sashimi (variado), pescado crudo]
     de: [Sashimi (gemischt), roher Fisch]
-    zh-Hans: [刺身拼盘, 生鱼片, 刺身, 综合生鱼片, 鱼生, 沙西米]
+    zh-Hans: [刺身拼盘, 生鱼片, 刺身, 鱼生]
     zh-Hant: [生魚片, 刺身, 綜合生魚片, 魚生, 沙西米]
   servings: { portion: 120, slice: 15 }
   recipe: { origin: project, ingredients: { salmon-raw: 45, tuna-raw: 45, yellowtail-raw: 30 } }
@@ -41,7 +41,7 @@
     fr: [Ramen, shoyu ramen, shio ramen]
     es: [Ramen, shoyu ramen, shio ramen]
     de: [Ramen, Ramensuppe, shoyu ramen, shio ramen]
-    zh-Hans: [日式拉面, 拉面, 酱油拉面, 盐味拉面, 叉烧拉面]
+    zh-Hans: [日式拉面, 酱油拉面, 盐味拉面, 叉烧拉面]
     zh-Hant: [日式拉麵, 拉麵, 醬油拉麵, 鹽味拉麵, 叉燒拉麵]
   servings: { bowl: 675 }
   recipe: { origin: project, ingredients: { ramen-noodles-cooked: 220, ramen-broth: 350, pork-belly-cooked: 40, egg-boiled: 25, bamboo-shoots: 15, soy-sauce: 18, spring-onion: 6, nori: 1 } }
@@ -74,7 +74,7 @@
     es: [Gyudon (bol de arroz con ternera), donburi]
     de: [Gyudon (Reisschale mit Rind), donburi]
     zh-Hans: [肥牛饭, 肥牛盖饭, 日式肥牛丼饭, 牛丼, 牛肉丼, 牛肉盖饭, 牛肉饭]
-    zh-Hant: [牛丼, 牛肉丼, 牛肉蓋飯, 牛肉飯]
+    zh-Hant: [牛丼, 牛肉丼, 牛肉蓋飯, 牛肉飯, 丼飯]
   servings: { bowl: 420 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, beef-cooked: 75, onion: 50, dashi: 40, soy-sauce: 15, mirin: 12, sugar: 4 }, yieldGrams: 420 }
 
@@ -121,7 +121,7 @@
     fr: [Sushi au saumon, nigiri saumon]
     es: [Nigiri de salmón, sushi de salmón]
     de: [Lachs-Nigiri, Lachs-Sushi]
-    zh-Hans: [三文鱼寿司, 鲑鱼握寿司, 鲑鱼寿司, 炙烧鲑鱼寿司]
+    zh-Hans: [三文鱼寿司, 鲑鱼寿司, 三文鱼握寿司, 炙烤三文鱼寿司]
     zh-Hant: [鮭魚握壽司, 鮭魚壽司, 三文魚壽司, 炙燒鮭魚壽司]
   servings: { portion: 210, piece: 35 }
   recipe: { origin: fndds, reference: '58151420', ingredients: { rice-white-cooked: 59.8, salmon-raw: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
@@ -137,7 +137,7 @@
     fr: [Sushi au thon, nigiri thon]
     es: [Nigiri de atún, sushi de atún]
     de: [Thunfisch-Nigiri, Thunfisch-Sushi]
-    zh-Hans: [金枪鱼寿司, 鲔鱼握寿司, 鲔鱼寿司, 吞拿鱼寿司]
+    zh-Hans: [金枪鱼寿司, 吞拿鱼寿司, 金枪鱼握寿司]
     zh-Hant: [鮪魚握壽司, 鮪魚壽司, 吞拿魚壽司]
   servings: { portion: 210, piece: 35 }
   recipe: { origin: fndds, reference: '58151440', ingredients: { rice-white-cooked: 59.8, tuna-raw: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
@@ -153,7 +153,7 @@
     fr: [Sushi à la crevette, ebi nigiri]
     es: [Nigiri de gamba, sushi de camarón, ebi nigiri]
     de: [Garnelen-Nigiri, ebi nigiri]
-    zh-Hans: [鲜虾握寿司, 虾寿司]
+    zh-Hans: [鲜虾寿司, 虾寿司, 鲜虾握寿司]
     zh-Hant: [鮮蝦握壽司, 蝦壽司]
   servings: { portion: 210, piece: 35 }
   recipe: { origin: fndds, reference: '58151430', ingredients: { rice-white-cooked: 59.8, shrimp-cooked: 34.6, vinegar-rice: 4, sugar: 0.8, salt: 0.7 } }
@@ -201,7 +201,7 @@
     fr: [Maki au thon, tekkamaki]
     es: [Maki de atún, tekkamaki]
     de: [Thunfisch-Maki, tekkamaki]
-    zh-Hans: [金枪鱼寿司卷, 鲔鱼寿司卷, 铁火卷, 吞拿鱼卷]
+    zh-Hans: [金枪鱼寿司卷, 铁火卷, 吞拿鱼卷]
     zh-Hant: [鮪魚壽司捲, 鐵火捲, 吞拿魚卷]
   servings: { portion: 180, piece: 30 }
   recipe: { origin: fndds, reference: '58151220', ingredients: { rice-white-cooked: 68.1, tuna-raw: 24.4, vinegar-rice: 4.6, nori: 1.2, sugar: 0.9, salt: 0.8 } }
@@ -217,7 +217,7 @@
     fr: [Maki aux légumes, maki avocat, maki concombre, kappamaki]
     es: [Maki vegetal, maki de aguacate, kappamaki]
     de: [Gemüse-Maki, Avocado-Maki, Gurken-Maki, kappamaki]
-    zh-Hans: [蔬菜寿司卷, 牛油果寿司, 小黄瓜卷, 酪梨寿司, 素寿司]
+    zh-Hans: [蔬菜寿司卷, 牛油果寿司, 素寿司, 黄瓜卷]
     zh-Hant: [蔬菜壽司捲, 小黃瓜捲, 酪梨壽司, 素壽司]
   servings: { portion: 176, piece: 22 }
   recipe: { origin: fndds, reference: '58151230', ingredients: { rice-white-cooked: 74, avocado: 8.9, cucumber: 8.9, vinegar-rice: 5, nori: 1.3, sugar: 1, salt: 0.9 } }
@@ -345,7 +345,7 @@
     fr: [Chirashi, chirashi saumon, kaisendon]
     es: [Chirashi, kaisendon]
     de: [Chirashi-Sushi, chirashi, kaisendon]
-    zh-Hans: [海鲜丼, 生鱼片丼, 散寿司, 鲑鱼丼, 铁火丼, 鱼生饭]
+    zh-Hans: [日式海鲜盖饭, 生鱼片丼, 散寿司, 铁火丼, 鱼生饭, 海鲜丼, 三文鱼盖饭, 刺身盖饭]
     zh-Hant: [海鮮丼, 生魚片丼, 散壽司, 鮭魚丼, 鐵火丼, 魚生飯]
   servings: { bowl: 370 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 230, salmon-raw: 45, tuna-raw: 45, shrimp-raw: 20, fish-roe: 10, vinegar-rice: 15, sugar: 5 } }
@@ -489,7 +489,7 @@
     fr: [Soupe udon, kake udon, kitsune udon]
     es: [Sopa de udon, kake udon, kitsune udon]
     de: [Udon-Suppe, kake udon, kitsune udon]
-    zh-Hans: [乌冬汤面, 乌龙汤面, 汤乌龙面, 豆皮乌龙面, 汤乌冬]
+    zh-Hans: [乌冬汤面, 汤乌冬]
     zh-Hant: [烏龍湯麵, 湯烏龍麵, 豆皮烏龍麵, 湯烏冬]
   servings: { bowl: 580 }
   recipe: { origin: project, ingredients: { udon-cooked: 240, dashi: 280, tofu-fried: 20, kamaboko: 12, soy-sauce: 18, mirin: 10 } }
@@ -505,7 +505,7 @@
     fr: [Udon nabeyaki, tempura udon]
     es: [Udon nabeyaki, tempura udon]
     de: [Nabeyaki-Udon, tempura udon]
-    zh-Hans: [锅烧乌冬面, 锅烧乌龙面, 锅烧面, 锅烧意面, 海鲜乌龙面]
+    zh-Hans: [锅烧乌冬面, 锅烧面, 海鲜乌冬面]
     zh-Hant: [鍋燒烏龍麵, 鍋燒麵, 鍋燒意麵, 海鮮烏龍麵]
   servings: { bowl: 650 }
   recipe: { origin: project, ingredients: { udon-cooked: 220, dashi: 280, shrimp-cooked: 25, chicken-cooked: 30, egg: 50, kamaboko: 15, shiitake: 15, soy-sauce: 15 } }
@@ -521,7 +521,7 @@
     fr: [Udon sautés]
     es: [Udon salteado]
     de: [Gebratene Udon]
-    zh-Hans: [炒乌冬面, 炒乌龙面, 炒乌龙, 炒乌冬]
+    zh-Hans: [炒乌冬面, 炒乌冬]
     zh-Hant: [炒烏龍麵, 炒烏龍, 炒烏冬]
   servings: { plate: 360 }
   recipe: { origin: project, ingredients: { udon-cooked: 240, pork-cooked: 45, cabbage: 60, onion: 25, soy-sauce: 15, vegetable-oil: 10, bonito-flakes: 1 }, yieldGrams: 360 }
@@ -601,7 +601,7 @@
     fr: [Onigiri]
     es: [Onigiri]
     de: [Onigiri]
-    zh-Hans: [日式饭团, 御饭团, 三角饭团, 鲔鱼饭团, 鲑鱼饭团]
+    zh-Hans: [日式饭团, 三角饭团, 金枪鱼饭团, 三文鱼饭团]
     zh-Hant: [御飯糰, 三角飯糰, 日式飯糰, 鮪魚飯糰, 鮭魚飯糰]
   servings: { piece: 110 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 97, salmon-cooked: 12, nori: 1 } }
@@ -665,7 +665,7 @@
     fr: [Shabu-shabu, fondue japonaise]
     es: [Shabu-shabu]
     de: [Shabu-Shabu]
-    zh-Hans: [涮涮锅, 日式涮涮锅, 日式火锅]
+    zh-Hans: [日式涮涮锅, 日式火锅, 涮涮锅]
     zh-Hant: [涮涮鍋, 日式涮涮鍋, 日式火鍋]
   servings: { portion: 440 }
   recipe: { origin: project, ingredients: { beef-cooked: 128, tofu: 70, napa-cabbage: 120, enoki: 45, shiitake: 25, dashi: 60, soy-sauce: 20 }, yieldGrams: 440 }
@@ -729,7 +729,7 @@
     fr: [Nikujaga (ragoût japonais)]
     es: [Nikujaga (guiso japonés)]
     de: [Nikujaga (Fleisch-Kartoffel-Topf)]
-    zh-Hans: [日式土豆炖肉, 马铃薯炖肉, 日式马铃薯炖肉, 日式薯仔炆肉]
+    zh-Hans: [日式土豆炖肉]
     zh-Hant: [馬鈴薯燉肉, 日式馬鈴薯燉肉, 日式薯仔炆肉]
   servings: { bowl: 300 }
   recipe: { origin: project, ingredients: { beef-cooked: 49, potato: 130, onion: 50, carrot: 30, dashi: 60, soy-sauce: 16, sugar: 7 }, yieldGrams: 300 }
@@ -841,7 +841,7 @@
     fr: [Salade d’algues, salade de wakamé, goma wakame]
     es: [Ensalada de algas, ensalada de wakame, goma wakame]
     de: [Algensalat, Wakame-Salat, goma wakame]
-    zh-Hans: [凉拌裙带菜, 中华海草, 凉拌海带芽, 海藻沙拉, 中华沙律]
+    zh-Hans: [凉拌裙带菜, 中华海草, 海藻沙拉]
     zh-Hant: [涼拌海帶芽, 海藻沙拉, 中華沙律]
   servings: { portion: 80 }
   recipe: { origin: project, ingredients: { wakame-soaked: 65, soy-sauce: 4, vinegar-rice: 4, sugar: 3, sesame-oil: 3, sesame-seeds: 1 } }
@@ -857,7 +857,7 @@
     fr: [Mochi, daifuku, dango]
     es: [Mochi, daifuku, dango]
     de: [Mochi, daifuku, dango]
-    zh-Hans: [麻薯, 麻糬, 大福, 草莓大福, 糯米糍, 团子]
+    zh-Hans: [麻薯, 麻糬, 大福, 草莓大福, 糯米糍, 团子, 雪媚娘, 驴打滚]
     zh-Hant: [麻糬, 大福, 草莓大福, 糯米糍, 糰子]
   servings: { piece: 50 }
   fructoseFlag: true
@@ -874,7 +874,7 @@
     fr: [Dorayaki]
     es: [Dorayaki]
     de: [Dorayaki]
-    zh-Hans: [铜锣烧, 豆沙烧饼]
+    zh-Hans: [铜锣烧]
     zh-Hant: [銅鑼燒, 豆沙燒餅]
   servings: { piece: 75 }
   fructoseFlag: true

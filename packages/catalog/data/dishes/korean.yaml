@@ -25,7 +25,7 @@
     fr: [Bulgogi, barbecue coréen]
     es: [Bulgogi, barbacoa coreana]
     de: [Bulgogi, koreanisches Feuerfleisch]
-    zh-Hans: [韩式烤牛肉, 韩式烤肉, 铜盘烤肉, 韩烧]
+    zh-Hans: [韩式烤牛肉, 韩式烤肉, 铜盘烤肉]
     zh-Hant: [韓式烤牛肉, 韓式烤肉, 銅盤烤肉, 韓燒]
   servings: { portion: 190 }
   recipe: { origin: project, ingredients: { beef-cooked: 135, onion: 35, soy-sauce: 16, asian-pear: 15, sugar: 7, sesame-oil: 5 }, yieldGrams: 190 }
@@ -121,7 +121,7 @@
     fr: [Ragoût de kimchi, kimchi-jjigae]
     es: [Guiso de kimchi, kimchi-jjigae]
     de: [Kimchi-Eintopf, kimchi-jjigae]
-    zh-Hans: [泡菜锅, 韩式泡菜锅, 泡菜汤]
+    zh-Hans: [韩式泡菜汤, 韩式泡菜锅, 泡菜汤, 泡菜锅, 辣白菜汤]
     zh-Hant: [泡菜鍋, 韓式泡菜鍋, 泡菜湯]
   servings: { bowl: 450 }
   recipe: { origin: project, ingredients: { kimchi: 110, pork-cooked: 50, tofu: 70, pork-broth: 200, onion: 15, gochujang: 5 } }
@@ -137,7 +137,7 @@
     fr: [Ragoût coréen de tofu soyeux, sundubu-jjigae]
     es: [Guiso coreano de tofu suave, sundubu-jjigae]
     de: [Koreanischer Seidentofu-Eintopf, sundubu-jjigae]
-    zh-Hans: [韩式豆腐锅, 嫩豆腐锅, 海鲜豆腐锅, 韩式嫩豆腐汤]
+    zh-Hans: [韩式嫩豆腐汤, 嫩豆腐锅, 海鲜豆腐锅, 韩式豆腐锅]
     zh-Hant: [韓式豆腐鍋, 嫩豆腐鍋, 海鮮豆腐鍋, 韓式嫩豆腐湯]
   servings: { bowl: 450 }
   recipe: { origin: project, ingredients: { tofu: 180, clams-raw: 25, shrimp-raw: 25, egg: 50, fish-broth: 150, onion: 20, chili-powder: 4, sesame-oil: 6 }, yieldGrams: 450 }
@@ -217,7 +217,7 @@
     fr: [Japchae]
     es: [Japchae]
     de: [Japchae]
-    zh-Hans: [韩式炒杂菜, 韩式杂菜, 韩式炒冬粉, 杂菜冬粉, 韩式炒粉丝]
+    zh-Hans: [韩式炒杂菜, 韩式杂菜, 韩式炒粉丝]
     zh-Hant: [韓式雜菜, 韓式炒冬粉, 雜菜冬粉, 韓式炒粉絲]
   servings: { plate: 250 }
   recipe: { origin: project, ingredients: { glass-noodles-cooked: 150, beef-cooked: 25, spinach-cooked: 22, carrot: 18, shiitake: 15, soy-sauce: 12, sesame-oil: 8 } }
@@ -249,7 +249,7 @@
     fr: [Galette coréenne aux fruits de mer, pajeon]
     es: [Tortita coreana de marisco, pajeon]
     de: [Koreanischer Meeresfrüchte-Pfannkuchen, pajeon]
-    zh-Hans: [海鲜煎饼, 韩式海鲜煎饼, 韩式煎饼, 海鲜葱饼]
+    zh-Hans: [韩式海鲜饼, 韩式海鲜煎饼, 韩式煎饼, 海鲜葱饼, 海鲜煎饼]
     zh-Hant: [海鮮煎餅, 韓式海鮮煎餅, 韓式煎餅, 海鮮蔥餅]
   servings: { half: 160, slice: 40 }
   recipe: { origin: project, ingredients: { wheat-flour: 80, water: 90, egg: 50, spring-onion: 60, squid-raw: 50, shrimp-raw: 40, vegetable-oil: 22 }, yieldGrams: 320 }

@@ -398,8 +398,8 @@
     fr: [Bortsch]
     es: [Borsch, sopa de remolacha]
     de: [Borschtsch, Rote-Bete-Suppe]
-    zh-Hans: [红菜汤, 甜菜汤]
-    zh-Hant: [甜菜湯, 紅菜湯]
+    zh-Hans: [红菜汤, 甜菜汤, 罗宋汤]
+    zh-Hant: [甜菜湯, 紅菜湯, 羅宋湯]
   servings: { bowl: 350, cup: 245 }
   recipe: { origin: project, ingredients: { beef-broth: 1500, beetroot: 400, cabbage: 250, potato: 250, beef-cooked: 188, carrot: 100, onion: 100, tomato-paste: 30, sour-cream: 80 }, yieldGrams: 2650 }
 

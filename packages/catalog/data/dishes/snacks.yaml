@@ -8,8 +8,8 @@
     fr: [Crackers, biscuits salés, biscuits apéritif, craquelins]
     es: [Galletas saladas, galletas de soda, crackers]
     de: [Cracker, Kräcker, Salzgebäck]
-    zh-Hans: [苏打饼干, 咸饼干]
-    zh-Hant: [蘇打餅乾, 梳打餅, 鹹餅乾]
+    zh-Hans: [苏打饼干, 咸饼干, 梳打饼干]
+    zh-Hant: [蘇打餅乾, 梳打餅, 鹹餅乾, 克力架]
   servings: { portion: 30, piece: 3 }
   recipe:
     origin: project

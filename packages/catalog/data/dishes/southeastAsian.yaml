@@ -153,7 +153,7 @@
     fr: [Porc au basilic thaï, pad kra pao]
     es: [Cerdo con albahaca tailandesa, pad kra pao]
     de: [Schweinehack mit Thai-Basilikum, pad kra pao]
-    zh-Hans: [打抛猪, 打抛猪肉, 泰式打抛肉]
+    zh-Hans: [泰式打抛猪肉, 打抛猪肉, 泰式打抛肉, 打抛猪, 罗勒炒肉末]
     zh-Hant: [打拋豬, 打拋豬肉, 泰式打拋肉]
   servings: { portion: 165 }
   recipe: { origin: project, ingredients: { pork-cooked: 113, yardlong-beans: 20, basil: 10, garlic: 6, oyster-sauce: 8, fish-sauce: 7, vegetable-oil: 10 }, yieldGrams: 165 }
@@ -169,7 +169,7 @@
     fr: [Riz sauté thaï, khao pad]
     es: [Arroz frito tailandés, khao pad]
     de: [Thailändischer gebratener Reis, khao pad]
-    zh-Hans: [泰式炒饭, 凤梨炒饭, 菠萝炒饭]
+    zh-Hans: [泰式炒饭, 菠萝炒饭]
     zh-Hant: [泰式炒飯, 鳳梨炒飯, 菠蘿炒飯]
   servings: { plate: 360 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 230, shrimp-raw: 50, egg: 45, pineapple: 35, onion: 20, fish-sauce: 10, vegetable-oil: 15 }, yieldGrams: 360 }
@@ -185,7 +185,7 @@
     fr: [Pad see ew, pad kee mao]
     es: [Pad see ew, pad kee mao]
     de: [Pad See Ew, pad kee mao]
-    zh-Hans: [泰式酱油炒河粉, 泰式酱油炒粄条, 泰式醉鬼炒面]
+    zh-Hans: [泰式酱油炒河粉, 泰式醉鬼炒面]
     zh-Hant: [泰式醬油炒粄條, 泰式醉鬼炒麵]
   servings: { plate: 390 }
   recipe: { origin: project, ingredients: { rice-noodles-cooked: 220, chicken-cooked: 68, egg: 45, gai-lan: 55, soy-sauce: 14, oyster-sauce: 10, vegetable-oil: 16 }, yieldGrams: 390 }
@@ -233,7 +233,7 @@
     fr: [Bánh mì, sandwich vietnamien]
     es: [Bánh mì, bocadillo vietnamita]
     de: [Bánh mì]
-    zh-Hans: [越南法棍三明治, 越南法国面包, 越式三明治, 越式法包]
+    zh-Hans: [越南法棍三明治, 越式三明治, 越式法包]
     zh-Hant: [越南法國麵包, 越式三明治, 越式法包]
   servings: { piece: 230, half: 115 }
   recipe: { origin: project, ingredients: { baguette: 90, pork-cooked: 55, liver-pate: 15, carrot: 20, daikon: 20, cucumber: 20, mayonnaise: 10 } }
@@ -473,7 +473,7 @@
     fr: [Larb (salade de viande hachée), laab]
     es: [Larb (ensalada de carne picada), laab]
     de: [Larb (Hackfleischsalat), laab]
-    zh-Hans: [泰式凉拌肉末, 寮国肉末沙拉]
+    zh-Hans: [泰式凉拌肉末, 老挝肉末沙拉]
     zh-Hant: [泰式涼拌肉末, 寮國肉末沙拉]
   servings: { portion: 175 }
   recipe: { origin: project, ingredients: { pork-ground-cooked: 115, shallot: 20, mint: 8, lime: 15, fish-sauce: 12, rice-white-dry: 5 } }

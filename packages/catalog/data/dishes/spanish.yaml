@@ -73,7 +73,7 @@
     fr: [Lentilles au chorizo]
     es: [Lentejas con chorizo, lentejas estofadas, guiso de lentejas, potaje de lentejas, lentejas a la riojana]
     de: [Linseneintopf mit Wurst, Linseneintopf, Linsen mit Würstchen]
-    zh-Hans: [西班牙香肠炖扁豆]
+    zh-Hans: [西班牙香肠炖小扁豆]
     zh-Hant: [西班牙臘腸燉扁豆]
   servings: { plate: 350, cup: 250 }
   recipe: { origin: project, ingredients: { lentils-dry: 70, chorizo: 30, potato: 45, carrot: 25, onion: 25, olive-oil: 8, water: 230 }, yieldGrams: 350 }
@@ -249,8 +249,8 @@
     fr: [Calamars frits, calamars à la romaine, beignets de calamars]
     es: [Calamares a la romana, calamares fritos, rabas, chipirones fritos]
     de: [Frittierte Calamari, Calamari fritti, panierte Tintenfischringe]
-    zh-Hans: [炸鱿鱼圈]
-    zh-Hant: [炸魷魚圈, 炸花枝圈]
+    zh-Hans: [炸鱿鱼圈, 椒盐鱿鱼]
+    zh-Hant: [炸魷魚圈, 炸花枝圈, 炸花枝, 炸魷魚, 椒鹽鮮魷]
   servings: { portion: 160, piece: 16 }
   recipe: { origin: fndds, reference: '26213140', ingredients: { squid-raw: 76, wheat-flour: 12.7, water: 12.2, vegetable-oil: 11.7, breadcrumbs: 2.5, egg: 1.5 }, yieldGrams: 100 }
 
@@ -617,8 +617,8 @@
     fr: [Crème caramel, flan, crème renversée, flan aux œufs, œufs au lait]
     es: [Flan, flan de huevo, flan napolitano, quesillo venezolano, tocino de cielo]
     de: [Karamellpudding, Flan, Crème Caramel, Caramelköpfli]
-    zh-Hans: [焦糖布丁]
-    zh-Hant: [焦糖布丁, 焦糖布甸]
+    zh-Hans: [焦糖布丁, 布丁, 鸡蛋布丁]
+    zh-Hant: [焦糖布丁, 焦糖布甸, 布丁, 雞蛋布丁]
   servings: { portion: 130, cup: 260 }
   fructoseFlag: true
   recipe: { origin: fndds, reference: '13210350', ingredients: { evaporated-milk: 31.4, water: 29.6, egg: 24.9, sugar: 24.9 }, yieldGrams: 100 }

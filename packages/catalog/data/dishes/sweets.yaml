@@ -8,7 +8,7 @@
     fr: [Glace, crème glacée, glace à la vanille, glace à la fraise]
     es: [Helado, helado de vainilla, helado de fresa]
     de: [Eiscreme, Eis, Speiseeis, Vanilleeis, Erdbeereis, Softeis, Glace]
-    zh-Hans: [冰淇淋, 冰激凌, 香草冰淇淋]
+    zh-Hans: [冰淇淋, 冰激凌, 香草冰淇淋, 冰激淋, 冰淇凌]
     zh-Hant: [冰淇淋, 雪糕, 霜淇淋, 香草冰淇淋]
   servings: { portion: 120, scoop: 66, cup: 135 }
   recipe:
@@ -651,8 +651,8 @@
     fr: [Génoise, gâteau de Savoie]
     es: [Bizcocho, bizcochuelo]
     de: [Biskuitkuchen, Biskuit, Tortenboden]
-    zh-Hans: [海绵蛋糕, 天使蛋糕]
-    zh-Hant: [海綿蛋糕, 天使蛋糕, 清蛋糕]
+    zh-Hans: [海绵蛋糕, 天使蛋糕, 鸡蛋糕, 戚风蛋糕, 蜂蜜蛋糕, 马拉糕]
+    zh-Hant: [海綿蛋糕, 天使蛋糕, 清蛋糕, 戚風蛋糕, 蜂蜜蛋糕, 古早味蛋糕, 馬拉糕]
   servings: { slice: 65 }
   fructoseFlag: true
   recipe:
@@ -1203,8 +1203,8 @@
     fr: [Caramel, caramels mous]
     es: [Tofe, caramelo blando, chiclosos]
     de: [Karamellbonbon, Karamell, Toffee]
-    zh-Hans: [太妃糖, 奶糖, 焦糖]
-    zh-Hant: [太妃糖, 牛奶糖, 拖肥糖]
+    zh-Hans: [太妃糖, 奶糖, 焦糖, 牛轧糖, 大白兔奶糖]
+    zh-Hant: [太妃糖, 牛奶糖, 拖肥糖, 牛軋糖]
   servings: { portion: 30, piece: 6 }
   fructoseFlag: true
   recipe:

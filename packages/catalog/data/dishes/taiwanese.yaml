@@ -25,8 +25,8 @@
     fr: [Soupe de nouilles au bœuf, niu rou mian]
     es: [Sopa de fideos con ternera, sopa de fideos con res, niu rou mian]
     de: [Rindfleisch-Nudelsuppe, niu rou mian]
-    zh-Hans: [牛肉面, 红烧牛肉面, 清炖牛肉面, 半筋半肉面, 番茄牛肉面, 川味牛肉面, 台湾牛肉面]
-    zh-Hant: [牛肉麵, 紅燒牛肉麵, 清燉牛肉麵, 半筋半肉麵, 番茄牛肉麵, 川味牛肉麵, 台灣牛肉麵]
+    zh-Hans: [红烧牛肉面, 清炖牛肉面, 半筋半肉面, 番茄牛肉面, 川味牛肉面, 台湾牛肉面, 牛肉面]
+    zh-Hant: [牛肉麵, 紅燒牛肉麵, 清燉牛肉麵, 半筋半肉麵, 番茄牛肉麵, 川味牛肉麵, 台灣牛肉麵, 牛肉麪]
   servings: { bowl: 700, smallBowl: 480 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 220, beef-cooked: 100, beef-broth: 330, bok-choy: 30, soy-sauce: 12, doubanjiang: 8 } }
 
@@ -57,7 +57,7 @@
     fr: [Escalope de poulet frite taïwanaise, ji pai]
     es: [Filete de pollo frito taiwanés, ji pai]
     de: [Taiwanisches Hähnchenschnitzel, ji pai]
-    zh-Hans: [鸡排, 炸鸡排, 香鸡排, 大鸡排, 脆皮鸡排]
+    zh-Hans: [炸鸡排, 香鸡排, 大鸡排, 脆皮鸡排, 鸡排]
     zh-Hant: [雞排, 炸雞排, 香雞排, 大雞排, 脆皮雞排]
   servings: { piece: 230, half: 115 }
   recipe: { origin: project, ingredients: { chicken-cooked: 192, tapioca-dry: 35, vegetable-oil: 25, soy-sauce: 8 }, yieldGrams: 230 }
@@ -73,7 +73,7 @@
     fr: [Crêpe taïwanaise à l’œuf, dan bing]
     es: [Crepe taiwanesa de huevo, dan bing]
     de: [Taiwanischer Eiercrêpe, dan bing]
-    zh-Hans: [蛋饼, 原味蛋饼, 起司蛋饼, 玉米蛋饼, 蔬菜蛋饼, 粉浆蛋饼]
+    zh-Hans: [台式蛋饼, 原味蛋饼, 玉米蛋饼, 蔬菜蛋饼, 粉浆蛋饼, 蛋饼, 芝士蛋饼]
     zh-Hant: [蛋餅, 原味蛋餅, 起司蛋餅, 玉米蛋餅, 蔬菜蛋餅, 粉漿蛋餅]
   servings: { portion: 130 }
   recipe: { origin: project, ingredients: { wheat-flour: 35, tapioca-dry: 8, water: 45, egg: 50, spring-onion: 5, vegetable-oil: 8 }, yieldGrams: 130 }
@@ -153,7 +153,7 @@
     fr: [Nouilles sèches au porc haché, bak chor mee]
     es: [Fideos secos con cerdo picado, bak chor mee]
     de: [Nudeln mit geschmortem Schweinehack, bak chor mee]
-    zh-Hans: [肉燥干面, 干面, 肉燥面, 干意面, 古早味干面, 干拌面]
+    zh-Hans: [台式肉燥拌面, 肉燥面, 古早味干面, 干拌面, 肉燥干面]
     zh-Hant: [乾麵, 肉燥麵, 肉燥乾麵, 乾意麵, 古早味乾麵, 乾拌麵]
   servings: { bowl: 260 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 190, pork-ground-cooked: 25, mung-bean-sprouts: 25, soy-sauce: 10, lard: 5, shallot: 5 } }
@@ -169,7 +169,7 @@
     fr: [Lu wei (assortiment braisé)]
     es: [Lu wei (surtido estofado)]
     de: [Lu Wei (Geschmortes in Sojasud)]
-    zh-Hans: [卤味, 加热卤味, 卤味拼盘, 鲁味, 卤菜, 卤水拼盘]
+    zh-Hans: [卤味, 加热卤味, 卤味拼盘, 卤菜, 卤水拼盘]
     zh-Hant: [滷味, 加熱滷味, 滷味拼盤, 魯味, 滷菜, 滷水拼盤]
   servings: { plate: 250 }
   recipe: { origin: project, ingredients: { tofu-pressed: 60, kelp: 35, egg-boiled: 50, chicken-wing-cooked: 35, chicken-gizzard-cooked: 25, pork-ear-cooked: 25, soy-sauce: 20 } }
@@ -185,7 +185,7 @@
     fr: [Œuf mariné au soja, lu dan]
     es: [Huevo marinado en soja, lu dan]
     de: [Soja-Ei, lu dan]
-    zh-Hans: [卤蛋, 鲁蛋, 铁蛋, 卤水蛋]
+    zh-Hans: [卤蛋, 铁蛋, 卤水蛋, 卤鸡蛋]
     zh-Hant: [滷蛋, 魯蛋, 鐵蛋, 滷水蛋]
   servings: { piece: 50 }
   recipe: { origin: project, ingredients: { egg-boiled: 50, soy-sauce: 4, sugar: 1 }, yieldGrams: 50 }
@@ -201,8 +201,8 @@
     fr: [Légumes verts blanchis]
     es: [Verduras de hoja escaldadas]
     de: [Blanchiertes Blattgemüse]
-    zh-Hans: [烫青菜, 烫地瓜叶, 烫大陆妹, 烫空心菜, 水煮青菜, 白灼时蔬]
-    zh-Hant: [燙青菜, 燙地瓜葉, 燙大陸妹, 燙空心菜, 水煮青菜, 白灼時蔬]
+    zh-Hans: [白灼青菜, 烫地瓜叶, 烫空心菜, 水煮青菜, 白灼时蔬, 烫青菜, 白灼菜心]
+    zh-Hant: [燙青菜, 燙地瓜葉, 燙大陸妹, 燙空心菜, 水煮青菜, 白灼時蔬, 灼菜, 白灼菜心]
   servings: { plate: 150 }
   recipe: { origin: project, ingredients: { sweet-potato-leaves: 70, bok-choy: 70, soy-sauce: 6, vegetable-oil: 3, garlic: 1 } }
 
@@ -363,7 +363,7 @@
     fr: [Tranche de poitrine braisée sur riz, kong rou fan]
     es: [Panceta estofada sobre arroz, kong rou fan]
     de: [Schweinebauchscheibe auf Reis, kong rou fan]
-    zh-Hans: [爌肉饭, 焢肉饭, 控肉饭, 爌肉便当, 控肉便当]
+    zh-Hans: [台式焢肉饭, 焢肉饭, 控肉饭, 爌肉便当, 控肉便当, 爌肉饭, 红烧肉盖饭]
     zh-Hant: [爌肉飯, 焢肉飯, 控肉飯, 爌肉便當, 控肉便當]
   servings: { bowl: 330 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 200, pork-belly-cooked: 85, bamboo-shoots: 30, soy-sauce: 12, sugar: 3 } }
@@ -412,7 +412,7 @@
     es: [Fideos fríos taiwaneses]
     de: [Taiwanische kalte Nudeln]
     zh-Hans: [台式凉面, 台湾凉面]
-    zh-Hant: [台式涼麵, 台灣涼麵]
+    zh-Hant: [台式涼麵, 台灣涼麵, 涼麵]
   servings: { plate: 320 }
   recipe: { origin: project, ingredients: { ramen-noodles-cooked: 220, cucumber: 35, carrot: 10, tahini: 20, soy-sauce: 10, water: 20, sugar: 5 } }
 
@@ -427,7 +427,7 @@
     fr: [Vermicelles de riz sautés, bee hoon]
     es: [Fideos de arroz salteados, bee hoon]
     de: [Gebratene Reisnudeln, bee hoon]
-    zh-Hans: [炒米粉, 米粉炒, 新竹炒米粉, 南瓜米粉, 金瓜米粉, 炒粄条]
+    zh-Hans: [炒米粉, 米粉炒, 新竹炒米粉, 南瓜米粉, 金瓜米粉, 炒粄条, 炒粉, 炒米线]
     zh-Hant: [炒米粉, 米粉炒, 新竹炒米粉, 南瓜米粉, 金瓜米粉, 炒粄條]
   servings: { plate: 290, smallBowl: 170 }
   recipe: { origin: project, ingredients: { rice-noodles-cooked: 200, pork-cooked: 23, cabbage: 45, carrot: 12, shiitake-dried: 3, shrimp-dried: 3, vegetable-oil: 12, soy-sauce: 10 }, yieldGrams: 290 }
@@ -459,7 +459,7 @@
     fr: [Soupe épaisse au porc, rou geng]
     es: [Sopa espesa de cerdo, rou geng]
     de: [Gebundene Schweinefleischsuppe, rou geng]
-    zh-Hans: [肉羹, 肉羹汤, 肉焿, 赤肉羹, 香菇肉羹]
+    zh-Hans: [台式肉羹, 肉羹汤, 肉焿, 赤肉羹, 香菇肉羹, 肉羹]
     zh-Hant: [肉羹, 肉羹湯, 肉焿, 赤肉羹, 香菇肉羹]
   servings: { bowl: 350 }
   recipe: { origin: project, ingredients: { pork-cooked: 45, fish-balls: 25, pork-broth: 225, bamboo-shoots: 20, napa-cabbage: 20, tapioca-dry: 9, bonito-flakes: 1, soy-sauce: 5 } }
@@ -507,8 +507,8 @@
     fr: [Soupe épaisse au thazard frit]
     es: [Sopa espesa con carite frito]
     de: [Gebundene Suppe mit frittierter Makrele]
-    zh-Hans: [土魠鱼羹, 土魠鱼焿, 魠鱼羹, 土托鱼羹]
-    zh-Hant: [土魠魚羹, 土魠魚焿, 魠魚羹, 土托魚羹]
+    zh-Hans: [土魠鱼羹, 土魠鱼焿, 土托鱼羹, 马鲛鱼羹]
+    zh-Hant: [土魠魚羹, 土魠魚焿, 土托魚羹]
   servings: { bowl: 350 }
   recipe: { origin: project, ingredients: { spanish-mackerel-raw: 80, tapioca-dry: 25, vegetable-oil: 10, napa-cabbage: 45, pork-broth: 210, vinegar-black: 5 }, yieldGrams: 350 }
 
@@ -523,7 +523,7 @@
     fr: [Ba-wan (ravioli taïwanais)]
     es: [Ba-wan (empanadilla taiwanesa)]
     de: [Ba-wan (taiwanischer Fleischkloß)]
-    zh-Hans: [台湾肉圆, 肉圆, 彰化肉圆, 清蒸肉圆, 炸肉圆, 新竹肉圆]
+    zh-Hans: [台湾肉圆, 彰化肉圆, 清蒸肉圆, 炸肉圆, 新竹肉圆]
     zh-Hant: [肉圓, 彰化肉圓, 清蒸肉圓, 炸肉圓, 新竹肉圓]
   servings: { piece: 175 }
   recipe: { origin: project, ingredients: { tapioca-dry: 35, rice-flour: 8, water: 60, pork-cooked: 30, bamboo-shoots: 20, vegetable-oil: 6, sweet-chili-sauce: 20 }, yieldGrams: 175 }
@@ -571,8 +571,8 @@
     fr: [Saucisse taïwanaise]
     es: [Salchicha taiwanesa]
     de: [Taiwanische Bratwurst]
-    zh-Hans: [台式香肠, 台湾烤肠, 台湾香肠, 烤香肠, 高粱香肠, 蒜味香肠]
-    zh-Hant: [台式香腸, 台灣香腸, 烤香腸, 高粱香腸, 蒜味香腸]
+    zh-Hans: [台式香肠, 台湾烤肠, 台湾香肠, 烤香肠, 高粱香肠, 蒜味香肠, 烤肠]
+    zh-Hant: [台式香腸, 台灣香腸, 烤香腸, 高粱香腸, 蒜味香腸, 香腸]
   servings: { piece: 60, portion: 120 }
   recipe: { origin: project, ingredients: { pork-cooked: 47, lard: 8, sugar: 5, soy-sauce: 2, garlic: 1 }, yieldGrams: 60 }
 
@@ -619,7 +619,7 @@
     fr: [Tian bu la (pâtés de poisson en sauce)]
     es: [Tian bu la (pasteles de pescado en salsa)]
     de: [Tian Bu La (Fischküchlein in Soße)]
-    zh-Hans: [综合甜不辣, 台式甜不辣]
+    zh-Hans: [台式甜不辣]
     zh-Hant: [綜合甜不辣, 台式甜不辣]
   servings: { bowl: 250 }
   recipe: { origin: project, ingredients: { satsuma-age: 110, fish-balls: 30, daikon: 50, tofu-fried: 35, sweet-chili-sauce: 20, miso: 5 } }
@@ -651,8 +651,8 @@
     fr: [Assiette d’abats de porc, hei bai qie]
     es: [Surtido de casquería de cerdo, hei bai qie]
     de: [Platte mit Schweineinnereien, hei bai qie]
-    zh-Hans: [黑白切, 猪杂, 猪内脏拼盘]
-    zh-Hant: [黑白切, 豬雜, 豬內臟拼盤]
+    zh-Hans: [台式白切猪杂, 猪杂, 猪内脏拼盘, 黑白切]
+    zh-Hant: [黑白切, 豬雜, 豬內臟拼盤, 肝連, 生腸]
   servings: { plate: 150 }
   recipe: { origin: project, ingredients: { pork-intestine-cooked: 40, pork-liver-cooked: 30, pork-tongue-cooked: 25, pork-cooked: 35, ginger: 8, soy-sauce: 12 } }
 
@@ -683,7 +683,7 @@
     fr: [Riz gluant taïwanais au porc, you fan]
     es: [Arroz glutinoso taiwanés con cerdo, you fan]
     de: [Taiwanischer Klebreis mit Schweinefleisch, you fan]
-    zh-Hans: [油饭, 米糕, 筒仔米糕, 弥月油饭, 台南米糕, 麻油米糕]
+    zh-Hans: [台式油饭, 筒仔米糕, 弥月油饭, 台南米糕, 麻油米糕, 油饭]
     zh-Hant: [油飯, 米糕, 筒仔米糕, 彌月油飯, 台南米糕, 麻油米糕]
   servings: { smallBowl: 200, bowl: 280 }
   recipe: { origin: project, ingredients: { rice-glutinous-cooked: 155, pork-cooked: 25, shiitake-dried: 3, shrimp-dried: 3, sesame-oil: 7, soy-sauce: 7 } }
@@ -779,8 +779,8 @@
     fr: [Soupe de chanos]
     es: [Sopa de sabalote]
     de: [Milchfischsuppe]
-    zh-Hans: [虱目鱼汤, 虱目鱼肚汤, 鱼肚汤]
-    zh-Hant: [虱目魚湯, 虱目魚肚湯, 魚肚湯]
+    zh-Hans: [虱目鱼汤, 虱目鱼肚汤]
+    zh-Hant: [虱目魚湯, 虱目魚肚湯, 魚肚湯, 魚湯, 鮮魚湯, 鱸魚湯]
   servings: { bowl: 370 }
   recipe: { origin: project, ingredients: { milkfish-raw: 140, fish-broth: 240, ginger: 10 }, yieldGrams: 370 }
 
@@ -811,7 +811,7 @@
     fr: [Soupe au foie de porc]
     es: [Sopa de hígado de cerdo]
     de: [Schweinelebersuppe]
-    zh-Hans: [猪肝汤, 麻油猪肝, 菠菜猪肝汤, 猪润汤]
+    zh-Hans: [猪肝汤, 麻油猪肝, 菠菜猪肝汤]
     zh-Hant: [豬肝湯, 麻油豬肝, 菠菜豬肝湯, 豬潤湯]
   servings: { bowl: 300 }
   recipe: { origin: project, ingredients: { pork-liver-raw: 90, pork-broth: 215, ginger: 10, sesame-oil: 3 }, yieldGrams: 300 }
@@ -956,7 +956,7 @@
     es: [Sopa de ternera de Tainan]
     de: [Tainan-Rindfleischsuppe]
     zh-Hans: [台南牛肉汤, 温体牛肉汤, 清烫牛肉汤]
-    zh-Hant: [台南牛肉湯, 溫體牛肉湯, 清燙牛肉湯]
+    zh-Hant: [台南牛肉湯, 溫體牛肉湯, 清燙牛肉湯, 牛肉湯]
   servings: { bowl: 340 }
   recipe: { origin: project, ingredients: { beef-cooked: 75, beef-broth: 250, ginger: 5 }, yieldGrams: 340 }
 
@@ -1019,7 +1019,7 @@
     fr: [Porc haché à la ciboule de Chine, cang ying tou]
     es: [Cerdo picado con cebollino chino, cang ying tou]
     de: [Schweinehack mit Schnittknoblauch, cang ying tou]
-    zh-Hans: [苍蝇头, 韭菜花炒肉末]
+    zh-Hans: [韭菜花炒肉末, 苍蝇头]
     zh-Hant: [蒼蠅頭, 韭菜花炒肉末]
   servings: { portion: 110, plate: 350 }
   recipe: { origin: project, ingredients: { pork-cooked: 135, garlic-chives: 200, soybean-paste: 20, chili-pepper: 10, vegetable-oil: 15 }, yieldGrams: 350 }
@@ -1035,7 +1035,7 @@
     fr: [Palourdes sautées au basilic]
     es: [Almejas salteadas con albahaca]
     de: [Gebratene Venusmuscheln mit Basilikum]
-    zh-Hans: [塔香蛤蜊, 炒海瓜子, 九层塔炒蛤蜊, 塔香海瓜子, 豉椒炒蚬]
+    zh-Hans: [九层塔炒蛤蜊, 炒海瓜子, 塔香海瓜子, 豉椒炒蚬, 塔香蛤蜊]
     zh-Hant: [塔香蛤蜊, 炒海瓜子, 九層塔炒蛤蜊, 塔香海瓜子, 豉椒炒蜆]
   servings: { portion: 80, plate: 160 }
   recipe: { origin: project, ingredients: { clams-cooked: 125, basil: 10, garlic: 8, soy-sauce: 10, vegetable-oil: 10 }, yieldGrams: 160 }
@@ -1147,7 +1147,7 @@
     fr: [Nouilles taïwanaises à la plancha]
     es: [Fideos taiwaneses a la plancha]
     de: [Taiwanische Grillplattennudeln]
-    zh-Hans: [铁板面, 黑胡椒铁板面, 蘑菇铁板面, 蘑菇面, 黑胡椒面]
+    zh-Hans: [铁板面, 黑胡椒铁板面, 蘑菇铁板面, 黑胡椒面]
     zh-Hant: [鐵板麵, 黑胡椒鐵板麵, 蘑菇鐵板麵, 蘑菇麵, 黑胡椒麵]
   servings: { plate: 290 }
   recipe: { origin: project, ingredients: { ramen-noodles-cooked: 190, gravy: 50, onion: 20, mushrooms: 12, pork-ground-cooked: 10, vegetable-oil: 8 } }
@@ -1211,7 +1211,7 @@
     fr: [Chou chinois braisé à la taïwanaise]
     es: [Col china estofada a la taiwanesa]
     de: [Taiwanischer geschmorter Chinakohl]
-    zh-Hans: [白菜卤, 卤白菜, 开阳白菜, 西鲁肉]
+    zh-Hans: [台式卤白菜, 卤白菜, 开阳白菜, 西鲁肉, 白菜卤]
     zh-Hant: [白菜滷, 滷白菜, 開陽白菜, 西魯肉]
   servings: { smallBowl: 180 }
   recipe: { origin: project, ingredients: { napa-cabbage: 500, carrot: 30, shiitake-dried: 8, shrimp-dried: 10, pork-cooked: 30, pork-broth: 150, vegetable-oil: 15 }, yieldGrams: 650 }
@@ -1382,8 +1382,8 @@
     fr: [Gelée d’herbe, xian cao]
     es: [Gelatina de hierba, xian cao]
     de: [Grasgelee, xian cao]
-    zh-Hans: [仙草, 仙草冻, 烧仙草, 嫩仙草, 仙草冰]
-    zh-Hant: [仙草, 仙草凍, 燒仙草, 嫩仙草, 仙草冰]
+    zh-Hans: [仙草冻, 烧仙草, 嫩仙草, 仙草冰, 仙草, 黑凉粉]
+    zh-Hant: [仙草, 仙草凍, 燒仙草, 嫩仙草, 仙草冰, 涼粉]
   servings: { bowl: 350 }
   # Flagged as a sweetened drink: the dish is mostly syrup or sweet soup.
   fructoseFlag: true

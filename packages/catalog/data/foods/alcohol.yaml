@@ -8,8 +8,8 @@
     fr: [Bière, bière blonde, bière pression, pils]
     es: [Cerveza, caña, cerveza rubia, chela, birra]
     de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager]
-    zh-Hans: [啤酒, 生啤, 扎啤, 青岛啤酒]
-    zh-Hant: [啤酒, 生啤酒, 台啤, 台灣啤酒]
+    zh-Hans: [啤酒, 生啤, 扎啤, 青岛啤酒, 雪花啤酒, 燕京啤酒, 百威, 纯生, 冰啤]
+    zh-Hant: [啤酒, 生啤酒, 台啤, 台灣啤酒, 海尼根, 百威, 金牌啤酒, 臺灣啤酒, 生力啤]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
   alcoholType: beer
   measurements:
@@ -75,8 +75,8 @@
     fr: [Whisky, bourbon]
     es: [Whisky, güisqui, bourbon]
     de: [Whisky, Whiskey, Bourbon]
-    zh-Hans: [威士忌]
-    zh-Hant: [威士忌]
+    zh-Hans: [威士忌, 洋酒]
+    zh-Hant: [威士忌, 洋酒]
   servings: { shot: 42, glass: 63, fluidOunce: 30 }
   alcoholType: spirits
   measurements:
@@ -108,7 +108,7 @@
     fr: [Vin mousseux, champagne, crémant, prosecco]
     es: [Vino espumoso, cava, champán]
     de: [Sekt, Champagner, Prosecco, Schaumwein]
-    zh-Hans: [起泡酒, 香槟]
+    zh-Hans: [起泡酒, 香槟, 气泡酒]
     zh-Hant: [氣泡酒, 香檳]
   servings: { glass: 120, bottle: 750, fluidOunce: 30 }
   alcoholType: wine
@@ -340,8 +340,8 @@
     fr: [Baijiu]
     es: [Baijiu]
     de: [Baijiu]
-    zh-Hans: [白酒, 二锅头, 茅台, 高粱酒, 五粮液]
-    zh-Hant: [高粱酒, 中式白酒, 茅台]
+    zh-Hans: [白酒, 二锅头, 茅台, 高粱酒, 五粮液, 汾酒, 江小白, 老白干, 泸州老窖, 剑南春, 酱香酒, 粮食酒]
+    zh-Hant: [高粱酒, 中式白酒, 茅台, 金門高粱, 二鍋頭, 白酒]
   servings: { glass: 50, shot: 15, fluidOunce: 30 }
   alcoholType: spirits
   measurements:
@@ -391,8 +391,8 @@
     fr: [Vin de riz, vin de Shaoxing]
     es: [Vino de arroz, vino de Shaoxing]
     de: [Reiswein, Shaoxing-Wein]
-    zh-Hans: [黄酒, 绍兴酒, 花雕酒, 料酒, 米酒]
-    zh-Hant: [紹興酒, 黃酒, 花雕酒, 米酒]
+    zh-Hans: [黄酒, 绍兴酒, 花雕酒, 料酒, 米酒, 女儿红, 加饭酒, 糯米酒]
+    zh-Hant: [紹興酒, 黃酒, 花雕酒, 米酒, 料理米酒, 料酒, 小米酒, 紅露酒, 糯米酒]
   servings: { glass: 100, tablespoon: 15, fluidOunce: 30 }
   alcoholType: other
   measurements:
@@ -445,7 +445,7 @@
     fr: [Liqueur, crème de cassis, Cointreau, limoncello]
     es: [Licor, pacharán, crema de whisky, licor de hierbas]
     de: [Likör, Kräuterlikör, Eierlikör, Amaretto, Aperol, Baileys]
-    zh-Hans: [利口酒, 力娇酒]
+    zh-Hans: [利口酒, 力娇酒, 果酒, 百利甜]
     zh-Hant: [利口酒, 香甜酒, 奶酒]
   servings: { shot: 42, glass: 63, fluidOunce: 30 }
   alcoholType: spirits

@@ -9,8 +9,8 @@
     fr: [Pain de mie, pain blanc, pain grillé, toast]
     es: [Pan blanco, pan, pan de molde, pan tostado, pan de caja]
     de: [Weißbrot, Toast, Toastbrot, Sandwichbrot]
-    zh-Hans: [白面包, 面包, 吐司, 切片面包]
-    zh-Hant: [白吐司, 麵包, 吐司, 白麵包, 方包, 多士]
+    zh-Hans: [白面包, 面包, 吐司, 切片面包, 土司, 面包片]
+    zh-Hant: [白吐司, 麵包, 吐司, 白麵包, 方包, 多士, 土司, 厚片, 厚片吐司, 麪包]
   servings: { slice: 28, portion: 56 }
   measurements:
     - [usda-2025, 'Bread, white', 12.2]
@@ -45,7 +45,7 @@
     es: [Pan integral, pan multicereales, pan de semillas]
     de: [Vollkornbrot, Mehrkornbrot, Vollkorntoast, Dinkelbrot, Körnerbrot, Vollkornbrötchen]
     zh-Hans: [全麦面包, 杂粮面包, 全麦吐司]
-    zh-Hant: [全麥麵包, 全麥吐司, 雜糧麵包, 麥包]
+    zh-Hant: [全麥麵包, 全麥吐司, 雜糧麵包, 麥包, 全麥麪包, 全麥土司]
   servings: { slice: 32, portion: 64 }
   waterContent: { foodId: wheat-flour-whole, fromPercent: 10.74, toPercent: 39.01, reference: sr26 20080 18075 }
 
@@ -209,7 +209,7 @@
     fr: [Muffin anglais]
     es: [Panecillo inglés]
     de: [Toastbrötchen, Toasties]
-    zh-Hans: [英式松饼]
+    zh-Hans: [英式松饼, 英式麦芬]
     zh-Hant: [英式瑪芬, 滿福堡麵包]
   servings: { piece: 57 }
   similarFoodId: bread-white
@@ -224,7 +224,7 @@
     fr: [Brioche, pain au lait, pain brioché, pain viennois]
     es: [Brioche, pan de leche, medianoche]
     de: [Hefezopf, Brioche, Milchbrötchen, Zopf, Striezel]
-    zh-Hans: [布里欧修, 牛奶面包, 黄油面包]
+    zh-Hans: [布里欧修, 牛奶面包, 黄油面包, 手撕面包]
     zh-Hant: [布里歐, 牛奶麵包, 奶油麵包]
   servings: { slice: 35, piece: 60 }
   recipe: { origin: project, ingredients: { wheat-flour: 52, egg: 20, butter: 18, milk-whole: 12, sugar: 8, yeast-dry: 0.7 }, yieldGrams: 100 }
@@ -374,8 +374,8 @@
     fr: [Pain vapeur chinois, mantou]
     es: [Pan chino al vapor, mantou]
     de: [Mantou, gedämpftes Brötchen]
-    zh-Hans: [馒头, 馍, 白馒头]
-    zh-Hant: [饅頭, 白饅頭, 銀絲卷]
+    zh-Hans: [馒头, 馍, 白馒头, 馍馍, 杂粮馒头, 玉米馒头, 全麦馒头, 红糖馒头]
+    zh-Hant: [饅頭, 白饅頭, 銀絲卷, 黑糖饅頭, 全麥饅頭, 山東饅頭]
   servings: { piece: 100, small: 50 }
   measurements:
     - [nhc-2024, 馒头, 27]
@@ -454,8 +454,8 @@
     fr: [Crêpe de céréales du Shandong]
     es: [Crepe de cereales de Shandong]
     de: [Shandong-Getreidefladen]
-    zh-Hans: [煎饼, 山东煎饼, 玉米煎饼, 大米煎饼]
-    zh-Hant: [山東煎餅, 雜糧煎餅]
+    zh-Hans: [山东煎饼, 玉米煎饼, 大米煎饼, 煎饼]
+    zh-Hant: [山東煎餅]
   servings: { piece: 70 }
   measurements:
     - [nhc-2024, 煎饼(大米味), 36]

@@ -8,8 +8,8 @@
     fr: [Sel, gros sel, fleur de sel, sel de mer]
     es: [Sal, sal marina, sal gruesa]
     de: [Salz, Meersalz, Speisesalz, Jodsalz]
-    zh-Hans: [盐, 食盐, 食用盐, 海盐]
-    zh-Hant: [鹽, 食鹽, 海鹽, 鹽巴]
+    zh-Hans: [盐, 食盐, 食用盐, 海盐, 椒盐, 低钠盐]
+    zh-Hant: [鹽, 食鹽, 海鹽, 鹽巴, 胡椒鹽, 低鈉鹽]
   servings: { pinch: 0.4, teaspoon: 6 }
   assumedZero: true
 
@@ -24,7 +24,7 @@
     es: [Azúcar, azúcar blanco, azúcar glas, azúcar de caña]
     de: [Zucker, Puderzucker, Vanillezucker, Kristallzucker, Kandis, Gelierzucker]
     zh-Hans: [白糖, 糖, 白砂糖, 冰糖, 糖粉, 绵白糖]
-    zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖]
+    zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖, 二砂, 細砂糖, 白砂糖]
   servings: { teaspoon: 4, tablespoon: 13, cup: 200 }
   fructoseFlag: true
   assumedZero: true
@@ -39,8 +39,8 @@
     fr: [Huile végétale, huile, huile de tournesol, huile de colza, huile d'arachide, huile de palme]
     es: [Aceite vegetal, aceite, aceite de girasol, aceite de maíz, aceite de canola, aceite de palma]
     de: [Pflanzenöl, Öl, Rapsöl, Sonnenblumenöl, Speiseöl, Erdnussöl, Palmöl]
-    zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油]
-    zh-Hant: [植物油, 油, 沙拉油, 葵花油, 芥花油, 花生油, 大豆油, 棕櫚油]
+    zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油, 调和油, 色拉油, 菜油, 豆油, 茶油, 山茶油, 亚麻籽油, 稻米油, 花椒油, 辣椒油]
+    zh-Hant: [植物油, 油, 沙拉油, 葵花油, 芥花油, 花生油, 大豆油, 棕櫚油, 食用油, 苦茶油, 葡萄籽油, 玄米油, 亞麻仁油, 粟米油, 辣油, 辣椒油]
   servings: { tablespoon: 14, teaspoon: 5 }
   assumedZero: true
 
@@ -70,8 +70,8 @@
     fr: [Sauce soja, tamari]
     es: [Salsa de soja, salsa de soya, sillao]
     de: [Sojasoße, Sojasauce]
-    zh-Hans: [酱油, 生抽, 老抽, 海鲜酱油, 蒸鱼豉油]
-    zh-Hant: [醬油, 豉油, 生抽, 老抽, 醬油膏]
+    zh-Hans: [酱油, 生抽, 老抽, 海鲜酱油, 蒸鱼豉油, 味极鲜]
+    zh-Hant: [醬油, 豉油, 生抽, 老抽, 醬油膏, 蔭油, 薄鹽醬油]
   servings: { tablespoon: 16, teaspoon: 5 }
   measurements:
     - [usda-2025, Soy sauce made from soy and wheat (shoyu), 50.25]
@@ -108,7 +108,7 @@
     es: [Kétchup, cátsup]
     de: [Ketchup, Tomatenketchup]
     zh-Hans: [番茄酱, 番茄沙司]
-    zh-Hant: [番茄醬, 茄汁]
+    zh-Hant: [番茄醬, 茄汁, 蕃茄醬]
   servings: { tablespoon: 17, packet: 9 }
   measurements:
     - [usda-2025, Ketchup, 10.6]
@@ -500,7 +500,7 @@
     fr: [Sauce d'huître]
     es: [Salsa de ostras, salsa de ostión]
     de: [Austernsoße, Austernsauce]
-    zh-Hans: [蚝油]
+    zh-Hans: [蚝油, 耗油]
     zh-Hant: [蠔油]
   servings: { tablespoon: 18, teaspoon: 6 }
   measurements:
@@ -533,7 +533,7 @@
     fr: [Sauce piquante, harissa, Tabasco, sriracha]
     es: [Salsa picante, Tabasco, sriracha]
     de: [Chilisoße, Sambal Oelek, Tabasco, Sriracha, Harissa]
-    zh-Hans: [辣椒酱, 辣酱, 剁椒]
+    zh-Hans: [辣椒酱, 辣酱, 剁椒, 蒜蓉辣酱, 剁辣椒]
     zh-Hant: [辣椒醬, 辣醬, 是拉差]
   servings: { teaspoon: 5, tablespoon: 15 }
   recipe: { origin: project, ingredients: { chili-powder: 15, vinegar: 40, water: 37, garlic: 4, salt: 4 } }
@@ -627,8 +627,8 @@
     fr: [Pâte de soja fermentée, doenjang]
     es: [Pasta de soja fermentada, doenjang]
     de: [Sojabohnenpaste, Doenjang]
-    zh-Hans: [黄豆酱, 大酱, 豆豉酱]
-    zh-Hant: [黃豆醬, 韓式大醬, 豆豉醬]
+    zh-Hans: [黄豆酱, 大酱, 豆豉酱, 豆豉]
+    zh-Hant: [黃豆醬, 韓式大醬, 豆豉醬, 豆豉]
   servings: { tablespoon: 17, teaspoon: 6 }
   similarFoodId: doubanjiang
 
@@ -707,7 +707,7 @@
     es: [Pasta de curry]
     de: [Currypaste]
     zh-Hans: [咖喱酱]
-    zh-Hant: [咖哩醬]
+    zh-Hant: [咖哩醬, 咖喱醬]
   servings: { tablespoon: 16 }
   recipe: { origin: project, ingredients: { onion: 35, garlic: 15, chili-powder: 15, curry-powder: 10, vegetable-oil: 10, fish-sauce: 8, salt: 7 } }
 
@@ -722,7 +722,7 @@
     es: [Pastilla de curry japonés]
     de: [Curry-Roux]
     zh-Hans: [咖喱块]
-    zh-Hant: [咖哩塊]
+    zh-Hant: [咖哩塊, 咖喱磚]
   servings: { piece: 20 }
   measurements:
     - [usda-2025, Curry roux, 16]
@@ -802,7 +802,7 @@
     es: [Curry en polvo, garam masala]
     de: [Currypulver, Garam Masala]
     zh-Hans: [咖喱粉]
-    zh-Hant: [咖哩粉]
+    zh-Hant: [咖哩粉, 咖喱粉]
   servings: { teaspoon: 2, tablespoon: 6 }
   similarFoodId: chili-powder
 
@@ -861,8 +861,8 @@
     fr: [Épices, noix de muscade, clou de girofle, cardamome, badiane, safran, vanille]
     es: [Especias, nuez moscada, clavo, cardamomo, anís estrellado, azafrán, vainilla]
     de: [Gewürze, Muskatnuss, Nelken, Kardamom, Sternanis, Kümmel, Safran, Vanille]
-    zh-Hans: [香辛料, 花椒, 八角, 五香粉, 十三香, 丁香, 肉豆蔻]
-    zh-Hant: [香料, 花椒, 八角, 五香粉, 丁香, 肉豆蔻]
+    zh-Hans: [香辛料, 花椒, 八角, 五香粉, 十三香, 丁香, 肉豆蔻, 香料, 大料, 香叶, 麻椒, 藤椒, 草果, 小茴香, 花椒粉]
+    zh-Hant: [香料, 花椒, 八角, 五香粉, 丁香, 肉豆蔻, 月桂葉, 滷包, 花椒粉, 香草精]
   servings: { pinch: 0.3, teaspoon: 2 }
   similarFoodId: chili-powder
 
@@ -877,7 +877,7 @@
     es: [Aceite de sésamo, aceite de ajonjolí]
     de: [Sesamöl]
     zh-Hans: [香油, 芝麻油, 麻油]
-    zh-Hant: [麻油, 香油, 芝麻油]
+    zh-Hant: [麻油, 香油, 芝麻油, 黑麻油, 胡麻油]
   servings: { teaspoon: 5, tablespoon: 14 }
   similarFoodId: margarine
 
@@ -984,7 +984,7 @@
     fr: [Bouillon cube, bouillon en poudre]
     es: [Pastilla de caldo, consomé en polvo, cubito de caldo]
     de: [Brühwürfel, Brühpulver, gekörnte Brühe, Suppenwürfel]
-    zh-Hans: [高汤块, 清汤粉]
+    zh-Hans: [高汤块, 清汤粉, 浓汤宝]
     zh-Hant: [高湯塊, 湯粒]
   servings: { teaspoon: 3, piece: 10 }
   measurements:

@@ -8,8 +8,8 @@
     fr: [Œuf (cuit), œuf dur, œuf à la coque, œuf mollet, œuf poché]
     es: [Huevo (cocido), huevo duro, huevo pasado por agua, huevo escalfado]
     de: [Ei (gekocht), Eier, Frühstücksei, Hühnerei, pochiertes Ei]
-    zh-Hans: [鸡蛋（熟）, 蛋, 水煮蛋, 煮鸡蛋, 白煮蛋, 溏心蛋]
-    zh-Hant: [雞蛋（熟）, 蛋, 水煮蛋, 溏心蛋, 溫泉蛋, 烚蛋]
+    zh-Hans: [鸡蛋（熟）, 蛋, 水煮蛋, 煮鸡蛋, 白煮蛋, 溏心蛋, 土鸡蛋, 柴鸡蛋, 温泉蛋]
+    zh-Hant: [雞蛋（熟）, 蛋, 水煮蛋, 溏心蛋, 溫泉蛋, 烚蛋, 白煮蛋, 土雞蛋, 鷄蛋]
   servings: { piece: 50, portion: 100 }
   measurements:
     - [nhc-2024, 鸡蛋(熟), 1]
@@ -24,8 +24,8 @@
     fr: [Lait entier, lait de vache, lait cru]
     es: [Leche entera, leche, leche de vaca]
     de: [Vollmilch, Milch, Kuhmilch, H-Milch, Frischmilch]
-    zh-Hans: [全脂牛奶, 牛奶, 纯牛奶, 鲜奶, 奶]
-    zh-Hant: [全脂牛奶, 牛奶, 鮮奶, 鮮乳, 保久乳, 奶]
+    zh-Hans: [全脂牛奶, 牛奶, 纯牛奶, 鲜奶, 奶, 鲜牛奶, 牛乳]
+    zh-Hant: [全脂牛奶, 牛奶, 鮮奶, 鮮乳, 保久乳, 奶, 牛乳]
   servings: { glass: 244, cup: 244, fluidOunce: 30 }
   measurements:
     - [usda-2025, Milk, 0.0]
@@ -73,8 +73,8 @@
     fr: [Yaourt (nature), yogourt, yaourt au lait entier]
     es: [Yogur (natural), yogurt]
     de: [Joghurt (natur), Naturjoghurt, Jogurt]
-    zh-Hans: [酸奶（原味）, 无糖酸奶]
-    zh-Hant: [優格（原味）, 無糖優格, 酸奶]
+    zh-Hans: [酸奶（原味）, 无糖酸奶, 酸牛奶]
+    zh-Hant: [優格（原味）, 無糖優格, 酸奶, 原味乳酪]
   servings: { container: 170, small: 113, cup: 245 }
   measurements:
     - [usda-2025, 'Yogurt, plain', 7.0]
@@ -122,8 +122,8 @@
     fr: [Yaourt aux fruits, yaourt aromatisé, yaourt sucré, yaourt à la vanille]
     es: [Yogur de frutas, yogur de sabores, yogur de fresa]
     de: [Fruchtjoghurt, Erdbeerjoghurt, Vanillejoghurt]
-    zh-Hans: [果味酸奶, 风味酸奶, 果粒酸奶]
-    zh-Hant: [水果優格, 調味優格]
+    zh-Hans: [果味酸奶, 风味酸奶, 果粒酸奶, 老酸奶, 安慕希]
+    zh-Hant: [水果優格, 調味優格, 果味乳酪]
   servings: { container: 170, small: 113, cup: 245 }
   similarFoodId: yogurt-plain
 
@@ -659,8 +659,8 @@
     fr: [Boisson lactée fermentée (sucrée), Yakult]
     es: [Bebida láctea fermentada (azucarada), Yakult]
     de: [Fermentiertes Milchgetränk (gesüßt), Yakult]
-    zh-Hans: [乳酸菌饮料, 营养快线, 养乐多, 含乳饮料]
-    zh-Hant: [乳酸菌飲料, 養樂多, 益力多, 多多]
+    zh-Hans: [乳酸菌饮料, 营养快线, 养乐多, 含乳饮料, AD钙奶, 优酸乳]
+    zh-Hant: [乳酸菌飲料, 養樂多, 益力多, 多多, 可爾必思]
   servings: { small: 100, bottle: 450, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -800,8 +800,8 @@
     fr: [Blanc d'œuf]
     es: [Clara de huevo, clara]
     de: [Eiweiß, Eiklar]
-    zh-Hans: [蛋白, 蛋清]
-    zh-Hant: [蛋白]
+    zh-Hans: [蛋白, 蛋清, 鸡蛋清, 鸡蛋白]
+    zh-Hant: [蛋白, 蛋清]
   servings: { piece: 33, cup: 135 }
   measurements:
     - [usda-2025, 'Egg, white, boiled', 0.73]
@@ -816,7 +816,7 @@
     fr: [Jaune d'œuf]
     es: [Yema de huevo, yema]
     de: [Eigelb, Dotter]
-    zh-Hans: [蛋黄]
+    zh-Hans: [蛋黄, 鸡蛋黄]
     zh-Hant: [蛋黃]
   servings: { piece: 17 }
   measurements:
@@ -849,7 +849,7 @@
     es: [Huevo de pato salado]
     de: [Gesalzenes Entenei]
     zh-Hans: [咸鸭蛋, 咸蛋, 咸蛋黄]
-    zh-Hant: [鹹鴨蛋, 鹹蛋, 鹹蛋黃]
+    zh-Hant: [鹹鴨蛋, 鹹蛋, 鹹蛋黃, 咸蛋]
   servings: { piece: 60, half: 30 }
   measurements:
     - [cfct-2019, 咸鸭蛋（熟）, 0]

@@ -8,8 +8,8 @@
     fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source]
     es: [Agua, agua del grifo, agua mineral, agua sin gas]
     de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser]
-    zh-Hans: [水, 白开水, 矿泉水, 纯净水, 饮用水]
-    zh-Hant: [水, 白開水, 礦泉水, 開水, 蒸餾水]
+    zh-Hans: [水, 白开水, 矿泉水, 纯净水, 饮用水, 温水, 热水, 开水, 温开水, 凉白开, 清水, 冰水]
+    zh-Hant: [水, 白開水, 礦泉水, 開水, 蒸餾水, 溫開水, 溫水, 熱水, 冰水, 白水, 清水, 滾水]
   servings: { glass: 240, bottle: 500, fluidOunce: 30 }
   assumedZero: true
 
@@ -23,8 +23,8 @@
     fr: [Café (noir), café filtre, café soluble, café allongé, déca, café décaféiné, café moulu]
     es: [Café (solo), café negro, café americano, café soluble, descafeinado, café molido]
     de: [Kaffee (schwarz), Filterkaffee, Instantkaffee, Verlängerter, entkoffeinierter Kaffee, Kaffeebohnen]
-    zh-Hans: [咖啡, 黑咖啡, 美式咖啡, 冷萃咖啡]
-    zh-Hant: [咖啡, 黑咖啡, 美式咖啡, 齋啡]
+    zh-Hans: [咖啡, 黑咖啡, 美式咖啡, 冷萃咖啡, 速溶咖啡, 冰美式, 手冲咖啡]
+    zh-Hant: [咖啡, 黑咖啡, 美式咖啡, 齋啡, 即溶咖啡, 冰美式, 手沖咖啡]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
   protectiveKind: coffee
   similarFoodId: green-tea
@@ -54,8 +54,8 @@
     fr: [Thé vert, thé au jasmin, thé blanc]
     es: [Té verde, té de jazmín, té blanco]
     de: [Grüner Tee, Grüntee, Jasmintee, weißer Tee]
-    zh-Hans: [绿茶, 茉莉花茶, 龙井, 白茶]
-    zh-Hant: [綠茶（無糖）, 茉莉綠茶, 香片, 龍井]
+    zh-Hans: [绿茶, 茉莉花茶, 龙井, 白茶, 碧螺春, 毛尖]
+    zh-Hant: [綠茶（無糖）, 茉莉綠茶, 香片, 龍井, 碧螺春]
   servings: { cup: 240, mug: 360, bottle: 500, fluidOunce: 30 }
   measurements:
     - [usda-2025, Green tea beverage, 1.67]
@@ -105,8 +105,8 @@
     fr: [Cola, Coca, Coca-Cola, Pepsi, soda]
     es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco]
     de: [Cola, Coca-Cola, Pepsi, Spezi, Softdrink]
-    zh-Hans: [可乐, 可口可乐, 百事可乐, 碳酸饮料]
-    zh-Hant: [可樂, 可口可樂, 百事可樂, 碳酸飲料]
+    zh-Hans: [可乐, 可口可乐, 百事可乐, 碳酸饮料, 含糖饮料, 甜饮料]
+    zh-Hant: [可樂, 可口可樂, 百事可樂, 碳酸飲料, 含糖飲料, 檸樂]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -123,8 +123,8 @@
     fr: [Soda sans sucres, Coca zéro, Coca light, cola light, soda light]
     es: [Refresco sin azúcar, refresco light, Coca-Cola Zero, Coca-Cola light]
     de: [Cola light, Cola Zero, zuckerfreie Limonade]
-    zh-Hans: [无糖汽水, 无糖可乐, 零度可乐]
-    zh-Hant: [無糖汽水, 零卡可樂, 健怡可樂]
+    zh-Hans: [无糖汽水, 无糖可乐, 零度可乐, 元气森林]
+    zh-Hant: [無糖汽水, 零卡可樂, 健怡可樂, 無糖可樂]
   servings: { can: 360, glass: 240, bottle: 500, fluidOunce: 30 }
   similarFoodId: cola
 
@@ -169,8 +169,8 @@
     fr: [Café au lait, café crème, latte]
     es: [Café con leche, latte, cortado]
     de: [Milchkaffee, Latte macchiato, Kaffee mit Milch]
-    zh-Hans: [拿铁, 牛奶咖啡]
-    zh-Hant: [拿鐵, 鮮奶咖啡, 咖啡牛奶]
+    zh-Hans: [拿铁, 牛奶咖啡, 咖啡拿铁]
+    zh-Hant: [拿鐵, 鮮奶咖啡, 咖啡牛奶, 拿鐵咖啡]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
   recipe: { origin: project, ingredients: { espresso: 40, milk-whole: 200 } }
 
@@ -215,8 +215,8 @@
     fr: [Tisane, infusion, camomille, verveine, rooibos]
     es: [Infusión, manzanilla, tila, poleo, té de hierbas, rooibos]
     de: [Kräutertee, Früchtetee, Kamillentee, Pfefferminztee, Fencheltee, Rooibostee, Ingwertee]
-    zh-Hans: [花草茶, 菊花茶, 薄荷茶]
-    zh-Hant: [花草茶, 菊花茶, 洋甘菊茶, 國寶茶]
+    zh-Hans: [花草茶, 菊花茶, 薄荷茶, 大麦茶, 苦荞茶, 玉米须茶, 玫瑰花茶, 决明子茶, 金银花茶, 枸杞茶]
+    zh-Hant: [花草茶, 菊花茶, 洋甘菊茶, 國寶茶, 麥茶, 玉米鬚茶, 決明子茶, 蕎麥茶, 花茶]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
   similarFoodId: green-tea
 
@@ -230,8 +230,8 @@
     fr: [Thé oolong]
     es: [Té oolong, té azul]
     de: [Oolong-Tee]
-    zh-Hans: [乌龙茶, 铁观音, 大红袍]
-    zh-Hant: [烏龍茶（無糖）, 鐵觀音, 高山茶, 四季春]
+    zh-Hans: [乌龙茶, 铁观音, 大红袍, 岩茶, 单丛]
+    zh-Hant: [烏龍茶（無糖）, 鐵觀音, 高山茶, 四季春, 青茶, 包種茶, 金萱, 東方美人, 凍頂烏龍]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
   similarFoodId: green-tea
 
@@ -291,7 +291,7 @@
     es: [Té con leche azucarado, té chai]
     de: [Milchtee (gesüßt), Chai Latte]
     zh-Hans: [奶茶, 港式奶茶]
-    zh-Hant: [奶茶, 鮮奶茶, 奶綠, 絲襪奶茶]
+    zh-Hant: [奶茶, 鮮奶茶, 奶綠, 絲襪奶茶, 紅茶拿鐵, 鴛鴦, 鴛鴦奶茶]
   servings: { cup: 360, large: 700, fluidOunce: 30 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { black-tea: 240, milk-whole: 95, sugar: 25 } }
@@ -306,8 +306,8 @@
     fr: [Bubble tea, thé aux perles]
     es: [Té de burbujas, bubble tea, boba]
     de: [Bubble Tea]
-    zh-Hans: [珍珠奶茶, 波霸奶茶]
-    zh-Hant: [珍珠奶茶, 珍奶, 波霸奶茶]
+    zh-Hans: [珍珠奶茶, 波霸奶茶, 黑糖珍珠奶茶]
+    zh-Hant: [珍珠奶茶, 珍奶, 波霸奶茶, 手搖飲, 手搖杯, 珍珠鮮奶, 黑糖珍珠鮮奶]
   servings: { medium: 500, large: 700, fluidOunce: 30 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { black-tea: 320, milk-whole: 110, tapioca-dry: 30, sugar: 40 } }
@@ -322,8 +322,8 @@
     fr: [Thé glacé (sucré), ice tea]
     es: [Té helado (azucarado), té frío, Nestea]
     de: [Eistee]
-    zh-Hans: [冰红茶, 柠檬茶, 冰茶]
-    zh-Hant: [冰紅茶（含糖）, 檸檬紅茶, 凍檸茶]
+    zh-Hans: [冰红茶, 柠檬茶, 冰茶, 水果茶, 果茶, 茶饮料]
+    zh-Hant: [冰紅茶（含糖）, 檸檬紅茶, 凍檸茶, 水果茶, 檸檬茶, 古早味紅茶, 含糖紅茶, 含糖綠茶]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -339,8 +339,8 @@
     fr: [Chocolat chaud]
     es: [Chocolate caliente, chocolate a la taza, Cola Cao]
     de: [Heiße Schokolade, Kakao, Trinkschokolade]
-    zh-Hans: [热巧克力, 热可可]
-    zh-Hant: [熱可可, 熱巧克力, 熱朱古力]
+    zh-Hans: [热巧克力, 热可可, 巧克力牛奶, 阿华田, 高乐高]
+    zh-Hant: [熱可可, 熱巧克力, 熱朱古力, 巧克力牛奶, 阿華田, 美祿]
   servings: { cup: 250, mug: 360, fluidOunce: 30 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { milk-whole: 228, cocoa-powder: 7, sugar: 15 } }
@@ -356,7 +356,7 @@
     es: [Refresco de lima-limón, gaseosa, Sprite]
     de: [Zitronenlimonade, Limonade, Limo, Sprite, Kracherl]
     zh-Hans: [柠檬味汽水, 雪碧, 七喜, 汽水]
-    zh-Hant: [檸檬汽水, 雪碧, 七喜, 汽水]
+    zh-Hant: [檸檬汽水, 雪碧, 七喜, 汽水, 蘋果西打]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -372,8 +372,8 @@
     fr: [Soda à l’orange, Orangina, Fanta]
     es: [Refresco de naranja, Fanta]
     de: [Orangenlimonade, Fanta, Brause]
-    zh-Hans: [橙味汽水, 芬达]
-    zh-Hant: [橘子汽水, 芬達]
+    zh-Hans: [橙味汽水, 芬达, 北冰洋, 美年达, 橘子汽水]
+    zh-Hant: [橘子汽水, 芬達, 橙汁汽水]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
   fructoseFlag: true
   similarFoodId: lemon-lime-soda
@@ -436,8 +436,8 @@
     fr: [Citronnade]
     es: [Limonada, agua de limón]
     de: [Hausgemachte Limonade, Zitronade]
-    zh-Hans: [甜柠檬水, 柠檬饮料]
-    zh-Hant: [含糖檸檬水, 檸檬飲料]
+    zh-Hans: [甜柠檬水, 柠檬饮料, 蜂蜜柠檬水]
+    zh-Hant: [含糖檸檬水, 檸檬飲料, 蜂蜜檸檬, 檸蜜]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { water: 194, fruit-juice: 28, sugar: 26 } }
@@ -468,8 +468,8 @@
     fr: [Jus de fruits, jus, jus multifruits]
     es: [Zumo de frutas, zumo, jugo, jugo de frutas]
     de: [Fruchtsaft, Saft, Multivitaminsaft]
-    zh-Hans: [果汁, 混合果汁]
-    zh-Hant: [果汁, 綜合果汁]
+    zh-Hans: [果汁, 混合果汁, 鲜榨果汁, 西瓜汁, 桃汁, 梨汁]
+    zh-Hant: [果汁, 綜合果汁, 現榨果汁, 西瓜汁]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -485,8 +485,8 @@
     fr: [Boisson aux fruits, nectar, Oasis]
     es: [Bebida de frutas, néctar]
     de: [Fruchtsaftgetränk, Fruchtnektar, Capri-Sun]
-    zh-Hans: [果汁饮料, 果粒橙]
-    zh-Hant: [果汁飲料]
+    zh-Hans: [果汁饮料, 果粒橙, 酸梅汤]
+    zh-Hant: [果汁飲料, 酸梅湯, 楊桃汁, 芭樂汁]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
   fructoseFlag: true
   similarFoodId: fruit-juice
@@ -677,7 +677,7 @@
     fr: [Boisson énergisante, Red Bull]
     es: [Bebida energética, Red Bull]
     de: [Energydrink, Energy Drink, Red Bull]
-    zh-Hans: [能量饮料, 红牛, 功能饮料]
+    zh-Hans: [能量饮料, 红牛, 功能饮料, 东鹏特饮, 乐虎]
     zh-Hant: [能量飲料, 紅牛, 蠻牛]
   servings: { can: 260, large: 496, fluidOunce: 30 }
   fructoseFlag: true
@@ -853,8 +853,8 @@
     fr: [Tisane chinoise sucrée]
     es: [Té de hierbas chino azucarado]
     de: [Chinesischer Kräutertee (gesüßt)]
-    zh-Hans: [凉茶, 王老吉, 加多宝]
-    zh-Hant: [涼茶（含糖）, 青草茶, 王老吉]
+    zh-Hans: [凉茶（含糖）, 王老吉, 加多宝, 冬瓜茶]
+    zh-Hant: [涼茶（含糖）, 青草茶, 王老吉, 冬瓜茶, 仙草茶, 洛神花茶, 竹蔗水]
   servings: { can: 310, bottle: 520, fluidOunce: 30 }
   fructoseFlag: true
   measurements:

@@ -245,7 +245,7 @@
     es: [Bacalao salado (seco), bacalao en salazón]
     de: [Klippfisch, Stockfisch]
     zh-Hans: [咸鳕鱼干, 咸鱼]
-    zh-Hant: [鹹鱈魚乾, 馬介休, 鹹魚]
+    zh-Hant: [鹹鱈魚乾, 馬介休, 鹹魚, 咸魚]
   servings: { portion: 50, piece: 80 }
   waterContent: { foodId: cod-raw, fromPercent: 81.22, toPercent: 16.14, reference: sr26 15015 15018 }
 
@@ -259,8 +259,8 @@
     fr: [Maquereau (cuit), maquereau grillé]
     es: [Caballa (cocinada), verdel]
     de: [Makrele (gegart), Steckerlfisch]
-    zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼]
-    zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚]
+    zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼, 海鱼]
+    zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚, 海魚]
   servings: { fillet: 88, portion: 120 }
   waterContent: { foodId: mackerel-raw, fromPercent: 63.55, toPercent: 53.27, reference: sr26 15046 15047 }
 
@@ -293,8 +293,8 @@
     fr: [Maquereau (en conserve), maquereau au vin blanc]
     es: [Caballa (en lata)]
     de: [Makrele (Dose)]
-    zh-Hans: [鲭鱼（罐头）, 茄汁鲭鱼]
-    zh-Hant: [鯖魚（罐頭）, 茄汁鯖魚]
+    zh-Hans: [青花鱼（罐头）, 茄汁鲭鱼, 鲭鱼罐头]
+    zh-Hant: [鯖魚（罐頭）, 茄汁鯖魚, 鯖魚罐頭]
   servings: { portion: 85, can: 125 }
   measurements:
     - [usda-2025, 'Mackerel, canned', 246]
@@ -311,7 +311,7 @@
     fr: [Maquereau fumé]
     es: [Caballa ahumada]
     de: [Räuchermakrele, geräucherte Makrele]
-    zh-Hans: [烟熏鲭鱼]
+    zh-Hans: [烟熏青花鱼, 烟熏鲭鱼]
     zh-Hant: [煙燻鯖魚]
   servings: { fillet: 88 }
   waterContent: { foodId: mackerel-raw, fromPercent: 63.55, toPercent: 53.27, reference: sr26 15046 15047 }
@@ -326,8 +326,8 @@
     fr: [Tilapia (cuit)]
     es: [Tilapia (cocinada), mojarra]
     de: [Tilapia (gegart)]
-    zh-Hans: [罗非鱼（熟）]
-    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉]
+    zh-Hans: [罗非鱼（熟）, 非洲鲫]
+    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉, 臺灣鯛, 煎魚, 魚片]
   servings: { fillet: 87, portion: 120 }
   waterContent: { foodId: tilapia-raw, fromPercent: 78.08, toPercent: 71.59, reference: sr26 15261 15262 }
 
@@ -516,8 +516,8 @@
     fr: [Daurade (crue), dorade]
     es: [Dorada (cruda), besugo]
     de: [Dorade (roh), Goldbrasse, Meerbrasse]
-    zh-Hans: [鲷鱼（生）, 真鲷, 加吉鱼]
-    zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚]
+    zh-Hans: [鲷鱼（生）, 真鲷, 加吉鱼, 黑鲷]
+    zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚, 黑鯛, 赤鯮, 黃腳鱲]
   servings: { fillet: 150 }
   measurements:
     - [usda-2025, 'Red seabream, raw', 129.1]
@@ -532,7 +532,7 @@
     fr: [Poisson-chat (cuit)]
     es: [Bagre (cocinado)]
     de: [Wels (gegart)]
-    zh-Hans: [鲶鱼（熟）]
+    zh-Hans: [鲶鱼（熟）, 鲇鱼, 黄辣丁, 黄骨鱼, 黄颡鱼, 昂刺鱼, 江团, 鮰鱼, 清江鱼]
     zh-Hant: [鯰魚（熟）]
   servings: { fillet: 143 }
   waterContent: { foodId: catfish-raw, fromPercent: 79.06, toPercent: 74.65, reference: sr26 15234 15235 }
@@ -633,7 +633,7 @@
     fr: [Flétan (cru)]
     es: [Fletán (crudo), halibut]
     de: [Heilbutt (roh)]
-    zh-Hans: [鸦片鱼（生）, 牙鲆, 大比目鱼]
+    zh-Hans: [大比目鱼（生）, 牙鲆, 鸦片鱼]
     zh-Hant: [大比目魚（生）, 扁鱈, 左口魚]
   servings: { fillet: 170 }
   similarFoodId: flounder-raw
@@ -740,8 +740,8 @@
     fr: [Mérou (cru)]
     es: [Mero (crudo)]
     de: [Zackenbarsch (roh)]
-    zh-Hans: [石斑鱼（生）]
-    zh-Hant: [石斑魚（生）, 龍膽石斑]
+    zh-Hans: [石斑鱼（生）, 东星斑, 龙趸]
+    zh-Hant: [石斑魚（生）, 龍膽石斑, 石斑, 東星斑, 龍躉]
   servings: { fillet: 170 }
   similarFoodId: sea-bass-raw
 
@@ -907,7 +907,7 @@
     fr: [Perche (cuite)]
     es: [Perca (cocinada)]
     de: [Barsch (gegart), Egli, Flussbarsch]
-    zh-Hans: [河鲈鱼（熟）, 鲈鱼]
+    zh-Hans: [淡水鲈鱼（熟）, 鲈鱼, 河鲈, 加州鲈]
     zh-Hant: [淡水鱸魚（熟）, 加州鱸]
   servings: { portion: 120, fillet: 46 }
   measurements:
@@ -923,7 +923,7 @@
     fr: [Perche (crue)]
     es: [Perca (cruda)]
     de: [Barsch (roh)]
-    zh-Hans: [河鲈鱼（生）]
+    zh-Hans: [淡水鲈鱼（生）, 河鲈]
     zh-Hant: [淡水鱸魚（生）]
   servings: { portion: 150, fillet: 60 }
   measurements:
@@ -972,8 +972,8 @@
     fr: [Carpe amour (cuite)]
     es: [Carpa herbívora (cocinada)]
     de: [Graskarpfen (gegart)]
-    zh-Hans: [草鱼（熟）, 鱼, 鱼肉, 鲩鱼]
-    zh-Hant: [草魚（熟）, 鯇魚]
+    zh-Hans: [草鱼（熟）, 鱼, 鱼肉, 鲩鱼, 淡水鱼, 河鱼, 青鱼, 鱼片, 鱼块]
+    zh-Hant: [草魚（熟）, 鯇魚, 淡水魚]
   servings: { portion: 120, piece: 40 }
   measurements:
     - [nhc-2024, 草鱼(熟), 162]
@@ -1036,8 +1036,8 @@
     fr: [Carpe argentée (crue)]
     es: [Carpa plateada (cruda)]
     de: [Silberkarpfen (roh)]
-    zh-Hans: [鲢鱼（生）, 白鲢, 花鲢, 胖头鱼]
-    zh-Hant: [鰱魚（生）, 大頭鰱]
+    zh-Hans: [鲢鱼（生）, 白鲢, 花鲢, 胖头鱼, 鳙鱼]
+    zh-Hant: [鰱魚（生）, 大頭鰱, 大頭魚]
   servings: { portion: 150, piece: 50 }
   measurements:
     - [nhc-2024, 鲢鱼, 141]
@@ -1086,8 +1086,8 @@
     fr: [Pompaneau (cru)]
     es: [Pámpano (crudo)]
     de: [Pompano (roh)]
-    zh-Hans: [金鲳鱼（生）, 鲳鱼, 平鱼]
-    zh-Hant: [金鯧（生）, 鯧魚]
+    zh-Hans: [金鲳鱼（生）, 鲳鱼, 平鱼, 白鲳, 银鲳]
+    zh-Hant: [金鯧（生）, 鯧魚, 白鯧, 金鯧魚]
   servings: { portion: 150 }
   measurements:
     - [nhc-2024, 金昌鱼, 130]
@@ -1119,7 +1119,7 @@
     es: [Sierra (cruda), carite]
     de: [Königsmakrele (roh)]
     zh-Hans: [鲅鱼（生）, 马鲛鱼]
-    zh-Hant: [土魠魚（生）, 馬鮫魚, 鰆魚]
+    zh-Hant: [土魠魚（生）, 馬鮫魚, 鰆魚, 鮫魚]
   servings: { portion: 150 }
   measurements:
     - [usda-2025, 'Mackerel, Spanish, raw', 161.95]
@@ -1492,7 +1492,7 @@
     fr: [Cohana (cru)]
     es: [Baga (cruda)]
     de: [Scheinschnapper (roh)]
-    zh-Hans: [红线鱼（生）, 金线鱼]
+    zh-Hans: [金线鱼（生）, 红线鱼, 红衫鱼]
     zh-Hant: [金線魚（生）, 紅衫魚]
   servings: { portion: 150 }
   measurements:
@@ -1748,7 +1748,7 @@
     fr: [Salangidé (séché)]
     es: [Pez fideo (seco)]
     de: [Nudelfisch (getrocknet)]
-    zh-Hans: [面条鱼（干）, 银鱼干]
+    zh-Hans: [银鱼（干）, 银鱼干, 面条鱼干]
     zh-Hant: [銀魚（乾）, 麵條魚乾]
   servings: { portion: 15 }
   measurements:
@@ -1765,7 +1765,7 @@
     es: [Bolas de pescado]
     de: [Fischbällchen]
     zh-Hans: [鱼丸, 鱼蛋]
-    zh-Hant: [魚丸, 魚蛋]
+    zh-Hant: [魚丸, 魚蛋, 咖喱魚蛋, 鯪魚球, 虱目魚丸]
   servings: { portion: 90, piece: 15, skewer: 60 }
   measurements:
     - [usda-2025, 'Fish ball, processed', 67.7]
@@ -1860,7 +1860,7 @@
     es: [Satsuma-age]
     de: [Satsuma-age]
     zh-Hans: [炸鱼饼, 甜不辣, 鱼豆腐]
-    zh-Hant: [炸魚漿片, 甜不辣, 黑輪, 魚豆腐]
+    zh-Hant: [甜不辣, 黑輪, 魚豆腐, 炸魚漿片]
   servings: { portion: 100, piece: 35 }
   measurements:
     - [usda-2025, 'Fish product (Satsuma age), processed', 21.5]
@@ -2004,7 +2004,7 @@
     fr: [Alevins (séchés), shirasu]
     es: [Alevines (secos), shirasu]
     de: [Jungfische (getrocknet), Shirasu]
-    zh-Hans: [吻仔鱼（干）, 白饭鱼干]
+    zh-Hans: [小白鱼干, 白饭鱼干, 吻仔鱼]
     zh-Hant: [吻仔魚（乾）, 魩仔魚]
   servings: { portion: 15, tablespoon: 5 }
   measurements:

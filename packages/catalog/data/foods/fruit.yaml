@@ -74,8 +74,8 @@
     fr: [Raisin, raisin blanc, raisin noir, chasselas]
     es: [Uvas]
     de: [Weintrauben, Trauben]
-    zh-Hans: [葡萄, 提子, 巨峰葡萄, 马奶葡萄, 阳光玫瑰]
-    zh-Hant: [葡萄, 提子, 巨峰葡萄, 麝香葡萄]
+    zh-Hans: [葡萄, 提子, 巨峰葡萄, 马奶葡萄, 阳光玫瑰, 红提, 青提]
+    zh-Hant: [葡萄, 提子, 巨峰葡萄, 麝香葡萄, 青提, 紅提]
   servings: { cup: 151, handful: 80, piece: 4.9 }
   measurements:
     - [nhc-2024, 提子, 9]
@@ -109,8 +109,8 @@
     fr: [Mandarine, clémentine]
     es: [Mandarina, clementina]
     de: [Mandarine, Clementine, Klementine]
-    zh-Hans: [橘子, 桔子, 柑橘, 蜜橘, 砂糖橘, 沃柑]
-    zh-Hant: [橘子, 椪柑, 柑, 茂谷柑, 砂糖橘]
+    zh-Hans: [橘子, 桔子, 柑橘, 蜜橘, 砂糖橘, 沃柑, 丑橘, 耙耙柑, 芦柑, 柑子]
+    zh-Hant: [橘子, 椪柑, 柑, 茂谷柑, 砂糖橘, 桶柑, 海梨, 柑橘]
   servings: { medium: 88, small: 76 }
   measurements:
     - [nhc-2024, 蜜橘, 9]
@@ -204,7 +204,7 @@
     fr: [Prune, mirabelle, quetsche, reine-claude]
     es: [Ciruela]
     de: [Pflaume, Zwetschge, Zwetschke, Mirabelle]
-    zh-Hans: [李子, 黑布林]
+    zh-Hans: [李子, 黑布林, 西梅]
     zh-Hant: [李子, 布冧, 加州李]
   servings: { medium: 66, cup: 165 }
   measurements:
@@ -285,7 +285,7 @@
     fr: [Melon, melon charentais, cantaloup]
     es: [Melón, melón cantalupo, melón piel de sapo]
     de: [Melone, Honigmelone, Zuckermelone, Galiamelone, Netzmelone]
-    zh-Hans: [甜瓜, 香瓜, 哈密瓜, 伊丽莎白瓜]
+    zh-Hans: [甜瓜, 香瓜, 哈密瓜, 伊丽莎白瓜, 羊角蜜, 网纹瓜, 白兰瓜]
     zh-Hant: [香瓜, 哈密瓜, 洋香瓜, 美濃瓜, 蜜瓜]
   servings: { cup: 160, slice: 102 }
   measurements:
@@ -365,7 +365,7 @@
     es: [Pomelo chino, pamplemusa]
     de: [Pomelo, Pampelmuse]
     zh-Hans: [柚子, 蜜柚, 沙田柚]
-    zh-Hant: [柚子, 文旦, 碌柚]
+    zh-Hant: [柚子, 文旦, 碌柚, 白柚, 沙田柚]
   servings: { cup: 190, piece: 50 }
   similarFoodId: mandarin
 
@@ -580,7 +580,7 @@
     fr: [Longane]
     es: [Longan]
     de: [Longan]
-    zh-Hans: [龙眼]
+    zh-Hans: [龙眼, 桂圆, 鲜桂圆]
     zh-Hant: [龍眼]
   servings: { handful: 48, piece: 3.2 }
   waterContent: { foodId: longan-dried, fromPercent: 17.6, toPercent: 82.75, reference: sr26 09173 09172 }
@@ -595,7 +595,7 @@
     fr: [Jujube (frais)]
     es: [Azufaifa (fresca)]
     de: [Jujube (frisch)]
-    zh-Hans: [鲜枣, 枣, 冬枣]
+    zh-Hans: [鲜枣, 枣, 冬枣, 青枣]
     zh-Hant: [棗子, 蜜棗, 鮮棗]
   servings: { handful: 75, piece: 15 }
   # The table marks its dried fruit, and this row has no such mark.
@@ -659,7 +659,7 @@
     fr: [Pruneaux, pruneaux d'Agen]
     es: [Ciruelas pasas, ciruelas secas]
     de: [Trockenpflaumen, Backpflaumen, Dörrzwetschken]
-    zh-Hans: [西梅干, 西梅]
+    zh-Hans: [西梅干]
     zh-Hant: [黑棗乾, 加州梅, 西梅乾]
   servings: { handful: 38, piece: 9.5 }
   waterContent: { foodId: plum, fromPercent: 87.23, toPercent: 30.92, reference: sr26 09279 09291 }
@@ -719,8 +719,8 @@
     fr: [Fruits séchés (mélange)]
     es: [Fruta deshidratada, frutas desecadas]
     de: [Trockenobst, Trockenfrüchte, Dörrobst]
-    zh-Hans: [果干, 水果干]
-    zh-Hant: [果乾, 水果乾]
+    zh-Hans: [果干, 水果干, 芒果干]
+    zh-Hant: [果乾, 水果乾, 芒果乾]
   servings: { handful: 35, halfCup: 70 }
   recipe: { origin: project, ingredients: { raisins: 30, apricot-dried: 25, prunes: 25, fig-dried: 20 } }
 
@@ -1102,7 +1102,7 @@
     es: [Durián]
     de: [Durian]
     zh-Hans: [榴莲]
-    zh-Hant: [榴槤]
+    zh-Hant: [榴槤, 榴蓮]
   servings: { piece: 80, cup: 243 }
   similarFoodId: avocado
 

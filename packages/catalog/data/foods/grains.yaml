@@ -25,8 +25,8 @@
     fr: [Pâtes (cuites), spaghetti, coquillettes, tagliatelles, penne, macaroni, fusilli, farfalle]
     es: [Pasta (cocida), espaguetis, macarrones, tallarines, espirales, coditos, plumas]
     de: [Nudeln (gekocht), Pasta, Spaghetti, Penne, Makkaroni, Fusilli, Bandnudeln, Tagliatelle, Rigatoni, Farfalle, Teigwaren, Hörnli]
-    zh-Hans: [意大利面（熟）, 意面, 通心粉, 螺旋面]
-    zh-Hant: [義大利麵（熟）, 意粉, 通心粉, 通粉, 筆管麵]
+    zh-Hans: [意大利面（熟）, 意面, 通心粉, 螺旋面, 意粉]
+    zh-Hant: [義大利麵（熟）, 意粉, 通心粉, 通粉, 筆管麵, 意大利粉, 意大利麵]
   servings: { plate: 250, cup: 140 }
   measurements:
     - [usda-2025, Spaghetti, 6.8]
@@ -73,7 +73,7 @@
     es: [Copos de maíz, cereales, hojuelas de maíz, corn flakes, cereales de desayuno]
     de: [Cornflakes, Frühstücksflocken, Cerealien]
     zh-Hans: [早餐玉米片, 早餐谷物]
-    zh-Hant: [早餐玉米片, 早餐穀片, 玉米脆片]
+    zh-Hant: [早餐玉米片, 早餐穀片, 玉米脆片, 粟米片]
   servings: { bowl: 40, cup: 28 }
   measurements:
     - [usda-2025, Corn cereal, 1]
@@ -89,7 +89,7 @@
     es: [Fideos de trigo (cocidos), fideos, fideos chinos, noodles]
     de: [Weizennudeln (gekocht), Mie-Nudeln, Woknudeln, Suppennudeln]
     zh-Hans: [面条（熟）, 面, 手擀面, 刀削面, 切面]
-    zh-Hant: [麵條（熟）, 麵, 白麵條, 麵線, 刀削麵, 關廟麵]
+    zh-Hant: [麵條（熟）, 麵, 白麵條, 麵線, 刀削麵, 關廟麵, 麪, 麪條]
   servings: { bowl: 220, cup: 176 }
   waterContent: { foodId: wheat-noodles-dry, fromPercent: 9.21, toPercent: 67.91, reference: sr26 20116 20117 }
 
@@ -103,8 +103,8 @@
     fr: [Riz complet (cuit), riz brun]
     es: [Arroz integral (cocido)]
     de: [Vollkornreis (gekocht), Naturreis, brauner Reis]
-    zh-Hans: [糙米饭]
-    zh-Hant: [糙米飯, 胚芽飯]
+    zh-Hans: [糙米饭, 杂粮饭, 粗粮, 杂粮, 二米饭, 五谷饭, 红米饭]
+    zh-Hant: [糙米飯, 胚芽飯, 五穀飯, 十穀飯, 雜糧飯, 紅米飯]
   servings: { bowl: 180, cup: 195 }
   waterContent: { foodId: rice-brown-dry, fromPercent: 10.37, toPercent: 73.09, reference: sr26 20036 20037 }
 
@@ -180,7 +180,7 @@
     es: [Fideos de arroz (cocidos)]
     de: [Reisnudeln (gekocht), Reisbandnudeln]
     zh-Hans: [米粉（熟）, 米线, 河粉, 粿条]
-    zh-Hant: [米粉（熟）, 粄條, 河粉, 米線, 米苔目, 瀨粉]
+    zh-Hant: [米粉（熟）, 粄條, 河粉, 米線, 米苔目, 瀨粉, 板條, 粿仔條, 粿條]
   servings: { bowl: 220, cup: 176 }
   waterContent: { foodId: rice-white-dry, fromPercent: 11.62, toPercent: 73.82, reference: sr26 20044 20134 }
 
@@ -194,7 +194,7 @@
     fr: [Vermicelles de soja (cuits), nouilles de patate douce]
     es: [Fideos de cristal (cocidos), fideos celofán]
     de: [Glasnudeln (gekocht)]
-    zh-Hans: [粉丝（熟）, 粉条, 红薯粉, 宽粉, 土豆粉]
+    zh-Hans: [粉丝（熟）, 粉条, 红薯粉, 宽粉, 土豆粉, 红薯粉条, 苕粉, 蕨根粉]
     zh-Hant: [冬粉（熟）, 粉絲, 寬粉]
   servings: { bowl: 200, cup: 176 }
   recipe: { origin: project, ingredients: { glass-noodles-dry: 30, water: 70 } }
@@ -257,8 +257,8 @@
     fr: [Nouilles instantanées (sèches)]
     es: [Fideos instantáneos (secos), Maruchan]
     de: [Instantnudeln (trocken)]
-    zh-Hans: [方便面（干）, 泡面, 速食面, 干脆面]
-    zh-Hant: [泡麵（乾）, 速食麵, 即食麵, 公仔麵, 科學麵]
+    zh-Hans: [方便面（干）, 泡面, 速食面, 干脆面, 火鸡面, 桶面]
+    zh-Hant: [泡麵（乾）, 速食麵, 即食麵, 公仔麵, 科學麵, 王子麵, 出前一丁, 即食麪, 杯麵, 雞絲麵]
   servings: { packet: 85, half: 43 }
   measurements:
     - [nhc-2024, 方便面, 36]
@@ -410,8 +410,8 @@
     fr: [Riz blanc (cru), riz rond, riz arborio, riz à risotto]
     es: [Arroz blanco (crudo), arroz bomba, arroz arborio]
     de: [Reis (ungekocht), Risottoreis, Rundkornreis]
-    zh-Hans: [大米（生）, 白米, 粳米, 香米, 籼米]
-    zh-Hant: [白米（生）, 蓬萊米, 在來米, 香米]
+    zh-Hans: [大米（生）, 白米, 粳米, 香米, 籼米, 米]
+    zh-Hant: [白米（生）, 蓬萊米, 在來米, 香米, 米]
   servings: { portion: 65, cup: 185 }
   measurements:
     - [nhc-2024, 大米, 44]
@@ -579,8 +579,8 @@
     fr: [Fécule de pomme de terre]
     es: [Fécula de patata, almidón de papa]
     de: [Kartoffelstärke, Kartoffelmehl]
-    zh-Hans: [土豆淀粉, 马铃薯淀粉]
-    zh-Hant: [太白粉, 馬鈴薯澱粉, 生粉]
+    zh-Hans: [土豆淀粉, 马铃薯淀粉, 红薯淀粉]
+    zh-Hant: [太白粉, 馬鈴薯澱粉, 生粉, 地瓜粉, 番薯粉]
   servings: { tablespoon: 8, cup: 128 }
   measurements:
     - [nhc-2024, 土豆淀粉, 5]
@@ -595,7 +595,7 @@
     fr: [Fécule de maïs, Maïzena, fécule, amidon]
     es: [Almidón de maíz, maicena, fécula de maíz]
     de: [Speisestärke, Maisstärke, Stärke, Soßenbinder]
-    zh-Hans: [玉米淀粉, 淀粉, 生粉]
+    zh-Hans: [玉米淀粉, 淀粉, 生粉, 水淀粉]
     zh-Hant: [玉米澱粉, 粟粉, 澱粉]
   servings: { tablespoon: 8, cup: 128 }
   similarFoodId: potato-starch
@@ -659,7 +659,7 @@
     es: [Arroz integral (crudo)]
     de: [Vollkornreis (ungekocht)]
     zh-Hans: [糙米（生）]
-    zh-Hant: [糙米（生）]
+    zh-Hant: [糙米（生）, 五穀米, 十穀米]
   servings: { portion: 65, cup: 185 }
   measurements:
     - [nhc-2024, 糙米, 35]
@@ -821,7 +821,7 @@
     fr: [Sorgho (sec)]
     es: [Sorgo (seco)]
     de: [Sorghum (trocken)]
-    zh-Hans: [高粱米（干）]
+    zh-Hans: [高粱米（干）, 高粱]
     zh-Hant: [高粱米（乾）]
   servings: { portion: 50, cup: 192 }
   measurements:
@@ -871,7 +871,7 @@
     fr: [Nouilles larges de fécule]
     es: [Fideos anchos de almidón]
     de: [Breite Stärkenudeln]
-    zh-Hans: [拉皮, 粉皮, 东北大拉皮]
+    zh-Hans: [拉皮, 粉皮, 东北大拉皮, 苕皮]
     zh-Hant: [粉皮, 拉皮]
   servings: { bowl: 200, smallBowl: 120 }
   measurements:

@@ -8,8 +8,8 @@
     fr: [Tofu, tofu ferme, tofu soyeux]
     es: [Tofu, tofu firme, tofu sedoso, queso de soya]
     de: [Tofu, Seidentofu, Naturtofu]
-    zh-Hans: [豆腐, 北豆腐, 南豆腐, 嫩豆腐, 老豆腐, 内酯豆腐, 水豆腐]
-    zh-Hant: [豆腐, 板豆腐, 嫩豆腐, 傳統豆腐, 滑豆腐]
+    zh-Hans: [豆腐, 北豆腐, 南豆腐, 嫩豆腐, 老豆腐, 内酯豆腐, 水豆腐, 豆制品]
+    zh-Hant: [豆腐, 板豆腐, 嫩豆腐, 傳統豆腐, 滑豆腐, 豆製品]
   servings: { portion: 120, block: 350, halfCup: 126 }
   measurements:
     - [usda-2025, Tofu (Kinu), 20]
@@ -79,8 +79,8 @@
     fr: [Boisson au soja, lait de soja]
     es: [Bebida de soja, leche de soja, leche de soya]
     de: [Sojadrink, Sojamilch]
-    zh-Hans: [豆浆, 无糖豆浆, 豆奶]
-    zh-Hant: [豆漿, 無糖豆漿, 豆奶]
+    zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆]
+    zh-Hant: [豆漿, 無糖豆漿, 豆奶, 黑豆漿]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   measurements:
     - [usda-2025, Soy milk, 21.91]
@@ -100,8 +100,8 @@
     fr: [Boisson au soja sucrée]
     es: [Bebida de soja azucarada]
     de: [Gesüßter Sojadrink]
-    zh-Hans: [甜豆浆]
-    zh-Hant: [甜豆漿, 含糖豆漿]
+    zh-Hans: [甜豆浆, 维他奶]
+    zh-Hant: [甜豆漿, 含糖豆漿, 維他奶]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -117,7 +117,7 @@
     fr: [Haricots rouges (en conserve)]
     es: [Alubias rojas (en conserva), frijoles rojos, judías rojas, porotos]
     de: [Kidneybohnen (Dose), rote Bohnen, Bohnen]
-    zh-Hans: [红腰豆（罐装）]
+    zh-Hans: [红腰豆（罐头）]
     zh-Hant: [紅腰豆（罐頭）, 大紅豆]
   servings: { halfCup: 89, cup: 177 }
   measurements:
@@ -133,7 +133,7 @@
     fr: [Haricots noirs (en conserve)]
     es: [Frijoles negros (en conserva), alubias negras, caraotas]
     de: [Schwarze Bohnen (Dose)]
-    zh-Hans: [黑芸豆（罐装）]
+    zh-Hans: [黑芸豆（罐头）]
     zh-Hant: [黑龜豆（罐頭）]
   servings: { halfCup: 86, cup: 172 }
   measurements:
@@ -194,7 +194,7 @@
     fr: [Edamame, fèves de soja vertes]
     es: [Edamame]
     de: [Edamame]
-    zh-Hans: [毛豆, 毛豆仁]
+    zh-Hans: [毛豆, 毛豆仁, 盐水毛豆]
     zh-Hant: [毛豆, 枝豆, 毛豆仁]
   servings: { halfCup: 78, cup: 155 }
   measurements:
@@ -319,7 +319,7 @@
     fr: [Cornilles (en conserve), niébé]
     es: [Alubias carillas (en conserva), caupí]
     de: [Augenbohnen (Dose)]
-    zh-Hans: [眉豆（罐装）, 黑眼豆]
+    zh-Hans: [眉豆（罐头）, 黑眼豆]
     zh-Hant: [米豆（罐頭）, 眉豆]
   servings: { halfCup: 86, cup: 171 }
   measurements:
@@ -335,8 +335,8 @@
     fr: [Tofu frit]
     es: [Tofu frito]
     de: [Frittierter Tofu]
-    zh-Hans: [油豆腐, 豆泡, 炸豆腐]
-    zh-Hant: [油豆腐, 豆卜, 炸豆腐]
+    zh-Hans: [油豆腐, 豆泡, 炸豆腐, 豆腐泡]
+    zh-Hant: [油豆腐, 豆卜, 炸豆腐, 豆腐卜, 豆腐泡]
   servings: { portion: 60, piece: 13 }
   measurements:
     - [usda-2025, 'Tofu, deep-fried', 54.4]
@@ -351,8 +351,8 @@
     fr: [Tofu pressé, tofu fumé]
     es: [Tofu prensado, tofu ahumado]
     de: [Gepresster Tofu, Räuchertofu]
-    zh-Hans: [豆腐干, 干豆腐, 豆干, 香干, 千张, 豆腐丝]
-    zh-Hant: [豆乾, 豆干, 干絲, 千張, 五香豆乾]
+    zh-Hans: [豆腐干, 干豆腐, 豆干, 香干, 千张, 豆腐丝, 百叶, 素鸡, 卤豆干]
+    zh-Hant: [豆乾, 豆干, 干絲, 千張, 五香豆乾, 滷豆干, 滷豆乾, 豆腐乾, 黑豆干, 素雞]
   servings: { portion: 80, piece: 35 }
   measurements:
     - [nhc-2024, 干豆腐(南豆腐), 94]
@@ -563,8 +563,8 @@
     fr: [Seitan]
     es: [Seitán]
     de: [Seitan]
-    zh-Hans: [面筋, 烤麸]
-    zh-Hant: [麵腸, 麵筋, 烤麩]
+    zh-Hans: [面筋, 烤麸, 油面筋, 烤面筋]
+    zh-Hant: [麵腸, 麵筋, 烤麩, 麵輪]
   servings: { portion: 90 }
   measurements:
     - [usda-2025, Vegetarian 'steak' from wheat (Robi' schnitzels), 21.01]
@@ -628,7 +628,7 @@
     fr: [Haricots blancs (en conserve)]
     es: [Alubias blancas (en conserva)]
     de: [Weiße Bohnen (Dose)]
-    zh-Hans: [白芸豆（罐装）]
+    zh-Hans: [白芸豆（罐头）]
     zh-Hant: [白腰豆（罐頭）]
   servings: { halfCup: 91, cup: 182 }
   measurements:
@@ -644,7 +644,7 @@
     fr: [Haricots pinto (en conserve)]
     es: [Frijoles pintos (en conserva)]
     de: [Pintobohnen (Dose)]
-    zh-Hans: [斑豆（罐装）]
+    zh-Hans: [斑豆（罐头）]
     zh-Hant: [斑豆（罐頭）]
   servings: { halfCup: 86, cup: 171 }
   measurements:
@@ -758,8 +758,8 @@
     fr: [Haricots azuki (secs)]
     es: [Judías azuki (secas)]
     de: [Adzukibohnen (trocken)]
-    zh-Hans: [红豆（干）, 红小豆, 赤豆]
-    zh-Hant: [紅豆（乾）]
+    zh-Hans: [红豆（干）, 红小豆, 赤豆, 赤小豆]
+    zh-Hant: [紅豆（乾）, 赤小豆]
   servings: { portion: 50, cup: 197 }
   measurements:
     - [usda-2025, 'Beans, adzuki, dried, raw', 162]

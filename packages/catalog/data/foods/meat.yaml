@@ -9,8 +9,8 @@
     fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte]
     es: [Carne de res (cocida), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res]
     de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe]
-    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片]
-    zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片]
+    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条]
+    zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
   measurements:
@@ -46,7 +46,7 @@
     fr: [Bœuf haché (cuit), steak haché, viande hachée]
     es: [Carne picada de res (cocinada), carne picada, carne molida]
     de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch]
-    zh-Hans: [牛肉末（熟）, 牛肉馅, 牛肉饼]
+    zh-Hans: [牛肉末（熟）, 牛肉饼, 牛肉糜, 牛肉碎]
     zh-Hant: [牛絞肉（熟）, 免治牛肉, 漢堡肉]
   servings: { portion: 100, cup: 135 }
   similarFoodId: beef-cooked
@@ -62,8 +62,8 @@
     fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon]
     es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo]
     de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel]
-    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉]
-    zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬]
+    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 猪头肉]
+    zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
   measurements:
@@ -96,8 +96,8 @@
     fr: [Filet mignon de porc (cuit), filet mignon, filet de porc, longe de porc]
     es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo]
     de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken]
-    zh-Hans: [猪里脊（熟）, 里脊肉]
-    zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳]
+    zh-Hans: [猪里脊（熟）, 里脊肉, 里脊]
+    zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳, 里肌, 小里肌, 大里肌, 里脊, 裡脊]
   servings: { portion: 120, slice: 30 }
   similarFoodId: pork-cooked
 
@@ -111,8 +111,8 @@
     fr: [Travers de porc (cuits), côtes levées]
     es: [Costillas de cerdo (cocinadas), costillas, costillar]
     de: [Schweinerippchen (gegart), Rippchen, Spareribs, Schälrippchen]
-    zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排]
-    zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排]
+    zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排, 脊骨, 猪软骨]
+    zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排, 子排, 豬軟骨]
   servings: { portion: 140, piece: 35 }
   similarFoodId: pork-cooked
 
@@ -141,8 +141,8 @@
     fr: [Porc haché (cuit)]
     es: [Carne picada de cerdo (cocinada), cerdo molido]
     de: [Schweinehackfleisch (gebraten), Schweinehack]
-    zh-Hans: [猪肉末（熟）, 肉末, 肉糜]
-    zh-Hant: [豬絞肉（熟）, 絞肉, 免治豬肉]
+    zh-Hans: [猪肉末（熟）, 肉末, 肉糜, 肉沫, 猪肉糜]
+    zh-Hant: [豬絞肉（熟）, 絞肉, 免治豬肉, 肉末, 肉碎]
   servings: { portion: 100, cup: 135 }
   similarFoodId: pork-cooked
 
@@ -187,7 +187,7 @@
     fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau]
     es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo]
     de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack]
-    zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷]
+    zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿]
     zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
   servings: { portion: 120, slice: 30, cup: 135 }
   waterContent: { foodId: lamb-raw, fromPercent: 73.42, toPercent: 61.96, reference: sr26 17003 17004 }
@@ -234,8 +234,8 @@
     fr: [Porc laqué, char siu]
     es: [Char siu, cerdo asado cantonés]
     de: [Char Siu, kantonesisches Grillfleisch]
-    zh-Hans: [叉烧, 叉烧肉, 蜜汁叉烧]
-    zh-Hant: [叉燒, 叉燒肉, 蜜汁叉燒]
+    zh-Hans: [叉烧, 叉烧肉, 蜜汁叉烧, 烧腊, 烧味]
+    zh-Hant: [叉燒, 叉燒肉, 蜜汁叉燒, 燒臘, 燒味]
   servings: { portion: 100, slice: 15 }
   isRedMeat: true
   measurements:
@@ -283,7 +283,7 @@
     fr: [Pieds de porc (cuits), pied de cochon]
     es: [Manitas de cerdo (cocidas), patas de cerdo]
     de: [Schweinefüße (gekocht), Spitzbein]
-    zh-Hans: [猪蹄（熟）, 猪手, 猪脚]
+    zh-Hans: [猪蹄（熟）, 猪手, 猪脚, 猪爪]
     zh-Hant: [豬腳（熟）, 豬手, 豬蹄]
   servings: { piece: 85, portion: 120 }
   isRedMeat: true
@@ -300,7 +300,7 @@
     fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin]
     es: [Conejo (cocinado), liebre]
     de: [Kaninchen (gegart), Hase, Kaninchenkeule]
-    zh-Hans: [兔肉（熟）]
+    zh-Hans: [兔肉（熟）, 兔子]
     zh-Hant: [兔肉（熟）]
   servings: { portion: 120, cup: 135 }
   isRedMeat: true
@@ -398,8 +398,8 @@
     fr: [Bœuf haché (cru), viande hachée crue]
     es: [Carne picada de res (cruda), carne molida cruda]
     de: [Rinderhackfleisch (roh), Schabefleisch]
-    zh-Hans: [牛肉末（生）]
-    zh-Hant: [牛絞肉（生）]
+    zh-Hans: [牛肉末（生）, 牛肉馅, 牛绞肉]
+    zh-Hant: [牛絞肉（生）, 免治牛肉]
   servings: { portion: 125, cup: 225 }
   isRedMeat: true
   similarFoodId: beef-raw
@@ -414,8 +414,8 @@
     fr: [Porc haché (cru)]
     es: [Carne picada de cerdo (cruda)]
     de: [Schweinehackfleisch (roh), Mett, Hackepeter]
-    zh-Hans: [猪肉末（生）, 肉馅, 猪肉馅]
-    zh-Hant: [豬絞肉（生）]
+    zh-Hans: [猪肉末（生）, 肉馅, 猪肉馅, 绞肉]
+    zh-Hant: [豬絞肉（生）, 絞肉, 免治豬肉, 肉餡]
   servings: { portion: 125, cup: 225 }
   isRedMeat: true
   similarFoodId: pork-raw
@@ -558,8 +558,8 @@
     fr: [Tendon de bœuf]
     es: [Tendón de res]
     de: [Rindersehne]
-    zh-Hans: [牛蹄筋, 牛筋, 蹄筋]
-    zh-Hant: [牛筋, 牛蹄筋]
+    zh-Hans: [牛蹄筋, 牛筋, 蹄筋, 板筋]
+    zh-Hant: [牛筋, 牛蹄筋, 牛孖筋]
   servings: { portion: 100, piece: 20 }
   isRedMeat: true
   measurements:
@@ -576,7 +576,7 @@
     es: [Ancas de rana (crudas), rana]
     de: [Froschschenkel (roh)]
     zh-Hans: [牛蛙（生）, 田鸡, 牛蛙腿]
-    zh-Hant: [田雞（生）, 牛蛙, 田雞腿]
+    zh-Hant: [田雞（生）, 牛蛙, 田雞腿, 水雞]
   servings: { portion: 120, piece: 30 }
   measurements:
     - [nhc-2024, 牛蛙腿肉, 92]

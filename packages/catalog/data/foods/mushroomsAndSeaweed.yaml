@@ -8,8 +8,8 @@
     fr: [Champignons de Paris, champignons]
     es: [Champiñones, hongos, setas, portobello]
     de: [Champignons, Pilze, Egerlinge, Schwammerl]
-    zh-Hans: [口蘑, 蘑菇, 双孢菇, 白蘑菇]
-    zh-Hant: [洋菇, 蘑菇, 白蘑菇]
+    zh-Hans: [口蘑, 蘑菇, 双孢菇, 白蘑菇, 菌菇, 菇, 菌类]
+    zh-Hant: [洋菇, 蘑菇, 白蘑菇, 菇類, 菇]
   servings: { cup: 70, medium: 18, smallBowl: 100 }
   measurements:
     - [usda-2025, 'Mushrooms (not further specified), raw', 46.9]
@@ -26,7 +26,7 @@
     fr: [Champignons cuits, champignons poêlés]
     es: [Champiñones cocinados, champiñones salteados]
     de: [Champignons (gegart), gebratene Pilze]
-    zh-Hans: [口蘑（熟）]
+    zh-Hans: [口蘑（熟）, 炒蘑菇]
     zh-Hant: [洋菇（熟）]
   servings: { halfCup: 78, cup: 156 }
   waterContent: { foodId: mushrooms, fromPercent: 92.45, toPercent: 91.08, reference: sr26 11260 11261 }

@@ -8,8 +8,8 @@
     fr: [Cacahuètes (grillées), arachides, cacahuètes salées]
     es: [Cacahuetes (tostados), maní, cacahuates]
     de: [Erdnüsse (geröstet), Erdnuss, Erdnusskerne]
-    zh-Hans: [花生（熟）, 花生米, 炒花生]
-    zh-Hant: [花生（熟）, 花生米, 花生仁]
+    zh-Hans: [花生（熟）, 花生米, 炒花生, 花生仁, 油炸花生米]
+    zh-Hant: [花生（熟）, 花生米, 花生仁, 土豆仁]
   servings: { handful: 28, tablespoon: 9 }
   measurements:
     - [nhc-2024, 花生(熟), 85]

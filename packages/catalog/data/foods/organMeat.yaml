@@ -38,7 +38,7 @@
     fr: [Foie de porc (cuit)]
     es: [Hígado de cerdo (cocinado)]
     de: [Schweineleber (gegart)]
-    zh-Hans: [猪肝（熟）, 肝, 内脏, 动物内脏]
+    zh-Hans: [猪肝（熟）, 肝, 内脏, 动物内脏, 下水, 肝脏, 动物肝脏]
     zh-Hant: [豬肝（熟）, 肝, 內臟, 豬膶, 粉肝]
   servings: { portion: 85, slice: 15 }
   waterContent: { foodId: pork-liver-raw, fromPercent: 71.06, toPercent: 64.32, reference: sr26 10110 10111 }
@@ -53,8 +53,8 @@
     fr: [Intestins de porc (cuits), chaudins]
     es: [Tripas de cerdo (cocidas)]
     de: [Schweinedarm (gegart)]
-    zh-Hans: [猪大肠（熟）, 肥肠, 大肠]
-    zh-Hant: [豬大腸（熟）, 肥腸, 大腸]
+    zh-Hans: [猪大肠（熟）, 肥肠, 大肠, 猪小肠, 小肠, 粉肠, 猪肠]
+    zh-Hant: [豬大腸（熟）, 肥腸, 大腸, 小腸, 粉腸, 大腸頭, 滷大腸, 豬腸]
   servings: { portion: 85, skewer: 30 }
   isRedMeat: true
   measurements:
@@ -88,8 +88,8 @@
     fr: [Tripes (cuites), gras-double]
     es: [Callos de res (cocidos), mondongo, pancita, guatitas]
     de: [Kutteln (gegart), Pansen, Kaldaunen]
-    zh-Hans: [牛肚（熟）, 毛肚, 牛百叶, 金钱肚]
-    zh-Hant: [牛肚（熟）, 毛肚, 牛柏葉, 金錢肚]
+    zh-Hans: [牛肚（熟）, 毛肚, 牛百叶, 金钱肚, 百叶, 千层肚]
+    zh-Hant: [牛肚（熟）, 毛肚, 牛柏葉, 金錢肚, 牛百葉]
   servings: { portion: 85, slice: 10 }
   similarFoodId: pork-stomach-cooked
 
@@ -165,7 +165,7 @@
     fr: [Gésiers de poulet (cuits), gésiers, gésiers de volaille]
     es: [Mollejas de pollo (cocidas)]
     de: [Hühnermägen (gegart)]
-    zh-Hans: [鸡胗（熟）, 鸡肚, 鸡肫]
+    zh-Hans: [鸡胗（熟）, 鸡肫]
     zh-Hant: [雞胗（熟）, 雞肫, 雞腎]
   servings: { portion: 85, skewer: 30 }
   measurements:
@@ -312,8 +312,8 @@
     fr: [Intestins de canard (cuits)]
     es: [Tripas de pato (cocidas)]
     de: [Entendarm (gegart)]
-    zh-Hans: [鸭肠（熟）]
-    zh-Hant: [鴨腸（熟）]
+    zh-Hans: [鸭肠（熟）, 鹅肠]
+    zh-Hant: [鴨腸（熟）, 鵝腸]
   servings: { portion: 60, skewer: 20 }
   measurements:
     - [nhc-2024, 鸭肠(熟), 346]

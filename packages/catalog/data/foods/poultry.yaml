@@ -8,8 +8,8 @@
     fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet]
     es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave]
     de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet]
-    zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡]
-    zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞]
+    zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡]
+    zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞]
   servings: { portion: 120, cup: 135, slice: 30 }
   measurements:
     - [usda-2025, 'Chicken breast, boneless, skinless, cooked', 368.6]
@@ -73,8 +73,8 @@
     fr: [Ailes de poulet (cuites), manchons de poulet]
     es: [Alitas de pollo (cocinadas), alitas, alas de pollo]
     de: [Hähnchenflügel (gegart), Chicken Wings]
-    zh-Hans: [鸡翅（熟）, 鸡翅膀, 翅中, 翅根, 烤鸡翅]
-    zh-Hant: [雞翅（熟）, 雞翼, 烤雞翅, 二節翅]
+    zh-Hans: [鸡翅（熟）, 鸡翅膀, 翅中, 翅根, 烤鸡翅, 鸡中翅, 鸡翅中, 鸡翅根, 奥尔良烤翅, 烤翅]
+    zh-Hant: [雞翅（熟）, 雞翼, 烤雞翅, 二節翅, 雞中翼, 三節翅]
   servings: { portion: 105, piece: 35 }
   similarFoodId: chicken-cooked
 
@@ -120,7 +120,7 @@
     es: [Pato (cocinado), pechuga de pato, magret de pato]
     de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten]
     zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子]
-    zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸]
+    zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸, 鴨賞]
   servings: { portion: 120, piece: 90, cup: 140 }
   similarFoodId: chicken-cooked
 
@@ -134,8 +134,8 @@
     fr: [Oie (cuite), oie rôtie]
     es: [Ganso (cocinado), oca]
     de: [Gans (gegart), Gänsebraten, Gänsekeule, Gänsebrust]
-    zh-Hans: [鹅肉（熟）, 鹅]
-    zh-Hant: [鵝肉（熟）, 鵝]
+    zh-Hans: [鹅肉（熟）, 鹅, 大鹅, 卤鹅, 铁锅炖大鹅]
+    zh-Hant: [鵝肉（熟）, 鵝, 滷水鵝]
   servings: { portion: 120, cup: 140 }
   similarFoodId: chicken-cooked
 
@@ -286,7 +286,7 @@
     es: [Pintada (cocinada), gallina de Guinea]
     de: [Perlhuhn (gegart)]
     zh-Hans: [珍珠鸡（熟）]
-    zh-Hant: [珠雞（熟）, 珍珠雞]
+    zh-Hant: [珠雞（熟）]
   servings: { portion: 120, cup: 135 }
   similarFoodId: chicken-cooked
 
@@ -347,7 +347,7 @@
     fr: [Poulet haché (cru)]
     es: [Carne picada de pollo (cruda), pollo molido]
     de: [Hähnchenhackfleisch (roh), Geflügelhack]
-    zh-Hans: [鸡肉末（生）, 鸡肉馅]
+    zh-Hans: [鸡肉末（生）, 鸡肉馅, 鸡肉糜]
     zh-Hant: [雞絞肉（生）, 免治雞肉]
   servings: { portion: 125, cup: 225 }
   similarFoodId: chicken-raw

@@ -25,8 +25,8 @@
     fr: [Biscuit sec, biscuit, petit-beurre]
     es: [Galletas María, galletas]
     de: [Butterkeks, Keks]
-    zh-Hans: [饼干, 玛丽饼干]
-    zh-Hant: [餅乾, 瑪麗餅]
+    zh-Hans: [饼干, 玛丽饼干, 消化饼干]
+    zh-Hant: [餅乾, 瑪麗餅, 消化餅]
   servings: { portion: 30, piece: 8 }
   measurements:
     - [nhc-2024, 饼干, 11]
@@ -314,8 +314,8 @@
     fr: [Zongzi au porc]
     es: [Zongzi de cerdo]
     de: [Zongzi mit Schweinefleisch]
-    zh-Hans: [肉粽, 肉粽子, 鲜肉粽]
-    zh-Hant: [肉粽, 鹹肉粽, 南部粽, 北部粽]
+    zh-Hans: [肉粽, 肉粽子, 鲜肉粽, 粽子, 蛋黄肉粽]
+    zh-Hant: [肉粽, 鹹肉粽, 南部粽, 北部粽, 粽子, 裹蒸粽]
   servings: { piece: 180 }
   isRedMeat: true
   measurements:
@@ -332,8 +332,8 @@
     fr: [Zongzi (nature)]
     es: [Zongzi (sin relleno)]
     de: [Zongzi (ohne Füllung)]
-    zh-Hans: [粽子, 白粽, 碱水粽]
-    zh-Hant: [粽子, 鹼粽]
+    zh-Hans: [白粽, 碱水粽, 清水粽]
+    zh-Hant: [白粽, 鹼粽]
   servings: { piece: 120 }
   measurements:
     - [nhc-2024, 粽子, 12]

@@ -44,8 +44,8 @@
     fr: [Saucisse de porc (cuite), saucisse, chipolata, saucisse de Toulouse, crépinette]
     es: [Salchicha fresca (cocinada), longaniza, butifarra, chorizo criollo, chistorra]
     de: [Bratwurst (gebraten), Wurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst, Salsiccia]
-    zh-Hans: [猪肉香肠（熟）, 香肠, 烤肠]
-    zh-Hant: [豬肉香腸（熟）, 香腸, 烤香腸, 台式香腸]
+    zh-Hans: [猪肉香肠（熟）, 香肠, 德式香肠]
+    zh-Hant: [豬肉香腸（熟）, 德式香腸, 德國香腸]
   servings: { piece: 75, small: 20, slice: 15 }
   isRedMeat: true
   measurements:
@@ -62,7 +62,7 @@
     es: [Salchicha de Frankfurt, salchicha, salchicha de Viena, vienesa]
     de: [Wiener Würstchen, Würstchen, Frankfurter, Bockwurst, Wienerli, Knackwurst]
     zh-Hans: [法兰克福香肠, 热狗肠, 维也纳香肠]
-    zh-Hant: [熱狗腸, 德式香腸, 維也納香腸, 腸仔]
+    zh-Hant: [熱狗腸, 維也納香腸, 腸仔, 法蘭克福香腸]
   servings: { piece: 57, small: 16 }
   isRedMeat: true
   measurements:
@@ -459,7 +459,7 @@
     fr: [Saucisse chinoise]
     es: [Salchicha china]
     de: [Chinesische Wurst, Lap Cheong]
-    zh-Hans: [腊肠, 广式腊肠, 川味香肠]
+    zh-Hans: [腊肠, 广式腊肠, 川味香肠, 香肠]
     zh-Hant: [臘腸, 廣式臘腸]
   servings: { piece: 40, slice: 5 }
   similarFoodId: salami
@@ -489,7 +489,7 @@
     fr: [Saucisse de jambon chinoise]
     es: [Salchicha de jamón china]
     de: [Chinesisches Schinkenwürstchen]
-    zh-Hans: [火腿肠, 猪肉肠]
+    zh-Hans: [火腿肠, 猪肉肠, 淀粉肠]
     zh-Hant: [火腿腸]
   servings: { piece: 50, small: 30 }
   isRedMeat: true

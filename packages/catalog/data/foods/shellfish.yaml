@@ -8,8 +8,8 @@
     fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer]
     es: [Gambas (cocinadas), camarones, langostinos, mariscos]
     de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte]
-    zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜]
-    zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮]
+    zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜, 海虾, 罗氏虾, 黑虎虾]
+    zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮, 泰國蝦, 胡椒蝦]
   servings: { portion: 85, piece: 6, skewer: 40 }
   measurements:
     - [nhc-2024, 基围虾(熟), 174]
@@ -79,8 +79,8 @@
     fr: [Huîtres (cuites)]
     es: [Ostras (cocinadas)]
     de: [Austern (gegart)]
-    zh-Hans: [牡蛎（熟）, 烤生蚝]
-    zh-Hant: [牡蠣（熟）, 蚵仔, 鮮蚵]
+    zh-Hans: [牡蛎（熟）, 烤生蚝, 蚝, 蒜蓉生蚝]
+    zh-Hant: [牡蠣（熟）, 蚵仔, 鮮蚵, 蚵, 蠔]
   servings: { portion: 85, piece: 25 }
   measurements:
     - [nhc-2024, 牡蛎(熟), 193]
@@ -111,8 +111,8 @@
     fr: [Palourdes (cuites), praires]
     es: [Almejas (cocinadas), chirlas]
     de: [Venusmuscheln (gegart), Vongole]
-    zh-Hans: [蛤蜊（熟）, 蚬子, 花蛤, 花甲]
-    zh-Hant: [蛤蜊（熟）, 文蛤, 蛤仔, 蜆, 海瓜子]
+    zh-Hans: [蛤蜊（熟）, 蚬子, 花蛤, 花甲, 贝类, 白贝, 文蛤, 蛤蜊肉]
+    zh-Hant: [蛤蜊（熟）, 文蛤, 蛤仔, 蜆, 海瓜子, 貝類, 蛤蠣, 蜆仔]
   servings: { portion: 60, piece: 5 }
   measurements:
     - [nhc-2024, 蚬子(熟), 206]
@@ -163,7 +163,7 @@
     es: [Vieiras (crudas), zamburiñas, callos de hacha]
     de: [Jakobsmuscheln (roh)]
     zh-Hans: [扇贝（生）, 鲜贝, 带子]
-    zh-Hant: [扇貝（生）, 生干貝, 帆立貝, 帶子]
+    zh-Hant: [扇貝（生）, 生干貝, 帆立貝, 帶子, 干貝, 元貝]
   servings: { portion: 90, piece: 15 }
   measurements:
     - [usda-2025, 'Scallops, raw', 76.5]
@@ -181,7 +181,7 @@
     es: [Vieiras (secas)]
     de: [Jakobsmuscheln (getrocknet)]
     zh-Hans: [干贝, 瑶柱]
-    zh-Hant: [乾干貝, 瑤柱]
+    zh-Hant: [干貝（乾）, 瑤柱, 乾干貝]
   servings: { portion: 15, piece: 4 }
   measurements:
     - [nhc-2024, 干贝, 193]
@@ -197,7 +197,7 @@
     es: [Calamares (cocinados), chipirones, calamar a la plancha]
     de: [Tintenfisch (gegart), Calamari]
     zh-Hans: [鱿鱼（熟）, 烤鱿鱼]
-    zh-Hant: [魷魚（熟）, 透抽, 小卷]
+    zh-Hant: [魷魚（熟）, 透抽, 小卷, 烤魷魚, 鮮魷]
   servings: { portion: 100, skewer: 60 }
   waterContent: { foodId: squid-raw, fromPercent: 78.55, toPercent: 68.25, reference: sr26 15175 fndds 26213120 }
 
@@ -229,7 +229,7 @@
     fr: [Seiche (crue)]
     es: [Sepia (cruda), choco, jibia]
     de: [Sepia (roh)]
-    zh-Hans: [墨鱼（生）, 乌贼]
+    zh-Hans: [墨鱼（生）, 乌贼, 墨鱼仔, 目鱼]
     zh-Hant: [花枝（生）, 墨魚, 烏賊]
   servings: { portion: 120 }
   similarFoodId: squid-raw
@@ -277,8 +277,8 @@
     fr: [Crabe (cuit), tourteau, chair de crabe, araignée de mer]
     es: [Cangrejo (cocinado), jaiba, buey de mar, nécora]
     de: [Krebsfleisch (gegart), Taschenkrebs, Krabbe]
-    zh-Hans: [螃蟹（熟）, 蟹肉, 梭子蟹, 海蟹]
-    zh-Hant: [螃蟹（熟）, 蟹肉, 花蟹, 紅蟳]
+    zh-Hans: [螃蟹（熟）, 蟹肉, 梭子蟹, 海蟹, 蟹, 青蟹, 面包蟹, 花蟹]
+    zh-Hant: [螃蟹（熟）, 蟹肉, 花蟹, 紅蟳, 蟹, 三點蟹, 沙公, 肉蟹]
   servings: { portion: 85, cup: 135 }
   measurements:
     - [usda-2025, 'Crab, blue, lump, pasteurized', 147.7]
@@ -404,7 +404,7 @@
     fr: [Crabe chinois (cuit)]
     es: [Cangrejo chino (cocinado)]
     de: [Wollhandkrabbe (gegart)]
-    zh-Hans: [大闸蟹（熟）, 河蟹, 毛蟹]
+    zh-Hans: [大闸蟹（熟）, 河蟹, 毛蟹, 清蒸大闸蟹]
     zh-Hant: [大閘蟹（熟）, 毛蟹]
   servings: { piece: 60 }
   measurements:
@@ -777,8 +777,8 @@
     fr: [Bulots (crus), bigorneaux, lambi]
     es: [Caracoles de mar (crudos), bígaros, cañaíllas]
     de: [Meeresschnecken (roh), Wellhornschnecken]
-    zh-Hans: [海螺（生）, 螺肉]
-    zh-Hant: [海螺（生）, 鳳螺, 螺肉]
+    zh-Hans: [海螺（生）, 螺肉, 花螺, 响螺]
+    zh-Hant: [海螺（生）, 鳳螺, 螺肉, 響螺, 東風螺]
   servings: { portion: 85, piece: 10 }
   measurements:
     - [nhc-2024, 大海螺, 95]
@@ -827,8 +827,8 @@
     fr: [Supions (crus)]
     es: [Chopitos (crudos), puntillitas]
     de: [Baby-Kalmare (roh)]
-    zh-Hans: [海兔（生）, 笔管鱼]
-    zh-Hant: [小管（生）]
+    zh-Hans: [笔管鱼（生）, 海兔, 小鱿鱼]
+    zh-Hant: [小管（生）, 鎖管]
   servings: { portion: 100 }
   measurements:
     - [nhc-2024, 海兔, 266]

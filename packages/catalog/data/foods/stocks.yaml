@@ -55,7 +55,7 @@
     fr: [Bouillon de porc, bouillon d'os]
     es: [Caldo de cerdo, caldo de huesos]
     de: [Schweinebrühe, Knochenbrühe]
-    zh-Hans: [猪骨汤, 骨头汤, 大骨汤]
+    zh-Hans: [猪骨汤, 骨头汤, 大骨汤, 筒骨汤, 棒骨汤, 筒骨, 棒骨]
     zh-Hant: [豬骨高湯, 大骨湯, 豬骨湯]
   servings: { cup: 240, bowl: 300 }
   similarFoodId: ramen-broth

@@ -55,6 +55,6 @@
     es: [Proteína de suero en polvo, whey]
     de: [Molkenproteinpulver, Whey]
     zh-Hans: [乳清蛋白粉]
-    zh-Hant: [乳清蛋白粉, 乳清蛋白]
+    zh-Hant: [乳清蛋白粉, 乳清蛋白, 高蛋白粉]
   servings: { scoop: 30, tablespoon: 7 }
   similarFoodId: milk-powder

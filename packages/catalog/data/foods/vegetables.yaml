@@ -8,8 +8,8 @@
     fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue]
     es: [Tomate, jitomate, tomate pera, tomate rojo]
     de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate]
-    zh-Hans: [番茄, 西红柿]
-    zh-Hant: [番茄, 牛番茄, 蕃茄]
+    zh-Hans: [番茄, 西红柿, 圣女果, 小番茄, 小西红柿, 樱桃番茄, 千禧果, 蕃茄, 洋柿子]
+    zh-Hant: [番茄, 牛番茄, 蕃茄, 小番茄, 聖女番茄, 玉女番茄, 小蕃茄, 大番茄, 車厘茄]
   servings: { medium: 123, cup: 180, slice: 20 }
   measurements:
     - [usda-2025, 'Tomatoes, cherry type, raw', 3.1]
@@ -74,7 +74,7 @@
     fr: [Carotte, carottes cuites, carotte crue]
     es: [Zanahoria]
     de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe]
-    zh-Hans: [胡萝卜]
+    zh-Hans: [胡萝卜, 红萝卜]
     zh-Hant: [紅蘿蔔, 胡蘿蔔, 甘筍]
   servings: { medium: 61, cup: 128, halfCup: 64 }
   measurements:
@@ -92,7 +92,7 @@
     es: [Lechuga, lechuga romana, lechuga iceberg, cogollos]
     de: [Blattsalat, Kopfsalat, Eisbergsalat, Römersalat, Salatherzen, Häuptelsalat, Lollo rosso]
     zh-Hans: [生菜, 球生菜, 罗马生菜]
-    zh-Hant: [萵苣, 美生菜, 生菜, 蘿蔓, 大陸妹, 福山萵苣, 西生菜]
+    zh-Hant: [萵苣, 美生菜, 生菜, 蘿蔓, 大陸妹, 福山萵苣, 西生菜, 唐生菜]
   servings: { portion: 85, cup: 47 }
   measurements:
     - [usda-2025, Lettuce, 4.7]
@@ -125,8 +125,8 @@
     fr: [Ail, gousse d'ail]
     es: [Ajo, diente de ajo]
     de: [Knoblauch, Knoblauchzehe]
-    zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉]
-    zh-Hant: [蒜頭, 大蒜, 蒜, 蒜蓉]
+    zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉, 蒜末, 蒜片, 蒜泥]
+    zh-Hant: [蒜頭, 大蒜, 蒜, 蒜蓉, 蒜末, 蒜片, 蒜泥]
   servings: { clove: 3, teaspoon: 2.8 }
   measurements:
     - [usda-2025, 'Garlic, raw', 17]
@@ -142,7 +142,7 @@
     es: [Brócoli, brécol, bimi]
     de: [Brokkoli, Broccoli]
     zh-Hans: [西兰花, 绿菜花, 西蓝花]
-    zh-Hant: [青花菜, 綠花椰菜, 西蘭花]
+    zh-Hant: [青花菜, 綠花椰菜, 西蘭花, 青花椰, 青花椰菜, 青花筍, 花椰菜]
   servings: { cup: 91, portion: 148 }
   protectiveKind: vitaminC
   measurements:
@@ -195,7 +195,7 @@
     fr: [Chou, chou blanc, chou vert, chou de Milan, chou pommé]
     es: [Repollo, col, col blanca]
     de: [Weißkohl, Kohl, Weißkraut, Spitzkohl, Wirsing, Kabis, Wirz]
-    zh-Hans: [卷心菜, 包菜, 圆白菜, 甘蓝, 洋白菜, 莲花白]
+    zh-Hans: [卷心菜, 包菜, 圆白菜, 甘蓝, 洋白菜, 莲花白, 包心菜, 牛心菜]
     zh-Hant: [高麗菜, 甘藍, 椰菜]
   servings: { cup: 89, smallBowl: 100 }
   measurements:
@@ -211,8 +211,8 @@
     fr: [Maïs doux, maïs, épi de maïs]
     es: [Maíz dulce, maíz, elote, choclo, mazorca, jojoto]
     de: [Mais, Zuckermais, Maiskolben, Kukuruz]
-    zh-Hans: [玉米, 甜玉米, 玉米棒, 玉米粒, 苞米, 玉米笋]
-    zh-Hant: [玉米, 甜玉米, 粟米, 玉米粒, 玉米筍]
+    zh-Hans: [玉米, 甜玉米, 玉米棒, 玉米粒, 苞米, 玉米笋, 煮玉米, 糯玉米, 水果玉米]
+    zh-Hant: [玉米, 甜玉米, 粟米, 玉米粒, 玉米筍, 水煮玉米, 糯米玉米]
   servings: { medium: 102, halfCup: 73, cup: 145 }
   measurements:
     - [usda-2025, 'Corn, raw', 11.8]
@@ -227,7 +227,7 @@
     fr: [Haricots verts, haricots beurre, haricots plats]
     es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes]
     de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen]
-    zh-Hans: [四季豆, 豆角, 菜豆]
+    zh-Hans: [四季豆, 豆角, 菜豆, 芸豆, 扁豆, 刀豆, 架豆]
     zh-Hant: [四季豆, 敏豆, 玉豆]
   servings: { cup: 100, halfCup: 50 }
   measurements:
@@ -262,8 +262,8 @@
     fr: [Patate douce]
     es: [Batata, boniato, camote]
     de: [Süßkartoffel, Batate]
-    zh-Hans: [红薯, 地瓜, 番薯, 甘薯, 紫薯, 山芋]
-    zh-Hant: [地瓜, 番薯, 甘藷, 紫薯]
+    zh-Hans: [红薯, 地瓜, 番薯, 甘薯, 紫薯, 山芋, 白薯, 蒸红薯, 红苕, 蜜薯]
+    zh-Hant: [地瓜, 番薯, 甘藷, 紫薯, 蕃薯, 蒸地瓜]
   servings: { medium: 130, cup: 133 }
   measurements:
     - [usda-2025, 'Sweet potato, raw', 17]
@@ -300,8 +300,8 @@
     fr: [Pak-choï, bok choy]
     es: [Pak choi, bok choy]
     de: [Pak Choi, Senfkohl]
-    zh-Hans: [小白菜, 青菜, 上海青, 油菜, 小油菜, 鸡毛菜]
-    zh-Hant: [青江菜, 小白菜, 青菜, 小棠菜, 白菜仔, 油菜]
+    zh-Hans: [小白菜, 青菜, 上海青, 油菜, 小油菜, 鸡毛菜, 绿叶菜, 奶白菜]
+    zh-Hant: [青江菜, 小白菜, 青菜, 小棠菜, 白菜仔, 油菜, 蚵白菜, 奶油白菜, 葉菜]
   servings: { smallBowl: 100, cup: 70 }
   measurements:
     - [usda-2025, 'Cabbage, bok choy, raw', 10]
@@ -490,8 +490,8 @@
     fr: [Oignon nouveau, cébette, oignon vert]
     es: [Cebolleta, cebolla de verdeo, cebollín, cebolla cambray]
     de: [Frühlingszwiebel, Lauchzwiebel, Jungzwiebel]
-    zh-Hans: [小葱, 葱, 香葱, 葱花]
-    zh-Hant: [青蔥, 蔥, 蔥花]
+    zh-Hans: [小葱, 葱, 香葱, 葱花, 葱段]
+    zh-Hant: [青蔥, 蔥, 蔥花, 蔥段, 葱]
   servings: { medium: 15, tablespoon: 6 }
   measurements:
     - [cfct-2019, 香葱, 25]
@@ -553,8 +553,8 @@
     fr: [Gingembre]
     es: [Jengibre, kion]
     de: [Ingwer]
-    zh-Hans: [生姜, 姜, 老姜]
-    zh-Hant: [薑, 生薑, 老薑, 嫩薑]
+    zh-Hans: [生姜, 姜, 老姜, 姜片, 姜丝, 姜末]
+    zh-Hant: [薑, 生薑, 老薑, 嫩薑, 薑絲, 薑片, 薑末]
   servings: { teaspoon: 2, slice: 2.2 }
   measurements:
     - [usda-2025, 'Ginger root, raw', 2.3]
@@ -569,7 +569,7 @@
     fr: [Piment, piment vert, piment rouge, jalapeño]
     es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto]
     de: [Chilischote, Chili, Peperoncini, Pfefferoni, Jalapeño]
-    zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒]
+    zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒, 小米辣, 螺丝椒, 杭椒, 二荆条]
     zh-Hant: [辣椒, 青辣椒, 朝天椒, 糯米椒, 指天椒]
   servings: { small: 14, medium: 45 }
   measurements:
@@ -696,7 +696,7 @@
     fr: [Chou-rave]
     es: [Colirrábano, colinabo]
     de: [Kohlrabi]
-    zh-Hans: [苤蓝, 球茎甘蓝]
+    zh-Hans: [苤蓝, 球茎甘蓝, 大头菜]
     zh-Hant: [大頭菜, 結頭菜, 芥蘭頭]
   servings: { cup: 135, slice: 16 }
   protectiveKind: vitaminC
@@ -965,7 +965,7 @@
     es: [Brotes de bambú]
     de: [Bambussprossen]
     zh-Hans: [竹笋, 笋, 春笋, 冬笋]
-    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍]
+    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍, 麻竹筍, 箭筍]
   servings: { halfCup: 76, smallBowl: 100 }
   # USDA publishes only the mean of the two Kaneko rows.
   measurements:
@@ -1048,7 +1048,7 @@
     fr: [Ciboule de Chine]
     es: [Cebollino chino]
     de: [Schnittknoblauch]
-    zh-Hans: [韭菜, 韭黄, 韭菜花]
+    zh-Hans: [韭菜, 韭黄, 韭菜花, 蒜黄]
     zh-Hant: [韭菜, 韭黃, 韭菜花]
   servings: { portion: 50, smallBowl: 100 }
   measurements:
@@ -1128,7 +1128,7 @@
     es: [Hojas de mostaza]
     de: [Blattsenf]
     zh-Hans: [芥菜, 盖菜, 雪里蕻]
-    zh-Hant: [芥菜, 刈菜, 長年菜]
+    zh-Hant: [芥菜, 刈菜, 長年菜, 小芥菜]
   servings: { smallBowl: 100, cup: 56 }
   protectiveKind: vitaminC
   similarFoodId: komatsuna
@@ -1445,8 +1445,8 @@
     fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés]
     es: [Verduras mixtas, verduras, vegetales, hortalizas]
     de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse]
-    zh-Hans: [什锦蔬菜, 蔬菜]
-    zh-Hant: [綜合蔬菜, 蔬菜, 雜菜]
+    zh-Hans: [什锦蔬菜, 蔬菜, 素菜]
+    zh-Hant: [綜合蔬菜, 蔬菜, 雜菜, 三色豆]
   servings: { portion: 120, halfCup: 65 }
   recipe: { origin: project, ingredients: { carrot: 30, green-beans: 25, sweet-corn: 15, broccoli: 15, cauliflower: 15 } }
 
@@ -1491,7 +1491,7 @@
     es: [Pepinillos, encurtidos]
     de: [Gewürzgurken, Essiggurken, saure Gurken, Cornichons, Essiggurkerl]
     zh-Hans: [酸黄瓜, 腌黄瓜]
-    zh-Hant: [酸黃瓜, 醃黃瓜]
+    zh-Hant: [酸黃瓜, 醃黃瓜, 脆瓜, 花瓜]
   servings: { small: 37, medium: 65, slice: 7 }
   waterContent: { foodId: cucumber, fromPercent: 95.23, toPercent: 94.33, reference: sr26 11205 11937 }
 
@@ -1551,8 +1551,8 @@
     fr: [Moutarde chinoise marinée, zha cai]
     es: [Hojas de mostaza encurtidas, zha cai]
     de: [Eingelegtes Senfgemüse, Zha Cai]
-    zh-Hans: [榨菜, 雪菜, 咸菜]
-    zh-Hant: [榨菜, 酸菜, 雪菜, 鹹菜]
+    zh-Hans: [榨菜, 雪菜, 咸菜, 腌菜]
+    zh-Hant: [榨菜, 酸菜, 雪菜, 鹹菜, 雪裡紅, 福菜]
   servings: { portion: 25, tablespoon: 10 }
   similarFoodId: suan-cai
 
@@ -1956,7 +1956,7 @@
     es: [Capullos de hemerocalis (secos)]
     de: [Taglilienknospen (getrocknet)]
     zh-Hans: [黄花菜（干）, 金针菜]
-    zh-Hant: [金針花（乾）, 金針菜]
+    zh-Hant: [金針花（乾）, 金針菜, 金針]
   servings: { handful: 15, portion: 10 }
   measurements:
     - [nhc-2024, 黄花菜(干), 32]
