@@ -2,10 +2,11 @@ import '@expo/metro-runtime';
 import { createFakeServices, type FakeServices } from '@gout/mobile/dev/createFakeServices';
 import { DevApp } from '@gout/mobile/dev/DevApp';
 import { createSampleDiary } from '@gout/mobile/dev/sampleDiary';
-import { seedDiary, seedPremium } from '@gout/mobile/dev/seedDevice';
+import { seedDiary, seedPremium, seedSession } from '@gout/mobile/dev/seedDevice';
 import { createSettingsStore } from '@gout/mobile/src/state/settingsStore';
 import { getToday } from '@gout/mobile/src/state/todayStore';
 import { registerRootComponent } from 'expo';
+import { BrowserCamera } from './BrowserCamera';
 import { createBrowserDatabases } from './browserDatabases';
 import { BrowserDocuments } from './BrowserDocuments';
 
@@ -13,6 +14,7 @@ import { BrowserDocuments } from './BrowserDocuments';
 async function createPreviewServices(parameters: URLSearchParams): Promise<FakeServices> {
   const services = {
     ...createFakeServices(await createBrowserDatabases()),
+    camera: new BrowserCamera(),
     documents: new BrowserDocuments(),
   };
   services.device.languageTag = parameters.get('locale') ?? navigator.language;
@@ -21,6 +23,7 @@ async function createPreviewServices(parameters: URLSearchParams): Promise<FakeS
     services.network.connectToServer(serverUrl, (url, init) => fetch(url, init));
   }
   if (parameters.has('premium')) seedPremium(services);
+  if (parameters.has('signedIn')) await seedSession(services);
   if (parameters.has('sample')) {
     const dayCount = Number(parameters.get('sample') || 365);
     if (dayCount > 0)

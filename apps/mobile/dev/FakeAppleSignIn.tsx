@@ -1,8 +1,23 @@
-// PLACEHOLDER
-import type { AppleSignIn } from '../src/services/appleSignIn';
+import type { AppleRequest } from '@gout/protocol';
+import type { ReactElement } from 'react';
+import type { AppleButtonProps, AppleSignIn } from '../src/services/appleSignIn';
+import { Button } from '../src/ui/Button';
+
+function FakeAppleButton({ onPress }: AppleButtonProps): ReactElement {
+  return <Button variant="secondary" label="Sign in with Apple" onPress={onPress} />;
+}
 
 export class FakeAppleSignIn implements AppleSignIn {
-  isAvailable = async (): Promise<boolean> => false;
-  requestCredential = async (): Promise<null> => null;
-  Button = (): null => null;
+  isSupported = false;
+  /** Null simulates a user who cancels. */
+  nextCredential: AppleRequest | null = null;
+  readonly Button = FakeAppleButton;
+
+  async isAvailable(): Promise<boolean> {
+    return this.isSupported;
+  }
+
+  async requestCredential(): Promise<AppleRequest | null> {
+    return this.nextCredential;
+  }
 }

@@ -10,6 +10,7 @@ import {
   type Recipe,
 } from '@gout/domain';
 import type { Services } from '../src/services/services';
+import { Session } from '../src/state/account/Session';
 import { Diary } from '../src/state/diary/Diary';
 import { DEFAULT_DATABASE_NAME } from '../src/state/diary/DiaryFiles';
 import { createEntitlementStore } from '../src/state/entitlementStore';
@@ -69,4 +70,12 @@ export function seedPremium(services: FakeServices): void {
   const { productId } = services.billing.addActivePurchase('premium_yearly');
   const expiresAt = services.clock.getNowMs() + 365 * MS_PER_DAY;
   createEntitlementStore(services).setState({ premium: true, productId, expiresAt });
+}
+
+/** Makes the device one that signed in earlier. No real server accepts the token. */
+export function seedSession(
+  services: Pick<Services, 'keyValueStorage' | 'secureStorage'>,
+): Promise<void> {
+  const credentials = { token: 'sample-token', userId: 'sample-user' };
+  return new Session(services).startSession(credentials, 'user@example.com');
 }

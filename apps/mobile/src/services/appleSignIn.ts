@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 export interface AppleButtonProps {
   isDarkTheme: boolean;
+  height: number;
+  cornerRadius: number;
   onPress(): void;
 }
 

@@ -1,5 +1,6 @@
 import type { ProductId } from '@gout/protocol';
 import type { StoreApi } from 'zustand';
+import type { Clock } from '../services/device';
 import type { Services } from '../services/services';
 import { createPersistedStore } from './createPersistedStore';
 
@@ -9,7 +10,11 @@ export interface Entitlement {
   expiresAt: number | null;
 }
 
-const FREE_ENTITLEMENT: Entitlement = { premium: false, productId: null, expiresAt: null };
+export const FREE_ENTITLEMENT: Entitlement = { premium: false, productId: null, expiresAt: null };
+
+export function isUnexpired({ expiresAt }: Entitlement, clock: Clock): boolean {
+  return expiresAt === null || expiresAt > clock.getNowMs();
+}
 
 /** A stored entitlement that has expired starts as free. */
 export function createEntitlementStore({
@@ -17,8 +22,6 @@ export function createEntitlementStore({
   keyValueStorage,
 }: Pick<Services, 'clock' | 'keyValueStorage'>): StoreApi<Entitlement> {
   const store = createPersistedStore(keyValueStorage, 'entitlement', FREE_ENTITLEMENT);
-  const { premium, expiresAt } = store.getState();
-  if (premium && expiresAt !== null && expiresAt <= clock.getNowMs())
-    store.setState({ premium: false });
+  if (!isUnexpired(store.getState(), clock)) store.setState({ premium: false });
   return store;
 }

@@ -1,18 +1,21 @@
+import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/services';
 import { createPersistedStore } from '../createPersistedStore';
 import type { Diary } from './Diary';
-import type { StoreApi } from 'zustand';
 
 export const DEFAULT_DATABASE_NAME = 'diary.sqlite';
 
 interface FileRegistry {
   activeName: string;
   names: string[];
+  /** The databases of accounts that used this device before the current one. */
+  inactiveNameByUserId: Partial<Record<string, string>>;
 }
 
 const DEFAULT_REGISTRY: FileRegistry = {
   activeName: DEFAULT_DATABASE_NAME,
   names: [DEFAULT_DATABASE_NAME],
+  inactiveNameByUserId: {},
 };
 
 /** Tracks every diary database on the device, and which of them `diary` has open. */
@@ -37,6 +40,19 @@ export class DiaryFiles {
       names: [...new Set([...names, name])],
     }));
     this.openActiveFile();
+  }
+
+  hasInactiveFile(userId: string): boolean {
+    return this.registry.getState().inactiveNameByUserId[userId] !== undefined;
+  }
+
+  /** Opens or creates the database of `userId`, and keeps the active one for `previousUserId`. */
+  switchAccount(previousUserId: string | null, userId: string): void {
+    const { activeName, inactiveNameByUserId } = this.registry.getState();
+    const { [userId]: name = `diary-${userId}.sqlite`, ...otherNames } = inactiveNameByUserId;
+    if (previousUserId !== null) otherNames[previousUserId] = activeName;
+    this.registry.setState({ inactiveNameByUserId: otherNames });
+    this.switchFile(name);
   }
 
   /** Deletes every database, then opens an empty one. */

@@ -1,3 +1,76 @@
 import type { ChineseMessages } from '../../messages';
 
-export const account: ChineseMessages['account'] = {};
+export const account: ChineseMessages['account'] = {
+  title: '账户',
+  section: '高级版与同步',
+  premiumActive: '已开通',
+  premiumOffer: '扫描、分析、报告等功能',
+  signIn: '登录',
+  signOut: '退出登录',
+  signOutHint: '日记会保留在这部手机上。',
+  signedIn: '已登录',
+  notSignedIn: '未登录',
+  appleAccount: 'Apple 账户',
+  intro: '登录后可在所有设备上使用高级版和日记。其他功能无需账户。',
+  consent: '保存我的健康数据',
+  consentDetail:
+    '我同意将日记（包括发作、用药和化验结果）保存在本应用的服务器上用于同步，并可随时删除。',
+  consentRequired: '请先开启此项再登录。',
+  email: '电子邮箱',
+  emailHint: '我们会发送验证码，无需密码。',
+  invalidEmail: '请检查邮箱地址。',
+  sendCode: '发送验证码',
+  checkEmail: '请查收邮件',
+  codeSent: '验证码已发送至 {{email}}，10 分钟内有效。',
+  code: '验证码',
+  invalidCode: '请输入邮件中的 {{length}} 位数字。',
+  wrongCode: '验证码错误或已过期。',
+  resendCode: '重新发送验证码',
+  codeResent: '新的验证码已发送。',
+  changeEmail: '使用其他邮箱',
+  errors: {
+    unreachable: '无法连接服务器。请检查网络后重试。',
+    rateLimited: '尝试次数过多，请稍后再试。',
+    sessionExpired: '请重新登录。日记仍保存在这部手机上。',
+    appleFailed: '无法通过 Apple 登录。请重试或使用邮箱登录。',
+    storageFailed: '无法读写手机存储。请确认日记能打开且存储空间充足。',
+    serverFailed: '服务器出现问题，请稍后再试。',
+  },
+  otherAccount: {
+    title: '切换到此账户的日记？',
+    message: '这部手机上的日记不属于此账户，将被隐藏且不会上传。如需保留副本，请先导出。',
+    export: '先导出',
+    confirm: '切换日记',
+  },
+  deleteAccount: {
+    title: '删除账户',
+    message:
+      '账户及其在服务器上的数据将被永久删除，这部手机上的日记会保留。订阅需在应用商店另行取消。',
+    done: '账户已删除。',
+  },
+  deleteData: {
+    title: '删除所有数据',
+    signedInMessage: '日记将从这部手机、服务器和您的其他设备上永久删除。',
+    signedOutMessage:
+      '日记将从这部手机上永久删除。如曾同步，服务器上的副本仍会保留，登录后可一并删除。',
+    serverFailedTitle: '服务器未确认删除',
+    serverFailedMessage:
+      '{{cause}}也可以只删除这部手机上的数据，这会退出登录，并保留服务器上的副本。',
+    deviceOnly: '仅在本机删除',
+    inProgress: '正在删除…',
+    done: '数据已删除。',
+    doneOnDevice: '这部手机上的数据已删除。',
+  },
+  sync: {
+    title: '同步',
+    offer: '高级版功能',
+    now: '立即同步',
+    inProgress: '正在同步…',
+    paused: '同步已暂停',
+    lastSync: '上次同步：{{date}} {{time}}',
+    never: '尚未同步',
+    unsynced_other: '{{count, number}} 项更改未同步',
+    unreachable: '未连接到服务器，连接后会自动继续同步。',
+    premiumRequired: '同步需要高级版。更改会保存在这部手机上。',
+  },
+};

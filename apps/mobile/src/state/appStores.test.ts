@@ -1,0 +1,163 @@
+import { buildDayLog, buildMedication } from '@gout/domain/test/builders';
+import { createFakeSecureStorage } from '../../dev/fakeStorage';
+import { seedSession } from '../../dev/seedDevice';
+import { createTestServices, TODAY } from '../../test/createTestServices';
+import { createAppStores, startAppStores } from './appStores';
+import { countQueuedRecords } from './sync/syncQueue';
+
+const EMPTY_PAGE = { records: [], syncedAt: 1, hasMore: false, rejectedKeys: [] };
+
+let stopStores;
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  stopStores();
+  jest.useRealTimers();
+});
+
+async function startStores(services) {
+  const stores = createAppStores(services);
+  stopStores = startAppStores(stores, services);
+  await jest.advanceTimersByTimeAsync(100);
+  return stores;
+}
+
+/** Starts a premium session whose server answers every request with `responseBody`. */
+async function startSignedInStores({ diary, responseBody = EMPTY_PAGE } = {}) {
+  const services = createTestServices({ isPremium: true, diary });
+  const batches = [];
+  services.network.connectToServer('', async (path, { body }) => {
+    if (path === '/sync') batches.push(JSON.parse(body).changes);
+    return { ok: true, text: async () => JSON.stringify(responseBody) };
+  });
+  await seedSession(services);
+  return { ...(await startStores(services)), services, batches };
+}
+
+function buildMedications(count, customName = 'name') {
+  return Array.from({ length: count }, (_, index) =>
+    buildMedication(`id-${index}`, { customName }),
+  );
+}
+
+describe('sync', () => {
+  it('sends a series of edits in one request', async () => {
+    const { diary, batches } = await startSignedInStores();
+    for (const waterGlasses of [1, 2, 3]) {
+      diary.setDayLogFields(TODAY, { waterGlasses });
+      await jest.advanceTimersByTimeAsync(1_000);
+    }
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(batches).toMatchObject([[], [{ value: 3 }]]);
+  });
+
+  it('starts by itself once older history has loaded', async () => {
+    const { batches } = await startSignedInStores({
+      diary: { dayLogs: [buildDayLog('2020-01-01')] },
+    });
+    expect(batches.flat()).toHaveLength(1);
+  });
+
+  it('sends at most 500 records per request', async () => {
+    const { batches } = await startSignedInStores({
+      diary: { medications: buildMedications(501) },
+    });
+    expect(batches.map((batch) => batch.length)).toEqual([500, 1]);
+  });
+
+  it('sends at most 1 MB of UTF-8 per request', async () => {
+    const medications = buildMedications(30, '藥'.repeat(15_000));
+    const { batches } = await startSignedInStores({ diary: { medications } });
+    expect(batches.map((batch) => batch.length)).toEqual([22, 8]);
+  });
+
+  it('keeps rejected records queued without resending them or blocking others', async () => {
+    const medications = buildMedications(502);
+    const rejectedKeys = medications
+      .map(({ id }) => `medication/${id}`)
+      .sort()
+      .slice(0, 501);
+    const responseBody = { ...EMPTY_PAGE, rejectedKeys };
+    const { diary, batches } = await startSignedInStores({ diary: { medications }, responseBody });
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(batches.flat()).toHaveLength(502);
+    expect(countQueuedRecords(diary.getDatabase())).toBe(501);
+  });
+
+  it('retries an invalid response after 5, 10 and 20 seconds', async () => {
+    const { batches } = await startSignedInStores({ responseBody: 'captive portal' });
+    await jest.advanceTimersByTimeAsync(34_000);
+    expect(batches).toHaveLength(3);
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(batches).toHaveLength(4);
+  });
+
+  it('uploads everything again after a sign-in', async () => {
+    const { account, session, batches } = await startSignedInStores({
+      diary: { medications: buildMedications(1) },
+    });
+    const { userId } = session.state.getState();
+    await account.signOut();
+    await account.signIn({ token: 'token', userId, dataDeletedAt: 0 }, null);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(batches.flat().map(({ key }) => key)).toEqual(['medication/id-0', 'medication/id-0']);
+  });
+});
+
+describe('session', () => {
+  it('removes a token that the keychain kept after a reinstall', async () => {
+    const previousServices = createTestServices();
+    await seedSession(previousServices);
+    const { secureStorage } = previousServices;
+    expect(await secureStorage.getItem('sessionCredentials')).not.toBeNull();
+    await startStores({ ...createTestServices(), secureStorage });
+    expect(await secureStorage.getItem('sessionCredentials')).toBeNull();
+  });
+
+  it('expires after a restore from a backup without the token', async () => {
+    const services = createTestServices();
+    await seedSession(services);
+    const { session } = await startStores({
+      ...services,
+      secureStorage: createFakeSecureStorage(),
+    });
+    expect(session.state.getState().status).toBe('expired');
+  });
+});
+
+describe('account', () => {
+  async function signIn({ account }, userId) {
+    await account.signOut();
+    await account.signIn({ token: 'token', userId, dataDeletedAt: 0 }, null);
+  }
+
+  async function switchToSecondAccount() {
+    const stores = await startStores(
+      createTestServices({ diary: { medications: buildMedications(1) } }),
+    );
+    await signIn(stores, 'first');
+    await signIn(stores, 'second');
+    return stores;
+  }
+
+  it('reopens the unsynced diary of a returning account', async () => {
+    const stores = await switchToSecondAccount();
+    await signIn(stores, 'first');
+    expect(stores.diary.view.listMedications()).toHaveLength(1);
+  });
+
+  it('deletes the diaries of other accounts with the device data', async () => {
+    const stores = await switchToSecondAccount();
+    await stores.account.deleteDeviceData();
+    await signIn(stores, 'first');
+    expect(stores.diary.view.listMedications()).toEqual([]);
+  });
+
+  it('deletes recent foods and generated files with the device data', async () => {
+    const services = createTestServices({ settings: { recentFoodIds: ['tomato'] } });
+    await services.documents.writeTextFile('export.json', '{}');
+    const { account, settings } = await startStores(services);
+    await account.deleteDeviceData();
+    expect(settings.getState().recentFoodIds).toEqual([]);
+    expect(services.documents.filesByUri.size).toBe(0);
+  });
+});
