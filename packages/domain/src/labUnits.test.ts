@@ -1,5 +1,12 @@
 import { buildLabResult } from '../test/builders';
-import { getDefaultLabUnit, getLabValueInUnit, parseLabValue } from './labUnits';
+import { LAB_UNITS } from './diary';
+import {
+  getDefaultLabUnit,
+  getLabValueInUnit,
+  getLabValueRange,
+  listPlausibleLabUnits,
+  parseLabValue,
+} from './labUnits';
 
 it.each([
   ['420', 'umol/L', 7.06],
@@ -37,4 +44,21 @@ it.each([
   [null, 'mg/dL'],
 ])('defaults region %s to %s', (regionCode, expected) => {
   expect(getDefaultLabUnit(regionCode)).toBe(expected);
+});
+
+it.each([
+  ['0.54', ['mmol/L']],
+  ['6,8', ['mg/dL']],
+  ['2', ['mg/dL']],
+  ['68', ['mg/L']],
+  ['420', ['umol/L']],
+  ['1.5', []],
+])('finds %s plausible in %j', (text, expected) => {
+  expect(listPlausibleLabUnits(text)).toEqual(expected);
+});
+
+it.each(LAB_UNITS)('accepts both bounds of the range that it states for %s', (unit) => {
+  const { min, max } = getLabValueRange(unit);
+  expect(parseLabValue(String(min), unit).isValid).toBe(true);
+  expect(parseLabValue(String(max), unit).isValid).toBe(true);
 });

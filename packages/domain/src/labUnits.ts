@@ -1,9 +1,11 @@
 import { parseDecimal } from './decimal';
-import type { LabResult, LabUnit } from './diary';
+import { LAB_UNITS, type LabResult, type LabUnit } from './diary';
 
 export const MIN_LAB_VALUE_MG_DL = 0.5;
 export const MAX_LAB_VALUE_MG_DL = 20;
 export const DEFAULT_TARGET_MG_DL = 6;
+/** A valid value below this was probably entered with the wrong unit. */
+const MIN_PLAUSIBLE_MG_DL = 2;
 
 const UNITS_PER_MG_DL: Record<LabUnit, number> = {
   'mg/dL': 1,
@@ -37,6 +39,24 @@ export function parseLabValue(text: string, unit: LabUnit): ParsedLabValue {
   const valueMgDl = parsed.value / UNITS_PER_MG_DL[unit];
   if (valueMgDl < MIN_LAB_VALUE_MG_DL || valueMgDl > MAX_LAB_VALUE_MG_DL) return { isValid: false };
   return { isValid: true, valueMgDl: Number(valueMgDl.toFixed(2)) };
+}
+
+/** Lists the units in which `text` is a plausible urate value. */
+export function listPlausibleLabUnits(text: string): LabUnit[] {
+  return LAB_UNITS.filter((unit) => {
+    const parsed = parseLabValue(text, unit);
+    return parsed.isValid && parsed.valueMgDl >= MIN_PLAUSIBLE_MG_DL;
+  });
+}
+
+/** Rounds inwards, so that `parseLabValue` accepts both bounds. */
+export function getLabValueRange(unit: LabUnit): { min: number; max: number } {
+  // parseDecimal rejects a bound such as 1.189, which could contain a thousands separator.
+  const scale = 10 ** Math.min(FRACTION_DIGITS[unit], 2);
+  return {
+    min: Math.ceil(MIN_LAB_VALUE_MG_DL * UNITS_PER_MG_DL[unit] * scale) / scale,
+    max: Math.floor(MAX_LAB_VALUE_MG_DL * UNITS_PER_MG_DL[unit] * scale) / scale,
+  };
 }
 
 /** Converts to `unit` and rounds to that unit's display precision. */

@@ -41,7 +41,7 @@ export function LineChart({ summary, referenceValue, ...data }: LineChartProps):
           <SvgText
             key={index}
             {...position}
-            fontFamily="sans-serif"
+            fontFamily="System"
             fontSize={fontSize}
             fill={colors.textSecondary}
           >

@@ -53,8 +53,12 @@ export interface ChartGeometry<Point extends ChartPoint = ChartPoint> {
   getY(value: number): number;
 }
 
+export function createMarkerPath(shape: ChartPoint['shape'] = 'circle'): string {
+  return symbol(MARKER_SYMBOLS[shape], MARKER_AREA)() ?? '';
+}
+
 /** An upper estimate, because SVG text cannot be measured before it is drawn. */
-export function estimateTextWidth(text: string, fontSize: number): number {
+function estimateTextWidth(text: string, fontSize: number): number {
   const ideographCount = text.match(/[\u4e00-\u9fff]/g)?.length ?? 0;
   return fontSize * (ideographCount + 0.6 * (text.length - ideographCount));
 }
@@ -119,7 +123,7 @@ export function computeChartGeometry<Point extends ChartPoint>(
     point,
     x: getX(point.date),
     y: getY(point.value),
-    path: symbol(MARKER_SYMBOLS[point.shape ?? 'circle'], MARKER_AREA)() ?? '',
+    path: createMarkerPath(point.shape),
   }));
   const valueLabels = valueTicks.map(({ text, y }): ChartLabel => ({
     text,

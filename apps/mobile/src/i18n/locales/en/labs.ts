@@ -1,1 +1,47 @@
-export const labs = {};
+export const labs = {
+  title: 'Uric acid',
+  emptyTitle: 'No lab results yet',
+  emptyMessage: 'Add the uric acid value from a blood test to compare it with your target.',
+  latestResult: 'Latest result, {{date}}',
+  statuses: {
+    withinTarget: 'Within target',
+    aboveTarget: 'Above target',
+  },
+  target: 'Target',
+  targetValue: '{{value}} or lower',
+  targetLegend: 'Dashed line: target, {{value}}',
+  chartSummary:
+    'Chart of uric acid, from {{firstValue}} on {{firstDate}} to {{lastValue}} on {{lastDate}}.',
+  singleResultSummary: 'Chart of uric acid with one result: {{lastValue}} on {{lastDate}}.',
+  normalRangeNote:
+    'The target for gout is stricter than a lab’s normal range, so a “normal” result can still be above it.',
+  nearFlare: 'Near a flare',
+  nearFlareNote: 'Uric acid can read low during a flare and for {{days, number}} days after it.',
+  results: 'Results',
+  enteredAs: 'Entered as {{value}}',
+  showOlder: 'Show older results',
+  hiddenCount_one: '{{count, number}} older result',
+  hiddenCount_other: '{{count, number}} older results',
+  withPremium: 'Available with Premium',
+  report: 'Report for your doctor',
+  addResult: 'Add result',
+  editResult: 'Edit result',
+  deleteResult: 'Delete result',
+  deleted: 'Result deleted.',
+  savedAsHidden: 'Saved. Results older than {{days, number}} days are shown with Premium.',
+  value: 'Uric acid value',
+  unit: 'Unit',
+  date: 'Date of the test',
+  invalidValue: 'Check the value',
+  rangeHint: 'Enter a number from {{min}} to {{max}}, or choose another unit.',
+  unitPrompt: {
+    title: 'Is the unit right?',
+    suggestion: 'Did you mean {{value}}?',
+    message: '{{value}} is unusually low. Check the unit on your lab sheet.',
+    saveAs: 'Save as {{value}}',
+  },
+  personalTarget: 'Target set by your doctor',
+  targetNote:
+    'The usual target for gout is {{value}}. Some doctors set a lower one. Change it only if yours did.',
+  resetTarget: 'Use the usual target',
+};

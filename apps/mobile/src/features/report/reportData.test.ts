@@ -1,0 +1,101 @@
+import {
+  buildDayLog,
+  buildFlareLog,
+  buildFoodEntry,
+  buildLabResult,
+  buildMedication,
+} from '@gout/domain/test/builders';
+import { createReportData } from './reportData';
+import { getReportPeriod } from './reportPeriod';
+
+function createMarchReport(diary) {
+  const profile = { targetMgDl: 6, patientName: '' };
+  return createReportData(
+    { dayLogs: [], foodEntries: [], labResults: [], medications: [], profile, ...diary },
+    { startDate: '2026-03-01', endDate: '2026-03-31' },
+    'mg/dL',
+  );
+}
+
+function buildDailyMedication(id, dosesByDate) {
+  const doseHistory = Object.entries(dosesByDate).map(([date, dailyDoseMg]) => ({
+    date,
+    dailyDoseMg,
+  }));
+  return buildMedication(id, { doseHistory });
+}
+
+it('starts a period on the day after the same date 3 months ago', () => {
+  expect(getReportPeriod('2026-03-20', 3)).toEqual({
+    startDate: '2025-12-21',
+    endDate: '2026-03-20',
+  });
+});
+
+it('counts each day of the period with a day log or a food entry once', () => {
+  const dayLogs = [buildDayLog('2026-02-28'), buildDayLog('2026-03-01')];
+  const foodEntries = [buildFoodEntry('2026-03-01'), buildFoodEntry('2026-03-31')];
+  expect(createMarchReport({ dayLogs, foodEntries }).loggedDayCount).toBe(2);
+});
+
+it('lists an episode that crosses the start whole, but counts only its days in the period', () => {
+  const dayLogs = [buildFlareLog('2026-02-28'), buildFlareLog('2026-03-01')];
+  expect(createMarchReport({ dayLogs })).toMatchObject({
+    episodes: [{ startDate: '2026-02-28' }],
+    flareDayCount: 1,
+  });
+});
+
+it('keeps a result from before the period as the latest, outside the chart', () => {
+  const labResults = [buildLabResult('2025-11-01', 7.2)];
+  expect(createMarchReport({ labResults })).toMatchObject({
+    latestReading: { value: 7.2 },
+    urateSeries: { readings: [] },
+  });
+});
+
+it('marks a result that follows a flare from before the period', () => {
+  const { latestReading } = createMarchReport({
+    dayLogs: [buildFlareLog('2026-02-25')],
+    labResults: [buildLabResult('2026-03-02', 5)],
+  });
+  expect(latestReading.isNearFlare).toBe(true);
+});
+
+it('compares the days taken with the days between the start and the stop', () => {
+  const { medicationSummaries } = createMarchReport({
+    medications: [buildDailyMedication('allopurinol', { '2026-03-11': 100, '2026-03-21': 0 })],
+    dayLogs: [buildDayLog('2026-03-12', { meds: ['allopurinol'] })],
+  });
+  expect(medicationSummaries).toMatchObject([{ takenDayCount: 1, totalDayCount: 10 }]);
+});
+
+it('adds a day taken before the first recorded dose to the total', () => {
+  const { medicationSummaries } = createMarchReport({
+    medications: [buildDailyMedication('allopurinol', { '2026-03-31': 100 })],
+    dayLogs: ['2026-03-30', '2026-03-31'].map((date) =>
+      buildDayLog(date, { meds: ['allopurinol'] }),
+    ),
+  });
+  expect(medicationSummaries).toMatchObject([{ takenDayCount: 2, totalDayCount: 2 }]);
+});
+
+it('orders medications as current, stopped, without a daily dose', () => {
+  const { medicationSummaries } = createMarchReport({
+    medications: [
+      buildDailyMedication('allopurinol', { '2026-01-01': 300, '2026-03-10': 0 }),
+      buildDailyMedication('febuxostat', { '2026-03-10': 80 }),
+    ],
+    dayLogs: [buildDayLog('2026-03-12', { meds: ['colchicine'] })],
+  });
+  expect(medicationSummaries.map(({ id }) => id)).toEqual([
+    'febuxostat',
+    'allopurinol',
+    'colchicine',
+  ]);
+});
+
+it('omits a medication that was stopped before the period', () => {
+  const medications = [buildDailyMedication('allopurinol', { '2026-01-01': 100, '2026-02-01': 0 })];
+  expect(createMarchReport({ medications }).medicationSummaries).toEqual([]);
+});
