@@ -11,10 +11,17 @@ import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-export const DAY_MARK_ICONS = {
-  flare: { name: 'flame', color: 'high', size: SPACING.lg },
-  logged: { name: 'check', color: 'primary', size: SPACING.lg },
-} as const;
+const MARK_SIZE = 18;
+
+export function DayMark({ mark }: { mark: 'flare' | 'logged' | null }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.mark}>
+      {mark === 'flare' && <Icon name="flame" color="high" size={MARK_SIZE} />}
+      {mark === 'logged' && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
+    </View>
+  );
+}
 
 interface CalendarDayProps {
   date: LocalDate;
@@ -45,8 +52,13 @@ export function CalendarDay({ date, isSelected, onSelect }: CalendarDayProps): R
         date === today && { backgroundColor: colors.primaryTint },
       ]}
     >
-      <Text variant={mark ? 'secondaryLabel' : 'secondary'}>{Number(date.slice(8))}</Text>
-      <View style={styles.mark}>{mark && <Icon {...DAY_MARK_ICONS[mark]} />}</View>
+      <Text
+        variant={mark ? 'secondaryLabel' : 'secondary'}
+        color={mark === 'flare' ? 'high' : 'text'}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      <DayMark mark={mark} />
     </Touchable>
   );
 }
@@ -55,10 +67,12 @@ const styles = StyleSheet.create({
   // Seven columns of the default minimum width would overflow a 320-point screen.
   day: {
     minWidth: 0,
+    marginBottom: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
     borderRadius: RADIUS.control,
   },
-  mark: { height: SPACING.lg },
+  mark: { height: MARK_SIZE, justifyContent: 'center' },
+  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.round },
 });

@@ -1,10 +1,11 @@
-import { addDays, type LocalDate } from '@gout/domain';
+import type { LocalDate } from '@gout/domain';
 import type { ReactElement } from 'react';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { useDayLogField, useSaveDayLogFields } from './useDayLogField';
+import { useCarryOverJoints } from './useCarryOverJoints';
+import { useSaveDayLogFields } from './useDayLogField';
 
 interface CarryOverRowProps {
   date: LocalDate;
@@ -15,11 +16,8 @@ interface CarryOverRowProps {
 export function CarryOverRow({ date, title }: CarryOverRowProps): ReactElement | null {
   const { formatter } = useLocale();
   const saveFields = useSaveDayLogFields(date);
-  const previousDate = addDays(date, -1);
-  const [joints] = useDayLogField(date, 'joints');
-  const [hasPreviousFlare] = useDayLogField(previousDate, 'flare');
-  const [previousJoints] = useDayLogField(previousDate, 'joints');
-  if (joints.length > 0 || !hasPreviousFlare || previousJoints.length === 0) return null;
+  const previousJoints = useCarryOverJoints(date);
+  if (previousJoints.length === 0) return null;
   return (
     <>
       <Divider />

@@ -25,7 +25,6 @@ export function FlareCard({ date }: { date: LocalDate }): ReactElement {
             <PainGrid date={date} />
             <Notice message={t('log.fever')} source={EVIDENCE_SOURCES.feverWithFlare} />
           </Card>
-          <CarryOverRow date={date} title={t('log.sameJoints')} />
           <Divider />
           <JointGrid date={date} />
         </View>

@@ -9,15 +9,18 @@ import { layout } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { SPACING, TOUCH_TARGET } from '../../ui/tokens';
+import { CarryOverRow } from './CarryOverRow';
 import { toggleId } from './toggleId';
+import { useCarryOverJoints } from './useCarryOverJoints';
 import { useDayLogField } from './useDayLogField';
 
-/** Starts collapsed to a summary if `date` already has joints. */
+/** Starts collapsed if `date` has joints or can copy those of the previous day. */
 export function JointGrid({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const { formatter } = useLocale();
   const [joints, setJoints] = useDayLogField(date, 'joints');
-  const [isExpanded, setIsExpanded] = useState(joints.length === 0);
+  const previousJoints = useCarryOverJoints(date);
+  const [isExpanded, setIsExpanded] = useState(joints.length + previousJoints.length === 0);
   return (
     <>
       <ListRow
@@ -32,6 +35,7 @@ export function JointGrid({ date }: { date: LocalDate }): ReactElement {
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />
+      {!isExpanded && <CarryOverRow date={date} title={t('log.sameJoints')} />}
       {isExpanded && (
         <View style={styles.grid}>
           {JOINT_KINDS.map((kind) => (

@@ -121,6 +121,11 @@ describe('free tier, whose first visible day is 18 February', () => {
     expect(screen.getByLabelText(/^Older than 30 days, 2 days, 1 episode/)).toBeOnTheScreen();
   });
 
+  it('opens the Paywall from the hidden history row', async () => {
+    await pressButton(/^Older than 30 days/);
+    expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+  });
+
   it('shows the full range of an episode that crosses the limit', () => {
     expect(screen.getByText('16 Feb – 18 Feb 2026')).toBeOnTheScreen();
   });

@@ -9,11 +9,10 @@ import type { DiaryView } from '../../state/diary/DiaryView';
 import { useAppStores, useToday } from '../../state/useAppStores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { CalendarDay, DAY_MARK_ICONS } from './CalendarDay';
+import { CalendarDay, DayMark } from './CalendarDay';
 
 function hasLoggedDayFrom(view: DiaryView, fromDate: LocalDate): boolean {
   const lastRecords = [view.listDayLogs().at(-1), view.listFoodEntries().at(-1)];
@@ -77,7 +76,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
       <View aria-hidden style={[layout.wrappingRow, styles.legend]}>
         {(['flare', 'logged'] as const).map((mark) => (
           <View key={mark} style={layout.wrappingRow}>
-            <Icon {...DAY_MARK_ICONS[mark]} />
+            <DayMark mark={mark} />
             <Text variant="secondary">{t(`log.calendar.${mark}`)}</Text>
           </View>
         ))}
