@@ -7,7 +7,7 @@
   names:
     en: [Scrambled eggs, egg scramble, creamed eggs on toast]
     fr: [Œufs brouillés, brouillade]
-    es: [Huevos revueltos, revuelto, huevos pericos, huevos a la mexicana]
+    es: [Huevos revueltos, revuelto, huevos pericos, huevos a la mexicana, revuelto de setas]
     de: [Rührei, Rühreier, Eierspeise]
     zh-Hans: [炒鸡蛋, 炒蛋, 美式炒蛋, 洋葱炒蛋]
     zh-Hant: [炒蛋, 美式炒蛋, 炒滑蛋, 洋蔥炒蛋]
@@ -44,7 +44,7 @@
   frequency: everyday
   names:
     en: [Omelette, omelet, plain omelette, cheese omelette, egg white omelette]
-    fr: [Omelette, omelette nature, omelette au fromage, omelette aux fines herbes]
+    fr: [Omelette, omelette nature, omelette au fromage, omelette aux fines herbes, omelette aux champignons]
     es: [Tortilla francesa, omelette, omelet, tortilla de huevo, omelette de queso]
     de: [Omelett, Omelette, Käseomelett]
     zh-Hans: [西式煎蛋卷, 欧姆蛋, 芝士蛋卷]
@@ -121,7 +121,7 @@
   frequency: everyday
   names:
     en: [Garden salad, salad, side salad, green salad, mixed salad, tossed salad, house salad]
-    fr: [Salade mixte, salade de crudités, crudités]
+    fr: [Salade verte, salade de crudités, crudités, salade mixte]
     es: [Ensalada verde, ensalada, ensalada de lechuga y tomate, ensalada de verduras]
     de: [Gemischter Salat, Beilagensalat, Gartensalat, Rohkostsalat]
     zh-Hans: [蔬菜沙拉, 沙拉, 田园沙拉, 色拉]
@@ -140,7 +140,7 @@
   names:
     en: [Ham and cheese sandwich, sandwich, ham sandwich, ham and cheese toastie]
     fr: [Sandwich jambon-fromage, sandwich, sandwich mixte]
-    es: [Sándwich de jamón y queso, sándwich, sándwich mixto, emparedado, sánduche]
+    es: [Sándwich de jamón y queso, sándwich, sándwich mixto, emparedado, sánduche, torta de jamón, sándwich de miga, tostado, bikini]
     de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast]
     zh-Hans: [火腿芝士三明治, 三明治, 火腿三明治]
     zh-Hant: [火腿起司三明治, 三明治, 三文治, 火腿芝士三文治, 火腿蛋吐司, 火腿三明治]
@@ -219,7 +219,7 @@
   names:
     en: [Chicken noodle soup, chicken soup, chicken and rice soup, chicken vegetable soup]
     fr: [Soupe poulet et nouilles, soupe au poulet, soupe de poulet aux vermicelles]
-    es: [Sopa de pollo con fideos, sopa de pollo, sopa de gallina]
+    es: [Sopa de pollo con fideos, sopa de pollo, sopa de gallina, sopa de fideos, sopa de pasta, sopa de picadillo]
     de: [Hühnernudelsuppe, Hühnersuppe, Hühnereintopf]
     zh-Hans: [西式鸡肉面条汤, 西式鸡汤]
     zh-Hant: [西式雞肉麵湯, 西式雞湯]
@@ -238,8 +238,8 @@
   frequency: everyday
   names:
     en: [Vegetable soup, soup, veggie soup, cabbage soup]
-    fr: [Soupe de légumes, soupe, potage, potage de légumes, velouté de légumes]
-    es: [Sopa de verduras, sopa, sopa de vegetales, crema de verduras, sopa juliana]
+    fr: [Soupe de légumes, soupe, potage, potage de légumes, velouté de légumes, velouté, soupe aux choux, soupe de carottes, velouté d'asperges]
+    es: [Sopa de verduras, sopa, sopa de vegetales, crema de verduras, sopa juliana, puré de verduras, crema de zanahoria, crema de espárragos]
     de: [Gemüsesuppe, Suppe, Gemüseeintopf]
     zh-Hans: [蔬菜汤, 杂菜汤, 素汤]
     zh-Hant: [蔬菜湯, 雜菜湯]
@@ -350,7 +350,7 @@
   frequency: common
   names:
     en: [Potato salad (with mayonnaise), American potato salad]
-    fr: [Salade de pommes de terre (à la mayonnaise)]
+    fr: [Salade de pommes de terre (à la mayonnaise), piémontaise, salade piémontaise]
     es: [Ensalada de patata (con mayonesa), ensalada de papa]
     de: [Kartoffelsalat (mit Mayonnaise)]
     zh-Hans: [土豆沙拉（蛋黄酱）]
@@ -385,7 +385,7 @@
   frequency: common
   names:
     en: [Tuna sandwich, tuna fish sandwich, tuna melt, tuna mayo sandwich]
-    fr: [Sandwich au thon, sandwich thon-crudités]
+    fr: [Sandwich au thon, sandwich thon-crudités, pan bagnat, pain bagnat]
     es: [Sándwich de atún, bocadillo de atún]
     de: [Thunfischsandwich]
     zh-Hans: [金枪鱼三明治, 吞拿鱼三明治]
@@ -508,7 +508,7 @@
   names:
     en: [Beef stew, stew, beef casserole, beef and vegetable stew]
     fr: [Ragoût de bœuf, ragoût, mijoté de bœuf]
-    es: [Estofado de res, estofado, guiso de carne, carne guisada]
+    es: [Estofado de res, estofado, guiso de carne, carne guisada, guiso, carne en salsa, carbonada, charquicán, seco de res, mole de olla, estofado de ternera]
     de: [Rindfleischeintopf, Rinderragout]
     zh-Hans: [西式炖牛肉, 蔬菜炖牛肉]
     zh-Hant: [西式燉牛肉, 蔬菜燉牛肉]
@@ -631,7 +631,7 @@
   frequency: common
   names:
     en: [Hash browns, tater tots, potato waffles]
-    fr: [Galettes de pommes de terre frites, hash browns, pommes noisettes]
+    fr: [Galettes de pommes de terre frites, hash browns, pommes noisettes, pommes dauphine, pommes duchesse, croquettes de pommes de terre]
     es: [Hash browns, papas ralladas fritas]
     de: [Hash Browns, Rösti-Ecken]
     zh-Hans: [薯饼, 土豆饼]
@@ -651,7 +651,7 @@
   frequency: common
   names:
     en: [Home fries, breakfast potatoes, potatoes O'Brien]
-    fr: [Pommes de terre rissolées, patates déjeuner]
+    fr: [Pommes de terre rissolées, patates déjeuner, pommes de terre sautées, pommes sautées, pommes sarladaises]
     es: [Papas salteadas, patatas salteadas]
     de: [Gebratene Kartoffelwürfel, Würfelkartoffeln]
     zh-Hans: [香煎土豆块]
@@ -667,7 +667,7 @@
   frequency: common
   names:
     en: [Tuna salad, tuna mayo]
-    fr: [Salade de thon, thon mayonnaise]
+    fr: [Salade de thon, thon mayonnaise, rillettes de thon]
     es: [Ensalada de atún]
     de: [Thunfischsalat]
     zh-Hans: [金枪鱼沙拉]
@@ -802,7 +802,7 @@
   names:
     en: [Bacon and eggs]
     fr: [Œufs au bacon, œufs au lard]
-    es: [Huevos con beicon, huevos con tocino]
+    es: [Huevos con beicon, huevos con tocino, huevos con chorizo]
     de: [Eier mit Speck, Rührei mit Speck]
     zh-Hans: [培根煎蛋]
     zh-Hant: [培根煎蛋, 煙肉煎蛋]
@@ -838,7 +838,7 @@
   names:
     en: [French toast, eggy bread]
     fr: [Pain perdu, pain doré]
-    es: [Tostada francesa, pan francés dulce]
+    es: [Tostada francesa, pan francés dulce, torrijas, torrejas]
     de: [Arme Ritter, French Toast, Fotzelschnitte]
     zh-Hans: [法式吐司]
     zh-Hant: [法式吐司, 法國吐司]
@@ -966,7 +966,7 @@
   frequency: common
   names:
     en: [Tuna casserole, tuna noodle casserole, tuna pasta bake]
-    fr: [Gratin de pâtes au thon]
+    fr: [Gratin de pâtes au thon, pâtes au thon]
     es: [Pasta gratinada con atún, cazuela de atún]
     de: [Thunfisch-Nudelauflauf, Thunfischauflauf]
     zh-Hans: [金枪鱼焗面]
@@ -1177,7 +1177,7 @@
   names:
     en: [Roast beef sandwich, French dip, Italian beef, beef on weck]
     fr: [Sandwich au rosbif]
-    es: [Sándwich de rosbif]
+    es: [Sándwich de rosbif, pepito de ternera, lomito, chivito]
     de: [Roastbeef-Sandwich]
     zh-Hans: [烤牛肉三明治]
     zh-Hant: [烤牛肉三明治, 燒牛肉三文治]
@@ -1232,7 +1232,7 @@
   frequency: common
   names:
     en: [Deviled eggs, devilled eggs, stuffed eggs]
-    fr: [Œufs mimosa, œufs farcis]
+    fr: [Œufs mimosa, œufs farcis, œuf mayonnaise, œuf mayo]
     es: [Huevos rellenos, huevos endiablados]
     de: [Gefüllte Eier, russische Eier]
     zh-Hans: [魔鬼蛋]
@@ -1253,7 +1253,7 @@
   names:
     en: [Mozzarella sticks, fried cheese sticks]
     fr: [Bâtonnets de mozzarella]
-    es: [Palitos de mozzarella, dedos de queso]
+    es: [Palitos de mozzarella, dedos de queso, tequeños]
     de: [Mozzarella-Sticks]
     zh-Hans: [炸芝士条, 芝士棒]
     zh-Hant: [炸起司條, 芝士條]
@@ -1358,8 +1358,8 @@
   frequency: common
   names:
     en: [Roasted vegetables, grilled vegetables, sautéed vegetables]
-    fr: [Légumes rôtis, légumes grillés, poêlée de légumes]
-    es: [Verduras asadas, verduras a la plancha, parrillada de verduras]
+    fr: [Légumes rôtis, légumes grillés, poêlée de légumes, wok de légumes, légumes sautés]
+    es: [Verduras asadas, verduras a la plancha, parrillada de verduras, verduras salteadas]
     de: [Ofengemüse, Grillgemüse, Gemüsepfanne]
     zh-Hans: [烤蔬菜]
     zh-Hant: [烤蔬菜, 烤時蔬]

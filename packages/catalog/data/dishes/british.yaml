@@ -24,8 +24,8 @@
   frequency: common
   names:
     en: [Battered fish, fried fish, battered cod, fish fry]
-    fr: [Beignet de poisson, poisson frit]
-    es: [Pescado rebozado, pescado capeado, merluza rebozada]
+    fr: [Beignet de poisson, poisson frit, accras, acras de morue]
+    es: [Pescado rebozado, pescado capeado, merluza rebozada, pescado frito, buñuelos de bacalao, merluza a la romana]
     de: [Backfisch, Fisch im Bierteig]
     zh-Hans: [炸鱼排, 炸鱼]
     zh-Hant: [炸魚排, 炸魚, 炸魚柳]
@@ -182,7 +182,7 @@
   frequency: common
   names:
     en: [Steak pie, meat pie, steak and ale pie, beef pie, Scotch pie, steak bake]
-    fr: [Tourte au bœuf, tourte à la viande]
+    fr: [Tourte au bœuf, tourte à la viande, tourtière]
     es: [Pastel inglés de ternera, pay de carne]
     de: [Rindfleischpastete, Steak Pie]
     zh-Hans: [牛肉派]
@@ -254,7 +254,7 @@
   frequency: common
   names:
     en: [Fish pie, fisherman's pie]
-    fr: [Parmentier de poisson, gratin de poisson]
+    fr: [Parmentier de poisson, gratin de poisson, brandade, brandade de morue]
     es: [Pastel de pescado con puré]
     de: [Fischauflauf]
     zh-Hans: [英式鱼派]
@@ -356,8 +356,8 @@
   frequency: common
   names:
     en: [Irish stew, lamb stew, Lancashire hotpot, cawl, scouse]
-    fr: [Ragoût irlandais, Irish stew]
-    es: [Estofado irlandés, estofado de cordero]
+    fr: [Ragoût irlandais, Irish stew, navarin, navarin d'agneau, ragoût de mouton]
+    es: [Estofado irlandés, estofado de cordero, caldereta de cordero]
     de: [Irish Stew, Lammeintopf]
     zh-Hans: [爱尔兰炖羊肉]
     zh-Hant: [愛爾蘭燉羊肉]

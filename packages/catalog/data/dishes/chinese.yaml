@@ -119,7 +119,7 @@
   names:
     en: [Chow mein, fried noodles, lo mein, stir-fried noodles, Shanghai fried noodles, pork chow mein]
     fr: [Nouilles sautées, chow mein]
-    es: [Tallarines fritos chinos, chow mein, fideos salteados]
+    es: [Tallarines fritos chinos, chow mein, fideos salteados, tallarín saltado]
     de: [Gebratene Nudeln, Chow Mein, Bratnudeln]
     zh-Hans: [炒面, 肉丝炒面, 炒面条, 上海粗炒面, 炒拉面, 炒刀削]
     zh-Hant: [炒麵, 肉絲炒麵, 上海粗炒, 炒麪]
@@ -1579,7 +1579,7 @@
   frequency: common
   names:
     en: [Mala dry pot, mala xiang guo]
-    fr: [Marmite sèche mala]
+    fr: [Sauté épicé mala, mala xiang guo]
     es: [Salteado mala, mala xiang guo]
     de: [Mala-Woktopf, Mala Xiang Guo]
     zh-Hans: [麻辣香锅, 香锅, 干锅]
@@ -1758,7 +1758,7 @@
   frequency: common
   names:
     en: [Peking duck (with pancakes), Beijing duck, crispy duck pancakes]
-    fr: [Canard laqué de Pékin (avec crêpes), canard pékinois]
+    fr: [Canard laqué de Pékin (avec crêpes), canard pékinois, canard laqué]
     es: [Pato Pekín (con tortitas), pato a la pekinesa]
     de: [Pekingente (mit Pfannkuchen)]
     zh-Hans: [北京烤鸭（带饼）, 烤鸭, 片皮鸭, 烤鸭卷]
@@ -2512,7 +2512,7 @@
   names:
     en: [Chicken fried rice]
     fr: [Riz sauté au poulet]
-    es: [Arroz frito con pollo]
+    es: [Arroz frito con pollo, arroz chaufa, chaulafán]
     de: [Gebratener Reis mit Hähnchen]
     zh-Hans: [鸡肉炒饭, 鸡丁炒饭]
     zh-Hant: [雞肉炒飯, 雞粒炒飯]
@@ -3493,8 +3493,8 @@
   frequency: common
   names:
     en: [Dough drop soup, geda tang]
-    fr: [Soupe chinoise aux grumeaux de pâte]
-    es: [Sopa china de grumos de masa]
+    fr: [Soupe chinoise aux petites pâtes]
+    es: [Sopa china de bolitas de masa]
     de: [Chinesische Teigflockensuppe]
     zh-Hans: [疙瘩汤, 面疙瘩, 西红柿疙瘩汤, 面片汤]
     zh-Hant: [麵疙瘩, 疙瘩湯]

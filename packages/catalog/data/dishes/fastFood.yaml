@@ -25,7 +25,7 @@
   frequency: everyday
   names:
     en: [Hamburger, burger, beef burger, beefburger, slider]
-    fr: [Hamburger, burger]
+    fr: [Hamburger, burger, McDo]
     es: [Hamburguesa, hamburguesa de res, hamburguesa de ternera]
     de: [Hamburger, Burger]
     zh-Hans: [汉堡, 汉堡包, 牛肉汉堡]
@@ -189,7 +189,7 @@
   names:
     en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings]
     fr: [Tenders de poulet, aiguillettes de poulet panées]
-    es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado]
+    es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado, milanesa de pollo, pechuga empanada]
     de: [Panierte Hähnchenstreifen, Chicken Strips, Chicken Tenders]
     zh-Hans: [炸鸡柳, 鸡柳]
     zh-Hant: [炸雞柳, 雞柳條]

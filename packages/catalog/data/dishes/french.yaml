@@ -7,7 +7,7 @@
   names:
     en: [Croissant, butter croissant, crescent roll]
     fr: [Croissant, croissant au beurre, viennoiserie]
-    es: [Cruasán, croissant, medialuna, cuernito]
+    es: [Cruasán, croissant, medialuna, cuernito, facturas]
     de: [Croissant, Buttercroissant, Hörnchen, Gipfeli, Kipferl]
     zh-Hans: [牛角包, 可颂, 羊角面包]
     zh-Hant: [可頌, 牛角包, 牛角麵包]
@@ -70,7 +70,7 @@
   frequency: common
   names:
     en: [Vegetable quiche, spinach quiche, leek tart, quiche Florentine]
-    fr: [Quiche aux légumes, tarte aux légumes, tarte aux poireaux, quiche aux poireaux, tarte aux épinards, flamiche]
+    fr: [Quiche aux légumes, tarte aux légumes, tarte aux poireaux, quiche aux poireaux, tarte aux épinards, flamiche, tarte à l'oignon, tarte à la tomate]
     es: [Quiche de verduras, tarta de espinacas, tarta de verduras, pascualina]
     de: [Gemüsequiche, Spinatquiche, Lauchkuchen, Gemüsewähe]
     zh-Hans: [蔬菜咸派, 菠菜咸派]
@@ -166,7 +166,7 @@
   frequency: common
   names:
     en: [Beef bourguignon, beef Burgundy, boeuf bourguignon]
-    fr: [Bœuf bourguignon, bourguignon, daube, daube provençale, bœuf carottes, bœuf en daube, estouffade]
+    fr: [Bœuf bourguignon, bourguignon, daube, daube provençale, bœuf carottes, bœuf en daube, estouffade, carbonade, carbonade flamande]
     es: [Ternera a la borgoñona, boeuf bourguignon]
     de: [Bœuf bourguignon, Burgunderfleisch]
     zh-Hans: [勃艮第红酒炖牛肉, 红酒炖牛肉]
@@ -214,7 +214,7 @@
   frequency: common
   names:
     en: [Buckwheat galette (ham and cheese), savory crêpe, galette complète]
-    fr: [Galette complète, galette de sarrasin, galette de blé noir, crêpe salée, crêpe jambon fromage, ficelle picarde]
+    fr: [Galette complète, galette de sarrasin, galette de blé noir, crêpe salée, crêpe jambon fromage, ficelle picarde, galette]
     es: [Galette de jamón y queso, crep salado, crepa salada]
     de: [Galette mit Schinken und Käse, Buchweizengalette, herzhafter Crêpe]
     zh-Hans: [法式荞麦咸薄饼, 咸可丽饼]
@@ -342,7 +342,7 @@
   frequency: common
   names:
     en: [Choucroute garnie, sauerkraut with sausages]
-    fr: [Choucroute garnie, choucroute alsacienne]
+    fr: [Choucroute garnie, choucroute alsacienne, choucroute]
     es: [Chucrut con salchichas]
     de: [Schlachtplatte, Sauerkraut mit Würstchen, Kasseler mit Sauerkraut, Berner Platte]
     zh-Hans: [阿尔萨斯酸菜香肠]
@@ -375,7 +375,7 @@
   names:
     en: [Mussels in white wine, moules marinières]
     fr: [Moules marinières, moules à la crème, mouclade]
-    es: [Mejillones a la marinera, mejillones al vino blanco]
+    es: [Mejillones a la marinera, mejillones al vino blanco, mejillones al vapor, mejillones en escabeche]
     de: [Muscheln in Weißwein, Muscheln rheinische Art]
     zh-Hans: [白葡萄酒煮青口, 白酒贻贝]
     zh-Hant: [白酒淡菜, 白酒煮青口]
@@ -519,7 +519,7 @@
   names:
     en: [Bouillabaisse, French fish stew, cioppino]
     fr: [Bouillabaisse, bourride, cotriade, marmite du pêcheur]
-    es: [Bullabesa, zarzuela de pescado, suquet]
+    es: [Bullabesa, zarzuela de pescado, suquet, sopa de mariscos, paila marina, cazuela de mariscos, parihuela]
     de: [Bouillabaisse, Fischeintopf]
     zh-Hans: [马赛鱼汤]
     zh-Hant: [馬賽魚湯, 法式海鮮湯]
@@ -598,7 +598,7 @@
   frequency: common
   names:
     en: [Stuffed tomatoes, stuffed zucchini]
-    fr: [Tomates farcies, courgettes farcies, légumes farcis, petits farcis]
+    fr: [Tomates farcies, courgettes farcies, légumes farcis, petits farcis, aubergines farcies]
     es: [Tomates rellenos de carne, calabacines rellenos]
     de: [Gefüllte Tomaten, gefüllte Zucchini]
     zh-Hans: [法式番茄酿肉]
@@ -710,7 +710,7 @@
   frequency: common
   names:
     en: [Fruit tart, strawberry tart, tart]
-    fr: [Tarte aux fruits, tarte aux fraises, tarte aux framboises, tarte aux abricots, tarte aux poires, tartelette, tarte]
+    fr: [Tarte aux fruits, tarte aux fraises, tarte aux framboises, tarte aux abricots, tarte aux poires, tartelette, tarte, tarte à la rhubarbe]
     es: [Tarta de frutas, tartaleta de frutas, tarta de fresas]
     de: [Obstkuchen, Erdbeerkuchen, Obsttorte, Obsttörtchen]
     zh-Hans: [水果挞, 草莓挞]

@@ -87,7 +87,7 @@
   names:
     en: [Bratwurst in a roll]
     fr: [Sandwich à la saucisse grillée]
-    es: [Bocadillo de bratwurst]
+    es: [Bocadillo de bratwurst, choripán]
     de: [Bratwurst im Brötchen, Bratwurstsemmel, Drei im Weggla, Bosna]
     zh-Hans: [德式烤肠面包]
     zh-Hant: [德式香腸堡]
@@ -151,7 +151,7 @@
   names:
     en: [Cordon bleu, chicken cordon bleu]
     fr: [Cordon bleu, escalope cordon bleu]
-    es: [Cordon bleu, san jacobo, flamenquín]
+    es: [Cordon bleu, san jacobo, flamenquín, cachopo]
     de: [Cordon bleu, Hähnchen-Cordon-bleu]
     zh-Hans: [蓝带鸡排]
     zh-Hant: [藍帶雞排]
@@ -406,7 +406,7 @@
   frequency: common
   names:
     en: [Chicken fricassee, chicken à la king]
-    fr: [Fricassée de poulet, poulet à la crème, blanquette de poulet, blanquette de dinde]
+    fr: [Fricassée de poulet, poulet à la crème, blanquette de poulet, blanquette de dinde, waterzooi]
     es: [Fricasé de pollo, pollo a la crema]
     de: [Hühnerfrikassee, Frikassee, Hähnchengeschnetzeltes]
     zh-Hans: [白汁烩鸡, 奶油炖鸡]

@@ -6,7 +6,7 @@
   frequency: everyday
   names:
     en: [Chicken curry, curry, chicken madras, chicken jalfrezi, chicken karahi, chicken balti, chicken vindaloo]
-    fr: [Poulet au curry, curry de poulet, curry]
+    fr: [Poulet au curry, curry de poulet, curry, colombo de poulet]
     es: [Pollo al curry, curry]
     de: [Hähnchencurry, Curryhuhn, Hühnercurry, curry]
     zh-Hans: [咖喱鸡, 鸡肉咖喱, 印度咖喱, 咖喱]

@@ -7,7 +7,7 @@
   names:
     en: [Cheese pizza, pizza, pizza Margherita, Neapolitan pizza, New York-style pizza, plain pizza, frozen pizza]
     fr: [Pizza margherita, pizza, pizza marguerite, pizza au fromage]
-    es: [Pizza margarita, pizza, pizza de queso, pizza de muzzarella]
+    es: [Pizza margarita, pizza, pizza de queso, pizza de muzzarella, fugazza, fugazzeta]
     de: [Pizza Margherita, Pizza, Käsepizza, Tiefkühlpizza]
     zh-Hans: [玛格丽特披萨, 披萨, 比萨, 芝士披萨, 比萨饼]
     zh-Hant: [瑪格麗特披薩, 披薩, 比薩, 起司披薩, 芝士薄餅]
@@ -375,7 +375,7 @@
   names:
     en: [Frittata]
     fr: [Frittata]
-    es: [Frittata, tortilla de verduras, tortilla de calabacín]
+    es: [Frittata, tortilla de verduras, tortilla de calabacín, tortilla de espinacas]
     de: [Frittata]
     zh-Hans: [意式烘蛋]
     zh-Hant: [義式烘蛋]
@@ -439,7 +439,7 @@
   names:
     en: [Cheese ravioli, cheese tortellini, spinach and ricotta ravioli, tortelloni]
     fr: [Raviolis au fromage, ravioles, raviolis ricotta épinards]
-    es: [Raviolis de queso, ravioles de ricota, tortellini de queso]
+    es: [Raviolis de queso, ravioles de ricota, tortellini de queso, sorrentinos]
     de: [Käseravioli, Tortelloni, Käsetortellini, Schlutzkrapfen, Kasnudeln]
     zh-Hans: [意式奶酪饺]
     zh-Hant: [義大利起司餃]

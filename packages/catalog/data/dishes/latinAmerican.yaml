@@ -7,7 +7,7 @@
   names:
     en: [Beef empanada, empanada, Jamaican patty]
     fr: [Empanada au bœuf, empanada]
-    es: [Empanada de carne, empanada, empanada argentina, empanada de pino, salteña]
+    es: [Empanada de carne, empanada, empanada argentina, empanada de pino, salteña, empanada de pollo]
     de: [Empanada mit Rindfleisch, Empanada]
     zh-Hans: [拉美牛肉馅饼, 恩潘纳达]
     zh-Hant: [拉美牛肉餡餃, 恩潘納達]
@@ -27,7 +27,7 @@
   names:
     en: [Rice and beans, red beans and rice, rice and peas, gallo pinto]
     fr: [Riz aux haricots, riz haricots rouges]
-    es: [Arroz con frijoles, gallo pinto, moros y cristianos, congrí, arroz con habichuelas, casamiento]
+    es: [Arroz con frijoles, gallo pinto, moros y cristianos, congrí, arroz con habichuelas, casamiento, tacu tacu]
     de: [Reis mit Bohnen]
     zh-Hans: [拉美豆饭]
     zh-Hant: [拉美豆飯]
@@ -64,7 +64,7 @@
   names:
     en: [Ceviche, fish ceviche]
     fr: [Ceviche]
-    es: [Ceviche, cebiche, ceviche de pescado]
+    es: [Ceviche, cebiche, ceviche de pescado, tiradito]
     de: [Ceviche]
     zh-Hans: [酸橘汁腌鱼]
     zh-Hant: [檸檬醃生魚, 酸橘汁醃魚]
@@ -83,7 +83,7 @@
   names:
     en: [Arepa (cheese)]
     fr: [Arepa au fromage, arepa]
-    es: [Arepa con queso, arepa]
+    es: [Arepa con queso, arepa, cachapa]
     de: [Arepa mit Käse, Arepa]
     zh-Hans: [阿瑞巴玉米饼]
     zh-Hant: [阿瑞巴玉米餅]
@@ -121,7 +121,7 @@
   names:
     en: [Fried plantain, tostones, maduros, alloco]
     fr: [Bananes plantains frites, alloco, bananes pesées]
-    es: [Plátano frito, tostones, patacones, tajadas, maduros]
+    es: [Plátano frito, tostones, patacones, tajadas, maduros, mofongo, mangú]
     de: [Gebratene Kochbanane]
     zh-Hans: [炸大蕉]
     zh-Hant: [炸大蕉]
@@ -140,7 +140,7 @@
   names:
     en: [Feijoada, black bean and pork stew]
     fr: [Feijoada]
-    es: [Feijoada, frijoles con puerco, frijolada]
+    es: [Feijoada, frijoles con puerco, frijolada, frijoles charros]
     de: [Feijoada]
     zh-Hans: [巴西黑豆炖肉]
     zh-Hant: [巴西黑豆燉肉]
@@ -157,7 +157,7 @@
   frequency: common
   names:
     en: [Asado (mixed grill), churrasco, mixed grill, Brazilian barbecue]
-    fr: [Asado (grillades argentines), churrasco]
+    fr: [Asado (grillades argentines), churrasco, grillades, barbecue]
     es: [Asado (parrillada), parrillada, parrillada de carne, asado argentino]
     de: [Asado (Grillplatte), Grillteller, Churrasco]
     zh-Hans: [南美烤肉, 巴西烤肉, 阿根廷烤肉]
@@ -176,7 +176,7 @@
   names:
     en: [Milanesa (beef), breaded steak]
     fr: [Milanesa de bœuf]
-    es: [Milanesa de res, milanesa, milanesa de carne, bistec empanizado]
+    es: [Milanesa de res, milanesa, milanesa de carne, bistec empanizado, filete empanado, milanesa napolitana]
     de: [Milanesa vom Rind]
     zh-Hans: [阿根廷炸牛排]
     zh-Hant: [阿根廷炸牛排]
@@ -248,7 +248,7 @@
   names:
     en: [Sancocho, caldo de pollo, ajiaco]
     fr: [Sancocho]
-    es: [Sancocho, sancocho de gallina, ajiaco, cazuela de pollo]
+    es: [Sancocho, sancocho de gallina, ajiaco, cazuela de pollo, cazuela, asopao]
     de: [Sancocho]
     zh-Hans: [拉美鸡肉杂烩汤]
     zh-Hant: [拉美雞肉雜燴湯]

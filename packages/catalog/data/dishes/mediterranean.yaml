@@ -54,7 +54,7 @@
   frequency: common
   names:
     en: [Couscous with meat, couscous royal, lamb couscous]
-    fr: [Couscous royal, couscous merguez, couscous au poulet, couscous à l'agneau, couscous garni]
+    fr: [Couscous royal, couscous merguez, couscous au poulet, couscous à l'agneau, couscous garni, couscous]
     es: [Cuscús con carne, cuscús de cordero, cuscús con pollo]
     de: [Couscous mit Fleisch, Couscous mit Lamm]
     zh-Hans: [北非炖肉古斯米]
@@ -151,7 +151,7 @@
   frequency: common
   names:
     en: [Moussaka, karnıyarık]
-    fr: [Moussaka, aubergines farcies]
+    fr: [Moussaka]
     es: [Musaka, moussaka, berenjenas rellenas]
     de: [Moussaka, Musaka, gefüllte Auberginen]
     zh-Hans: [穆萨卡, 希腊茄盒]
@@ -328,7 +328,7 @@
   frequency: common
   names:
     en: [Baklava, kanafeh]
-    fr: [Baklava, pâtisserie orientale, baklawa]
+    fr: [Baklava, pâtisserie orientale, baklawa, corne de gazelle, makrout]
     es: [Baklava]
     de: [Baklava]
     zh-Hans: [果仁蜜饼, 巴克拉瓦]

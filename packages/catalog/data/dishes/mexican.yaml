@@ -7,7 +7,7 @@
   names:
     en: [Beef taco, taco, carne asada taco, steak taco]
     fr: [Taco au bœuf, taco]
-    es: [Taco de res, taco, taco de carne asada, taco de bistec, taco de suadero]
+    es: [Taco de res, taco, taco de carne asada, taco de bistec, taco de suadero, tacos de barbacoa]
     de: [Taco mit Rindfleisch, Taco]
     zh-Hans: [牛肉塔可, 塔可, 墨西哥塔可]
     zh-Hant: [牛肉塔可, 塔可, 墨西哥夾餅]
@@ -115,7 +115,7 @@
   names:
     en: [Bean and cheese burrito, bean burrito, veggie burrito]
     fr: [Burrito aux haricots, burrito végétarien]
-    es: [Burrito de frijoles con queso]
+    es: [Burrito de frijoles con queso, baleada]
     de: [Bohnen-Burrito]
     zh-Hans: [墨西哥豆泥卷饼]
     zh-Hant: [墨西哥豆泥捲餅]
@@ -168,7 +168,7 @@
   names:
     en: [Quesadilla (cheese)]
     fr: [Quesadilla au fromage, quesadilla]
-    es: [Quesadilla, quesadilla de queso]
+    es: [Quesadilla, quesadilla de queso, sincronizada]
     de: [Quesadilla mit Käse, Quesadilla]
     zh-Hans: [墨西哥芝士馅饼]
     zh-Hant: [墨西哥起司餡餅, 墨西哥芝士餡餅]
@@ -262,7 +262,7 @@
   names:
     en: [Fajitas (chicken)]
     fr: [Fajitas au poulet, fajitas]
-    es: [Fajitas de pollo, fajitas]
+    es: [Fajitas de pollo, fajitas, alambre de pollo]
     de: [Fajitas mit Hähnchen, Fajitas]
     zh-Hans: [法士达, 墨西哥铁板鸡肉卷]
     zh-Hant: [法士達, 墨西哥鐵板雞肉捲]
@@ -281,7 +281,7 @@
   frequency: common
   names:
     en: [Refried beans]
-    fr: [Haricots frits en purée, frijoles refritos]
+    fr: [Purée de haricots à la mexicaine, frijoles refritos]
     es: [Frijoles refritos, frijoles molidos, frijoles volteados]
     de: [Bohnenmus, Refried Beans]
     zh-Hans: [墨西哥豆泥]
@@ -300,7 +300,7 @@
   names:
     en: [Mexican rice, Spanish rice]
     fr: [Riz à la mexicaine]
-    es: [Arroz a la mexicana, arroz rojo mexicano]
+    es: [Arroz a la mexicana, arroz rojo mexicano, arroz rojo, arroz con verduras, paella de verduras]
     de: [Mexikanischer Reis, Tomatenreis]
     zh-Hans: [墨西哥番茄饭]
     zh-Hant: [墨西哥番茄飯]
@@ -468,7 +468,7 @@
   names:
     en: [Birria, barbacoa]
     fr: [Birria]
-    es: [Birria, birria de res, barbacoa de res]
+    es: [Birria, birria de res, barbacoa de res, barbacoa]
     de: [Birria]
     zh-Hans: [墨西哥香料炖肉]
     zh-Hant: [墨西哥香料燉肉]

@@ -5,7 +5,7 @@
   frequency: everyday
   names:
     en: [Crackers, saltines, soda crackers, cream crackers, water biscuits, butter crackers, Ritz, matzo]
-    fr: [Crackers, biscuits salés, biscuits apéritif, craquelins]
+    fr: [Crackers, biscuits salés, biscuits apéritif, craquelins, gâteaux apéritifs, gâteaux apéro, Tuc]
     es: [Galletas saladas, galletas de soda, crackers]
     de: [Cracker, Kräcker, Salzgebäck]
     zh-Hans: [苏打饼干, 咸饼干, 梳打饼干]
@@ -128,7 +128,7 @@
   names:
     en: [Whole wheat crackers, wheat crackers, Wheat Thins, Triscuit, multigrain crackers]
     fr: [Crackers au blé complet]
-    es: [Galletas saladas integrales, galletas integrales]
+    es: [Galletas saladas integrales]
     de: [Vollkorncracker]
     zh-Hans: [全麦饼干]
     zh-Hant: [全麥餅乾]

@@ -327,7 +327,7 @@
   names:
     en: [Chicken satay, satay, sate ayam]
     fr: [Brochettes de poulet satay, satay]
-    es: [Satay de pollo, satay]
+    es: [Satay de pollo, satay, brocheta de pollo]
     de: [Saté-Spieße, Hähnchen-Saté, satay]
     zh-Hans: [沙爹鸡肉串, 沙嗲鸡肉串, 沙嗲, 沙爹串烧]
     zh-Hant: [沙嗲雞肉串, 沙嗲, 沙爹串燒]

@@ -7,7 +7,7 @@
   names:
     en: [Spanish omelette, tortilla española, potato omelet, Spanish tortilla]
     fr: [Tortilla espagnole, omelette aux pommes de terre, omelette espagnole]
-    es: [Tortilla de patatas, tortilla española, tortilla de papas, pincho de tortilla, tortilla de patatas con cebolla]
+    es: [Tortilla de patatas, tortilla española, tortilla de papas, pincho de tortilla, tortilla de patatas con cebolla, tortilla]
     de: [Spanische Tortilla, Kartoffelomelett]
     zh-Hans: [西班牙土豆蛋饼]
     zh-Hant: [西班牙烘蛋, 西班牙奄列]
@@ -39,7 +39,7 @@
   names:
     en: [Seafood paella, Portuguese seafood rice]
     fr: [Paella aux fruits de mer]
-    es: [Paella de marisco, paella marinera, arroz a banda, arroz del senyoret, arroz con mariscos, arroz caldoso, arroz a la marinera]
+    es: [Paella de marisco, paella marinera, arroz a banda, arroz del senyoret, arroz con mariscos, arroz caldoso, arroz a la marinera, arroz con bogavante]
     de: [Meeresfrüchte-Paella]
     zh-Hans: [西班牙海鲜饭]
     zh-Hant: [西班牙海鮮飯, 西班牙海鮮燉飯]
@@ -279,7 +279,7 @@
   names:
     en: [Galician octopus, pulpo a la gallega]
     fr: [Poulpe à la galicienne]
-    es: [Pulpo a la gallega, pulpo a feira, pulpo con cachelos]
+    es: [Pulpo a la gallega, pulpo a feira, pulpo con cachelos, pulpo a la brasa, pulpo cocido]
     de: [Oktopus auf galicische Art]
     zh-Hans: [加利西亚章鱼]
     zh-Hant: [加利西亞章魚]
@@ -294,7 +294,7 @@
   frequency: common
   names:
     en: [Pisto, piperade]
-    fr: [Piperade, pisto]
+    fr: [Pisto (ratatouille espagnole), pisto, piperade]
     es: [Pisto, pisto manchego, samfaina, fritada de verduras, tumbet]
     de: [Pisto, Letscho, Peperonata]
     zh-Hans: [西班牙炖蔬菜]
@@ -343,7 +343,7 @@
   names:
     en: [Tuna empanada, Galician pie]
     fr: [Empanada au thon]
-    es: [Empanada gallega, empanada de atún, empanadillas de atún]
+    es: [Empanada gallega, empanada de atún, empanadillas de atún, empanadillas]
     de: [Thunfisch-Empanada]
     zh-Hans: [西班牙金枪鱼馅饼]
     zh-Hant: [西班牙鮪魚餡餅]
@@ -375,7 +375,7 @@
   names:
     en: [Squid ink rice, arròs negre, black paella]
     fr: [Riz à l'encre de seiche]
-    es: [Arroz negro con sepia, arròs negre, paella negra]
+    es: [Arroz negro (con sepia), arròs negre, paella negra]
     de: [Schwarze Paella]
     zh-Hans: [西班牙墨鱼饭]
     zh-Hant: [墨魚燉飯]
@@ -407,7 +407,7 @@
   names:
     en: [Cod in tomato and pepper sauce, bacalao a la vizcaína]
     fr: [Morue à la biscaïenne, cabillaud à la provençale]
-    es: [Bacalao a la vizcaína, bacalao con tomate, bacalao a la riojana, bacalao al ajoarriero]
+    es: [Bacalao a la vizcaína, bacalao con tomate, bacalao a la riojana, bacalao al ajoarriero, pescado a la veracruzana]
     de: [Kabeljau in Tomatensoße]
     zh-Hans: [西班牙红椒炖鳕鱼]
     zh-Hant: [西班牙紅椒燉鱈魚]
@@ -486,7 +486,7 @@
   frequency: rare
   names:
     en: [Tripe stew, callos, tripes à la mode de Caen, trippa, dobradinha]
-    fr: [Tripes à la mode de Caen, tripes à la provençale, tripoux]
+    fr: [Tripes à la madrilène, tripes à la provençale, tripoux, tripes à la mode de Caen]
     es: [Callos a la madrileña, callos con chorizo]
     de: [Kutteleintopf, saure Kutteln]
     zh-Hans: [马德里炖牛肚]
@@ -518,7 +518,7 @@
   frequency: rare
   names:
     en: [Galician broth, caldo gallego, garbure]
-    fr: [Garbure, soupe galicienne]
+    fr: [Soupe galicienne, garbure, potée]
     es: [Caldo gallego, pote gallego, pote asturiano]
     de: [Galicischer Eintopf]
     zh-Hans: [加利西亚菜汤]
@@ -599,7 +599,7 @@
   names:
     en: [Churros, churro]
     fr: [Churros, chichis]
-    es: [Churros, porras, tejeringos, calentitos]
+    es: [Churros, porras, tejeringos, calentitos, sopaipillas, torta frita]
     de: [Churros]
     zh-Hans: [吉事果, 西班牙油条]
     zh-Hant: [吉拿棒, 西班牙油條]
@@ -615,7 +615,7 @@
   names:
     en: [Crème caramel, flan, caramel custard]
     fr: [Crème caramel, flan, crème renversée, flan aux œufs, œufs au lait]
-    es: [Flan, flan de huevo, flan napolitano, quesillo venezolano, tocino de cielo]
+    es: [Flan, flan de huevo, flan napolitano, quesillo venezolano, tocino de cielo, jericalla]
     de: [Karamellpudding, Flan, Crème Caramel, Caramelköpfli]
     zh-Hans: [焦糖布丁, 布丁, 鸡蛋布丁]
     zh-Hant: [焦糖布丁, 焦糖布甸, 布丁, 雞蛋布丁]
@@ -649,7 +649,7 @@
   names:
     en: [Turrón, nougat, torrone]
     fr: [Nougat, touron, nougat de Montélimar]
-    es: [Turrón, turrón de Jijona, turrón de Alicante, turrón blando, turrón duro]
+    es: [Turrón, turrón de Jijona, turrón de Alicante, turrón blando, turrón duro, palanqueta, garrapiñadas, guirlache]
     de: [Turrón, weißer Nougat, türkischer Honig]
     zh-Hans: [西班牙杏仁糖, 图隆糖]
     zh-Hant: [西班牙杜隆糖]

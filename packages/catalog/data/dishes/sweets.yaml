@@ -22,7 +22,7 @@
   frequency: everyday
   names:
     en: [Chocolate chip cookie, cookie, chocolate biscuit]
-    fr: [Cookie, cookie aux pépites de chocolat, biscuit au chocolat]
+    fr: [Cookie, cookie aux pépites de chocolat, biscuit au chocolat, Pépito]
     es: [Galleta con chispas de chocolate, galleta de chocolate, cookie]
     de: [Schokoladenkeks, Cookie, Schokokeks]
     zh-Hans: [巧克力曲奇, 曲奇, 巧克力饼干]
@@ -58,7 +58,7 @@
   frequency: everyday
   names:
     en: [Pancakes, hotcakes, buttermilk pancakes, blueberry pancakes, Scotch pancakes, poffertjes]
-    fr: [Pancakes, crêpes américaines]
+    fr: [Pancakes, crêpes américaines, blinis]
     es: [Tortitas, panqueques, hot cakes, panquecas]
     de: [Pancakes, amerikanische Pfannkuchen]
     zh-Hans: [美式松饼, 松饼, 热香饼]
@@ -76,8 +76,8 @@
   frequency: everyday
   names:
     en: [Chocolate cake, devil's food cake, fudge cake, German chocolate cake, mud cake]
-    fr: [Gâteau au chocolat]
-    es: [Tarta de chocolate, pastel de chocolate, torta de chocolate]
+    fr: [Gâteau au chocolat, fondant au chocolat, moelleux au chocolat, coulant au chocolat, opéra]
+    es: [Tarta de chocolate, pastel de chocolate, torta de chocolate, chocotorta]
     de: [Schokoladenkuchen, Schokokuchen, Schokoladentorte]
     zh-Hans: [巧克力蛋糕]
     zh-Hant: [巧克力蛋糕, 朱古力蛋糕]
@@ -95,8 +95,8 @@
   frequency: everyday
   names:
     en: [Frosted cake, cake, birthday cake, layer cake, vanilla cake, red velvet cake, Victoria sponge, coconut cake]
-    fr: [Gâteau à la crème, gâteau, gâteau d'anniversaire]
-    es: [Pastel de cumpleaños, pastel, tarta, torta de cumpleaños]
+    fr: [Gâteau à la crème, gâteau, gâteau d'anniversaire, pâtisserie, bûche de Noël, entremets, dessert]
+    es: [Pastel de cumpleaños, pastel, tarta, torta de cumpleaños, torta, postre]
     de: [Cremetorte, Torte, Buttercremetorte, Geburtstagskuchen]
     zh-Hans: [奶油蛋糕, 蛋糕, 生日蛋糕, 红丝绒蛋糕]
     zh-Hant: [鮮奶油蛋糕, 蛋糕, 生日蛋糕, 忌廉蛋糕]
@@ -114,8 +114,8 @@
   frequency: everyday
   names:
     en: [Doughnut, donut, glazed donut, chocolate donut, Boston cream doughnut, cronut]
-    fr: [Donut, beigne, doughnut]
-    es: [Dónut, dona, rosquilla glaseada]
+    fr: [Donut, beigne, doughnut, beignet, bugnes]
+    es: [Dónut, dona, rosquilla glaseada, buñuelos, rosquillas, pestiños]
     de: [Donut, Doughnut]
     zh-Hans: [甜甜圈, 多纳圈]
     zh-Hant: [甜甜圈, 冬甩]
@@ -185,7 +185,7 @@
   names:
     en: [Cheesecake, New York cheesecake, strawberry cheesecake]
     fr: [Cheesecake, gâteau au fromage]
-    es: [Tarta de queso, pay de queso, cheesecake]
+    es: [Tarta de queso, pay de queso, cheesecake, quesada]
     de: [Cheesecake, Frischkäsetorte]
     zh-Hans: [芝士蛋糕, 乳酪蛋糕]
     zh-Hant: [起司蛋糕, 乳酪蛋糕, 芝士蛋糕]
@@ -414,7 +414,7 @@
   frequency: common
   names:
     en: [Ice cream sundae, sundae, banana split, knickerbocker glory]
-    fr: [Coupe glacée, sundae, banana split, dame blanche]
+    fr: [Coupe glacée, sundae, banana split, dame blanche, pêche Melba, poire Belle-Hélène, café liégeois]
     es: [Copa de helado, sundae, banana split]
     de: [Eisbecher, Bananensplit]
     zh-Hans: [圣代, 新地]
@@ -431,7 +431,7 @@
   names:
     en: [Sorbet, sherbet, Italian ice]
     fr: [Sorbet]
-    es: [Sorbete, nieve de frutas]
+    es: [Sorbete, nieve de frutas, nieve, granizado, raspado]
     de: [Sorbet, Fruchteis]
     zh-Hans: [雪葩, 雪芭]
     zh-Hant: [雪酪, 雪葩]
@@ -449,7 +449,7 @@
   names:
     en: [Ice pop, popsicle, ice lolly, snow cone]
     fr: [Glace à l'eau]
-    es: [Polo de hielo, paleta de hielo, paleta de agua]
+    es: [Polo de hielo, paleta de hielo, paleta de agua, polo, paleta]
     de: [Wassereis]
     zh-Hans: [冰棍, 冰棒, 棒冰]
     zh-Hant: [冰棒, 雪條, 枝仔冰]
@@ -520,8 +520,8 @@
   frequency: common
   names:
     en: [Sandwich cookie, Oreo, cream biscuit, custard cream, bourbon biscuit]
-    fr: [Biscuit fourré, Oreo, goûter fourré]
-    es: [Galleta rellena, Oreo, galleta sándwich]
+    fr: [Biscuit fourré, Oreo, goûter fourré, Prince, BN]
+    es: [Galleta rellena, Oreo, galleta sándwich, alfajor]
     de: [Doppelkeks, Oreo, Prinzenrolle]
     zh-Hans: [夹心饼干, 奥利奥]
     zh-Hant: [夾心餅乾, 奧利奧, 夾心餅]
@@ -667,7 +667,7 @@
   frequency: common
   names:
     en: [Pound cake, Madeira cake, lemon drizzle cake, marble cake, Bundt cake, coffee cake, loaf cake]
-    fr: [Quatre-quarts, gâteau marbré, cake au citron]
+    fr: [Quatre-quarts, gâteau marbré, cake au citron, gâteau au yaourt, cake]
     es: [Panqué, queque, ponqué, bizcocho de mantequilla]
     de: [Rührkuchen, Kuchen, Sandkuchen, Marmorkuchen, Zitronenkuchen]
     zh-Hans: [磅蛋糕, 黄油蛋糕]
@@ -744,7 +744,7 @@
   names:
     en: [Swiss roll, jelly roll, roulade cake, jam roly-poly]
     fr: [Gâteau roulé, roulé à la confiture]
-    es: [Brazo de gitano, pionono, niño envuelto]
+    es: [Brazo de gitano, pionono, niño envuelto, brazo de reina]
     de: [Biskuitrolle, Biskuitroulade]
     zh-Hans: [瑞士卷, 蛋糕卷]
     zh-Hant: [瑞士捲, 蛋糕捲, 生乳捲]
@@ -1046,7 +1046,7 @@
   names:
     en: [Custard, vanilla pudding, pudding, banana pudding]
     fr: [Crème dessert à la vanille, crème dessert, crème anglaise, crème pâtissière]
-    es: [Pudin de vainilla, crema pastelera]
+    es: [Natillas, crema pastelera, pudin de vainilla, natillas de vainilla]
     de: [Vanillepudding, Pudding, Vanillesoße]
     zh-Hans: [香草布丁, 卡仕达酱, 蛋奶冻]
     zh-Hant: [香草布丁, 卡士達, 吉士醬]
@@ -1060,7 +1060,7 @@
   frequency: common
   names:
     en: [Chocolate pudding, chocolate custard]
-    fr: [Crème dessert au chocolat, crème au chocolat, liégeois au chocolat]
+    fr: [Crème dessert au chocolat, crème au chocolat, liégeois au chocolat, Danette]
     es: [Pudin de chocolate, natillas de chocolate]
     de: [Schokoladenpudding, Schokopudding]
     zh-Hans: [巧克力布丁]
@@ -1149,7 +1149,7 @@
   frequency: common
   names:
     en: [Strawberry shortcake, shortcake, strawberry cake]
-    fr: [Gâteau aux fraises, shortcake aux fraises]
+    fr: [Gâteau aux fraises, shortcake aux fraises, fraisier, charlotte aux fraises, framboisier]
     es: [Pastel de fresas con nata]
     de: [Erdbeer-Sahne-Torte, Erdbeertorte]
     zh-Hans: [草莓蛋糕]
@@ -1184,7 +1184,7 @@
   frequency: common
   names:
     en: [Meringue, meringue nest]
-    fr: [Meringue]
+    fr: [Meringue, pavlova]
     es: [Merengue, suspiros]
     de: [Baiser, Meringue]
     zh-Hans: [蛋白糖, 蛋白霜]
@@ -1349,7 +1349,7 @@
   frequency: common
   names:
     en: [Marzipan, almond paste]
-    fr: [Pâte d'amande, massepain]
+    fr: [Pâte d'amande, massepain, calisson]
     es: [Mazapán]
     de: [Marzipan, Marzipankartoffeln]
     zh-Hans: [杏仁糖膏]

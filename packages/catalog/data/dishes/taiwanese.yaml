@@ -150,8 +150,8 @@
   frequency: everyday
   names:
     en: [Dry noodles with minced pork, bak chor mee, mee pok]
-    fr: [Nouilles sèches au porc haché, bak chor mee]
-    es: [Fideos secos con cerdo picado, bak chor mee]
+    fr: [Nouilles au porc haché (sans bouillon), bak chor mee]
+    es: [Fideos con cerdo picado (sin caldo), bak chor mee]
     de: [Nudeln mit geschmortem Schweinehack, bak chor mee]
     zh-Hans: [台式肉燥拌面, 肉燥面, 古早味干面, 干拌面, 肉燥干面]
     zh-Hant: [乾麵, 肉燥麵, 肉燥乾麵, 乾意麵, 古早味乾麵, 乾拌麵]
@@ -329,7 +329,7 @@
   names:
     en: [Stinky tofu, chou doufu]
     fr: [Tofu puant, chou doufu]
-    es: [Tofu apestoso, chou doufu]
+    es: [Tofu fermentado (apestoso), chou doufu]
     de: [Stinktofu, chou doufu]
     zh-Hans: [臭豆腐, 炸臭豆腐, 脆皮臭豆腐, 烤臭豆腐]
     zh-Hant: [臭豆腐, 炸臭豆腐, 脆皮臭豆腐, 烤臭豆腐]

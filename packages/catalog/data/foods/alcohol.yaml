@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [Beer, lager, pilsner, draft beer, light beer]
-    fr: [Bière, bière blonde, bière pression, pils]
-    es: [Cerveza, caña, cerveza rubia, chela, birra]
+    fr: [Bière, bière blonde, bière pression, pils, demi de bière, pinte de bière, Heineken, Kronenbourg, bière Corona, Picon bière]
+    es: [Cerveza, caña, cerveza rubia, chela, birra, caguama, botellín de cerveza, cerveza Corona, chopp, jarra de cerveza, michelada, cheve]
     de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager]
     zh-Hans: [啤酒, 生啤, 扎啤, 青岛啤酒, 雪花啤酒, 燕京啤酒, 百威, 纯生, 冰啤]
     zh-Hant: [啤酒, 生啤酒, 台啤, 台灣啤酒, 海尼根, 百威, 金牌啤酒, 臺灣啤酒, 生力啤]
@@ -37,8 +37,8 @@
   frequency: everyday
   names:
     en: [Red wine, wine, merlot, cabernet sauvignon, pinot noir, shiraz]
-    fr: [Vin rouge, vin, bordeaux, bourgogne]
-    es: [Vino tinto, vino, rioja, malbec]
+    fr: [Vin rouge, vin, bordeaux, bourgogne, beaujolais, côtes du Rhône, pinot noir, merlot, saint-émilion, pinard]
+    es: [Vino tinto, vino, rioja, malbec, Ribera del Duero, cabernet, tempranillo, carménère]
     de: [Rotwein, Wein, Spätburgunder, Dornfelder]
     zh-Hans: [红葡萄酒, 红酒, 葡萄酒, 干红]
     zh-Hant: [紅酒, 紅葡萄酒, 葡萄酒]
@@ -56,8 +56,8 @@
   frequency: everyday
   names:
     en: [White wine, chardonnay, sauvignon blanc, pinot grigio, riesling]
-    fr: [Vin blanc, chardonnay, muscadet]
-    es: [Vino blanco, albariño, verdejo]
+    fr: [Vin blanc, chardonnay, muscadet, vin blanc sec, riesling, chablis, sancerre, sauvignon, sauternes, vin moelleux]
+    es: [Vino blanco, albariño, verdejo, txakoli, chardonnay, torrontés]
     de: [Weißwein, Riesling, Grauburgunder, Grüner Veltliner]
     zh-Hans: [白葡萄酒, 干白]
     zh-Hant: [白葡萄酒, 白酒, 白餐酒]
@@ -106,7 +106,7 @@
   names:
     en: [Sparkling wine, champagne, prosecco, cava]
     fr: [Vin mousseux, champagne, crémant, prosecco]
-    es: [Vino espumoso, cava, champán]
+    es: [Vino espumoso, cava, champán, champaña, espumante]
     de: [Sekt, Champagner, Prosecco, Schaumwein]
     zh-Hans: [起泡酒, 香槟, 气泡酒]
     zh-Hant: [氣泡酒, 香檳]
@@ -121,7 +121,7 @@
   frequency: common
   names:
     en: [Dark beer, stout, porter, Guinness]
-    fr: [Bière brune, stout]
+    fr: [Bière brune, stout, Guinness]
     es: [Cerveza negra, cerveza oscura]
     de: [Dunkles Bier, Schwarzbier, Altbier, Bockbier]
     zh-Hans: [黑啤, 黑啤酒]
@@ -156,7 +156,7 @@
   frequency: common
   names:
     en: [Ale, IPA, pale ale, craft beer]
-    fr: [Bière artisanale, IPA, bière ambrée]
+    fr: [Bière artisanale, IPA, bière ambrée, bière rousse, bière d'abbaye, bière triple, Leffe]
     es: [Cerveza artesanal, IPA]
     de: [Craft-Bier, Ale, IPA]
     zh-Hans: [精酿啤酒]
@@ -173,7 +173,7 @@
   names:
     en: [Low-alcohol beer]
     fr: [Bière légère]
-    es: [Cerveza baja en alcohol]
+    es: [Cerveza baja en alcohol, cerveza light]
     de: [Leichtbier]
     zh-Hans: [低醇啤酒]
     zh-Hant: [低酒精啤酒]
@@ -189,7 +189,7 @@
   frequency: common
   names:
     en: [Shandy, radler]
-    fr: [Panaché]
+    fr: [Panaché, bière Monaco]
     es: [Clara (cerveza con limón), radler]
     de: [Radler, Alster, Alsterwasser]
     zh-Hans: [柠檬啤酒, 果啤]
@@ -224,7 +224,7 @@
   frequency: common
   names:
     en: [Vodka, spirits, liquor]
-    fr: [Vodka, spiritueux]
+    fr: [Vodka, spiritueux, alcool fort]
     es: [Vodka]
     de: [Wodka, Vodka, Spirituosen]
     zh-Hans: [伏特加, 烈酒]
@@ -256,7 +256,7 @@
   frequency: common
   names:
     en: [Rum, cachaça]
-    fr: [Rhum]
+    fr: [Rhum, rhum arrangé, rhum blanc, rhum ambré]
     es: [Ron, cachaza]
     de: [Rum]
     zh-Hans: [朗姆酒]
@@ -305,8 +305,8 @@
   frequency: common
   names:
     en: [Schnapps, grappa, fruit brandy]
-    fr: [Eau-de-vie, calvados, kirsch, digestif]
-    es: [Aguardiente, orujo]
+    fr: [Eau-de-vie, calvados, kirsch, digestif, calva, marc de Bourgogne, grappa, gnôle]
+    es: [Aguardiente, orujo, guaro, chupito]
     de: [Schnaps, Obstler, Korn, Grappa, Kirschwasser]
     zh-Hans: [水果白兰地]
     zh-Hant: [水果白蘭地]
@@ -407,8 +407,8 @@
   frequency: common
   names:
     en: [Fortified wine, port, sherry, vermouth, madeira]
-    fr: [Vin muté, porto, vermouth, xérès, vin doux naturel]
-    es: [Vino generoso, jerez, oporto, vermut]
+    fr: [Porto ou vin doux, porto, vermouth, xérès, vin doux naturel, vin muté, pineau, muscat de Rivesaltes, banyuls, madère, Martini blanc, Martini rouge, vin apéritif]
+    es: [Jerez u oporto, jerez, oporto, vermut, vino generoso, vermú, vino fino, vino moscatel, vino dulce, Pedro Ximénez]
     de: [Likörwein, Portwein, Sherry, Wermut]
     zh-Hans: [加强葡萄酒, 波特酒, 雪利酒]
     zh-Hant: [加烈葡萄酒, 波特酒, 雪莉酒]
@@ -442,8 +442,8 @@
   frequency: common
   names:
     en: [Liqueur, amaretto, Irish cream, limoncello, triple sec]
-    fr: [Liqueur, crème de cassis, Cointreau, limoncello]
-    es: [Licor, pacharán, crema de whisky, licor de hierbas]
+    fr: [Liqueur, crème de cassis, Cointreau, limoncello, Suze, génépi, Grand Marnier, Baileys, amaretto, Chartreuse, triple sec]
+    es: [Licor, pacharán, crema de whisky, licor de hierbas, fernet, Baileys, rompope, amaretto]
     de: [Likör, Kräuterlikör, Eierlikör, Amaretto, Aperol, Baileys]
     zh-Hans: [利口酒, 力娇酒, 果酒, 百利甜]
     zh-Hant: [利口酒, 香甜酒, 奶酒]
@@ -476,7 +476,7 @@
   names:
     en: [Sangria]
     fr: [Sangria]
-    es: [Sangría, tinto de verano]
+    es: [Sangría, tinto de verano, calimocho, kalimotxo, clericó, rebujito]
     de: [Sangria, Bowle]
     zh-Hans: [桑格利亚]
     zh-Hant: [西班牙水果酒, 桑格利亞]
@@ -509,7 +509,7 @@
   frequency: rare
   names:
     en: [Wine spritzer]
-    fr: [Vin blanc à l’eau gazeuse]
+    fr: [Vin blanc à l’eau gazeuse, spritzer]
     es: [Vino con soda]
     de: [Weinschorle, Gespritzter]
     zh-Hans: [葡萄酒苏打]
@@ -560,7 +560,7 @@
   names:
     en: [Rum and cola, Cuba libre, rum and Coke, mixed drink]
     fr: [Rhum-coca, Cuba libre]
-    es: [Cubalibre, cubata, ron con cola]
+    es: [Cubalibre, cubata, ron con cola, piscola, fernet con coca, cuba libre]
     de: [Cuba Libre, Rum-Cola, Longdrink]
     zh-Hans: [自由古巴]
     zh-Hant: [自由古巴]
@@ -610,7 +610,7 @@
   frequency: rare
   names:
     en: [Sour (cocktail), whiskey sour, daiquiri, caipirinha]
-    fr: [Whisky sour, daïquiri, caïpirinha, ti-punch]
+    fr: [Whisky sour, daïquiri, caïpirinha, ti-punch, punch, planteur]
     es: [Cóctel sour, pisco sour, daiquiri, caipiriña]
     de: [Whiskey Sour, Caipirinha, Daiquiri]
     zh-Hans: [威士忌酸酒]

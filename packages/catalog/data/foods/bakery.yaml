@@ -6,8 +6,8 @@
   frequency: everyday
   names:
     en: [White bread, bread, toast, sandwich bread, sliced bread]
-    fr: [Pain de mie, pain blanc, pain grillé, toast]
-    es: [Pan blanco, pan, pan de molde, pan tostado, pan de caja]
+    fr: [Pain de mie, pain blanc, pain grillé, toast, pain suédois]
+    es: [Pan blanco, pan, pan de molde, pan tostado, pan de caja, tostada, pan Bimbo, pan lactal, tostada con mantequilla, tosta]
     de: [Weißbrot, Toast, Toastbrot, Sandwichbrot]
     zh-Hans: [白面包, 面包, 吐司, 切片面包, 土司, 面包片]
     zh-Hant: [白吐司, 麵包, 吐司, 白麵包, 方包, 多士, 土司, 厚片, 厚片吐司, 麪包]
@@ -26,7 +26,7 @@
   frequency: everyday
   names:
     en: [Baguette, French bread, crusty bread, ciabatta, Italian bread]
-    fr: [Baguette, pain, baguette tradition, ficelle, flûte, tartine, ciabatta]
+    fr: [Baguette, pain, baguette tradition, ficelle, flûte, tartine, ciabatta, tartine beurrée]
     es: [Barra de pan, baguette, pan francés, chapata]
     de: [Baguette, Ciabatta, Stangenbrot]
     zh-Hans: [法棍, 法式面包, 恰巴塔]
@@ -41,7 +41,7 @@
   frequency: everyday
   names:
     en: [Whole wheat bread, wholemeal bread, brown bread, wholegrain bread, multigrain bread, wheat bread, granary bread]
-    fr: [Pain complet, pain aux céréales, pain de mie complet, pain aux graines]
+    fr: [Pain complet, pain aux céréales, pain de mie complet, pain aux graines, pain au son, pain d'épeautre, pain aux noix, pain de blé entier, pain intégral]
     es: [Pan integral, pan multicereales, pan de semillas]
     de: [Vollkornbrot, Mehrkornbrot, Vollkorntoast, Dinkelbrot, Körnerbrot, Vollkornbrötchen]
     zh-Hans: [全麦面包, 杂粮面包, 全麦吐司]
@@ -57,7 +57,7 @@
   names:
     en: [Bread roll, dinner roll, bap, kaiser roll, sub roll]
     fr: [Petit pain]
-    es: [Panecillo, bolillo, telera, mollete, marraqueta]
+    es: [Panecillo, bolillo, telera, mollete, marraqueta, hallulla, pan amasado, birote]
     de: [Brötchen, Semmel, Schrippe, Weckle, Weggli, Aufbackbrötchen]
     zh-Hans: [小餐包, 餐包, 小面包]
     zh-Hant: [小餐包, 餐包, 豬仔包]
@@ -116,7 +116,7 @@
   frequency: common
   names:
     en: [Flour tortilla, tortilla, wrap, tortilla wrap]
-    fr: [Tortilla de blé, galette de blé, wrap]
+    fr: [Tortilla de blé, galette de blé, wrap, tortilla]
     es: [Tortilla de harina, tortilla de trigo]
     de: [Weizentortilla, Tortilla-Wrap, Wrap]
     zh-Hans: [墨西哥薄饼, 卷饼皮]
@@ -132,7 +132,7 @@
   names:
     en: [Corn tortilla]
     fr: [Tortilla de maïs]
-    es: [Tortilla de maíz]
+    es: [Tortilla de maíz, tortilla]
     de: [Maistortilla]
     zh-Hans: [墨西哥玉米薄饼]
     zh-Hant: [墨西哥玉米薄餅]
@@ -161,7 +161,7 @@
   frequency: common
   names:
     en: [Naan, naan bread, garlic naan]
-    fr: [Naan, pain indien]
+    fr: [Naan, pain indien, cheese naan, naan au fromage]
     es: [Pan naan, naan]
     de: [Naan, Naanbrot]
     zh-Hans: [印度烤饼, 馕, 烤馕]
@@ -221,8 +221,8 @@
   frequency: common
   names:
     en: [Brioche, challah, milk bread]
-    fr: [Brioche, pain au lait, pain brioché, pain viennois]
-    es: [Brioche, pan de leche, medianoche]
+    fr: [Brioche, pain au lait, pain brioché, pain viennois, fouace, kouglof, gâche]
+    es: [Brioche, pan de leche, medianoche, bollo, bollo suizo, roscón de Reyes, rosca de Reyes]
     de: [Hefezopf, Brioche, Milchbrötchen, Zopf, Striezel]
     zh-Hans: [布里欧修, 牛奶面包, 黄油面包, 手撕面包]
     zh-Hant: [布里歐, 牛奶麵包, 奶油麵包]
@@ -266,8 +266,8 @@
   frequency: common
   names:
     en: [Rusk, melba toast, breadsticks]
-    fr: [Biscotte, gressin, Cracotte]
-    es: [Biscote, picos, colines, palitos de pan]
+    fr: [Biscotte, gressin, Cracotte, Krisprolls, pain azyme]
+    es: [Biscote, picos, colines, palitos de pan, regañás, rosquilletas, grisines]
     de: [Zwieback, Grissini]
     zh-Hans: [面包干]
     zh-Hant: [麵包脆片, 麵包乾]

@@ -20,8 +20,8 @@
   frequency: everyday
   names:
     en: [Sugar, white sugar, caster sugar, granulated sugar, icing sugar, powdered sugar, cane sugar]
-    fr: [Sucre, sucre en poudre, sucre glace, sucre vanillé, sucre de canne]
-    es: [Azúcar, azúcar blanco, azúcar glas, azúcar de caña]
+    fr: [Sucre, sucre en poudre, sucre glace, sucre vanillé, sucre de canne, sucre semoule, sucre blanc, morceau de sucre]
+    es: [Azúcar, azúcar blanco, azúcar glas, azúcar de caña, azúcar glass, azúcar impalpable, azúcar flor]
     de: [Zucker, Puderzucker, Vanillezucker, Kristallzucker, Kandis, Gelierzucker]
     zh-Hans: [白糖, 糖, 白砂糖, 冰糖, 糖粉, 绵白糖]
     zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖, 二砂, 細砂糖, 白砂糖]
@@ -36,8 +36,8 @@
   frequency: everyday
   names:
     en: [Vegetable oil, oil, cooking oil, sunflower oil, canola oil, rapeseed oil, soybean oil, corn oil, peanut oil, palm oil]
-    fr: [Huile végétale, huile, huile de tournesol, huile de colza, huile d'arachide, huile de palme]
-    es: [Aceite vegetal, aceite, aceite de girasol, aceite de maíz, aceite de canola, aceite de palma]
+    fr: [Huile végétale, huile, huile de tournesol, huile de colza, huile d'arachide, huile de palme, huile de noix, huile de lin, huile de pépins de raisin, huile de canola, huile neutre]
+    es: [Aceite vegetal, aceite, aceite de girasol, aceite de maíz, aceite de canola, aceite de palma, aceite de soya, aceite de soja]
     de: [Pflanzenöl, Öl, Rapsöl, Sonnenblumenöl, Speiseöl, Erdnussöl, Palmöl]
     zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油, 调和油, 色拉油, 菜油, 豆油, 茶油, 山茶油, 亚麻籽油, 稻米油, 花椒油, 辣椒油]
     zh-Hant: [植物油, 油, 沙拉油, 葵花油, 芥花油, 花生油, 大豆油, 棕櫚油, 食用油, 苦茶油, 葡萄籽油, 玄米油, 亞麻仁油, 粟米油, 辣油, 辣椒油]
@@ -53,7 +53,7 @@
   names:
     en: [Olive oil, extra virgin olive oil]
     fr: [Huile d'olive, huile d'olive vierge extra]
-    es: [Aceite de oliva, aceite de oliva virgen extra]
+    es: [Aceite de oliva, aceite de oliva virgen extra, AOVE]
     de: [Olivenöl, natives Olivenöl extra]
     zh-Hans: [橄榄油]
     zh-Hant: [橄欖油]
@@ -121,8 +121,8 @@
   frequency: everyday
   names:
     en: [Mayonnaise, mayo, aioli, tartar sauce]
-    fr: [Mayonnaise, aïoli, sauce tartare]
-    es: [Mayonesa, alioli, salsa tártara]
+    fr: [Mayonnaise, aïoli, sauce tartare, mayo, rouille, sauce gribiche, sauce samouraï, sauce algérienne, sauce cocktail, rémoulade]
+    es: [Mayonesa, alioli, salsa tártara, mahonesa]
     de: [Mayonnaise, Mayo, Remoulade, Aioli]
     zh-Hans: [蛋黄酱, 美乃滋]
     zh-Hant: [美乃滋, 蛋黃醬, 塔塔醬]
@@ -152,8 +152,8 @@
   frequency: everyday
   names:
     en: [Jam, preserves, marmalade, strawberry jam, apricot jam, grape jelly]
-    fr: [Confiture, marmelade, confiture de fraises, confiture d'abricots, gelée de fruits]
-    es: [Mermelada, confitura, jalea, mermelada de fresa]
+    fr: [Confiture, marmelade, confiture de fraises, confiture d'abricots, gelée de fruits, pâte de fruits, pâte de coing, gelée de groseille]
+    es: [Mermelada, confitura, jalea, mermelada de fresa, dulce de membrillo, carne de membrillo, ate de membrillo, bocadillo de guayaba, dulce de batata]
     de: [Marmelade, Konfitüre, Erdbeermarmelade, Fruchtaufstrich, Gelee]
     zh-Hans: [果酱, 草莓酱, 蓝莓酱]
     zh-Hant: [果醬, 草莓果醬, 果占]
@@ -185,7 +185,7 @@
   names:
     en: [Creamy salad dressing, salad dressing, ranch dressing, Caesar dressing, thousand island, salad cream]
     fr: [Sauce crudités, sauce salade, sauce César]
-    es: [Aderezo para ensalada, salsa César, salsa rosa]
+    es: [Aderezo para ensalada, salsa César, salsa rosa, salsa golf]
     de: [Salatdressing, Salatsoße, Dressing, Cocktailsoße]
     zh-Hans: [沙拉酱, 千岛酱]
     zh-Hant: [沙拉醬, 千島醬, 沙律醬]
@@ -201,7 +201,7 @@
   names:
     en: [Vinaigrette, Italian dressing, balsamic dressing]
     fr: [Vinaigrette]
-    es: [Vinagreta]
+    es: [Vinagreta, aliño]
     de: [Vinaigrette, Essig-Öl-Dressing]
     zh-Hans: [油醋汁]
     zh-Hant: [油醋醬]
@@ -215,8 +215,8 @@
   frequency: common
   names:
     en: [Vinegar, wine vinegar, apple cider vinegar, balsamic vinegar, white vinegar, malt vinegar]
-    fr: [Vinaigre, vinaigre balsamique, vinaigre de cidre, vinaigre de vin]
-    es: [Vinagre, vinagre balsámico, vinagre de manzana, vinagre de vino, vinagre de Jerez]
+    fr: [Vinaigre, vinaigre balsamique, vinaigre de cidre, vinaigre de vin, vinaigre blanc, vinaigre de xérès]
+    es: [Vinagre, vinagre balsámico, vinagre de manzana, vinagre de vino, vinagre de Jerez, vinagre blanco, aceto balsámico]
     de: [Essig, Balsamico, Apfelessig, Weinessig, Weißweinessig, Branntweinessig]
     zh-Hans: [醋, 食醋, 苹果醋, 果醋]
     zh-Hant: [醋, 蘋果醋, 巴薩米克醋]
@@ -263,8 +263,8 @@
   frequency: common
   names:
     en: [Tomato sauce, marinara, pasta sauce, passata, pizza sauce]
-    fr: [Sauce tomate, coulis de tomate, purée de tomates]
-    es: [Salsa de tomate, tomate frito, sofrito]
+    fr: [Sauce tomate, coulis de tomate, purée de tomates, passata, sauce napolitaine]
+    es: [Salsa de tomate, tomate frito, sofrito, hogao, salsa brava]
     de: [Tomatensoße, Tomatensauce, passierte Tomaten, Passata]
     zh-Hans: [番茄意面酱, 披萨酱]
     zh-Hant: [番茄紅醬, 紅醬, 義大利麵醬]
@@ -308,7 +308,7 @@
   frequency: common
   names:
     en: [Gravy, brown gravy, meat gravy]
-    fr: [Jus de viande, sauce brune]
+    fr: [Jus de viande, sauce brune, sauce au poivre, sauce au vin]
     es: [Salsa de carne, gravy]
     de: [Bratensoße, Bratensauce, braune Soße]
     zh-Hans: [肉汁]
@@ -323,7 +323,7 @@
   frequency: common
   names:
     en: [White sauce, béchamel]
-    fr: [Béchamel, sauce blanche]
+    fr: [Béchamel, sauce blanche, sauce Mornay]
     es: [Bechamel, salsa blanca]
     de: [Béchamelsoße, helle Soße]
     zh-Hans: [白酱, 白汁]
@@ -338,7 +338,7 @@
   frequency: rare
   names:
     en: [Hollandaise sauce, béarnaise]
-    fr: [Sauce hollandaise, sauce béarnaise]
+    fr: [Sauce hollandaise, sauce béarnaise, beurre blanc, sauce mousseline]
     es: [Salsa holandesa, salsa bearnesa]
     de: [Sauce hollandaise, Sauce béarnaise]
     zh-Hans: [荷兰酱]
@@ -354,7 +354,7 @@
   names:
     en: [Salsa, pico de gallo, tomato salsa]
     fr: [Sauce salsa]
-    es: [Salsa mexicana, pico de gallo, salsa roja]
+    es: [Salsa mexicana, pico de gallo, salsa roja, salsa, salsa verde, pebre]
     de: [Salsa]
     zh-Hans: [莎莎酱]
     zh-Hant: [莎莎醬]
@@ -399,8 +399,8 @@
   frequency: common
   names:
     en: [Brown sugar, muscovado, demerara, jaggery]
-    fr: [Sucre roux, cassonade, vergeoise]
-    es: [Azúcar moreno, piloncillo, azúcar mascabado]
+    fr: [Sucre roux, cassonade, vergeoise, sucre de coco, sucre complet]
+    es: [Azúcar moreno, piloncillo, azúcar mascabado, panela, azúcar morena, chancaca, papelón]
     de: [Brauner Zucker, Rohrzucker]
     zh-Hans: [红糖, 黑糖]
     zh-Hant: [黑糖, 紅糖, 片糖]
@@ -448,8 +448,8 @@
   frequency: common
   names:
     en: [Syrup, golden syrup, corn syrup, high-fructose corn syrup, pancake syrup, glucose syrup]
-    fr: [Sirop de sucre, sirop de glucose, sirop de glucose-fructose]
-    es: [Jarabe, almíbar, sirope, jarabe de maíz, jarabe de glucosa]
+    fr: [Sirop de sucre, sirop de glucose, sirop de glucose-fructose, sirop de canne, mélasse, sirop de maïs]
+    es: [Jarabe, almíbar, sirope, jarabe de maíz, jarabe de glucosa, melaza, miel de caña]
     de: [Zuckersirup, Sirup, Glukosesirup, Maissirup, Zuckerrübensirup]
     zh-Hans: [糖浆, 果葡糖浆, 玉米糖浆, 麦芽糖]
     zh-Hant: [糖漿, 高果糖糖漿, 玉米糖漿, 麥芽糖]
@@ -531,7 +531,7 @@
   names:
     en: [Hot sauce, chili sauce, chilli sauce, sriracha, Tabasco, sambal, harissa]
     fr: [Sauce piquante, harissa, Tabasco, sriracha]
-    es: [Salsa picante, Tabasco, sriracha]
+    es: [Salsa picante, Tabasco, sriracha, salsa Valentina]
     de: [Chilisoße, Sambal Oelek, Tabasco, Sriracha, Harissa]
     zh-Hans: [辣椒酱, 辣酱, 剁椒, 蒜蓉辣酱, 剁辣椒]
     zh-Hant: [辣椒醬, 辣醬, 是拉差]
@@ -768,7 +768,7 @@
   names:
     en: [Chili powder, cayenne pepper, chilli powder, chili flakes, red pepper flakes]
     fr: [Piment en poudre, piment de Cayenne, piment d'Espelette]
-    es: [Chile en polvo, cayena, ají molido]
+    es: [Chile en polvo, cayena, ají molido, chile guajillo, chile ancho, chile pasilla, chile seco, merkén]
     de: [Chilipulver, Cayennepfeffer, Chiliflocken]
     zh-Hans: [辣椒粉, 辣椒面, 干辣椒]
     zh-Hant: [辣椒粉, 乾辣椒, 七味粉]
@@ -784,7 +784,7 @@
   names:
     en: [Paprika (ground), smoked paprika]
     fr: [Paprika]
-    es: [Pimentón, pimentón dulce, páprika]
+    es: [Pimentón, pimentón dulce, páprika, ñora, pimiento choricero]
     de: [Paprikapulver, Paprika edelsüß]
     zh-Hans: [红椒粉]
     zh-Hant: [紅椒粉]
@@ -858,8 +858,8 @@
   frequency: common
   names:
     en: [Spices, nutmeg, cloves, cardamom, star anise, allspice, five spice, saffron, caraway, Sichuan pepper, vanilla]
-    fr: [Épices, noix de muscade, clou de girofle, cardamome, badiane, safran, vanille]
-    es: [Especias, nuez moscada, clavo, cardamomo, anís estrellado, azafrán, vainilla]
+    fr: [Épices, noix de muscade, clou de girofle, cardamome, badiane, safran, vanille, quatre-épices, extrait de vanille, gousse de vanille, muscade, baies de genièvre, baies roses, anis étoilé, herbes séchées, laurier, feuille de laurier, origan, marjolaine, sarriette, herbes de Provence]
+    es: [Especias, nuez moscada, clavo, cardamomo, anís estrellado, azafrán, vainilla, clavo de olor, esencia de vainilla, extracto de vainilla, anís en grano, achiote, hierbas secas, orégano, laurel, hoja de laurel, mejorana, hierbas provenzales]
     de: [Gewürze, Muskatnuss, Nelken, Kardamom, Sternanis, Kümmel, Safran, Vanille]
     zh-Hans: [香辛料, 花椒, 八角, 五香粉, 十三香, 丁香, 肉豆蔻, 香料, 大料, 香叶, 麻椒, 藤椒, 草果, 小茴香, 花椒粉]
     zh-Hant: [香料, 花椒, 八角, 五香粉, 丁香, 肉豆蔻, 月桂葉, 滷包, 花椒粉, 香草精]
@@ -951,8 +951,8 @@
   frequency: common
   names:
     en: [Baking powder]
-    fr: [Levure chimique, poudre à lever]
-    es: [Polvo de hornear, levadura química]
+    fr: [Levure chimique, poudre à lever, sachet de levure, poudre à pâte, bicarbonate, bicarbonate de soude]
+    es: [Polvo de hornear, levadura química, polvo para hornear, polvo Royal, bicarbonato, bicarbonato de sodio, impulsor]
     de: [Backpulver]
     zh-Hans: [泡打粉]
     zh-Hant: [泡打粉, 發粉]
@@ -966,7 +966,7 @@
   frequency: common
   names:
     en: [Yeast extract, Marmite, Vegemite]
-    fr: [Extrait de levure]
+    fr: [Extrait de levure, Viandox, Cenovis]
     es: [Extracto de levadura]
     de: [Hefeextrakt, Cenovis]
     zh-Hans: [酵母提取物, 酵母抽提物, 酵母酱]
@@ -981,8 +981,8 @@
   frequency: common
   names:
     en: [Stock cube or powder, bouillon cube, stock cube, bouillon powder, consommé powder, Oxo]
-    fr: [Bouillon cube, bouillon en poudre]
-    es: [Pastilla de caldo, consomé en polvo, cubito de caldo]
+    fr: [Bouillon cube, bouillon en poudre, Kub Or]
+    es: [Pastilla de caldo, consomé en polvo, cubito de caldo, Avecrem, caldo Knorr, Starlux]
     de: [Brühwürfel, Brühpulver, gekörnte Brühe, Suppenwürfel]
     zh-Hans: [高汤块, 清汤粉, 浓汤宝]
     zh-Hant: [高湯塊, 湯粒]
@@ -997,7 +997,7 @@
   frequency: common
   names:
     en: [Chicken bouillon powder, chicken powder]
-    fr: [Bouillon de volaille en poudre]
+    fr: [Bouillon de volaille en poudre, cube de bouillon de volaille]
     es: [Caldo de pollo en polvo]
     de: [Hühnerbrühpulver]
     zh-Hans: [鸡精, 鸡粉]

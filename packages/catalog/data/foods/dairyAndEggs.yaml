@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [Egg (boiled), hard-boiled egg, soft-boiled egg, poached egg]
-    fr: [Œuf (cuit), œuf dur, œuf à la coque, œuf mollet, œuf poché]
-    es: [Huevo (cocido), huevo duro, huevo pasado por agua, huevo escalfado]
+    fr: [Œuf (cuit), œuf dur, œuf à la coque, œuf mollet, œuf poché, œuf cocotte]
+    es: [Huevo (cocido), huevo duro, huevo pasado por agua, huevo escalfado, huevo tibio, huevo hervido, blanquillo]
     de: [Ei (gekocht), Eier, Frühstücksei, Hühnerei, pochiertes Ei]
     zh-Hans: [鸡蛋（熟）, 蛋, 水煮蛋, 煮鸡蛋, 白煮蛋, 溏心蛋, 土鸡蛋, 柴鸡蛋, 温泉蛋]
     zh-Hant: [雞蛋（熟）, 蛋, 水煮蛋, 溏心蛋, 溫泉蛋, 烚蛋, 白煮蛋, 土雞蛋, 鷄蛋]
@@ -21,8 +21,8 @@
   frequency: everyday
   names:
     en: [Whole milk, milk, full-fat milk, cow's milk]
-    fr: [Lait entier, lait de vache, lait cru]
-    es: [Leche entera, leche, leche de vaca]
+    fr: [Lait entier, lait de vache, lait cru, lait de brebis]
+    es: [Leche entera, leche, leche de vaca, productos lácteos]
     de: [Vollmilch, Milch, Kuhmilch, H-Milch, Frischmilch]
     zh-Hans: [全脂牛奶, 牛奶, 纯牛奶, 鲜奶, 奶, 鲜牛奶, 牛乳]
     zh-Hant: [全脂牛奶, 牛奶, 鮮奶, 鮮乳, 保久乳, 奶, 牛乳]
@@ -37,7 +37,7 @@
   frequency: everyday
   names:
     en: [Low-fat milk, semi-skimmed milk, 2% milk, 1% milk, reduced-fat milk]
-    fr: [Lait demi-écrémé, lait]
+    fr: [Lait demi-écrémé, lait, produits laitiers]
     es: [Leche semidesnatada, leche semidescremada]
     de: [Fettarme Milch, Halbfettmilch]
     zh-Hans: [低脂牛奶, 低脂奶]
@@ -70,7 +70,7 @@
   frequency: everyday
   names:
     en: [Yogurt (plain), yoghurt, natural yogurt]
-    fr: [Yaourt (nature), yogourt, yaourt au lait entier]
+    fr: [Yaourt (nature), yogourt, yaourt au lait entier, yaourt de brebis, yaourt de chèvre, yaourt brassé, laitage]
     es: [Yogur (natural), yogurt]
     de: [Joghurt (natur), Naturjoghurt, Jogurt]
     zh-Hans: [酸奶（原味）, 无糖酸奶, 酸牛奶]
@@ -119,8 +119,8 @@
   frequency: everyday
   names:
     en: [Fruit yogurt, flavored yogurt, strawberry yogurt, vanilla yogurt]
-    fr: [Yaourt aux fruits, yaourt aromatisé, yaourt sucré, yaourt à la vanille]
-    es: [Yogur de frutas, yogur de sabores, yogur de fresa]
+    fr: [Yaourt aux fruits, yaourt aromatisé, yaourt sucré, yaourt à la vanille, Activia, yaourt à la fraise]
+    es: [Yogur de frutas, yogur de sabores, yogur de fresa, Danonino]
     de: [Fruchtjoghurt, Erdbeerjoghurt, Vanillejoghurt]
     zh-Hans: [果味酸奶, 风味酸奶, 果粒酸奶, 老酸奶, 安慕希]
     zh-Hant: [水果優格, 調味優格, 果味乳酪]
@@ -135,7 +135,7 @@
   names:
     en: [Butter, salted butter, unsalted butter]
     fr: [Beurre, beurre doux, beurre demi-sel, beurre salé]
-    es: [Mantequilla, mantequilla sin sal]
+    es: [Mantequilla, mantequilla sin sal, manteca de vaca]
     de: [Butter, Süßrahmbutter, Kräuterbutter]
     zh-Hans: [黄油]
     zh-Hant: [奶油, 牛油, 無鹽奶油]
@@ -166,7 +166,7 @@
   frequency: everyday
   names:
     en: [Cheddar, cheddar cheese, Red Leicester, Double Gloucester]
-    fr: [Cheddar]
+    fr: [Cheddar, fromage en grains]
     es: [Queso cheddar]
     de: [Cheddar, Chester]
     zh-Hans: [切达奶酪, 车达芝士]
@@ -227,7 +227,7 @@
   frequency: everyday
   names:
     en: [Swiss cheese, Emmental, Jarlsberg]
-    fr: [Emmental]
+    fr: [Emmental, Leerdammer, maasdam, emmenthal]
     es: [Queso emmental, queso suizo]
     de: [Emmentaler, Maasdamer, Leerdammer]
     zh-Hans: [埃曼塔奶酪, 瑞士奶酪]
@@ -242,7 +242,7 @@
   frequency: common
   names:
     en: [Gruyère or Comté, Gruyère, Comté, Alpine cheese]
-    fr: [Comté ou gruyère, comté, gruyère, beaufort, abondance]
+    fr: [Comté ou gruyère, comté, gruyère, beaufort, abondance, appenzeller]
     es: [Queso gruyer, gruyère, comté]
     de: [Bergkäse, Gruyère, Greyerzer, Appenzeller, Comté]
     zh-Hans: [格吕耶尔奶酪, 孔泰奶酪]
@@ -272,7 +272,7 @@
   frequency: common
   names:
     en: [Camembert or Brie, Camembert, Brie]
-    fr: [Camembert ou brie, camembert, brie, coulommiers, fromage à pâte molle]
+    fr: [Camembert ou brie, camembert, brie, coulommiers, fromage à pâte molle, Caprice des Dieux, chaource, brillat-savarin, neufchâtel, saint-marcellin, saint-félicien]
     es: [Queso camembert o brie, camembert, brie]
     de: [Camembert oder Brie, Camembert, Brie, Weichkäse]
     zh-Hans: [卡门贝尔奶酪, 布里奶酪]
@@ -302,7 +302,7 @@
   frequency: common
   names:
     en: [Goat cheese, goat's cheese, chèvre]
-    fr: [Fromage de chèvre, chèvre, bûche de chèvre, crottin]
+    fr: [Fromage de chèvre, chèvre, bûche de chèvre, crottin, chèvre frais, rocamadour, chabichou, sainte-maure, picodon, cabécou]
     es: [Queso de cabra, rulo de cabra]
     de: [Ziegenkäse, Ziegenfrischkäse]
     zh-Hans: [山羊奶酪]
@@ -317,7 +317,7 @@
   frequency: common
   names:
     en: [Blue cheese, Stilton, Gorgonzola, Roquefort]
-    fr: [Fromage bleu, bleu, roquefort, gorgonzola, fourme d'Ambert]
+    fr: [Fromage bleu, bleu, roquefort, gorgonzola, fourme d'Ambert, bleu d'Auvergne, bleu de Bresse, Saint Agur]
     es: [Queso azul, cabrales, roquefort, gorgonzola]
     de: [Blauschimmelkäse, Gorgonzola, Roquefort]
     zh-Hans: [蓝纹奶酪]
@@ -362,8 +362,8 @@
   frequency: rare
   names:
     en: [Tomme or Cantal, semi-hard cheese]
-    fr: [Tomme ou cantal, tomme, cantal, saint-nectaire, saint-paulin]
-    es: [Queso tierno, tetilla, queso mantecoso]
+    fr: [Tomme ou cantal, tomme, cantal, saint-nectaire, saint-paulin, salers, Port-Salut, tomme de Savoie, laguiole]
+    es: [Queso tierno, tetilla, queso mantecoso, queso cremoso, queso Mahón, queso de Arzúa]
     de: [Tomme, halbfester Schnittkäse]
     zh-Hans: [半硬质奶酪]
     zh-Hant: [半硬質起司]
@@ -377,7 +377,7 @@
   frequency: rare
   names:
     en: [Washed-rind cheese, Muenster, Limburger, taleggio]
-    fr: [Fromage à croûte lavée, reblochon, munster, maroilles, époisses, mont d'or]
+    fr: [Fromage à croûte lavée, reblochon, munster, maroilles, époisses, mont d'or, pont-l'évêque, livarot, vacherin Mont-d'Or]
     es: [Queso de corteza lavada, munster]
     de: [Rotschmierkäse, Limburger, Romadur, Münsterkäse, Harzer Käse]
     zh-Hans: [洗浸奶酪]
@@ -393,7 +393,7 @@
   names:
     en: [Processed cheese, American cheese, cheese slices, cheese spread]
     fr: [Fromage fondu, Vache qui rit, crème de gruyère, cancoillotte]
-    es: [Queso procesado, quesitos, queso americano, queso amarillo, queso en lonchas]
+    es: [Queso procesado, quesitos, queso americano, queso amarillo, queso en lonchas, queso fundido]
     de: [Schmelzkäse, Scheibletten, Streichkäse]
     zh-Hans: [再制奶酪, 芝士片, 奶酪棒]
     zh-Hant: [起司片, 加工起司, 芝士片]
@@ -409,7 +409,7 @@
   frequency: common
   names:
     en: [Cream cheese, soft cheese, Philadelphia]
-    fr: [Fromage à tartiner, fromage frais, Philadelphia, Boursin, Kiri, St Môret]
+    fr: [Fromage à tartiner, fromage frais, Philadelphia, Boursin, Kiri, St Môret, Carré Frais, fromage à la crème]
     es: [Queso crema, queso de untar, Philadelphia]
     de: [Frischkäse, Kräuterfrischkäse, Philadelphia]
     zh-Hans: [奶油奶酪, 奶油芝士]
@@ -441,7 +441,7 @@
   names:
     en: [Quark, fromage frais, curd cheese]
     fr: [Fromage blanc, petit-suisse, faisselle, séré]
-    es: [Queso quark, queso fresco batido]
+    es: [Queso quark, queso fresco batido, petit suisse]
     de: [Quark, Magerquark, Speisequark, Topfen, Kräuterquark]
     zh-Hans: [夸克奶酪]
     zh-Hant: [夸克起司]
@@ -531,8 +531,8 @@
   frequency: everyday
   names:
     en: [Cream, heavy cream, double cream, whipping cream, single cream]
-    fr: [Crème liquide, crème, crème entière, crème fleurette]
-    es: [Nata, crema de leche, nata para cocinar, nata para montar, crema para batir]
+    fr: [Crème liquide, crème, crème entière, crème fleurette, crème fraîche liquide]
+    es: [Nata, crema de leche, nata para cocinar, nata para montar, crema para batir, crema]
     de: [Sahne, Rahm, Obers, Kochsahne, süße Sahne]
     zh-Hans: [淡奶油, 奶油, 稀奶油, 鲜奶油]
     zh-Hant: [鮮奶油, 忌廉, 動物性鮮奶油]
@@ -547,7 +547,7 @@
   frequency: common
   names:
     en: [Sour cream, crème fraîche, soured cream]
-    fr: [Crème fraîche, crème épaisse, crème aigre]
+    fr: [Crème fraîche, crème épaisse, crème aigre, crème sure, crème fraîche épaisse]
     es: [Crema agria, nata agria, crema ácida]
     de: [Saure Sahne, Schmand, Sauerrahm, Crème fraîche]
     zh-Hans: [酸奶油]
@@ -593,7 +593,7 @@
   names:
     en: [Margarine, vegetable spread, vegan butter]
     fr: [Margarine]
-    es: [Margarina]
+    es: [Margarina, manteca vegetal]
     de: [Margarine, Pflanzenmargarine]
     zh-Hans: [人造黄油, 植物黄油]
     zh-Hant: [乳瑪琳, 人造奶油, 植物牛油]
@@ -640,7 +640,7 @@
   names:
     en: [Drinking yogurt (sweetened), yogurt drink]
     fr: [Yaourt à boire (sucré), Yop, Actimel]
-    es: [Yogur líquido (azucarado), yogur bebible]
+    es: [Yogur líquido (azucarado), yogur bebible, Actimel, kumis]
     de: [Trinkjoghurt (gesüßt), Joghurtdrink]
     zh-Hans: [饮用型酸奶（含糖）]
     zh-Hant: [優酪乳（含糖）, 乳酪飲品]
@@ -925,7 +925,7 @@
   names:
     en: [Queso fresco, panela cheese]
     fr: [Queso fresco]
-    es: [Queso fresco, queso de Burgos, queso blanco, queso panela]
+    es: [Queso fresco, queso de Burgos, queso blanco, queso panela, cuajada, queso costeño, queso de mano, queso campesino]
     de: [Queso fresco]
     zh-Hans: [墨西哥鲜奶酪]
     zh-Hant: [墨西哥新鮮起司]
@@ -973,7 +973,7 @@
   names:
     en: [Oaxaca cheese]
     fr: [Fromage d'Oaxaca]
-    es: [Queso Oaxaca, quesillo]
+    es: [Queso Oaxaca, quesillo, queso asadero]
     de: [Oaxaca-Käse]
     zh-Hans: [瓦哈卡奶酪]
     zh-Hant: [瓦哈卡起司]
@@ -1004,7 +1004,7 @@
   frequency: rare
   names:
     en: [Non-dairy cream, plant cream, whipped topping]
-    fr: [Crème végétale]
+    fr: [Crème végétale, crème de soja, soja cuisine]
     es: [Nata vegetal, crema vegetal]
     de: [Pflanzliche Sahne, Pflanzencreme]
     zh-Hans: [植物奶油, 植脂奶油]

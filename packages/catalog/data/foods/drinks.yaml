@@ -5,7 +5,7 @@
   frequency: everyday
   names:
     en: [Water, tap water, still water, mineral water, bottled water]
-    fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source]
+    fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source, Évian, Volvic, Contrex, Vittel, Cristaline]
     es: [Agua, agua del grifo, agua mineral, agua sin gas]
     de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser]
     zh-Hans: [水, 白开水, 矿泉水, 纯净水, 饮用水, 温水, 热水, 开水, 温开水, 凉白开, 清水, 冰水]
@@ -20,8 +20,8 @@
   frequency: everyday
   names:
     en: [Coffee (black), filter coffee, americano, instant coffee, decaf, cold brew, iced coffee]
-    fr: [Café (noir), café filtre, café soluble, café allongé, déca, café décaféiné, café moulu]
-    es: [Café (solo), café negro, café americano, café soluble, descafeinado, café molido]
+    fr: [Café (noir), café filtre, café soluble, café allongé, déca, café décaféiné, café moulu, Nescafé, Ricoré]
+    es: [Café (solo), café negro, café americano, café soluble, descafeinado, café molido, Nescafé, café tinto]
     de: [Kaffee (schwarz), Filterkaffee, Instantkaffee, Verlängerter, entkoffeinierter Kaffee, Kaffeebohnen]
     zh-Hans: [咖啡, 黑咖啡, 美式咖啡, 冷萃咖啡, 速溶咖啡, 冰美式, 手冲咖啡]
     zh-Hant: [咖啡, 黑咖啡, 美式咖啡, 齋啡, 即溶咖啡, 冰美式, 手沖咖啡]
@@ -51,7 +51,7 @@
   frequency: everyday
   names:
     en: [Green tea, jasmine tea, sencha, white tea]
-    fr: [Thé vert, thé au jasmin, thé blanc]
+    fr: [Thé vert, thé au jasmin, thé blanc, thé à la menthe (sans sucre)]
     es: [Té verde, té de jazmín, té blanco]
     de: [Grüner Tee, Grüntee, Jasmintee, weißer Tee]
     zh-Hans: [绿茶, 茉莉花茶, 龙井, 白茶, 碧螺春, 毛尖]
@@ -102,8 +102,8 @@
   frequency: everyday
   names:
     en: [Cola, Coke, Coca-Cola, Pepsi, soda, soft drink, pop, fizzy drink]
-    fr: [Cola, Coca, Coca-Cola, Pepsi, soda]
-    es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco]
+    fr: [Cola, Coca, Coca-Cola, Pepsi, soda, boisson gazeuse, boisson sucrée]
+    es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco, Inca Kola, bebida gaseosa]
     de: [Cola, Coca-Cola, Pepsi, Spezi, Softdrink]
     zh-Hans: [可乐, 可口可乐, 百事可乐, 碳酸饮料, 含糖饮料, 甜饮料]
     zh-Hant: [可樂, 可口可樂, 百事可樂, 碳酸飲料, 含糖飲料, 檸樂]
@@ -121,7 +121,7 @@
   names:
     en: [Diet soda, diet cola, Diet Coke, Coke Zero, Pepsi Max, diet soft drink]
     fr: [Soda sans sucres, Coca zéro, Coca light, cola light, soda light]
-    es: [Refresco sin azúcar, refresco light, Coca-Cola Zero, Coca-Cola light]
+    es: [Refresco sin azúcar, refresco light, Coca-Cola Zero, Coca-Cola light, gaseosa light, gaseosa sin azúcar]
     de: [Cola light, Cola Zero, zuckerfreie Limonade]
     zh-Hans: [无糖汽水, 无糖可乐, 零度可乐, 元气森林]
     zh-Hant: [無糖汽水, 零卡可樂, 健怡可樂, 無糖可樂]
@@ -135,8 +135,8 @@
   frequency: everyday
   names:
     en: [Sparkling water, soda water, club soda, seltzer, carbonated water]
-    fr: [Eau gazeuse, eau pétillante, Perrier]
-    es: [Agua con gas, agua carbonatada, agua de seltz]
+    fr: [Eau gazeuse, eau pétillante, Perrier, Badoit, eau de Vichy, San Pellegrino, St-Yorre]
+    es: [Agua con gas, agua carbonatada, agua de seltz, sifón]
     de: [Sprudelwasser, Mineralwasser, Sprudel, Sodawasser, Selters]
     zh-Hans: [气泡水, 苏打水]
     zh-Hant: [氣泡水, 蘇打水, 梳打水]
@@ -150,7 +150,7 @@
   frequency: common
   names:
     en: [Espresso, ristretto, double espresso]
-    fr: [Expresso, espresso, café serré]
+    fr: [Expresso, espresso, café serré, café noisette, ristretto]
     es: [Café expreso, espresso]
     de: [Espresso, Ristretto]
     zh-Hans: [浓缩咖啡, 意式浓缩]
@@ -197,7 +197,7 @@
   names:
     en: [Sweet coffee drink, mocha, frappuccino, caramel latte, bottled coffee]
     fr: [Café lacté sucré, café frappé, café moka, frappuccino]
-    es: [Bebida de café azucarada, café moca, frappé, frappuccino]
+    es: [Bebida de café azucarada, café moca, frappé, frappuccino, café bombón, café de olla]
     de: [Kaffeegetränk (gesüßt), Eiskaffee, Frappuccino]
     zh-Hans: [含糖咖啡, 摩卡, 星冰乐, 三合一咖啡]
     zh-Hant: [含糖咖啡, 摩卡, 星冰樂, 三合一咖啡]
@@ -212,8 +212,8 @@
   frequency: everyday
   names:
     en: [Herbal tea, chamomile tea, peppermint tea, rooibos, fruit tea, ginger tea, hibiscus tea]
-    fr: [Tisane, infusion, camomille, verveine, rooibos]
-    es: [Infusión, manzanilla, tila, poleo, té de hierbas, rooibos]
+    fr: [Tisane, infusion, camomille, verveine, rooibos, tilleul]
+    es: [Infusión, manzanilla, tila, poleo, té de hierbas, rooibos, poleo menta, agua aromática, té de manzanilla]
     de: [Kräutertee, Früchtetee, Kamillentee, Pfefferminztee, Fencheltee, Rooibostee, Ingwertee]
     zh-Hans: [花草茶, 菊花茶, 薄荷茶, 大麦茶, 苦荞茶, 玉米须茶, 玫瑰花茶, 决明子茶, 金银花茶, 枸杞茶]
     zh-Hant: [花草茶, 菊花茶, 洋甘菊茶, 國寶茶, 麥茶, 玉米鬚茶, 決明子茶, 蕎麥茶, 花茶]
@@ -258,7 +258,7 @@
   names:
     en: [Yerba mate, mate tea]
     fr: [Maté]
-    es: [Mate, yerba mate, tereré]
+    es: [Mate, yerba mate, tereré, mate cocido]
     de: [Matetee]
     zh-Hans: [马黛茶]
     zh-Hant: [瑪黛茶]
@@ -336,8 +336,8 @@
   frequency: common
   names:
     en: [Hot chocolate, hot cocoa, drinking chocolate]
-    fr: [Chocolat chaud]
-    es: [Chocolate caliente, chocolate a la taza, Cola Cao]
+    fr: [Chocolat chaud, lait chocolaté, Nesquik, Banania]
+    es: [Chocolate caliente, chocolate a la taza, Cola Cao, leche con chocolate, chocolatada, Cacaolat, Nesquik, Colacao, champurrado]
     de: [Heiße Schokolade, Kakao, Trinkschokolade]
     zh-Hans: [热巧克力, 热可可, 巧克力牛奶, 阿华田, 高乐高]
     zh-Hant: [熱可可, 熱巧克力, 熱朱古力, 巧克力牛奶, 阿華田, 美祿]
@@ -401,7 +401,7 @@
   frequency: common
   names:
     en: [Root beer, sarsaparilla]
-    fr: [Racinette, root beer]
+    fr: [Root beer, racinette]
     es: [Zarzaparrilla, root beer]
     de: [Root Beer]
     zh-Hans: [沙士汽水, 根汁汽水]
@@ -449,8 +449,8 @@
   frequency: common
   names:
     en: [Fruit squash (diluted), cordial, orange squash, Kool-Aid]
-    fr: [Sirop à l’eau, grenadine, menthe à l’eau]
-    es: [Agua de sabor, agua fresca, agua de jamaica]
+    fr: [Sirop à l’eau, grenadine, menthe à l’eau, sirop de menthe, sirop de grenadine, sirop de fraise]
+    es: [Agua de sabor, agua fresca, agua de jamaica, agua de panela, aguapanela, agua de tamarindo]
     de: [Sirup mit Wasser, Verdünnungssaft]
     zh-Hans: [果味饮料, 果珍]
     zh-Hant: [果味飲料, 利賓納]
@@ -465,8 +465,8 @@
   frequency: everyday
   names:
     en: [Fruit juice, juice, mixed fruit juice]
-    fr: [Jus de fruits, jus, jus multifruits]
-    es: [Zumo de frutas, zumo, jugo, jugo de frutas]
+    fr: [Jus de fruits, jus, jus multifruits, jus de pruneau, jus d'abricot, jus de poire, jus de grenade]
+    es: [Zumo de frutas, zumo, jugo, jugo de frutas, zumo de melocotón, jugo de durazno, jugo natural, zumo natural]
     de: [Fruchtsaft, Saft, Multivitaminsaft]
     zh-Hans: [果汁, 混合果汁, 鲜榨果汁, 西瓜汁, 桃汁, 梨汁]
     zh-Hant: [果汁, 綜合果汁, 現榨果汁, 西瓜汁]
@@ -784,7 +784,7 @@
   names:
     en: [Alcohol-free beer, non-alcoholic beer]
     fr: [Bière sans alcool]
-    es: [Cerveza sin alcohol]
+    es: [Cerveza sin alcohol, cerveza 0.0]
     de: [Alkoholfreies Bier, alkoholfreies Weizen]
     zh-Hans: [无醇啤酒, 无酒精啤酒]
     zh-Hant: [無酒精啤酒, 零酒精啤酒]
@@ -868,7 +868,7 @@
   names:
     en: [Hawthorn juice]
     fr: [Jus d’aubépine]
-    es: [Zumo de espino]
+    es: [Zumo de espino chino]
     de: [Weißdornsaft]
     zh-Hans: [山楂汁]
     zh-Hant: [山楂汁]

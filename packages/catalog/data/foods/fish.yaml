@@ -5,7 +5,7 @@
   frequency: everyday
   names:
     en: [Salmon (cooked), salmon fillet, grilled salmon, baked salmon]
-    fr: [Saumon (cuit), pavé de saumon, filet de saumon, saumon grillé]
+    fr: [Saumon (cuit), pavé de saumon, filet de saumon, saumon grillé, darne de saumon, saumon en papillote, saumon au four]
     es: [Salmón (cocinado), salmón a la plancha, filete de salmón]
     de: [Lachs (gegart), Lachsfilet, Lachssteak]
     zh-Hans: [三文鱼（熟）, 煎三文鱼, 烤三文鱼, 鲑鱼]
@@ -20,8 +20,8 @@
   frequency: everyday
   names:
     en: [Tuna (canned), tinned tuna, tuna fish, tuna in oil, tuna in water]
-    fr: [Thon (en conserve), thon en boîte, thon au naturel, thon à l’huile]
-    es: [Atún (en lata), atún en aceite, atún en conserva]
+    fr: [Thon (en conserve), thon en boîte, thon au naturel, thon à l’huile, miettes de thon, thon albacore, thon blanc]
+    es: [Atún (en lata), atún en aceite, atún en conserva, atún en agua, atún claro, atún al natural, ventresca, bonito en aceite]
     de: [Thunfisch (Dose), Dosenthunfisch, Thon]
     zh-Hans: [金枪鱼（罐头）, 金枪鱼罐头, 吞拿鱼]
     zh-Hant: [鮪魚（罐頭）, 鮪魚罐頭, 吞拿魚]
@@ -39,8 +39,8 @@
   frequency: everyday
   names:
     en: [Cod (cooked), fish, white fish, cod fillet, baked cod]
-    fr: [Cabillaud (cuit), poisson, poisson blanc, dos de cabillaud]
-    es: [Bacalao (cocinado), pescado, pescado blanco]
+    fr: [Cabillaud (cuit), poisson, poisson blanc, dos de cabillaud, filet de poisson, filet de cabillaud, poisson maigre, poisson grillé, poisson vapeur, lingue, filet de julienne]
+    es: [Bacalao (cocinado), pescado, pescado blanco, filete de pescado, pescado a la plancha, pescado al horno, bacalao al pil pil]
     de: [Kabeljau (gegart), Fisch, Dorsch, Kabeljaufilet, Fischfilet]
     zh-Hans: [鳕鱼（熟）, 蒸鳕鱼]
     zh-Hant: [鱈魚（熟）, 清蒸鱈魚]
@@ -54,8 +54,8 @@
   frequency: common
   names:
     en: [Salmon (raw), sockeye salmon, chum salmon, wild salmon]
-    fr: [Saumon (cru), saumon frais]
-    es: [Salmón (crudo), salmón fresco]
+    fr: [Saumon (cru), saumon frais, tartare de saumon, carpaccio de saumon]
+    es: [Salmón (crudo), salmón fresco, tartar de salmón]
     de: [Lachs (roh), Wildlachs]
     zh-Hans: [三文鱼（生）, 鲑鱼, 大马哈鱼]
     zh-Hant: [鮭魚（生）, 三文魚]
@@ -124,8 +124,8 @@
   frequency: common
   names:
     en: [Tuna (raw), ahi, yellowfin tuna, albacore]
-    fr: [Thon (cru), thon rouge]
-    es: [Atún (crudo), atún rojo, bonito del norte]
+    fr: [Thon (cru), thon rouge, tartare de thon]
+    es: [Atún (crudo), atún rojo, bonito del norte, tartar de atún]
     de: [Thunfisch (roh)]
     zh-Hans: [金枪鱼（生）, 吞拿鱼]
     zh-Hant: [鮪魚（生）, 黑鮪魚, 吞拿魚]
@@ -190,7 +190,7 @@
   frequency: common
   names:
     en: [Anchovies (canned), anchovy fillets]
-    fr: [Anchois (en conserve), filets d’anchois]
+    fr: [Anchois (en conserve), filets d’anchois, anchoïade, crème d'anchois]
     es: [Anchoas (en lata)]
     de: [Sardellen (Dose), Sardellenfilets, Anchovis]
     zh-Hans: [鳀鱼（罐头）]
@@ -207,7 +207,7 @@
   names:
     en: [Anchovies (raw)]
     fr: [Anchois (crus)]
-    es: [Boquerones (crudos), anchoveta]
+    es: [Boquerones (crudos), anchoveta, boquerones en vinagre, bocarte]
     de: [Sardellen (roh)]
     zh-Hans: [鳀鱼（生）]
     zh-Hant: [鯷魚（生）]
@@ -256,8 +256,8 @@
   frequency: common
   names:
     en: [Mackerel (cooked), grilled mackerel]
-    fr: [Maquereau (cuit), maquereau grillé]
-    es: [Caballa (cocinada), verdel]
+    fr: [Maquereau (cuit), maquereau grillé, poisson gras]
+    es: [Caballa (cocinada), verdel, pescado azul]
     de: [Makrele (gegart), Steckerlfisch]
     zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼, 海鱼]
     zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚, 海魚]
@@ -291,7 +291,7 @@
   names:
     en: [Mackerel (canned), tinned mackerel]
     fr: [Maquereau (en conserve), maquereau au vin blanc]
-    es: [Caballa (en lata)]
+    es: [Caballa (en lata), melva]
     de: [Makrele (Dose)]
     zh-Hans: [青花鱼（罐头）, 茄汁鲭鱼, 鲭鱼罐头]
     zh-Hant: [鯖魚（罐頭）, 茄汁鯖魚, 鯖魚罐頭]
@@ -450,7 +450,7 @@
   names:
     en: [Hake (cooked), hoki]
     fr: [Merlu (cuit), colin, hoki]
-    es: [Merluza (cocinada), pescadilla, merluza a la plancha]
+    es: [Merluza (cocinada), pescadilla, merluza a la plancha, brótola, merluza al horno]
     de: [Seehecht (gegart), Hoki]
     zh-Hans: [无须鳕（熟）]
     zh-Hant: [無鬚鱈（熟）]
@@ -464,7 +464,7 @@
   frequency: common
   names:
     en: [Whiting (cooked)]
-    fr: [Merlan (cuit)]
+    fr: [Merlan (cuit), tacaud]
     es: [Merlán (cocinado), bacaladilla]
     de: [Wittling (gegart)]
     zh-Hans: [牙鳕（熟）]
@@ -514,7 +514,7 @@
   names:
     en: [Sea bream (raw), porgy, madai]
     fr: [Daurade (crue), dorade]
-    es: [Dorada (cruda), besugo]
+    es: [Dorada (cruda), besugo, sargo]
     de: [Dorade (roh), Goldbrasse, Meerbrasse]
     zh-Hans: [鲷鱼（生）, 真鲷, 加吉鱼, 黑鲷]
     zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚, 黑鯛, 赤鯮, 黃腳鱲]
@@ -530,7 +530,7 @@
   names:
     en: [Catfish (cooked)]
     fr: [Poisson-chat (cuit)]
-    es: [Bagre (cocinado)]
+    es: [Bagre (cocinado), surubí]
     de: [Wels (gegart)]
     zh-Hans: [鲶鱼（熟）, 鲇鱼, 黄辣丁, 黄骨鱼, 黄颡鱼, 昂刺鱼, 江团, 鮰鱼, 清江鱼]
     zh-Hant: [鯰魚（熟）]
@@ -769,7 +769,7 @@
   names:
     en: [Mahi-mahi (raw), dolphinfish]
     fr: [Mahi-mahi (cru), coryphène]
-    es: [Lampuga (cruda), mahi-mahi]
+    es: [Lampuga (cruda), mahi-mahi, pez dorado]
     de: [Goldmakrele (roh), Mahi-Mahi]
     zh-Hans: [鲯鳅（生）]
     zh-Hant: [鬼頭刀（生）]
@@ -874,7 +874,7 @@
   names:
     en: [Shark (raw), dogfish]
     fr: [Roussette (crue), saumonette, requin]
-    es: [Cazón (crudo), tiburón]
+    es: [Cazón (crudo), tiburón, tollo]
     de: [Hai (roh), Dornhai]
     zh-Hans: [鲨鱼肉（生）]
     zh-Hant: [鯊魚肉（生）]
@@ -936,8 +936,8 @@
   frequency: common
   names:
     en: [Rockfish (raw), ocean perch]
-    fr: [Sébaste (cru)]
-    es: [Gallineta (cruda)]
+    fr: [Sébaste (cru), rascasse]
+    es: [Gallineta (cruda), cabracho]
     de: [Rotbarsch (roh), Goldbarsch, Rotbarschfilet]
     zh-Hans: [平鲉（生）, 黑头鱼]
     zh-Hant: [平鮋（生）, 石狗公]
@@ -1084,7 +1084,7 @@
   names:
     en: [Golden pomfret (raw), pomfret, pompano]
     fr: [Pompaneau (cru)]
-    es: [Pámpano (crudo)]
+    es: [Pámpano (crudo), palometa, japuta, reineta]
     de: [Pompano (roh)]
     zh-Hans: [金鲳鱼（生）, 鲳鱼, 平鱼, 白鲳, 银鲳]
     zh-Hant: [金鯧（生）, 鯧魚, 白鯧, 金鯧魚]
@@ -1537,8 +1537,8 @@
   frequency: rare
   names:
     en: [Arabesque greenling (raw), hokke]
-    fr: [Terpuga arabesque (cru), hokke]
-    es: [Lorcha de Ojotsk (cruda), hokke]
+    fr: [Hokke (poisson cru), hokke, terpuga arabesque]
+    es: [Hokke (pescado crudo), hokke, lorcha de Ojotsk]
     de: [Ochotskischer Grünling (roh), Hokke]
     zh-Hans: [远东多线鱼（生）]
     zh-Hant: [花魚（生）, 遠東多線魚]
@@ -1553,8 +1553,8 @@
   frequency: rare
   names:
     en: [Fat greenling (raw), ainame]
-    fr: [Sourcil du Japon (cru), ainame]
-    es: [Lorcha japonesa (cruda), ainame]
+    fr: [Ainame (poisson cru), ainame, sourcil du Japon]
+    es: [Ainame (pescado crudo), ainame, lorcha japonesa]
     de: [Japanischer Grünling (roh), Ainame]
     zh-Hans: [大泷六线鱼（生）]
     zh-Hant: [大瀧六線魚（生）]
@@ -1633,7 +1633,7 @@
   frequency: rare
   names:
     en: [Striped pigfish (raw), isaki, grunt]
-    fr: [Grondeur (cru), isaki]
+    fr: [Grondeur japonais (cru), isaki]
     es: [Ronco japonés (crudo), isaki]
     de: [Grunzerfisch (roh), Isaki]
     zh-Hans: [三线矶鲈（生）]
@@ -1697,8 +1697,8 @@
   frequency: rare
   names:
     en: [Tilefish (raw), amadai]
-    fr: [Tile (cru), amadai]
-    es: [Blanquillo (pescado crudo)]
+    fr: [Tile japonais (cru), amadai]
+    es: [Blanquillo japonés (crudo), amadai]
     de: [Ziegelbarsch (roh)]
     zh-Hans: [马头鱼（生）, 方头鱼]
     zh-Hant: [馬頭魚（生）, 甘鯛]
@@ -1729,7 +1729,7 @@
   frequency: rare
   names:
     en: [Chinese icefish (raw), noodlefish]
-    fr: [Salangidé (cru), poisson-nouille]
+    fr: [Poisson-nouille (cru), poisson-nouille, salangidé]
     es: [Pez fideo (crudo)]
     de: [Nudelfisch (roh)]
     zh-Hans: [银鱼（生）]
@@ -1745,7 +1745,7 @@
   frequency: rare
   names:
     en: [Chinese icefish (dried)]
-    fr: [Salangidé (séché)]
+    fr: [Poisson-nouille (séché), salangidé séché]
     es: [Pez fideo (seco)]
     de: [Nudelfisch (getrocknet)]
     zh-Hans: [银鱼（干）, 银鱼干, 面条鱼干]
@@ -1778,7 +1778,7 @@
   names:
     en: [Crab sticks, imitation crab, surimi]
     fr: [Surimi, bâtonnets de surimi]
-    es: [Palitos de cangrejo, surimi]
+    es: [Palitos de cangrejo, surimi, gulas, kanikama]
     de: [Surimi, Krebsfleischimitat]
     zh-Hans: [蟹棒, 蟹柳, 蟹肉棒]
     zh-Hant: [蟹味棒, 蟹肉棒, 蟹柳]
@@ -2262,7 +2262,7 @@
   frequency: rare
   names:
     en: [Fish liver, sea bass liver, turbot liver]
-    fr: [Foie de poisson]
+    fr: [Foie de poisson, foie de morue]
     es: [Hígado de pescado]
     de: [Fischleber]
     zh-Hans: [鱼肝]

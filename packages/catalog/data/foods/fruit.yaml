@@ -5,7 +5,7 @@
   frequency: everyday
   names:
     en: [Apple, green apple, Granny Smith, Gala apple, Fuji apple, fruit]
-    fr: [Pomme, pomme golden, pomme verte, fruit]
+    fr: [Pomme, pomme golden, pomme verte, fruit, pomme au four, pomme cuite]
     es: [Manzana, manzana verde, fruta]
     de: [Apfel, Äpfel, Elstar, Boskoop, Obst]
     zh-Hans: [苹果, 红富士, 水果]
@@ -38,8 +38,8 @@
   frequency: everyday
   names:
     en: [Orange, navel orange, blood orange]
-    fr: [Orange, orange sanguine]
-    es: [Naranja]
+    fr: [Orange, orange sanguine, agrumes, zeste d'orange]
+    es: [Naranja, frutos cítricos]
     de: [Orange, Apfelsine, Blutorange]
     zh-Hans: [橙子, 橙, 脐橙, 甜橙]
     zh-Hant: [柳橙, 柳丁, 橙, 香吉士]
@@ -170,7 +170,7 @@
   names:
     en: [Peach, flat peach]
     fr: [Pêche, pêche plate]
-    es: [Melocotón, durazno, paraguayo]
+    es: [Melocotón, durazno, paraguayo, paraguaya]
     de: [Pfirsich, Plattpfirsich]
     zh-Hans: [桃子, 桃, 水蜜桃, 黄桃, 蟠桃]
     zh-Hant: [桃子, 水蜜桃, 桃]
@@ -315,8 +315,8 @@
   frequency: common
   names:
     en: [Lemon]
-    fr: [Citron]
-    es: [Limón, limón amarillo]
+    fr: [Citron, jus de citron, zeste de citron, citron confit, citron jaune]
+    es: [Limón, limón amarillo, zumo de limón, jugo de limón, ralladura de limón]
     de: [Zitrone]
     zh-Hans: [柠檬]
     zh-Hant: [檸檬]
@@ -331,7 +331,7 @@
   frequency: common
   names:
     en: [Lime]
-    fr: [Citron vert, lime]
+    fr: [Citron vert, lime, jus de citron vert]
     es: [Lima, limón verde]
     de: [Limette]
     zh-Hans: [青柠, 酸橙]
@@ -346,7 +346,7 @@
   frequency: common
   names:
     en: [Grapefruit]
-    fr: [Pamplemousse]
+    fr: [Pamplemousse, pomelo]
     es: [Pomelo, toronja]
     de: [Grapefruit]
     zh-Hans: [西柚, 葡萄柚]
@@ -548,7 +548,7 @@
   names:
     en: [Passion fruit]
     fr: [Fruit de la passion, maracuja]
-    es: [Maracuyá, fruta de la pasión, parchita, granadilla]
+    es: [Maracuyá, fruta de la pasión, parchita, granadilla, curuba, chinola]
     de: [Passionsfrucht, Maracuja]
     zh-Hans: [百香果]
     zh-Hant: [百香果, 熱情果]
@@ -748,7 +748,7 @@
   frequency: common
   names:
     en: [Applesauce, apple sauce, stewed apple, apple purée]
-    fr: [Compote de pommes, compote, compote de fruits]
+    fr: [Compote de pommes, compote, compote de fruits, Pom'Potes]
     es: [Compota de manzana, puré de manzana, compota]
     de: [Apfelmus, Apfelkompott, Apfelmark, Kompott]
     zh-Hans: [苹果泥]
@@ -1129,7 +1129,7 @@
   names:
     en: [Prickly pear, cactus fruit]
     fr: [Figue de Barbarie]
-    es: [Higo chumbo, tuna de nopal]
+    es: [Higo chumbo, tuna]
     de: [Kaktusfeige]
     zh-Hans: [仙人掌果]
     zh-Hant: [仙人掌果]

@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [White rice (cooked), rice, steamed rice, boiled rice, basmati rice, jasmine rice, long grain rice, sushi rice]
-    fr: [Riz blanc (cuit), riz, riz basmati, riz thaï, riz nature, riz long]
-    es: [Arroz blanco (cocido), arroz, arroz basmati, arroz hervido, arroz jazmín]
+    fr: [Riz blanc (cuit), riz, riz basmati, riz thaï, riz nature, riz long, riz pilaf]
+    es: [Arroz blanco (cocido), arroz, arroz basmati, arroz hervido, arroz jazmín, arroz amarillo]
     de: [Reis (gekocht), weißer Reis, Basmatireis, Jasminreis, Langkornreis, Sushireis]
     zh-Hans: [米饭, 白米饭, 大米饭, 白饭, 饭]
     zh-Hant: [白飯, 米飯, 白米飯, 飯]
@@ -22,8 +22,8 @@
   frequency: everyday
   names:
     en: [Pasta (cooked), spaghetti, penne, macaroni, fusilli, tagliatelle, linguine, fettuccine, rigatoni, farfalle, orzo]
-    fr: [Pâtes (cuites), spaghetti, coquillettes, tagliatelles, penne, macaroni, fusilli, farfalle]
-    es: [Pasta (cocida), espaguetis, macarrones, tallarines, espirales, coditos, plumas]
+    fr: [Pâtes (cuites), spaghetti, coquillettes, tagliatelles, penne, macaroni, fusilli, farfalle, pâtes au beurre, linguine, torsades, cheveux d'ange, crozets, féculents]
+    es: [Pasta (cocida), espaguetis, macarrones, tallarines, espirales, coditos, plumas, moñitos, tirabuzones]
     de: [Nudeln (gekocht), Pasta, Spaghetti, Penne, Makkaroni, Fusilli, Bandnudeln, Tagliatelle, Rigatoni, Farfalle, Teigwaren, Hörnli]
     zh-Hans: [意大利面（熟）, 意面, 通心粉, 螺旋面, 意粉]
     zh-Hant: [義大利麵（熟）, 意粉, 通心粉, 通粉, 筆管麵, 意大利粉, 意大利麵]
@@ -54,7 +54,7 @@
   names:
     en: [Oats (dry), rolled oats, oat flakes, steel-cut oats, porridge oats, oat flour]
     fr: [Flocons d'avoine, avoine]
-    es: [Copos de avena, avena, hojuelas de avena]
+    es: [Copos de avena, avena, hojuelas de avena, harina de avena]
     de: [Haferflocken, Hafer, Schmelzflocken]
     zh-Hans: [燕麦（干）, 燕麦片, 麦片, 莜麦]
     zh-Hant: [燕麥（乾）, 燕麥片, 麥片]
@@ -623,7 +623,7 @@
   names:
     en: [Cornmeal, maize flour, masa harina]
     fr: [Farine de maïs]
-    es: [Harina de maíz, masa harina]
+    es: [Harina de maíz, masa harina, harina PAN, Maseca, gofio, masa de maíz]
     de: [Maismehl]
     zh-Hans: [玉米面, 棒子面]
     zh-Hant: [玉米粉, 粗玉米粉]

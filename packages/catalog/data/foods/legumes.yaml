@@ -26,8 +26,8 @@
   frequency: everyday
   names:
     en: [Lentils (cooked), green lentils, red lentils, brown lentils, canned lentils]
-    fr: [Lentilles (cuites), lentilles corail, lentilles vertes]
-    es: [Lentejas (cocidas), lentejas rojas, lentejas pardinas]
+    fr: [Lentilles (cuites), lentilles corail, lentilles vertes, légumineuses, légumes secs, salade de lentilles, lentilles du Puy]
+    es: [Lentejas (cocidas), lentejas rojas, lentejas pardinas, legumbres, ensalada de lentejas]
     de: [Linsen (gekocht), rote Linsen, Tellerlinsen, Belugalinsen, Berglinsen]
     zh-Hans: [小扁豆（熟）, 兵豆]
     zh-Hant: [小扁豆（熟）, 紅扁豆]
@@ -42,7 +42,7 @@
   names:
     en: [Green peas, peas, garden peas, frozen peas, petits pois]
     fr: [Petits pois, pois, petits pois surgelés]
-    es: [Guisantes, arvejas, chícharos]
+    es: [Guisantes, arvejas, chícharos, alverjas, petit pois]
     de: [Erbsen, grüne Erbsen, Tiefkühlerbsen]
     zh-Hans: [豌豆, 青豆, 豌豆粒]
     zh-Hant: [豌豆仁, 豌豆, 青豆, 青豆仁]
@@ -59,7 +59,7 @@
   names:
     en: [Chickpeas (cooked), garbanzo beans, canned chickpeas, chick peas, chana]
     fr: [Pois chiches (cuits)]
-    es: [Garbanzos (cocidos), garbanzos de bote]
+    es: [Garbanzos (cocidos), garbanzos de bote, ensalada de garbanzos]
     de: [Kichererbsen (gekocht)]
     zh-Hans: [鹰嘴豆（熟）]
     zh-Hant: [鷹嘴豆（熟）, 雪蓮子, 雞心豆]
@@ -76,8 +76,8 @@
   frequency: everyday
   names:
     en: [Soy milk, soya milk, soymilk, unsweetened soy milk]
-    fr: [Boisson au soja, lait de soja]
-    es: [Bebida de soja, leche de soja, leche de soya]
+    fr: [Lait de soja, boisson au soja, lait végétal]
+    es: [Bebida de soja, leche de soja, leche de soya, leche vegetal, bebida vegetal]
     de: [Sojadrink, Sojamilch]
     zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆]
     zh-Hant: [豆漿, 無糖豆漿, 豆奶, 黑豆漿]
@@ -97,7 +97,7 @@
   frequency: common
   names:
     en: [Sweet soy milk]
-    fr: [Boisson au soja sucrée]
+    fr: [Lait de soja sucré, boisson au soja sucrée]
     es: [Bebida de soja azucarada]
     de: [Gesüßter Sojadrink]
     zh-Hans: [甜豆浆, 维他奶]
@@ -115,7 +115,7 @@
   names:
     en: [Kidney beans (canned), beans, red kidney beans, red beans]
     fr: [Haricots rouges (en conserve)]
-    es: [Alubias rojas (en conserva), frijoles rojos, judías rojas, porotos]
+    es: [Alubias rojas (en conserva), frijoles rojos, judías rojas, porotos, habichuelas, habichuelas rojas]
     de: [Kidneybohnen (Dose), rote Bohnen, Bohnen]
     zh-Hans: [红腰豆（罐头）]
     zh-Hant: [紅腰豆（罐頭）, 大紅豆]
@@ -131,7 +131,7 @@
   names:
     en: [Black beans (canned), turtle beans]
     fr: [Haricots noirs (en conserve)]
-    es: [Frijoles negros (en conserva), alubias negras, caraotas]
+    es: [Frijoles negros (en conserva), alubias negras, caraotas, porotos negros, habichuelas negras]
     de: [Schwarze Bohnen (Dose)]
     zh-Hans: [黑芸豆（罐头）]
     zh-Hant: [黑龜豆（罐頭）]
@@ -147,7 +147,7 @@
   names:
     en: [Pinto beans (cooked)]
     fr: [Haricots pinto (cuits)]
-    es: [Frijoles pintos (cocidos), frijoles, alubias pintas, frijoles de la olla]
+    es: [Frijoles pintos (cocidos), frijoles, alubias pintas, frijoles de la olla, frejoles, frijoles bayos, porotos granados]
     de: [Pintobohnen (gekocht), Wachtelbohnen]
     zh-Hans: [斑豆（熟）]
     zh-Hant: [斑豆（熟）]
@@ -161,8 +161,8 @@
   frequency: common
   names:
     en: [White beans (cooked), cannellini beans, great northern beans, haricot beans]
-    fr: [Haricots blancs (cuits), flageolets, mogettes, lingots]
-    es: [Alubias blancas (cocidas), alubias, judías blancas, fabes, frijoles blancos]
+    fr: [Haricots blancs (cuits), flageolets, mogettes, lingots, cocos de Paimpol, haricots tarbais]
+    es: [Alubias blancas (cocidas), alubias, judías blancas, fabes, frijoles blancos, pochas, mongetes]
     de: [Weiße Bohnen (gekocht), Cannellini-Bohnen]
     zh-Hans: [白芸豆（熟）]
     zh-Hant: [白腰豆（熟）, 白芸豆]
@@ -176,7 +176,7 @@
   frequency: common
   names:
     en: [Baked beans, beans in tomato sauce]
-    fr: [Haricots blancs à la tomate]
+    fr: [Haricots blancs à la tomate, fèves au lard]
     es: [Alubias con tomate]
     de: [Baked Beans, Bohnen in Tomatensoße]
     zh-Hans: [茄汁焗豆]
@@ -207,7 +207,7 @@
   frequency: common
   names:
     en: [Canned peas, tinned peas]
-    fr: [Petits pois en conserve]
+    fr: [Petits pois en conserve, petits pois carottes]
     es: [Guisantes en conserva, arvejas en lata]
     de: [Dosenerbsen]
     zh-Hans: [豌豆罐头]

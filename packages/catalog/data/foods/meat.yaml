@@ -6,8 +6,8 @@
   frequency: everyday
   names:
     en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek]
-    fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte]
-    es: [Carne de res (cocida), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res]
+    fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte, basse côte, jarret de bœuf]
+    es: [Carne de res (cocinada), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res, aguja de ternera, añojo, carne para guisar, posta de res, sobrebarriga, chambarete, diezmillo, aguayón, matambre, carrilleras de ternera]
     de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe]
     zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条]
     zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛]
@@ -28,8 +28,8 @@
   frequency: everyday
   names:
     en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak]
-    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf]
-    es: [Bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera]
+    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, brochette de bœuf]
+    es: [Filete o bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera, bistec, vacío de res, entraña, bife de chorizo, lomo de res, lomo fino, lomo vetado, picaña, cuadril, nalga, bola de lomo, rib eye, sirloin, bistec encebollado, filete de res, bisté]
     de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried]
     zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊]
     zh-Hant: [牛排（熟）, 牛扒, 沙朗, 菲力, 肋眼, 牛柳]
@@ -59,8 +59,8 @@
   frequency: everyday
   names:
     en: [Pork (cooked), roast pork, pork roast, pork shoulder, pork butt, pork leg, pork neck]
-    fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon]
-    es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo]
+    fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon, rouelle de porc, sauté de porc, palette de porc, joue de porc, rôti de porc froid]
+    es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo, secreto ibérico, presa ibérica, pluma ibérica, carrilleras, lechón, cabeza de lomo, pierna de cerdo, carne de puerco, marrano]
     de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel]
     zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 猪头肉]
     zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉]
@@ -78,8 +78,8 @@
   frequency: everyday
   names:
     en: [Pork chop (cooked), pork steak, loin chop]
-    fr: [Côte de porc (cuite), côtelette de porc]
-    es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo]
+    fr: [Côte de porc (cuite), côtelette de porc, côtelette, escalope de porc]
+    es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo, chuleta de puerco, chuleta de chancho]
     de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak]
     zh-Hans: [猪排（熟）, 大排, 猪扒]
     zh-Hant: [豬排（熟）, 豬扒]
@@ -94,7 +94,7 @@
   names:
     en: [Pork tenderloin (cooked), pork loin, pork fillet, pork medallions]
     fr: [Filet mignon de porc (cuit), filet mignon, filet de porc, longe de porc]
-    es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo]
+    es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo, lomo adobado, lomo a la plancha]
     de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken]
     zh-Hans: [猪里脊（熟）, 里脊肉, 里脊]
     zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳, 里肌, 小里肌, 大里肌, 里脊, 裡脊]
@@ -109,7 +109,7 @@
   names:
     en: [Pork ribs (cooked), ribs, spare ribs, baby back ribs]
     fr: [Travers de porc (cuits), côtes levées]
-    es: [Costillas de cerdo (cocinadas), costillas, costillar]
+    es: [Costillas de cerdo (cocinadas), costillas, costillar, costillas de puerco]
     de: [Schweinerippchen (gegart), Rippchen, Spareribs, Schälrippchen]
     zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排, 脊骨, 猪软骨]
     zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排, 子排, 豬軟骨]
@@ -124,7 +124,7 @@
   names:
     en: [Pork belly (cooked), belly pork, side pork]
     fr: [Poitrine de porc (cuite), lard frais]
-    es: [Panceta de cerdo (cocinada), panceta, torreznos]
+    es: [Panceta de cerdo (cocinada), panceta, torreznos, chicharrón]
     de: [Schweinebauch (gegart), Bauchfleisch, Wammerl]
     zh-Hans: [五花肉（熟）, 猪五花, 三层肉]
     zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉]
@@ -154,7 +154,7 @@
   names:
     en: [Roast beef, beef joint, prime rib, topside, silverside]
     fr: [Rôti de bœuf, rosbif]
-    es: [Rosbif, asado de res, redondo de ternera]
+    es: [Rosbif, asado de res, redondo de ternera, peceto]
     de: [Rinderbraten, Roastbeef]
     zh-Hans: [烤牛肉]
     zh-Hant: [烤牛肉, 燒牛肉]
@@ -184,8 +184,8 @@
   frequency: common
   names:
     en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb]
-    fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau]
-    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo]
+    fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau, collier d'agneau, méchoui, agneau haché, selle d'agneau]
+    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido]
     de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack]
     zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿]
     zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
@@ -214,7 +214,7 @@
   frequency: common
   names:
     en: [Veal (cooked), veal cutlet, veal chop, veal escalope, roast veal]
-    fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau]
+    fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau, paupiette de veau, paupiette, tendron, quasi de veau, grenadin de veau, veau haché]
     es: [Ternera blanca (cocinada), ternera lechal, escalope de ternera]
     de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe]
     zh-Hans: [小牛肉（熟）, 犊牛肉]
@@ -297,7 +297,7 @@
   frequency: common
   names:
     en: [Rabbit (cooked), hare]
-    fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin]
+    fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin, lapin à la moutarde, civet, civet de lapin, gibelotte]
     es: [Conejo (cocinado), liebre]
     de: [Kaninchen (gegart), Hase, Kaninchenkeule]
     zh-Hans: [兔肉（熟）, 兔子]
@@ -315,7 +315,7 @@
   frequency: common
   names:
     en: [Venison (cooked), game, game meat, deer, elk, moose]
-    fr: [Chevreuil (cuit), gibier, cerf, biche, venaison]
+    fr: [Chevreuil (cuit), gibier, cerf, biche, venaison, orignal]
     es: [Venado (cocinado), ciervo, corzo, carne de caza]
     de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten]
     zh-Hans: [鹿肉（熟）, 野味]
@@ -395,7 +395,7 @@
   frequency: common
   names:
     en: [Ground beef (raw), raw mince]
-    fr: [Bœuf haché (cru), viande hachée crue]
+    fr: [Bœuf haché (cru), viande hachée crue, steak haché cru]
     es: [Carne picada de res (cruda), carne molida cruda]
     de: [Rinderhackfleisch (roh), Schabefleisch]
     zh-Hans: [牛肉末（生）, 牛肉馅, 牛绞肉]
@@ -428,7 +428,7 @@
   frequency: rare
   names:
     en: [Lamb (raw), raw mutton]
-    fr: [Agneau (cru)]
+    fr: [Agneau (cru), agneau haché cru]
     es: [Cordero (crudo)]
     de: [Lammfleisch (roh)]
     zh-Hans: [羊肉（生）]
@@ -448,7 +448,7 @@
   frequency: rare
   names:
     en: [Veal (raw)]
-    fr: [Veau (cru)]
+    fr: [Veau (cru), veau haché cru]
     es: [Ternera blanca (cruda)]
     de: [Kalbfleisch (roh)]
     zh-Hans: [小牛肉（生）]

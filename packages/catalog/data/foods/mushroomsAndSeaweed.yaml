@@ -6,7 +6,7 @@
   names:
     en: [Mushrooms (fresh), button mushrooms, white mushrooms, cremini, chestnut mushrooms, portobello]
     fr: [Champignons de Paris, champignons]
-    es: [Champiñones, hongos, setas, portobello]
+    es: [Champiñones, hongos, setas, portobello, champis]
     de: [Champignons, Pilze, Egerlinge, Schwammerl]
     zh-Hans: [口蘑, 蘑菇, 双孢菇, 白蘑菇, 菌菇, 菇, 菌类]
     zh-Hant: [洋菇, 蘑菇, 白蘑菇, 菇類, 菇]
@@ -143,8 +143,8 @@
   frequency: common
   names:
     en: [Porcini (fresh), ceps, wild mushrooms]
-    fr: [Cèpes (frais), bolets, champignons des bois]
-    es: [Boletus (frescos), setas silvestres]
+    fr: [Cèpes (frais), bolets, champignons des bois, morilles]
+    es: [Boletus (frescos), setas silvestres, níscalos, robellones, colmenillas]
     de: [Steinpilze (frisch), Waldpilze, Herrenpilze]
     zh-Hans: [牛肝菌（鲜）]
     zh-Hant: [牛肝菌（鮮）]
@@ -272,7 +272,7 @@
   frequency: rare
   names:
     en: [Chanterelles]
-    fr: [Girolles, chanterelles]
+    fr: [Girolles, chanterelles, trompettes de la mort, pieds-de-mouton]
     es: [Rebozuelos]
     de: [Pfifferlinge, Eierschwammerl]
     zh-Hans: [鸡油菌]

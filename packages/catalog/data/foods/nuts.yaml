@@ -6,7 +6,7 @@
   names:
     en: [Peanuts (roasted), salted peanuts, groundnuts, monkey nuts]
     fr: [Cacahuètes (grillées), arachides, cacahuètes salées]
-    es: [Cacahuetes (tostados), maní, cacahuates]
+    es: [Cacahuetes (tostados), maní, cacahuates, cacahuates japoneses]
     de: [Erdnüsse (geröstet), Erdnuss, Erdnusskerne]
     zh-Hans: [花生（熟）, 花生米, 炒花生, 花生仁, 油炸花生米]
     zh-Hant: [花生（熟）, 花生米, 花生仁, 土豆仁]
@@ -22,7 +22,7 @@
   names:
     en: [Almonds, flaked almonds, ground almonds, roasted almonds]
     fr: [Amandes, amandes effilées, poudre d'amande]
-    es: [Almendras, almendra molida]
+    es: [Almendras, almendra molida, harina de almendra]
     de: [Mandeln, gemahlene Mandeln, Mandelblättchen]
     zh-Hans: [巴旦木, 大杏仁, 扁桃仁, 杏仁]
     zh-Hant: [杏仁果, 杏仁, 杏仁片]

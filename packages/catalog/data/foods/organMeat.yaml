@@ -6,7 +6,7 @@
   names:
     en: [Beef liver (cooked), liver, calf's liver, veal liver, ox liver, offal, organ meat]
     fr: [Foie de bœuf (cuit), foie, foie de veau, foie de génisse, abats]
-    es: [Hígado de res (cocinado), hígado, hígado de ternera, vísceras, casquería]
+    es: [Hígado de res (cocinado), hígado, hígado de ternera, vísceras, casquería, asadura, achuras]
     de: [Rinderleber (gebraten), Leber, Kalbsleber, Innereien]
     zh-Hans: [牛肝（熟）]
     zh-Hant: [牛肝（熟）, 牛膶]
@@ -51,7 +51,7 @@
   names:
     en: [Pork intestines (cooked), chitterlings, chitlins]
     fr: [Intestins de porc (cuits), chaudins]
-    es: [Tripas de cerdo (cocidas)]
+    es: [Tripas de cerdo (cocidas), chinchulines, chunchullo, zarajos, machitos]
     de: [Schweinedarm (gegart)]
     zh-Hans: [猪大肠（熟）, 肥肠, 大肠, 猪小肠, 小肠, 粉肠, 猪肠]
     zh-Hant: [豬大腸（熟）, 肥腸, 大腸, 小腸, 粉腸, 大腸頭, 滷大腸, 豬腸]
@@ -85,8 +85,8 @@
   frequency: common
   names:
     en: [Tripe (cooked), beef tripe]
-    fr: [Tripes (cuites), gras-double]
-    es: [Callos de res (cocidos), mondongo, pancita, guatitas]
+    fr: [Tripes (cuites), gras-double, tablier de sapeur, pieds paquets]
+    es: [Callos de res (cocidos), mondongo, pancita, guatitas, callos]
     de: [Kutteln (gegart), Pansen, Kaldaunen]
     zh-Hans: [牛肚（熟）, 毛肚, 牛百叶, 金钱肚, 百叶, 千层肚]
     zh-Hant: [牛肚（熟）, 毛肚, 牛柏葉, 金錢肚, 牛百葉]
@@ -115,7 +115,7 @@
   frequency: common
   names:
     en: [Beef kidney (cooked), kidney, veal kidney]
-    fr: [Rognons de bœuf (cuits), rognons, rognons de veau]
+    fr: [Rognons de bœuf (cuits), rognons, rognons de veau, rognons d'agneau]
     es: [Riñones de res (cocinados), riñones]
     de: [Rinderniere (gegart), Nieren, Kalbsniere]
     zh-Hans: [牛腰（熟）, 牛肾]
@@ -147,7 +147,7 @@
   frequency: common
   names:
     en: [Chicken hearts (cooked)]
-    fr: [Cœurs de poulet (cuits)]
+    fr: [Cœurs de poulet (cuits), cœurs de canard, cœurs de volaille]
     es: [Corazones de pollo (cocinados)]
     de: [Hühnerherzen (gegart)]
     zh-Hans: [鸡心（熟）]
@@ -178,7 +178,7 @@
   frequency: common
   names:
     en: [Pork blood curd, pig's blood, blood tofu]
-    fr: [Sang de porc caillé]
+    fr: [Sang de porc coagulé]
     es: [Sangre de cerdo cuajada, sangrecilla]
     de: [Schweineblut (gestockt)]
     zh-Hans: [猪血, 血豆腐, 猪红]
@@ -195,7 +195,7 @@
   frequency: common
   names:
     en: [Duck blood curd]
-    fr: [Sang de canard caillé]
+    fr: [Sang de canard coagulé]
     es: [Sangre de pato cuajada]
     de: [Entenblut (gestockt)]
     zh-Hans: [鸭血]
@@ -211,7 +211,7 @@
   names:
     en: [Foie gras, raw goose liver]
     fr: [Foie gras, foie gras de canard, foie gras d'oie]
-    es: [Foie gras, fuagrás]
+    es: [Foie gras, foie]
     de: [Stopfleber, Foie gras, Gänsestopfleber]
     zh-Hans: [鹅肝（生）, 肥肝, 法式鹅肝]
     zh-Hant: [鵝肝（生）, 肥肝, 法式鵝肝]

@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken]
-    fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet]
-    es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave]
+    fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet, viande blanche, poularde, poule au pot, poulet frites, poulet fermier]
+    es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave, carne blanca, pollo a la brasa, pollo al horno, pollo hervido, pollo deshebrado, pollo guisado, tinga de pollo]
     de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet]
     zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡]
     zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞]
@@ -25,8 +25,8 @@
   frequency: everyday
   names:
     en: [Chicken breast (cooked), chicken fillet, grilled chicken breast]
-    fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet]
-    es: [Pechuga de pollo (cocinada), pechuga, filete de pollo]
+    fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet, poitrine de poulet, émincé de poulet, suprême de volaille, brochette de poulet, escalope]
+    es: [Pechuga de pollo (cocinada), pechuga, filete de pollo, pechuga a la plancha, solomillo de pollo, suprema de pollo]
     de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust]
     zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉]
     zh-Hant: [雞胸肉（熟）, 雞胸, 雞里肌, 舒肥雞胸]
@@ -40,8 +40,8 @@
   frequency: everyday
   names:
     en: [Chicken thigh (cooked), chicken leg]
-    fr: [Cuisse de poulet (cuite), haut de cuisse]
-    es: [Muslo de pollo (cocinado), contramuslo]
+    fr: [Cuisse de poulet (cuite), haut de cuisse, sot-l'y-laisse]
+    es: [Muslo de pollo (cocinado), contramuslo, trutro]
     de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel]
     zh-Hans: [鸡腿（熟）, 鸡腿肉]
     zh-Hant: [雞腿（熟）, 雞腿排, 雞髀, 雞扒]
@@ -85,7 +85,7 @@
   frequency: common
   names:
     en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak]
-    fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde]
+    fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde, cuisse de dinde, sauté de dinde, émincé de dinde]
     es: [Pavo (cocinado), pechuga de pavo, pavo asado, guajolote]
     de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule]
     zh-Hans: [火鸡肉（熟）, 火鸡, 火鸡胸]
@@ -116,7 +116,7 @@
   frequency: common
   names:
     en: [Duck (cooked), duck breast, duck leg, roast duck]
-    fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette]
+    fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette, aiguillettes de canard, magret fumé, canard à l'orange, filet de canard]
     es: [Pato (cocinado), pechuga de pato, magret de pato]
     de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten]
     zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子]
@@ -345,7 +345,7 @@
   names:
     en: [Ground chicken (raw), chicken mince]
     fr: [Poulet haché (cru)]
-    es: [Carne picada de pollo (cruda), pollo molido]
+    es: [Carne picada de pollo (cruda), pollo molido, pollo picado]
     de: [Hähnchenhackfleisch (roh), Geflügelhack]
     zh-Hans: [鸡肉末（生）, 鸡肉馅, 鸡肉糜]
     zh-Hant: [雞絞肉（生）, 免治雞肉]

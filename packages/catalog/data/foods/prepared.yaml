@@ -22,8 +22,8 @@
   frequency: everyday
   names:
     en: [Plain biscuits, tea biscuits, Marie biscuits, digestives, rich tea]
-    fr: [Biscuit sec, biscuit, petit-beurre]
-    es: [Galletas María, galletas]
+    fr: [Biscuit sec, biscuit, petit-beurre, boudoir, biscuit à la cuillère, langue de chat]
+    es: [Galletas María, galletas, galletitas, galletas digestive, galletas dulces, galletas integrales]
     de: [Butterkeks, Keks]
     zh-Hans: [饼干, 玛丽饼干, 消化饼干]
     zh-Hant: [餅乾, 瑪麗餅, 消化餅]

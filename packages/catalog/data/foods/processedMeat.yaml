@@ -5,7 +5,7 @@
   frequency: everyday
   names:
     en: [Ham, cooked ham, deli ham, sliced ham, smoked ham, canned ham, cold cuts, deli meat, lunch meat]
-    fr: [Jambon blanc, jambon, jambon cuit, jambon de Paris, charcuterie]
+    fr: [Jambon blanc, jambon, jambon cuit, jambon de Paris, charcuterie, jambon fumé, jambon persillé, dés de jambon, jambon à l'os]
     es: [Jamón cocido, jamón, jamón de York, jamón dulce, fiambre]
     de: [Kochschinken, Schinken, gekochter Schinken, Aufschnitt, Hinterschinken]
     zh-Hans: [火腿, 火腿片, 火腿罐头]
@@ -24,7 +24,7 @@
   frequency: everyday
   names:
     en: [Bacon (cooked), streaky bacon, rashers, crispy bacon, bacon bits]
-    fr: [Bacon (cuit), lard grillé]
+    fr: [Bacon (cuit), lard grillé, filet de bacon]
     es: [Beicon (frito), bacon, tocino, tocineta]
     de: [Bacon (gebraten), Frühstücksspeck]
     zh-Hans: [培根（熟）, 烟肉]
@@ -41,7 +41,7 @@
   frequency: everyday
   names:
     en: [Pork sausage (cooked), sausage, banger, bratwurst, breakfast sausage, chipolata, Italian sausage, Cumberland sausage, sausage patty]
-    fr: [Saucisse de porc (cuite), saucisse, chipolata, saucisse de Toulouse, crépinette]
+    fr: [Saucisse de porc (cuite), saucisse, chipolata, saucisse de Toulouse, crépinette, diot, chipo, rougail saucisse]
     es: [Salchicha fresca (cocinada), longaniza, butifarra, chorizo criollo, chistorra]
     de: [Bratwurst (gebraten), Wurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst, Salsiccia]
     zh-Hans: [猪肉香肠（熟）, 香肠, 德式香肠]
@@ -58,7 +58,7 @@
   frequency: everyday
   names:
     en: [Frankfurter, hot dog sausage, wiener, Vienna sausage, cocktail sausage]
-    fr: [Saucisse de Francfort, saucisse de Strasbourg, knack]
+    fr: [Saucisse de Francfort, saucisse de Strasbourg, knack, Knacki, saucisse cocktail]
     es: [Salchicha de Frankfurt, salchicha, salchicha de Viena, vienesa]
     de: [Wiener Würstchen, Würstchen, Frankfurter, Bockwurst, Wienerli, Knackwurst]
     zh-Hans: [法兰克福香肠, 热狗肠, 维也纳香肠]
@@ -80,7 +80,7 @@
   frequency: everyday
   names:
     en: [Salami, dry sausage, Genoa salami]
-    fr: [Saucisson sec, saucisson, salami, rosette, saucisse sèche]
+    fr: [Saucisson sec, saucisson, salami, rosette, saucisse sèche, jésus de Lyon]
     es: [Salchichón, salami, fuet, salame, embutido]
     de: [Salami, Dauerwurst, Cervelatwurst, Landjäger]
     zh-Hans: [萨拉米, 意大利腊肠]
@@ -99,8 +99,8 @@
   frequency: common
   names:
     en: [Dry-cured ham, prosciutto, Parma ham, Serrano ham, Iberico ham, country ham]
-    fr: [Jambon cru, jambon sec, jambon de Bayonne, jambon de Parme, jambon serrano]
-    es: [Jamón serrano, jamón ibérico, jamón curado, jamón crudo, prosciutto]
+    fr: [Jambon cru, jambon sec, jambon de Bayonne, jambon de Parme, jambon serrano, speck, jambon de pays]
+    es: [Jamón serrano, jamón ibérico, jamón curado, jamón crudo, prosciutto, paleta ibérica, jamón de bellota]
     de: [Rohschinken, Parmaschinken, Serranoschinken, Schwarzwälder Schinken, Schinkenspeck, Lachsschinken]
     zh-Hans: [风干火腿, 帕尔马火腿, 金华火腿, 西班牙火腿]
     zh-Hant: [生火腿, 帕瑪火腿, 金華火腿, 伊比利火腿]
@@ -132,7 +132,7 @@
   frequency: common
   names:
     en: [Deli chicken, chicken ham]
-    fr: [Jambon de poulet, jambon de volaille]
+    fr: [Jambon de poulet, jambon de volaille, blanc de poulet en tranches]
     es: [Fiambre de pollo]
     de: [Hähnchenaufschnitt, Geflügelaufschnitt]
     zh-Hans: [鸡肉火腿片]
@@ -147,7 +147,7 @@
   frequency: common
   names:
     en: [Bacon (uncooked), lardons, pancetta, guanciale, salt pork]
-    fr: [Lardons, lard, poitrine fumée, pancetta]
+    fr: [Lardons, lard, poitrine fumée, pancetta, lardons fumés, allumettes de lardons, ventrèche]
     es: [Beicon (crudo), panceta curada, panceta ahumada]
     de: [Speck, Speckwürfel, Bauchspeck, Schinkenwürfel, Pancetta]
     zh-Hans: [培根（生）]
@@ -166,7 +166,7 @@
   names:
     en: [Chorizo]
     fr: [Chorizo]
-    es: [Chorizo, chorizo ibérico]
+    es: [Chorizo, chorizo ibérico, morcón]
     de: [Chorizo, Paprikasalami]
     zh-Hans: [西班牙辣香肠]
     zh-Hant: [西班牙臘腸, 喬利佐]
@@ -210,7 +210,7 @@
   frequency: common
   names:
     en: [Smoked sausage, kielbasa, Polish sausage, kabanos]
-    fr: [Saucisse fumée, saucisse de Morteau, saucisse de Montbéliard]
+    fr: [Saucisse fumée, saucisse de Morteau, saucisse de Montbéliard, gendarme]
     es: [Salchicha ahumada, salchicha polaca]
     de: [Räucherwurst, Krakauer, Mettenden, Cabanossi, Käsekrainer]
     zh-Hans: [烟熏香肠, 波兰香肠]
@@ -271,7 +271,7 @@
   names:
     en: [Liver pâté, pâté, liverwurst, liver sausage, braunschweiger, chicken liver pâté]
     fr: [Pâté de foie, mousse de foie, mousse de canard]
-    es: [Paté de hígado, paté]
+    es: [Paté de hígado, paté, fuagrás]
     de: [Leberwurst, Leberpastete, Streichwurst, Kalbsleberwurst]
     zh-Hans: [肝酱, 肝肠, 猪肝酱]
     zh-Hant: [肝醬, 肝腸, 豬肝醬]
@@ -286,7 +286,7 @@
   frequency: common
   names:
     en: [Country pâté, terrine]
-    fr: [Pâté de campagne, pâté, terrine]
+    fr: [Pâté de campagne, pâté, terrine, pâté en croûte, terrine de canard, terrine de campagne]
     es: [Paté de campaña, terrina]
     de: [Landpastete, Pastete, Terrine]
     zh-Hans: [法式乡村肉酱]
@@ -302,7 +302,7 @@
   frequency: common
   names:
     en: [Rillettes, potted pork]
-    fr: [Rillettes, rillettes de porc, rillettes du Mans]
+    fr: [Rillettes, rillettes de porc, rillettes du Mans, rillettes de canard, rillettes d'oie, cretons]
     es: [Rillettes de cerdo]
     de: [Rillettes, Schmalzfleisch]
     zh-Hans: [法式熟肉酱]
@@ -505,7 +505,7 @@
   names:
     en: [Beef jerky, jerky, biltong]
     fr: [Bœuf séché, jerky]
-    es: [Carne seca, charqui, tasajo]
+    es: [Carne seca, charqui, tasajo, machaca]
     de: [Beef Jerky, Trockenfleisch]
     zh-Hans: [牛肉干]
     zh-Hant: [牛肉乾]
@@ -536,8 +536,8 @@
   frequency: common
   names:
     en: [Pork floss, rousong, meat floss]
-    fr: [Porc effiloché séché, rousong]
-    es: [Hilos de cerdo seco, rousong]
+    fr: [Porc séché effiloché, rousong]
+    es: [Cerdo seco deshebrado, rousong]
     de: [Fleischwatte (Schwein), Rousong]
     zh-Hans: [猪肉松, 肉松]
     zh-Hant: [豬肉鬆, 肉鬆, 肉酥]
@@ -554,7 +554,7 @@
   names:
     en: [Chicken sausage, poultry sausage]
     fr: [Saucisse de volaille, saucisse de poulet]
-    es: [Salchicha de pollo]
+    es: [Salchicha de pollo, salchicha de pavo]
     de: [Geflügelwurst, Geflügelwürstchen]
     zh-Hans: [鸡肉肠]
     zh-Hant: [雞肉香腸, 雞肉腸]
@@ -654,8 +654,8 @@
   frequency: rare
   names:
     en: [Beef floss]
-    fr: [Bœuf effiloché séché]
-    es: [Hilos de res seca]
+    fr: [Bœuf séché effiloché]
+    es: [Carne de res seca deshebrada]
     de: [Fleischwatte (Rind)]
     zh-Hans: [牛肉松]
     zh-Hant: [牛肉鬆]

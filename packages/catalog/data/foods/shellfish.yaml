@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [Shrimp (cooked), prawns, king prawns, grilled shrimp, seafood, shellfish]
-    fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer]
-    es: [Gambas (cocinadas), camarones, langostinos, mariscos]
+    fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer, crevettes grises, crustacés]
+    es: [Gambas (cocinadas), camarones, langostinos, mariscos, gambas a la plancha, carabineros, quisquillas, gambones, mariscada]
     de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte]
     zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜, 海虾, 罗氏虾, 黑虎虾]
     zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮, 泰國蝦, 胡椒蝦]
@@ -22,7 +22,7 @@
   names:
     en: [Shrimp (raw), prawns, tiger prawns]
     fr: [Crevettes (crues)]
-    es: [Gambas (crudas), camarones, langostinos]
+    es: [Gambas (crudas), camarones crudos, langostinos crudos]
     de: [Garnelen (roh), Riesengarnelen]
     zh-Hans: [虾（生）, 对虾, 明虾, 基围虾, 虾仁]
     zh-Hant: [蝦（生）, 草蝦, 明蝦, 蝦仁]
@@ -43,7 +43,7 @@
   names:
     en: [Mussels (raw)]
     fr: [Moules (crues)]
-    es: [Mejillones (crudos), choritos]
+    es: [Mejillones (crudos), choritos, choros, cholgas]
     de: [Miesmuscheln (roh), Muscheln]
     zh-Hans: [贻贝（生）, 青口, 海虹, 淡菜]
     zh-Hant: [淡菜（生）, 孔雀蛤, 青口]
@@ -108,8 +108,8 @@
   frequency: common
   names:
     en: [Clams (cooked), steamed clams]
-    fr: [Palourdes (cuites), praires]
-    es: [Almejas (cocinadas), chirlas]
+    fr: [Palourdes (cuites), praires, coquillages, tellines, clovisses]
+    es: [Almejas (cocinadas), chirlas, coquinas, machas, almejas a la marinera]
     de: [Venusmuscheln (gegart), Vongole]
     zh-Hans: [蛤蜊（熟）, 蚬子, 花蛤, 花甲, 贝类, 白贝, 文蛤, 蛤蜊肉]
     zh-Hant: [蛤蜊（熟）, 文蛤, 蛤仔, 蜆, 海瓜子, 貝類, 蛤蠣, 蜆仔]
@@ -159,8 +159,8 @@
   frequency: common
   names:
     en: [Scallops (raw)]
-    fr: [Noix de Saint-Jacques (crues), coquilles Saint-Jacques, pétoncles]
-    es: [Vieiras (crudas), zamburiñas, callos de hacha]
+    fr: [Noix de Saint-Jacques (crues), coquilles Saint-Jacques, pétoncles, Saint-Jacques, St Jacques, noix de St Jacques]
+    es: [Vieiras (crudas), zamburiñas, callos de hacha, conchas de abanico]
     de: [Jakobsmuscheln (roh)]
     zh-Hans: [扇贝（生）, 鲜贝, 带子]
     zh-Hant: [扇貝（生）, 生干貝, 帆立貝, 帶子, 干貝, 元貝]
@@ -193,8 +193,8 @@
   frequency: common
   names:
     en: [Squid (cooked), calamari, grilled squid]
-    fr: [Calamars (cuits), encornets]
-    es: [Calamares (cocinados), chipirones, calamar a la plancha]
+    fr: [Calamars (cuits), encornets, calmar]
+    es: [Calamares (cocinados), chipirones, calamar a la plancha, calamares en su tinta]
     de: [Tintenfisch (gegart), Calamari]
     zh-Hans: [鱿鱼（熟）, 烤鱿鱼]
     zh-Hant: [魷魚（熟）, 透抽, 小卷, 烤魷魚, 鮮魷]
@@ -208,7 +208,7 @@
   frequency: common
   names:
     en: [Squid (raw)]
-    fr: [Calamars (crus), calmar, encornets]
+    fr: [Calamars (crus), calmar cru, encornets crus]
     es: [Calamares (crudos), pota]
     de: [Tintenfisch (roh), Kalmar]
     zh-Hans: [鱿鱼（生）]
@@ -274,8 +274,8 @@
   frequency: common
   names:
     en: [Crab (cooked), crab meat, blue crab, Dungeness crab]
-    fr: [Crabe (cuit), tourteau, chair de crabe, araignée de mer]
-    es: [Cangrejo (cocinado), jaiba, buey de mar, nécora]
+    fr: [Crabe (cuit), tourteau, chair de crabe, araignée de mer, étrille]
+    es: [Cangrejo (cocinado), jaiba, buey de mar, nécora, centollo]
     de: [Krebsfleisch (gegart), Taschenkrebs, Krabbe]
     zh-Hans: [螃蟹（熟）, 蟹肉, 梭子蟹, 海蟹, 蟹, 青蟹, 面包蟹, 花蟹]
     zh-Hant: [螃蟹（熟）, 蟹肉, 花蟹, 紅蟳, 蟹, 三點蟹, 沙公, 肉蟹]
@@ -323,7 +323,7 @@
   frequency: common
   names:
     en: [Langoustines (cooked), scampi]
-    fr: [Langoustines (cuites)]
+    fr: [Langoustines (cuites), scampi]
     es: [Cigalas (cocinadas)]
     de: [Scampi (gegart), Kaisergranat]
     zh-Hans: [海螯虾（熟）]
@@ -355,7 +355,7 @@
   names:
     en: [King crab (raw)]
     fr: [Crabe royal (cru)]
-    es: [Cangrejo real (crudo), centolla]
+    es: [Cangrejo real (crudo), centolla cruda]
     de: [Königskrabbe (roh)]
     zh-Hans: [帝王蟹（生）]
     zh-Hant: [帝王蟹（生）, 鱈場蟹]
@@ -678,7 +678,7 @@
   frequency: rare
   names:
     en: [Ark clams (cooked), blood clams]
-    fr: [Arches (cuites)]
+    fr: [Arches (coquillages cuits), amandes de mer]
     es: [Concha negra (cocinada), pata de mula]
     de: [Archenmuscheln (gegart)]
     zh-Hans: [毛蚶（熟）, 毛蛤, 血蚶]
@@ -695,7 +695,7 @@
   names:
     en: [Abalone (cooked)]
     fr: [Ormeau (cuit)]
-    es: [Abulón (cocinado), oreja de mar]
+    es: [Abulón (cocinado), oreja de mar, locos]
     de: [Abalone (gegart), Seeohr]
     zh-Hans: [鲍鱼（熟）]
     zh-Hant: [鮑魚（熟）, 九孔]
@@ -891,7 +891,7 @@
   frequency: common
   names:
     en: [Sea cucumber (soaked)]
-    fr: [Holothurie (réhydratée), concombre de mer]
+    fr: [Concombre de mer (réhydraté), concombre de mer, holothurie]
     es: [Pepino de mar (remojado)]
     de: [Seegurke (eingeweicht)]
     zh-Hans: [海参（泡发）]
@@ -907,7 +907,7 @@
   frequency: rare
   names:
     en: [Sea cucumber (raw)]
-    fr: [Holothurie (crue)]
+    fr: [Concombre de mer (cru), holothurie crue]
     es: [Pepino de mar (crudo)]
     de: [Seegurke (roh)]
     zh-Hans: [海参（生）, 鲜海参]

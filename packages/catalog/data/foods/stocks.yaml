@@ -7,7 +7,7 @@
   names:
     en: [Chicken broth, chicken stock, broth, stock]
     fr: [Bouillon de volaille, bouillon de poulet, bouillon, fond de volaille]
-    es: [Caldo de pollo, caldo, consomé de pollo]
+    es: [Caldo de pollo, caldo, consomé de pollo, consomé]
     de: [Hühnerbrühe, Geflügelfond, Brühe]
     zh-Hans: [鸡高汤, 高汤, 清鸡汤]
     zh-Hant: [雞高湯, 高湯, 清雞湯, 上湯]
@@ -22,7 +22,7 @@
   names:
     en: [Beef broth, beef stock, meat broth]
     fr: [Bouillon de bœuf, fond de veau]
-    es: [Caldo de carne, fondo de carne]
+    es: [Caldo de carne, fondo de carne, caldo de res, caldo de ternera]
     de: [Rinderbrühe, Fleischbrühe, Rinderfond, Rindsuppe]
     zh-Hans: [牛肉汤, 牛肉高汤, 肉汤]
     zh-Hant: [牛肉高湯, 牛肉清湯, 肉湯]
@@ -37,7 +37,7 @@
   frequency: common
   names:
     en: [Vegetable broth, vegetable stock]
-    fr: [Bouillon de légumes]
+    fr: [Bouillon de légumes, court-bouillon]
     es: [Caldo de verduras]
     de: [Gemüsebrühe, Gemüsefond, Gemüsebouillon]
     zh-Hans: [蔬菜高汤, 素高汤]

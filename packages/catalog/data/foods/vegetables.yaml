@@ -5,8 +5,8 @@
   frequency: everyday
   names:
     en: [Tomato, cherry tomatoes, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato]
-    fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue]
-    es: [Tomate, jitomate, tomate pera, tomate rojo]
+    fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue, tomates cerises, tomates cocktail, tomate roma]
+    es: [Tomate, jitomate, tomate pera, tomate rojo, tomate cherry, jitomate cherry, tomatitos, tomate cereza, tomate en rama, tomate raf]
     de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate]
     zh-Hans: [番茄, 西红柿, 圣女果, 小番茄, 小西红柿, 樱桃番茄, 千禧果, 蕃茄, 洋柿子]
     zh-Hant: [番茄, 牛番茄, 蕃茄, 小番茄, 聖女番茄, 玉女番茄, 小蕃茄, 大番茄, 車厘茄]
@@ -23,8 +23,8 @@
   frequency: everyday
   names:
     en: [Potato, russet potato, red potato, new potatoes, baby potatoes, spud]
-    fr: [Pomme de terre, patate, pommes de terre grenaille]
-    es: [Patata, papa]
+    fr: [Pomme de terre, patate, pommes de terre grenaille, ratte, bintje]
+    es: [Patata, papa, papa criolla]
     de: [Kartoffel, Erdäpfel, Frühkartoffeln, Drillinge, festkochende Kartoffeln, mehligkochende Kartoffeln]
     zh-Hans: [土豆, 马铃薯, 洋芋]
     zh-Hant: [馬鈴薯, 薯仔, 洋芋]
@@ -41,7 +41,7 @@
   names:
     en: [Boiled potatoes, steamed potatoes, cooked potatoes]
     fr: [Pommes de terre à l'eau, pommes vapeur, pommes de terre cuites]
-    es: [Patatas cocidas, papas hervidas, papas cocidas, patatas al vapor]
+    es: [Patatas cocidas, papas hervidas, papas cocidas, patatas al vapor, papas arrugadas]
     de: [Salzkartoffeln, Pellkartoffeln, gekochte Kartoffeln, Gschwellti]
     zh-Hans: [煮土豆, 蒸土豆]
     zh-Hant: [水煮馬鈴薯, 烚薯仔]
@@ -71,7 +71,7 @@
   frequency: everyday
   names:
     en: [Carrot, baby carrots, cooked carrots, carrot sticks]
-    fr: [Carotte, carottes cuites, carotte crue]
+    fr: [Carotte, carottes cuites, carotte crue, purée de carottes, carottes Vichy]
     es: [Zanahoria]
     de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe]
     zh-Hans: [胡萝卜, 红萝卜]
@@ -122,7 +122,7 @@
   frequency: everyday
   names:
     en: [Garlic, garlic clove, minced garlic]
-    fr: [Ail, gousse d'ail]
+    fr: [Ail, gousse d'ail, ail en poudre]
     es: [Ajo, diente de ajo]
     de: [Knoblauch, Knoblauchzehe]
     zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉, 蒜末, 蒜片, 蒜泥]
@@ -175,7 +175,7 @@
   names:
     en: [Red bell pepper, bell pepper, red pepper, yellow pepper, orange pepper, sweet pepper, capsicum]
     fr: [Poivron rouge, poivron, poivron jaune]
-    es: [Pimiento rojo, pimiento, morrón, pimiento amarillo, chile morrón]
+    es: [Pimiento rojo, pimiento, morrón, pimiento amarillo, chile morrón, pimientos del piquillo, pimiento morrón, pimentón rojo, chile dulce]
     de: [Paprika (rot), Paprikaschote, rote Paprika, gelbe Paprika, Spitzpaprika]
     zh-Hans: [彩椒, 甜椒, 红椒, 黄椒]
     zh-Hant: [甜椒, 彩椒, 紅椒, 黃椒]
@@ -208,8 +208,8 @@
   frequency: everyday
   names:
     en: [Sweet corn, corn, sweetcorn, corn on the cob, corn kernels, baby corn]
-    fr: [Maïs doux, maïs, épi de maïs]
-    es: [Maíz dulce, maíz, elote, choclo, mazorca, jojoto]
+    fr: [Maïs doux, maïs, épi de maïs, blé d'Inde]
+    es: [Maíz dulce, maíz, elote, choclo, mazorca, jojoto, mote de maíz]
     de: [Mais, Zuckermais, Maiskolben, Kukuruz]
     zh-Hans: [玉米, 甜玉米, 玉米棒, 玉米粒, 苞米, 玉米笋, 煮玉米, 糯玉米, 水果玉米]
     zh-Hant: [玉米, 甜玉米, 粟米, 玉米粒, 玉米筍, 水煮玉米, 糯米玉米]
@@ -225,7 +225,7 @@
   names:
     en: [Green beans, string beans, French beans, runner beans, snap beans, wax beans]
     fr: [Haricots verts, haricots beurre, haricots plats]
-    es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes]
+    es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes, habichuelas verdes]
     de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen]
     zh-Hans: [四季豆, 豆角, 菜豆, 芸豆, 扁豆, 刀豆, 架豆]
     zh-Hant: [四季豆, 敏豆, 玉豆]
@@ -316,7 +316,7 @@
   names:
     en: [Eggplant, aubergine, brinjal]
     fr: [Aubergine]
-    es: [Berenjena]
+    es: [Berenjena, berenjenas fritas]
     de: [Aubergine, Melanzani]
     zh-Hans: [茄子]
     zh-Hant: [茄子, 矮瓜]
@@ -351,7 +351,7 @@
   names:
     en: [Green bell pepper, green pepper]
     fr: [Poivron vert]
-    es: [Pimiento verde, morrón verde]
+    es: [Pimiento verde, morrón verde, pimientos de Padrón, pimentón verde, pimiento italiano]
     de: [Paprika (grün), grüne Paprika]
     zh-Hans: [青椒, 柿子椒, 菜椒]
     zh-Hant: [青椒, 燈籠椒]
@@ -488,7 +488,7 @@
   names:
     en: [Spring onion, scallion, green onion, salad onion]
     fr: [Oignon nouveau, cébette, oignon vert]
-    es: [Cebolleta, cebolla de verdeo, cebollín, cebolla cambray]
+    es: [Cebolleta, cebolla de verdeo, cebollín, cebolla cambray, cebolla china, cebollitas, calçots]
     de: [Frühlingszwiebel, Lauchzwiebel, Jungzwiebel]
     zh-Hans: [小葱, 葱, 香葱, 葱花, 葱段]
     zh-Hant: [青蔥, 蔥, 蔥花, 蔥段, 葱]
@@ -520,7 +520,7 @@
   frequency: common
   names:
     en: [Leek]
-    fr: [Poireau, blanc de poireau]
+    fr: [Poireau, blanc de poireau, fondue de poireaux, poireaux vinaigrette]
     es: [Puerro, poro, ajo porro]
     de: [Lauch, Porree]
     zh-Hans: [韭葱]
@@ -535,7 +535,7 @@
   frequency: common
   names:
     en: [Shallot]
-    fr: [Échalote]
+    fr: [Échalote, échalote française]
     es: [Chalota, echalote]
     de: [Schalotte]
     zh-Hans: [红葱头, 干葱]
@@ -567,7 +567,7 @@
   names:
     en: [Chili pepper, chilli, green chili, red chili, hot pepper, jalapeño, serrano pepper, habanero, poblano]
     fr: [Piment, piment vert, piment rouge, jalapeño]
-    es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto]
+    es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto, chipotle, ají amarillo, rajas, chile de árbol]
     de: [Chilischote, Chili, Peperoncini, Pfefferoni, Jalapeño]
     zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒, 小米辣, 螺丝椒, 杭椒, 二荆条]
     zh-Hant: [辣椒, 青辣椒, 朝天椒, 糯米椒, 指天椒]
@@ -617,7 +617,7 @@
   frequency: common
   names:
     en: [Beetroot, beets, red beet, cooked beets]
-    fr: [Betterave, betterave rouge]
+    fr: [Betterave, betterave rouge, betteraves cuites]
     es: [Remolacha, betabel, betarraga]
     de: [Rote Bete, Rote Beete, Rote Rübe, Randen]
     zh-Hans: [甜菜根, 红菜头]
@@ -678,7 +678,7 @@
   frequency: common
   names:
     en: [Celeriac, celery root]
-    fr: [Céleri-rave]
+    fr: [Céleri-rave, céleri rémoulade]
     es: [Apionabo]
     de: [Knollensellerie, Sellerieknolle]
     zh-Hans: [根芹]
@@ -802,7 +802,7 @@
   frequency: common
   names:
     en: [Belgian endive, chicory, witloof]
-    fr: [Endive, chicon]
+    fr: [Endive, chicon, salade d'endives, endives braisées]
     es: [Endibia, endivia]
     de: [Chicorée]
     zh-Hans: [菊苣]
@@ -1239,7 +1239,7 @@
   names:
     en: [Taro, eddoe, dasheen]
     fr: [Taro]
-    es: [Taro, malanga, ocumo chino]
+    es: [Taro, malanga, ocumo chino, yautía]
     de: [Taro]
     zh-Hans: [芋头, 香芋, 芋艿]
     zh-Hant: [芋頭, 芋仔]
@@ -1288,8 +1288,8 @@
   frequency: common
   names:
     en: [Cassava, yuca, manioc]
-    fr: [Manioc]
-    es: [Yuca, mandioca]
+    fr: [Manioc, attiéké]
+    es: [Yuca, mandioca, yuca frita, yuca cocida]
     de: [Maniok]
     zh-Hans: [木薯]
     zh-Hant: [樹薯, 木薯]
@@ -1319,7 +1319,7 @@
   frequency: common
   names:
     en: [Parsley (fresh), flat-leaf parsley]
-    fr: [Persil (frais), persil plat]
+    fr: [Persil (frais), persil plat, persillade, persil haché]
     es: [Perejil (fresco)]
     de: [Petersilie (frisch), Peterli]
     zh-Hans: [欧芹, 法香]
@@ -1397,7 +1397,7 @@
   frequency: common
   names:
     en: [Chives]
-    fr: [Ciboulette]
+    fr: [Ciboulette, fines herbes]
     es: [Cebollino, ciboulette]
     de: [Schnittlauch]
     zh-Hans: [细香葱]
@@ -1412,7 +1412,7 @@
   frequency: common
   names:
     en: [Thyme (fresh)]
-    fr: [Thym (frais)]
+    fr: [Thym (frais), bouquet garni, branche de thym]
     es: [Tomillo (fresco)]
     de: [Thymian (frisch)]
     zh-Hans: [百里香]
@@ -1442,8 +1442,8 @@
   frequency: common
   names:
     en: [Mixed vegetables, vegetables, veggies, frozen vegetables]
-    fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés]
-    es: [Verduras mixtas, verduras, vegetales, hortalizas]
+    fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés, macédoine, macédoine de légumes, légumes vapeur, julienne de légumes, printanière de légumes, purée de légumes, légumes verts]
+    es: [Verduras mixtas, verduras, vegetales, hortalizas, menestra, menestra de verduras, verduras al vapor, verduras hervidas]
     de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse]
     zh-Hans: [什锦蔬菜, 蔬菜, 素菜]
     zh-Hant: [綜合蔬菜, 蔬菜, 雜菜, 三色豆]
@@ -1518,7 +1518,7 @@
   frequency: common
   names:
     en: [Sauerkraut]
-    fr: [Chou à choucroute, choucroute nature, choucroute crue]
+    fr: [Choucroute nature, choucroute crue, chou à choucroute]
     es: [Chucrut, col fermentada]
     de: [Sauerkraut, Weinsauerkraut]
     zh-Hans: [德国酸菜]
@@ -1642,7 +1642,7 @@
   frequency: rare
   names:
     en: [Alfalfa sprouts]
-    fr: [Pousses de luzerne, alfalfa]
+    fr: [Pousses de luzerne, alfalfa, graines germées]
     es: [Brotes de alfalfa, germinado de alfalfa]
     de: [Alfalfasprossen]
     zh-Hans: [苜蓿芽]
