@@ -5,7 +5,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Scrambled eggs, egg scramble, creamed eggs on toast]
+    en: [Scrambled eggs, egg scramble]
     fr: [Œufs brouillés, brouillade]
     es: [Huevos revueltos, revuelto, huevos pericos, huevos a la mexicana, revuelto de setas]
     de: [Rührei, Rühreier, Eierspeise]
@@ -43,7 +43,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Omelette, omelet, plain omelette, cheese omelette, egg white omelette]
+    en: [Omelette, omelet, plain omelette, cheese omelette, egg white omelette, veggie omelet, vegetable omelette, egg foo young]
     fr: [Omelette, omelette nature, omelette au fromage, omelette aux fines herbes, omelette aux champignons]
     es: [Tortilla francesa, omelette, omelet, tortilla de huevo, omelette de queso]
     de: [Omelett, Omelette, Käseomelett]
@@ -123,7 +123,7 @@
     en: [Garden salad, salad, side salad, green salad, mixed salad, tossed salad, house salad]
     fr: [Salade verte, salade de crudités, crudités, salade mixte]
     es: [Ensalada verde, ensalada, ensalada de lechuga y tomate, ensalada de verduras]
-    de: [Gemischter Salat, Beilagensalat, Gartensalat, Rohkostsalat]
+    de: [Gemischter Salat, Beilagensalat, Gartensalat, Rohkostsalat, Salatteller, bunter Salat]
     zh-Hans: [蔬菜沙拉, 沙拉, 田园沙拉, 色拉]
     zh-Hant: [生菜沙拉, 沙拉, 田園沙律, 蔬菜沙拉, 沙律]
   servings: { bowl: 150, smallBowl: 80 }
@@ -141,7 +141,7 @@
     en: [Ham and cheese sandwich, sandwich, ham sandwich, ham and cheese toastie]
     fr: [Sandwich jambon-fromage, sandwich, sandwich mixte]
     es: [Sándwich de jamón y queso, sándwich, sándwich mixto, emparedado, sánduche, torta de jamón, sándwich de miga, tostado, bikini]
-    de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast]
+    de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast, Toast Hawaii]
     zh-Hans: [火腿芝士三明治, 三明治, 火腿三明治]
     zh-Hant: [火腿起司三明治, 三明治, 三文治, 火腿芝士三文治, 火腿蛋吐司, 火腿三明治]
   servings: { piece: 135, large: 205 }
@@ -160,7 +160,7 @@
     en: [Grilled cheese sandwich, grilled cheese, cheese sandwich, cheese toastie, cheese on toast, Welsh rarebit, melt sandwich]
     fr: [Sandwich au fromage grillé, sandwich au fromage, grilled cheese]
     es: [Sándwich de queso, tostado de queso, sándwich de queso fundido]
-    de: [Käsetoast, Käsesandwich, Grilled Cheese]
+    de: [Käsetoast, Käsesandwich, Grilled Cheese, Käsebrot, Käsebrötchen, Käsesemmel]
     zh-Hans: [烤芝士三明治, 奶酪三明治]
     zh-Hant: [烤起司三明治, 芝士三文治, 起司吐司]
   servings: { piece: 116, half: 58 }
@@ -200,7 +200,7 @@
     en: [Macaroni and cheese, mac and cheese, mac n cheese, macaroni cheese]
     fr: [Macaronis au fromage, mac and cheese]
     es: [Macarrones con queso, mac and cheese]
-    de: [Käsemakkaroni, Mac and Cheese, Makkaroni mit Käse]
+    de: [Käsemakkaroni, Mac and Cheese, Makkaroni mit Käse, Älplermagronen]
     zh-Hans: [芝士通心粉, 奶酪通心粉]
     zh-Hant: [起司通心粉, 芝士通心粉, 起司通心麵]
   servings: { cup: 230, plate: 345 }
@@ -217,10 +217,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken noodle soup, chicken soup, chicken and rice soup, chicken vegetable soup]
+    en: [Chicken noodle soup, chicken soup, chicken and rice soup, chicken vegetable soup, matzo ball soup]
     fr: [Soupe poulet et nouilles, soupe au poulet, soupe de poulet aux vermicelles]
     es: [Sopa de pollo con fideos, sopa de pollo, sopa de gallina, sopa de fideos, sopa de pasta, sopa de picadillo]
-    de: [Hühnernudelsuppe, Hühnersuppe, Hühnereintopf]
+    de: [Hühnernudelsuppe, Hühnersuppe, Hühnereintopf, Nudelsuppe, Hochzeitssuppe]
     zh-Hans: [西式鸡肉面条汤, 西式鸡汤]
     zh-Hant: [西式雞肉麵湯, 西式雞湯]
   servings: { bowl: 368, cup: 245 }
@@ -237,10 +237,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Vegetable soup, soup, veggie soup, cabbage soup]
+    en: [Vegetable soup, soup, veggie soup, cabbage soup, carrot soup]
     fr: [Soupe de légumes, soupe, potage, potage de légumes, velouté de légumes, velouté, soupe aux choux, soupe de carottes, velouté d'asperges]
     es: [Sopa de verduras, sopa, sopa de vegetales, crema de verduras, sopa juliana, puré de verduras, crema de zanahoria, crema de espárragos]
-    de: [Gemüsesuppe, Suppe, Gemüseeintopf]
+    de: [Gemüsesuppe, Suppe, Gemüseeintopf, Kohlsuppe, Karottensuppe, Möhrensuppe, Blumenkohlsuppe, Spargelsuppe, Spargelcremesuppe]
     zh-Hans: [蔬菜汤, 杂菜汤, 素汤]
     zh-Hant: [蔬菜湯, 雜菜湯]
   servings: { bowl: 368, cup: 245 }
@@ -277,7 +277,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chili con carne, chilli con carne, beef chili, chili with beans, Cincinnati chili]
+    en: [Chili con carne, chilli con carne, beef chili, chili with beans, Cincinnati chili, turkey chili, bowl of chili]
     fr: [Chili con carne]
     es: [Chili con carne, chile con carne]
     de: [Chili con Carne]
@@ -333,7 +333,7 @@
     en: [Coleslaw, slaw, cole slaw, cabbage salad]
     fr: [Coleslaw, salade de chou]
     es: [Ensalada de col, ensalada de repollo, coleslaw]
-    de: [Coleslaw, amerikanischer Krautsalat]
+    de: [Coleslaw, amerikanischer Krautsalat, Krautsalat, Weißkrautsalat]
     zh-Hans: [卷心菜沙拉, 包菜沙拉]
     zh-Hant: [高麗菜沙拉, 椰菜沙律]
   servings: { halfCup: 110, cup: 220 }
@@ -365,7 +365,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Turkey sandwich, turkey sub, sliced chicken sandwich]
+    en: [Turkey sandwich, turkey sub, sliced chicken sandwich, turkey wrap]
     fr: [Sandwich à la dinde]
     es: [Sándwich de pavo, bocadillo de pavo]
     de: [Putensandwich, Truthahnsandwich]
@@ -509,7 +509,7 @@
     en: [Beef stew, stew, beef casserole, beef and vegetable stew]
     fr: [Ragoût de bœuf, ragoût, mijoté de bœuf]
     es: [Estofado de res, estofado, guiso de carne, carne guisada, guiso, carne en salsa, carbonada, charquicán, seco de res, mole de olla, estofado de ternera]
-    de: [Rindfleischeintopf, Rinderragout]
+    de: [Rindfleischeintopf, Rinderragout, Eintopf, Pichelsteiner]
     zh-Hans: [西式炖牛肉, 蔬菜炖牛肉]
     zh-Hant: [西式燉牛肉, 蔬菜燉牛肉]
   servings: { bowl: 380, cup: 255 }
@@ -633,7 +633,7 @@
     en: [Hash browns, tater tots, potato waffles]
     fr: [Galettes de pommes de terre frites, hash browns, pommes noisettes, pommes dauphine, pommes duchesse, croquettes de pommes de terre]
     es: [Hash browns, papas ralladas fritas]
-    de: [Hash Browns, Rösti-Ecken]
+    de: [Hash Browns, Rösti-Ecken, Kroketten, Kartoffelkroketten, Herzoginkartoffeln]
     zh-Hans: [薯饼, 土豆饼]
     zh-Hant: [薯餅, 薯寶]
   servings: { portion: 110, piece: 55, cup: 160 }
@@ -650,7 +650,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Home fries, breakfast potatoes, potatoes O'Brien]
+    en: [Home fries, breakfast potatoes, potatoes O'Brien, fried potatoes]
     fr: [Pommes de terre rissolées, patates déjeuner, pommes de terre sautées, pommes sautées, pommes sarladaises]
     es: [Papas salteadas, patatas salteadas]
     de: [Gebratene Kartoffelwürfel, Würfelkartoffeln]
@@ -803,7 +803,7 @@
     en: [Bacon and eggs]
     fr: [Œufs au bacon, œufs au lard]
     es: [Huevos con beicon, huevos con tocino, huevos con chorizo]
-    de: [Eier mit Speck, Rührei mit Speck]
+    de: [Eier mit Speck, Rührei mit Speck, Strammer Max]
     zh-Hans: [培根煎蛋]
     zh-Hant: [培根煎蛋, 煙肉煎蛋]
   servings: { plate: 134 }
@@ -1100,7 +1100,7 @@
     en: [Shrimp cocktail, prawn cocktail]
     fr: [Cocktail de crevettes]
     es: [Cóctel de gambas, cóctel de camarones]
-    de: [Krabbencocktail, Garnelencocktail, Crevettencocktail]
+    de: [Krabbencocktail, Garnelencocktail, Crevettencocktail, Krabbensalat]
     zh-Hans: [鸡尾酒虾]
     zh-Hant: [雞尾酒蝦, 鮮蝦咯嗲]
   servings: { portion: 120, piece: 15 }
@@ -1344,7 +1344,7 @@
     en: [Meatballs, Swedish meatballs, köttbullar]
     fr: [Boulettes de viande, boulettes]
     es: [Albóndigas]
-    de: [Hackbällchen, Fleischbällchen, Köttbullar]
+    de: [Hackbällchen, Fleischbällchen, Köttbullar, Fleischklößchen]
     zh-Hans: [西式肉丸, 瑞典肉丸]
     zh-Hant: [西式肉丸, 瑞典肉丸]
   servings: { portion: 170, piece: 28 }
@@ -1357,7 +1357,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Roasted vegetables, grilled vegetables, sautéed vegetables]
+    en: [Roasted vegetables, grilled vegetables, sautéed vegetables, vegetable stir-fry, stir-fried vegetables]
     fr: [Légumes rôtis, légumes grillés, poêlée de légumes, wok de légumes, légumes sautés]
     es: [Verduras asadas, verduras a la plancha, parrillada de verduras, verduras salteadas]
     de: [Ofengemüse, Grillgemüse, Gemüsepfanne]
@@ -1411,7 +1411,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lentil soup, red lentil soup]
+    en: [Lentil soup, red lentil soup, bean soup, black bean soup]
     fr: [Soupe de lentilles]
     es: [Sopa de lentejas, crema de lentejas]
     de: [Linsensuppe]
@@ -1427,10 +1427,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Split pea soup, pea soup]
+    en: [Split pea soup, pea soup, pea and ham soup]
     fr: [Soupe de pois cassés, soupe aux pois]
     es: [Sopa de guisantes, sopa de chícharos, sopa de arvejas]
-    de: [Erbsensuppe]
+    de: [Erbsensuppe, Erbseneintopf]
     zh-Hans: [豌豆浓汤]
     zh-Hant: [豌豆濃湯, 青豆湯]
   servings: { bowl: 380, cup: 255 }
@@ -1465,7 +1465,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Garlic bread, garlic toast]
+    en: [Garlic bread, garlic toast, garlic knots]
     fr: [Pain à l'ail]
     es: [Pan de ajo]
     de: [Knoblauchbrot, Kräuterbaguette]

@@ -26,7 +26,7 @@
     en: [Battered fish, fried fish, battered cod, fish fry]
     fr: [Beignet de poisson, poisson frit, accras, acras de morue]
     es: [Pescado rebozado, pescado capeado, merluza rebozada, pescado frito, buñuelos de bacalao, merluza a la romana]
-    de: [Backfisch, Fisch im Bierteig]
+    de: [Backfisch, Fisch im Bierteig, Bratfisch]
     zh-Hans: [炸鱼排, 炸鱼]
     zh-Hant: [炸魚排, 炸魚, 炸魚柳]
   servings: { fillet: 180, small: 110 }
@@ -342,7 +342,7 @@
     en: [Liver and onions, liver and bacon, calf's liver and bacon]
     fr: [Foie aux oignons, foie de veau à la lyonnaise]
     es: [Hígado encebollado]
-    de: [Leber mit Zwiebeln]
+    de: [Leber mit Zwiebeln, Leber Berliner Art, geröstete Leber]
     zh-Hans: [洋葱煎牛肝]
     zh-Hant: [洋蔥煎牛肝]
   servings: { portion: 180 }

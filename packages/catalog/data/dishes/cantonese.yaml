@@ -470,7 +470,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [White boiled shrimp, Cantonese poached prawns]
+    en: [Cantonese poached shrimp, Cantonese poached prawns, white boiled shrimp]
     fr: [Crevettes pochées à la cantonaise]
     es: [Gambas escalfadas a la cantonesa]
     de: [Kantonesische pochierte Garnelen]

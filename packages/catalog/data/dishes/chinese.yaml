@@ -120,7 +120,7 @@
     en: [Chow mein, fried noodles, lo mein, stir-fried noodles, Shanghai fried noodles, pork chow mein]
     fr: [Nouilles sautées, chow mein]
     es: [Tallarines fritos chinos, chow mein, fideos salteados, tallarín saltado]
-    de: [Gebratene Nudeln, Chow Mein, Bratnudeln]
+    de: [Gebratene Nudeln, Chow Mein, Bratnudeln, Nudelpfanne]
     zh-Hans: [炒面, 肉丝炒面, 炒面条, 上海粗炒面, 炒拉面, 炒刀削]
     zh-Hant: [炒麵, 肉絲炒麵, 上海粗炒, 炒麪]
   servings: { plate: 350, bowl: 250 }
@@ -554,7 +554,7 @@
     en: [Fish with pickled mustard greens, suan cai yu, sauerkraut fish]
     fr: [Poisson à la moutarde fermentée, suan cai yu]
     es: [Pescado con mostaza encurtida, suan cai yu]
-    de: [Fisch mit eingelegtem Senfkohl, Suan Cai Yu]
+    de: [Fisch mit eingelegtem Senfgemüse, Suan Cai Yu]
     zh-Hans: [酸菜鱼, 老坛酸菜鱼, 酸汤鱼, 金汤酸菜鱼]
     zh-Hant: [酸菜魚, 酸湯魚]
   servings: { portion: 250, bowl: 500 }
@@ -810,7 +810,7 @@
     en: [Eggs with luffa]
     fr: [Œufs sautés au luffa]
     es: [Huevos salteados con lufa]
-    de: [Rührei mit Schwammgurke]
+    de: [Rührei mit Schwammkürbis]
     zh-Hans: [丝瓜炒蛋, 丝瓜炒鸡蛋]
     zh-Hant: [絲瓜炒蛋, 勝瓜炒蛋]
   servings: { portion: 200, plate: 400 }
@@ -971,7 +971,7 @@
     en: [Steamed pork belly with preserved greens, mei cai kou rou]
     fr: [Poitrine de porc à la moutarde séchée]
     es: [Panceta al vapor con mostaza seca]
-    de: [Gedämpfter Schweinebauch mit Senfkohl]
+    de: [Gedämpfter Schweinebauch mit Senfgemüse]
     zh-Hans: [梅菜扣肉, 扣肉, 梅干菜扣肉, 咸烧白, 烧白, 梅干菜烧肉]
     zh-Hant: [梅干扣肉, 梅菜扣肉, 扣肉]
   servings: { portion: 130, slice: 30, bowl: 350 }
@@ -1434,7 +1434,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Black pepper beef, beef with green peppers, beef stir-fry]
+    en: [Black pepper beef, beef with green peppers, beef stir-fry, pepper steak, beef and broccoli, stir-fry]
     fr: [Bœuf sauté au poivre noir]
     es: [Ternera a la pimienta negra]
     de: [Rindfleisch mit schwarzem Pfeffer]
@@ -1530,7 +1530,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Instant-boiled mutton, Mongolian hot pot, shuan yang rou]
+    en: [Mongolian hot pot, shuan yang rou, instant-boiled mutton]
     fr: [Fondue mongole]
     es: [Olla mongola de cordero]
     de: [Mongolischer Feuertopf]
@@ -1677,7 +1677,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Cashew chicken, chicken with cashew nuts]
+    en: [Cashew chicken, chicken with cashew nuts, chicken stir-fry]
     fr: [Poulet aux noix de cajou]
     es: [Pollo con anacardos]
     de: [Hähnchen mit Cashewkernen]
@@ -1693,7 +1693,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Northeastern chicken and mushroom stew]
+    en: [Chinese chicken and mushroom stew]
     fr: [Poulet mijoté aux champignons séchés]
     es: [Pollo guisado con setas secas]
     de: [Hühnertopf mit getrockneten Pilzen]
@@ -2193,7 +2193,7 @@
     en: [Stir-fried celtuce]
     fr: [Laitue-asperge sautée]
     es: [Lechuga de tallo salteada]
-    de: [Gebratener Spargelsalat]
+    de: [Gebratener Stängelsalat]
     zh-Hans: [清炒莴笋, 炒莴笋, 凉拌莴笋, 莴笋丝]
     zh-Hant: [炒萵筍, 炒A菜心]
   servings: { portion: 150, plate: 300 }
@@ -2433,7 +2433,7 @@
     en: [Tofu with century egg]
     fr: [Tofu aux œufs de cent ans]
     es: [Tofu con huevo centenario]
-    de: [Tofu mit hundertjährigem Ei]
+    de: [Tofu mit tausendjährigem Ei]
     zh-Hans: [皮蛋豆腐, 皮蛋拌豆腐, 凉拌豆腐, 小葱拌豆腐]
     zh-Hant: [皮蛋豆腐]
   servings: { portion: 150, plate: 350 }

@@ -86,7 +86,7 @@
     en: [Fried chicken, Southern fried chicken, crispy fried chicken, KFC, hot chicken]
     fr: [Poulet frit, poulet pané, KFC]
     es: [Pollo frito, pollo broaster, pollo crujiente, KFC]
-    de: [Frittiertes Hähnchen, Fried Chicken, KFC]
+    de: [Frittiertes Hähnchen, Fried Chicken, KFC, Backhendl, Backhähnchen]
     zh-Hans: [炸鸡, 美式炸鸡, 炸鸡腿, 肯德基]
     zh-Hant: [炸雞, 美式炸雞, 炸雞腿, 肯德基]
   servings: { portion: 200, piece: 100 }
@@ -187,7 +187,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings]
+    en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings, chicken schnitzel, chicken Kiev]
     fr: [Tenders de poulet, aiguillettes de poulet panées]
     es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado, milanesa de pollo, pechuga empanada]
     de: [Panierte Hähnchenstreifen, Chicken Strips, Chicken Tenders]
@@ -275,7 +275,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Veggie burger, vegan burger, plant-based burger, bean burger]
+    en: [Veggie burger, vegan burger, plant-based burger, bean burger, Impossible Burger, Beyond Burger]
     fr: [Burger végétarien, burger végétal]
     es: [Hamburguesa vegetariana (con pan), hamburguesa vegana]
     de: [Veggie-Burger (im Brötchen), Gemüseburger]

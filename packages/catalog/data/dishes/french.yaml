@@ -88,7 +88,7 @@
     en: [Ham baguette, jambon-beurre]
     fr: [Jambon-beurre, sandwich jambon-beurre, sandwich parisien]
     es: [Bocadillo de jamón cocido, bocadillo de jamón york]
-    de: [Schinkenbaguette, belegtes Baguette, Schinkenbrötchen, belegtes Brötchen]
+    de: [Schinkenbaguette, belegtes Baguette, Schinkenbrötchen, belegtes Brötchen, Schinkenbrot, Wurstbrot, Wurstsemmel, belegtes Brot]
     zh-Hans: [火腿法棍三明治]
     zh-Hant: [火腿長棍三明治, 火腿法包]
   servings: { piece: 190, half: 95 }
@@ -373,7 +373,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Mussels in white wine, moules marinières]
+    en: [Mussels in white wine, moules marinières, steamed mussels, cooked mussels]
     fr: [Moules marinières, moules à la crème, mouclade]
     es: [Mejillones a la marinera, mejillones al vino blanco, mejillones al vapor, mejillones en escabeche]
     de: [Muscheln in Weißwein, Muscheln rheinische Art]
@@ -712,7 +712,7 @@
     en: [Fruit tart, strawberry tart, tart]
     fr: [Tarte aux fruits, tarte aux fraises, tarte aux framboises, tarte aux abricots, tarte aux poires, tartelette, tarte, tarte à la rhubarbe]
     es: [Tarta de frutas, tartaleta de frutas, tarta de fresas]
-    de: [Obstkuchen, Erdbeerkuchen, Obsttorte, Obsttörtchen]
+    de: [Obstkuchen, Erdbeerkuchen, Obsttorte, Obsttörtchen, Rhabarberkuchen]
     zh-Hans: [水果挞, 草莓挞]
     zh-Hant: [水果塔, 草莓塔, 鮮果撻]
   servings: { slice: 125, small: 90 }
@@ -840,10 +840,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Pain aux raisins, raisin swirl]
+    en: [Pain aux raisins, raisin swirl, Danish pastry, Danish]
     fr: [Pain aux raisins, escargot aux raisins]
     es: [Caracola de pasas]
-    de: [Rosinenschnecke, Puddingschnecke]
+    de: [Rosinenschnecke, Puddingschnecke, Plunder, Plundergebäck, Teilchen, Gebäck]
     zh-Hans: [葡萄干丹麦卷]
     zh-Hant: [葡萄乾丹麥捲]
   servings: { piece: 100 }

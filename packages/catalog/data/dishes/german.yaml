@@ -8,7 +8,7 @@
     en: [Pork schnitzel, schnitzel, kotlet schabowy]
     fr: [Escalope de porc panée, schnitzel]
     es: [Escalope de cerdo empanado, schnitzel, lomo empanado]
-    de: [Schweineschnitzel (paniert), Schnitzel, Schnitzel Wiener Art, paniertes Schnitzel, paniertes Kotelett]
+    de: [Schweineschnitzel (paniert), Schnitzel, Schnitzel Wiener Art, paniertes Schnitzel, paniertes Kotelett, Paprikaschnitzel]
     zh-Hans: [德式炸猪排]
     zh-Hant: [德式炸豬排]
   servings: { piece: 180, small: 120 }
@@ -56,7 +56,7 @@
     en: [Fried potatoes with bacon, Bratkartoffeln]
     fr: [Pommes de terre sautées aux lardons, poêlée paysanne]
     es: [Patatas salteadas con beicon]
-    de: [Bratkartoffeln (mit Speck), Röstkartoffeln, geröstete Erdäpfel, Brägele]
+    de: [Bratkartoffeln (mit Speck), Röstkartoffeln, geröstete Erdäpfel, Brägele, Bauernfrühstück, Gröstl, Tiroler Gröstl]
     zh-Hans: [德式培根煎土豆]
     zh-Hant: [德式培根煎馬鈴薯]
   servings: { portion: 230, plate: 330 }
@@ -232,7 +232,7 @@
     en: [Bread dumplings, Semmelknödel, canederli]
     fr: [Boulettes de pain]
     es: [Albóndigas de pan]
-    de: [Semmelknödel, Serviettenknödel, Semmelklöße, Brezenknödel, böhmische Knödel]
+    de: [Semmelknödel, Serviettenknödel, Semmelklöße, Brezenknödel, böhmische Knödel, Speckknödel, Spinatknödel, Kaspressknödel]
     zh-Hans: [德式面包团子]
     zh-Hant: [德式麵包丸子]
   servings: { portion: 200, piece: 100 }
@@ -296,7 +296,7 @@
     en: [German roast pork with gravy, Schweinebraten]
     fr: [Rôti de porc en sauce]
     es: [Asado de cerdo en salsa]
-    de: [Schweinebraten mit Soße, Schweinsbraten, Krustenbraten, Schäufele, Spießbraten]
+    de: [Schweinebraten mit Soße, Schweinsbraten, Krustenbraten, Schäufele, Spießbraten, Braten]
     zh-Hans: [德式烤猪肉]
     zh-Hant: [德式烤豬肉]
   servings: { portion: 230, slice: 115 }
@@ -360,7 +360,7 @@
     en: [Goulash, beef goulash, Hungarian goulash]
     fr: [Goulasch, goulache]
     es: [Gulash, goulash]
-    de: [Gulasch, Rindergulasch, Rindsgulasch, Saftgulasch, ungarisches Gulasch]
+    de: [Gulasch, Rindergulasch, Rindsgulasch, Saftgulasch, ungarisches Gulasch, Schweinegulasch, Szegediner Gulasch, Kalbsgulasch]
     zh-Hans: [匈牙利炖牛肉]
     zh-Hant: [匈牙利燉牛肉]
   servings: { plate: 300, cup: 250 }
@@ -405,7 +405,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken fricassee, chicken à la king]
+    en: [Chicken fricassee, chicken à la king, chicken stew, chicken casserole, chicken and dumplings]
     fr: [Fricassée de poulet, poulet à la crème, blanquette de poulet, blanquette de dinde, waterzooi]
     es: [Fricasé de pollo, pollo a la crema]
     de: [Hühnerfrikassee, Frikassee, Hähnchengeschnetzeltes]
@@ -712,7 +712,7 @@
     en: [German cheesecake, quark cake]
     fr: [Tarte au fromage blanc]
     es: [Tarta de queso alemana]
-    de: [Käsekuchen, Quarkkuchen, Topfentorte, Quarktorte, Käsesahnetorte]
+    de: [Käsekuchen, Quarkkuchen, Topfentorte, Quarktorte, Käsesahnetorte, Eierschecke]
     zh-Hans: [德式芝士蛋糕]
     zh-Hant: [德式乳酪蛋糕]
   servings: { slice: 140 }
@@ -744,7 +744,7 @@
     en: [Crumb cake, streusel cake]
     fr: [Gâteau streusel, streusel]
     es: [Pastel de migas dulces, kuchen de migas]
-    de: [Streuselkuchen, Streuseltaler]
+    de: [Streuselkuchen, Streuseltaler, Blechkuchen, Mohnkuchen]
     zh-Hans: [德式酥粒蛋糕]
     zh-Hant: [德式奶酥蛋糕]
   servings: { slice: 90 }
@@ -776,7 +776,7 @@
     en: [Apple strudel, strudel]
     fr: [Strudel aux pommes, strudel]
     es: [Strudel de manzana]
-    de: [Apfelstrudel, Strudel]
+    de: [Apfelstrudel, Strudel, Topfenstrudel]
     zh-Hans: [苹果卷, 苹果馅卷]
     zh-Hant: [蘋果捲, 蘋果酥捲]
   servings: { piece: 125 }
@@ -873,7 +873,7 @@
     en: [Sweet yeast dumpling, Germknödel, Dampfnudel, Buchteln]
     fr: [Dampfnudel]
     es: [Bollo dulce alemán al vapor, germknödel]
-    de: [Germknödel, Dampfnudel, Hefeklöße, Buchteln, Rohrnudeln]
+    de: [Germknödel, Dampfnudel, Hefeklöße, Buchteln, Rohrnudeln, Marillenknödel, Zwetschgenknödel, Topfenknödel]
     zh-Hans: [奥地利甜蒸包]
     zh-Hant: [奧地利甜蒸包]
   servings: { piece: 170 }
@@ -921,7 +921,7 @@
     en: [Gingerbread, Lebkuchen]
     fr: [Pain d'épices, nonnette]
     es: [Pan de jengibre, pan de especias]
-    de: [Lebkuchen, Pfefferkuchen, Honigkuchen, Printen, Läckerli]
+    de: [Lebkuchen, Pfefferkuchen, Honigkuchen, Printen, Läckerli, Dominosteine]
     zh-Hans: [德式姜饼]
     zh-Hant: [德式薑餅]
   servings: { piece: 35 }

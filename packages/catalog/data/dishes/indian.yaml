@@ -5,7 +5,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken curry, curry, chicken madras, chicken jalfrezi, chicken karahi, chicken balti, chicken vindaloo]
+    en: [Chicken curry, curry, chicken madras, chicken jalfrezi, chicken karahi, chicken balti, chicken vindaloo, chicken bhuna]
     fr: [Poulet au curry, curry de poulet, curry, colombo de poulet]
     es: [Pollo al curry, curry]
     de: [Hähnchencurry, Curryhuhn, Hühnercurry, curry]
@@ -85,7 +85,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lamb curry, rogan josh, mutton curry, lamb vindaloo, goat curry]
+    en: [Lamb curry, rogan josh, mutton curry, lamb vindaloo, goat curry, keema, lamb bhuna]
     fr: [Curry d’agneau, rogan josh]
     es: [Curry de cordero, cordero al curry, rogan josh]
     de: [Lammcurry, rogan josh]
@@ -215,7 +215,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Aloo gobi, potato and cauliflower curry]
+    en: [Aloo gobi, potato and cauliflower curry, saag aloo, Bombay potatoes]
     fr: [Aloo gobi]
     es: [Aloo gobi]
     de: [Aloo Gobi]

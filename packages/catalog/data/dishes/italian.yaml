@@ -53,7 +53,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pepperoni pizza, salami pizza, sausage pizza, pizza diavola, meat pizza]
+    en: [Pepperoni pizza, salami pizza, sausage pizza, pizza diavola, meat pizza, supreme pizza, meat lovers pizza]
     fr: [Pizza pepperoni, pizza chorizo, pizza orientale]
     es: [Pizza de pepperoni, pizza de salami, pizza diávola]
     de: [Pizza Salami, Salamipizza, Pizza Diavolo]
@@ -328,7 +328,7 @@
     en: [Pasta bake (with ham), baked ziti]
     fr: [Gratin de pâtes, coquillettes au jambon, gratin de coquillettes]
     es: [Macarrones gratinados, pasta al horno]
-    de: [Nudelauflauf, Schinkennudeln, Schinkenfleckerl, Rigatoni al forno]
+    de: [Nudelauflauf, Schinkennudeln, Schinkenfleckerl, Rigatoni al forno, Auflauf]
     zh-Hans: [焗意面]
     zh-Hant: [焗烤義大利麵, 焗意粉]
   servings: { plate: 350, cup: 240 }
@@ -437,7 +437,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Cheese ravioli, cheese tortellini, spinach and ricotta ravioli, tortelloni]
+    en: [Cheese ravioli, cheese tortellini, spinach and ricotta ravioli, tortelloni, stuffed shells, manicotti]
     fr: [Raviolis au fromage, ravioles, raviolis ricotta épinards]
     es: [Raviolis de queso, ravioles de ricota, tortellini de queso, sorrentinos]
     de: [Käseravioli, Tortelloni, Käsetortellini, Schlutzkrapfen, Kasnudeln]

@@ -46,7 +46,7 @@
     en: [Arroz con pollo, chicken and rice, galinhada]
     fr: [Riz au poulet, arroz con pollo]
     es: [Arroz con pollo, locrio de pollo]
-    de: [Reis mit Hähnchen, Hähnchen-Reis-Pfanne]
+    de: [Reis mit Hähnchen, Hähnchen-Reis-Pfanne, Reispfanne]
     zh-Hans: [拉美鸡肉饭]
     zh-Hant: [拉美雞肉燉飯]
   servings: { plate: 350, cup: 200 }

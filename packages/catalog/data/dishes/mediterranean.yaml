@@ -169,7 +169,7 @@
     en: [Souvlaki, pork skewer, shashlik]
     fr: [Souvlaki, brochette de porc]
     es: [Pincho moruno, souvlaki, brocheta de cerdo]
-    de: [Souvlaki, Schaschlik, Fleischspieß]
+    de: [Souvlaki, Schaschlik, Fleischspieß, Dönerteller, Gyrosteller, Dönerfleisch]
     zh-Hans: [希腊烤肉串]
     zh-Hant: [希臘烤肉串]
   servings: { portion: 170, skewer: 85 }

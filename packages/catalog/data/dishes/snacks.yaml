@@ -4,7 +4,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Crackers, saltines, soda crackers, cream crackers, water biscuits, butter crackers, Ritz, matzo]
+    en: [Crackers, saltines, soda crackers, cream crackers, water biscuits, butter crackers, Ritz, matzo, pita chips]
     fr: [Crackers, biscuits salés, biscuits apéritif, craquelins, gâteaux apéritifs, gâteaux apéro, Tuc]
     es: [Galletas saladas, galletas de soda, crackers]
     de: [Cracker, Kräcker, Salzgebäck]
@@ -37,7 +37,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Cereal bar, granola bar, muesli bar, oat bar, flapjack, breakfast bar, energy bar]
+    en: [Cereal bar, granola bar, muesli bar, oat bar, flapjack, breakfast bar, energy bar, Rice Krispie treat]
     fr: [Barre de céréales, barre tendre, barre énergétique]
     es: [Barrita de cereales, barra de granola, barrita energética]
     de: [Müsliriegel, Getreideriegel, Energieriegel]
@@ -93,7 +93,7 @@
     en: [Cheese puffs, Cheetos, Wotsits, cheese curls, corn puffs]
     fr: [Soufflés de maïs au fromage, Cheetos]
     es: [Gusanitos, Cheetos, ganchitos, chizitos]
-    de: [Käseflips, Maisflips, Flips]
+    de: [Käseflips, Maisflips, Flips, Erdnussflips]
     zh-Hans: [芝士玉米棒, 奇多, 膨化食品]
     zh-Hant: [起司玉米棒, 奇多, 芝士圈, 乖乖]
   servings: { portion: 28, packet: 57 }
@@ -126,7 +126,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Whole wheat crackers, wheat crackers, Wheat Thins, Triscuit, multigrain crackers]
+    en: [Whole wheat crackers, wheat crackers, Wheat Thins, Triscuit, multigrain crackers, oatcakes]
     fr: [Crackers au blé complet]
     es: [Galletas saladas integrales]
     de: [Vollkorncracker]

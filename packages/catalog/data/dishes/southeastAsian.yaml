@@ -453,7 +453,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Philippine adobo, chicken adobo, pork adobo]
+    en: [Filipino adobo, chicken adobo, pork adobo, Philippine adobo]
     fr: [Adobo philippin]
     es: [Adobo filipino]
     de: [Philippinisches Adobo]

@@ -216,7 +216,7 @@
     en: [Fabada (bean and sausage stew), fabada asturiana, cocido montañés]
     fr: [Fabada, haricots au chorizo]
     es: [Fabada asturiana, fabada, alubias con chorizo, judías con chorizo, cocido montañés, judiones, potaje de alubias]
-    de: [Bohneneintopf mit Wurst, Fabada, Bohneneintopf]
+    de: [Bohneneintopf mit Wurst, Fabada, Bohneneintopf, Bohnensuppe]
     zh-Hans: [西班牙香肠炖白豆]
     zh-Hant: [西班牙臘腸燉白豆]
   servings: { plate: 380, cup: 250 }
@@ -261,7 +261,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Garlic shrimp, gambas al ajillo, garlic prawns, garlic butter shrimp]
+    en: [Garlic shrimp, gambas al ajillo, garlic prawns, garlic butter shrimp, shrimp scampi]
     fr: [Gambas à l'ail, crevettes à l'ail]
     es: [Gambas al ajillo, camarones al ajillo, gambas al pil pil, camarones al mojo de ajo]
     de: [Knoblauchgarnelen, Gambas al Ajillo]
@@ -630,7 +630,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Almond cake, tarta de Santiago]
+    en: [Almond cake, tarta de Santiago, Bakewell tart]
     fr: [Gâteau aux amandes, amandier]
     es: [Tarta de Santiago, tarta de almendras]
     de: [Mandelkuchen]

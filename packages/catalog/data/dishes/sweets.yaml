@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Ice cream, vanilla ice cream, strawberry ice cream, soft serve]
+    en: [Ice cream, vanilla ice cream, strawberry ice cream, soft serve, gelato]
     fr: [Glace, crème glacée, glace à la vanille, glace à la fraise]
     es: [Helado, helado de vainilla, helado de fresa]
-    de: [Eiscreme, Eis, Speiseeis, Vanilleeis, Erdbeereis, Softeis, Glace]
+    de: [Eiscreme, Eis, Speiseeis, Vanilleeis, Erdbeereis, Softeis, Glace, Milcheis, Sahneeis, Nusseis, Stracciatellaeis]
     zh-Hans: [冰淇淋, 冰激凌, 香草冰淇淋, 冰激淋, 冰淇凌]
     zh-Hant: [冰淇淋, 雪糕, 霜淇淋, 香草冰淇淋]
   servings: { portion: 120, scoop: 66, cup: 135 }
@@ -21,7 +21,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Chocolate chip cookie, cookie, chocolate biscuit]
+    en: [Chocolate chip cookie, cookie, chocolate biscuit, chocolate digestives]
     fr: [Cookie, cookie aux pépites de chocolat, biscuit au chocolat, Pépito]
     es: [Galleta con chispas de chocolate, galleta de chocolate, cookie]
     de: [Schokoladenkeks, Cookie, Schokokeks]
@@ -97,7 +97,7 @@
     en: [Frosted cake, cake, birthday cake, layer cake, vanilla cake, red velvet cake, Victoria sponge, coconut cake]
     fr: [Gâteau à la crème, gâteau, gâteau d'anniversaire, pâtisserie, bûche de Noël, entremets, dessert]
     es: [Pastel de cumpleaños, pastel, tarta, torta de cumpleaños, torta, postre]
-    de: [Cremetorte, Torte, Buttercremetorte, Geburtstagskuchen]
+    de: [Cremetorte, Torte, Buttercremetorte, Geburtstagskuchen, Sahnetorte, Donauwelle, Frankfurter Kranz]
     zh-Hans: [奶油蛋糕, 蛋糕, 生日蛋糕, 红丝绒蛋糕]
     zh-Hant: [鮮奶油蛋糕, 蛋糕, 生日蛋糕, 忌廉蛋糕]
   servings: { slice: 100, large: 180 }
@@ -113,10 +113,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Doughnut, donut, glazed donut, chocolate donut, Boston cream doughnut, cronut]
+    en: [Doughnut, donut, glazed donut, chocolate donut, Boston cream doughnut, cronut, beignet, funnel cake, apple fritter]
     fr: [Donut, beigne, doughnut, beignet, bugnes]
     es: [Dónut, dona, rosquilla glaseada, buñuelos, rosquillas, pestiños]
-    de: [Donut, Doughnut]
+    de: [Donut, Doughnut, Quarkbällchen]
     zh-Hans: [甜甜圈, 多纳圈]
     zh-Hant: [甜甜圈, 冬甩]
   servings: { piece: 60, large: 75 }
@@ -217,7 +217,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, Haribo, Skittles]
+    en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, Haribo, Skittles, Turkish delight]
     fr: [Bonbons gélifiés, oursons gélifiés, Haribo]
     es: [Gominolas, gomitas, chuches, ositos de goma]
     de: [Gummibärchen, Fruchtgummi, Weingummi, Haribo]
@@ -238,7 +238,7 @@
     en: [Hard candy, candy, sweets, boiled sweets, lollipop, mints, candy cane, cotton candy]
     fr: [Bonbons, sucette, confiserie, barbe à papa]
     es: [Caramelos, dulces, piruleta, chupetín, golosinas]
-    de: [Bonbons, Süßigkeiten, Lutscher, Zuckerl, Lolli]
+    de: [Bonbons, Süßigkeiten, Lutscher, Zuckerl, Lolli, Hustenbonbon]
     zh-Hans: [硬糖, 糖果, 棒棒糖, 水果糖, 薄荷糖]
     zh-Hant: [硬糖, 糖果, 棒棒糖, 水果糖, 薄荷糖]
   servings: { portion: 15, piece: 5 }
@@ -293,7 +293,7 @@
     en: [Chocolate truffles, filled chocolates, box of chocolates, pralines, Ferrero Rocher]
     fr: [Truffes au chocolat, bonbons de chocolat, rochers, pralinés]
     es: [Bombones, trufas de chocolate]
-    de: [Pralinen, Schokotrüffel, Konfekt]
+    de: [Pralinen, Schokotrüffel, Konfekt, Mozartkugel]
     zh-Hans: [松露巧克力, 夹心巧克力, 费列罗]
     zh-Hant: [松露巧克力, 夾心巧克力, 金莎]
   servings: { portion: 36, piece: 12 }
@@ -308,7 +308,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Candy-coated chocolate, M&M's, Smarties, chocolate candy]
+    en: [Candy-coated chocolate, M&M's, Smarties, chocolate candy, Maltesers]
     fr: [Dragées au chocolat, M&M's, Smarties]
     es: [Grageas de chocolate, M&M's, Lacasitos, lunetas]
     de: [Schokolinsen, M&M's, Smarties]
@@ -416,7 +416,7 @@
     en: [Ice cream sundae, sundae, banana split, knickerbocker glory]
     fr: [Coupe glacée, sundae, banana split, dame blanche, pêche Melba, poire Belle-Hélène, café liégeois]
     es: [Copa de helado, sundae, banana split]
-    de: [Eisbecher, Bananensplit]
+    de: [Eisbecher, Bananensplit, Spaghettieis]
     zh-Hans: [圣代, 新地]
     zh-Hant: [聖代, 新地]
   servings: { portion: 180 }
@@ -432,7 +432,7 @@
     en: [Sorbet, sherbet, Italian ice]
     fr: [Sorbet]
     es: [Sorbete, nieve de frutas, nieve, granizado, raspado]
-    de: [Sorbet, Fruchteis]
+    de: [Sorbet, Fruchteis, Zitroneneis]
     zh-Hans: [雪葩, 雪芭]
     zh-Hant: [雪酪, 雪葩]
   servings: { portion: 100, scoop: 66, cup: 200 }
@@ -483,10 +483,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Milkshake, shake, milk shake, chocolate shake, malted milkshake]
+    en: [Milkshake, shake, milk shake, chocolate shake, malted milkshake, strawberry milk]
     fr: [Milk-shake, milkshake, lait frappé]
     es: [Batido de helado, malteada, batido]
-    de: [Milchshake, Milkshake]
+    de: [Milchshake, Milkshake, Bananenmilch, Erdbeermilch]
     zh-Hans: [奶昔]
     zh-Hant: [奶昔]
   servings: { glass: 280, large: 450, fluidOunce: 28 }
@@ -504,7 +504,7 @@
     en: [Shortbread, butter cookie, Danish butter cookies]
     fr: [Sablé, palet breton, galette bretonne]
     es: [Galleta de mantequilla, pastas de té]
-    de: [Buttergebäck, Plätzchen, Spritzgebäck, Shortbread, Guetzli]
+    de: [Buttergebäck, Plätzchen, Spritzgebäck, Shortbread, Guetzli, Vanillekipferl, Butterplätzchen, Weihnachtsplätzchen, Mürbegebäck]
     zh-Hans: [黄油曲奇, 黄油饼干]
     zh-Hant: [奶油餅乾, 牛油曲奇]
   servings: { portion: 30, piece: 15 }
@@ -519,7 +519,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sandwich cookie, Oreo, cream biscuit, custard cream, bourbon biscuit]
+    en: [Sandwich cookie, Oreo, cream biscuit, custard cream, bourbon biscuit, Jammie Dodgers]
     fr: [Biscuit fourré, Oreo, goûter fourré, Prince, BN]
     es: [Galleta rellena, Oreo, galleta sándwich, alfajor]
     de: [Doppelkeks, Oreo, Prinzenrolle]
@@ -559,7 +559,7 @@
     en: [Sugar cookie, snickerdoodle, iced biscuit, vanilla wafer, fortune cookie]
     fr: [Biscuit au sucre]
     es: [Galleta de azúcar]
-    de: [Zuckerplätzchen]
+    de: [Zuckerplätzchen, Zimtsterne]
     zh-Hans: [糖霜饼干]
     zh-Hant: [糖霜餅乾]
   servings: { piece: 30, small: 15 }
@@ -597,7 +597,7 @@
     en: [Ginger cookie, gingersnap, ginger nut, gingerbread man, Biscoff]
     fr: [Biscuit au gingembre, spéculoos]
     es: [Galleta de jengibre]
-    de: [Ingwerkeks, Gewürzkeks]
+    de: [Ingwerkeks, Gewürzkeks, Spekulatius]
     zh-Hans: [姜饼, 焦糖饼干]
     zh-Hant: [薑餅, 焦糖餅乾]
   servings: { portion: 30, piece: 10 }
@@ -613,7 +613,7 @@
     en: [Wafer cookie, wafer, sugar wafer, stroopwafel]
     fr: [Gaufrette]
     es: [Barquillo, galleta de barquillo, oblea]
-    de: [Waffelschnitte, Neapolitaner, Waffelgebäck]
+    de: [Waffelschnitte, Neapolitaner, Waffelgebäck, Manner-Schnitte]
     zh-Hans: [威化饼干, 威化]
     zh-Hant: [威化餅, 夾心酥]
   servings: { portion: 32, piece: 8 }
@@ -647,10 +647,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sponge cake, angel food cake]
+    en: [Sponge cake, angel food cake, ladyfingers, sponge fingers]
     fr: [Génoise, gâteau de Savoie]
     es: [Bizcocho, bizcochuelo]
-    de: [Biskuitkuchen, Biskuit, Tortenboden]
+    de: [Biskuitkuchen, Biskuit, Tortenboden, Löffelbiskuit, Biskotten]
     zh-Hans: [海绵蛋糕, 天使蛋糕, 鸡蛋糕, 戚风蛋糕, 蜂蜜蛋糕, 马拉糕]
     zh-Hant: [海綿蛋糕, 天使蛋糕, 清蛋糕, 戚風蛋糕, 蜂蜜蛋糕, 古早味蛋糕, 馬拉糕]
   servings: { slice: 65 }
@@ -669,7 +669,7 @@
     en: [Pound cake, Madeira cake, lemon drizzle cake, marble cake, Bundt cake, coffee cake, loaf cake]
     fr: [Quatre-quarts, gâteau marbré, cake au citron, gâteau au yaourt, cake]
     es: [Panqué, queque, ponqué, bizcocho de mantequilla]
-    de: [Rührkuchen, Kuchen, Sandkuchen, Marmorkuchen, Zitronenkuchen]
+    de: [Rührkuchen, Kuchen, Sandkuchen, Marmorkuchen, Zitronenkuchen, Gugelhupf, Nusskuchen, Baumkuchen, Napfkuchen]
     zh-Hans: [磅蛋糕, 黄油蛋糕]
     zh-Hant: [磅蛋糕, 牛油蛋糕]
   servings: { slice: 60, large: 115 }
@@ -704,7 +704,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Banana bread, banana cake, banana loaf]
+    en: [Banana bread, banana cake, banana loaf, zucchini bread]
     fr: [Gâteau à la banane, banana bread, pain aux bananes]
     es: [Pan de plátano, budín de banana, bizcocho de plátano]
     de: [Bananenbrot, Bananenkuchen]
@@ -780,7 +780,7 @@
     en: [Cinnamon roll, cinnamon bun, sticky bun, sweet roll, honey bun, Chelsea bun, iced bun]
     fr: [Roulé à la cannelle, brioche à la cannelle]
     es: [Rollo de canela, rol de canela]
-    de: [Zimtschnecke, Franzbrötchen]
+    de: [Zimtschnecke, Franzbrötchen, Nussschnecke, Mohnschnecke]
     zh-Hans: [肉桂卷]
     zh-Hant: [肉桂捲]
   servings: { medium: 90, small: 54, large: 153 }
@@ -992,7 +992,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Apple crumble, crumble, apple crisp, cobbler, brown Betty]
+    en: [Apple crumble, crumble, apple crisp, cobbler, brown Betty, peach cobbler, rhubarb crumble]
     fr: [Crumble aux pommes, crumble]
     es: [Crumble de manzana]
     de: [Apfel-Crumble, Crumble]
@@ -1047,7 +1047,7 @@
     en: [Custard, vanilla pudding, pudding, banana pudding]
     fr: [Crème dessert à la vanille, crème dessert, crème anglaise, crème pâtissière]
     es: [Natillas, crema pastelera, pudin de vainilla, natillas de vainilla]
-    de: [Vanillepudding, Pudding, Vanillesoße]
+    de: [Vanillepudding, Pudding, Vanillesoße, Vanillesauce]
     zh-Hans: [香草布丁, 卡仕达酱, 蛋奶冻]
     zh-Hant: [香草布丁, 卡士達, 吉士醬]
   servings: { halfCup: 130, container: 110, cup: 260 }
@@ -1112,7 +1112,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sticky toffee pudding, sponge pudding, treacle sponge, malva pudding]
+    en: [Sticky toffee pudding, sponge pudding, treacle sponge, malva pudding, spotted dick, treacle tart]
     fr: [Pudding aux dattes et au caramel]
     es: [Pudin de dátiles con tofe]
     de: [Dattelkuchen mit Karamellsauce]
@@ -1151,7 +1151,7 @@
     en: [Strawberry shortcake, shortcake, strawberry cake]
     fr: [Gâteau aux fraises, shortcake aux fraises, fraisier, charlotte aux fraises, framboisier]
     es: [Pastel de fresas con nata]
-    de: [Erdbeer-Sahne-Torte, Erdbeertorte]
+    de: [Erdbeer-Sahne-Torte, Erdbeertorte, Himbeertorte]
     zh-Hans: [草莓蛋糕]
     zh-Hant: [草莓蛋糕, 士多啤梨蛋糕]
   servings: { slice: 175 }
@@ -1183,7 +1183,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Meringue, meringue nest]
+    en: [Meringue, meringue nest, pavlova, Eton mess]
     fr: [Meringue, pavlova]
     es: [Merengue, suspiros]
     de: [Baiser, Meringue]
@@ -1199,7 +1199,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Toffee, caramel, caramels, butterscotch, salt water taffy]
+    en: [Toffee, caramel, caramels, butterscotch, salt water taffy, peanut brittle]
     fr: [Caramel, caramels mous]
     es: [Tofe, caramelo blando, chiclosos]
     de: [Karamellbonbon, Karamell, Toffee]
@@ -1259,7 +1259,7 @@
     en: [Marshmallow]
     fr: [Guimauve, chamallow, marshmallow]
     es: [Malvavisco, nubes de azúcar]
-    de: [Marshmallow, Mäusespeck]
+    de: [Marshmallow, Mäusespeck, Schokokuss, Schaumkuss]
     zh-Hans: [棉花糖]
     zh-Hant: [棉花糖]
   servings: { portion: 32, piece: 8 }
@@ -1351,7 +1351,7 @@
     en: [Marzipan, almond paste]
     fr: [Pâte d'amande, massepain, calisson]
     es: [Mazapán]
-    de: [Marzipan, Marzipankartoffeln]
+    de: [Marzipan, Marzipankartoffeln, Marzipanrohmasse]
     zh-Hans: [杏仁糖膏]
     zh-Hant: [杏仁糖膏]
   servings: { portion: 30, piece: 12 }

@@ -359,7 +359,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Braised pork belly slab on rice, kong rou fan]
+    en: [Braised pork belly on rice, kong rou fan]
     fr: [Tranche de poitrine braisée sur riz, kong rou fan]
     es: [Panceta estofada sobre arroz, kong rou fan]
     de: [Schweinebauchscheibe auf Reis, kong rou fan]

@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Beer, lager, pilsner, draft beer, light beer]
+    en: [Beer, lager, pilsner, draft beer, light beer, Budweiser, Bud Light, Heineken, Corona, Coors, Stella Artois, malt liquor, draught beer]
     fr: [Bière, bière blonde, bière pression, pils, demi de bière, pinte de bière, Heineken, Kronenbourg, bière Corona, Picon bière]
     es: [Cerveza, caña, cerveza rubia, chela, birra, caguama, botellín de cerveza, cerveza Corona, chopp, jarra de cerveza, michelada, cheve]
-    de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager]
+    de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager, Pilsner, Pilsener, helles Bier, Kellerbier, Zwickl, Lagerbier, Fassbier, Festbier, Landbier]
     zh-Hans: [啤酒, 生啤, 扎啤, 青岛啤酒, 雪花啤酒, 燕京啤酒, 百威, 纯生, 冰啤]
     zh-Hant: [啤酒, 生啤酒, 台啤, 台灣啤酒, 海尼根, 百威, 金牌啤酒, 臺灣啤酒, 生力啤]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
@@ -36,10 +36,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Red wine, wine, merlot, cabernet sauvignon, pinot noir, shiraz]
+    en: [Red wine, wine, merlot, cabernet sauvignon, pinot noir, shiraz, malbec, zinfandel, syrah, rioja, chianti, claret]
     fr: [Vin rouge, vin, bordeaux, bourgogne, beaujolais, côtes du Rhône, pinot noir, merlot, saint-émilion, pinard]
     es: [Vino tinto, vino, rioja, malbec, Ribera del Duero, cabernet, tempranillo, carménère]
-    de: [Rotwein, Wein, Spätburgunder, Dornfelder]
+    de: [Rotwein, Wein, Spätburgunder, Dornfelder, Zweigelt, Trollinger, Blaufränkisch, Lemberger, Merlot, Primitivo, Chianti]
     zh-Hans: [红葡萄酒, 红酒, 葡萄酒, 干红]
     zh-Hant: [紅酒, 紅葡萄酒, 葡萄酒]
   servings: { glass: 150, bottle: 750, fluidOunce: 30 }
@@ -55,10 +55,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [White wine, chardonnay, sauvignon blanc, pinot grigio, riesling]
+    en: [White wine, chardonnay, sauvignon blanc, pinot grigio, riesling, moscato, chablis, chenin blanc]
     fr: [Vin blanc, chardonnay, muscadet, vin blanc sec, riesling, chablis, sancerre, sauvignon, sauternes, vin moelleux]
     es: [Vino blanco, albariño, verdejo, txakoli, chardonnay, torrontés]
-    de: [Weißwein, Riesling, Grauburgunder, Grüner Veltliner]
+    de: [Weißwein, Riesling, Grauburgunder, Grüner Veltliner, Weißburgunder, Silvaner, Müller-Thurgau, Chardonnay, Gewürztraminer, Eiswein]
     zh-Hans: [白葡萄酒, 干白]
     zh-Hant: [白葡萄酒, 白酒, 白餐酒]
   servings: { glass: 150, bottle: 750, fluidOunce: 30 }
@@ -71,7 +71,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Whisky, whiskey, bourbon, scotch]
+    en: [Whisky, whiskey, bourbon, scotch, Jack Daniel's, Jameson, single malt]
     fr: [Whisky, bourbon]
     es: [Whisky, güisqui, bourbon]
     de: [Whisky, Whiskey, Bourbon]
@@ -91,7 +91,7 @@
     en: [Rosé wine, rosé]
     fr: [Vin rosé, rosé]
     es: [Vino rosado]
-    de: [Roséwein, Rosé]
+    de: [Roséwein, Rosé, Weißherbst]
     zh-Hans: [桃红葡萄酒]
     zh-Hant: [粉紅酒]
   servings: { glass: 150, bottle: 750, fluidOunce: 30 }
@@ -107,7 +107,7 @@
     en: [Sparkling wine, champagne, prosecco, cava]
     fr: [Vin mousseux, champagne, crémant, prosecco]
     es: [Vino espumoso, cava, champán, champaña, espumante]
-    de: [Sekt, Champagner, Prosecco, Schaumwein]
+    de: [Sekt, Champagner, Prosecco, Schaumwein, Crémant, Perlwein]
     zh-Hans: [起泡酒, 香槟, 气泡酒]
     zh-Hant: [氣泡酒, 香檳]
   servings: { glass: 120, bottle: 750, fluidOunce: 30 }
@@ -123,7 +123,7 @@
     en: [Dark beer, stout, porter, Guinness]
     fr: [Bière brune, stout, Guinness]
     es: [Cerveza negra, cerveza oscura]
-    de: [Dunkles Bier, Schwarzbier, Altbier, Bockbier]
+    de: [Dunkles Bier, Schwarzbier, Altbier, Bockbier, Starkbier, Doppelbock, Dunkelbier, Rauchbier]
     zh-Hans: [黑啤, 黑啤酒]
     zh-Hant: [黑啤酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
@@ -141,7 +141,7 @@
     en: [Wheat beer, hefeweizen]
     fr: [Bière blanche]
     es: [Cerveza de trigo]
-    de: [Weizenbier, Weißbier, Hefeweizen]
+    de: [Weizenbier, Weißbier, Hefeweizen, Kristallweizen, Berliner Weiße, Hefeweißbier]
     zh-Hans: [小麦啤酒, 白啤]
     zh-Hant: [小麥啤酒, 白啤酒]
   servings: { bottle: 500, glass: 300, pint: 480, fluidOunce: 30 }
@@ -155,7 +155,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Ale, IPA, pale ale, craft beer]
+    en: [Ale, IPA, pale ale, craft beer, real ale, bitter ale, pint of bitter, brown ale, amber ale]
     fr: [Bière artisanale, IPA, bière ambrée, bière rousse, bière d'abbaye, bière triple, Leffe]
     es: [Cerveza artesanal, IPA]
     de: [Craft-Bier, Ale, IPA]
@@ -191,7 +191,7 @@
     en: [Shandy, radler]
     fr: [Panaché, bière Monaco]
     es: [Clara (cerveza con limón), radler]
-    de: [Radler, Alster, Alsterwasser]
+    de: [Radler, Alster, Alsterwasser, Biermischgetränk, Panaché]
     zh-Hans: [柠檬啤酒, 果啤]
     zh-Hant: [檸檬啤酒, 水果啤酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
@@ -209,7 +209,7 @@
     en: [Cider (alcoholic), hard cider, perry]
     fr: [Cidre, cidre brut, poiré]
     es: [Sidra]
-    de: [Apfelwein, Cidre, Cider]
+    de: [Apfelwein, Cidre, Cider, Äppelwoi, Ebbelwoi, saurer Most]
     zh-Hans: [苹果酒]
     zh-Hant: [蘋果酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
@@ -223,10 +223,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Vodka, spirits, liquor]
+    en: [Vodka, spirits, liquor, vodka soda, hard liquor, alcohol]
     fr: [Vodka, spiritueux, alcool fort]
     es: [Vodka]
-    de: [Wodka, Vodka, Spirituosen]
+    de: [Wodka, Vodka, Spirituosen, Alkohol]
     zh-Hans: [伏特加, 烈酒]
     zh-Hant: [伏特加, 烈酒]
   servings: { shot: 42, glass: 63, fluidOunce: 30 }
@@ -258,7 +258,7 @@
     en: [Rum, cachaça]
     fr: [Rhum, rhum arrangé, rhum blanc, rhum ambré]
     es: [Ron, cachaza]
-    de: [Rum]
+    de: [Rum, Grog]
     zh-Hans: [朗姆酒]
     zh-Hant: [蘭姆酒, 冧酒]
   servings: { shot: 42, glass: 63, fluidOunce: 30 }
@@ -307,7 +307,7 @@
     en: [Schnapps, grappa, fruit brandy]
     fr: [Eau-de-vie, calvados, kirsch, digestif, calva, marc de Bourgogne, grappa, gnôle]
     es: [Aguardiente, orujo, guaro, chupito]
-    de: [Schnaps, Obstler, Korn, Grappa, Kirschwasser]
+    de: [Schnaps, Obstler, Korn, Grappa, Kirschwasser, Aquavit, Obstbrand, Doppelkorn, Williamsbrand, Birnenschnaps, Sliwowitz, Himbeergeist]
     zh-Hans: [水果白兰地]
     zh-Hant: [水果白蘭地]
   servings: { shot: 20, glass: 42, fluidOunce: 30 }
@@ -441,10 +441,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Liqueur, amaretto, Irish cream, limoncello, triple sec]
+    en: [Liqueur, amaretto, Irish cream, limoncello, triple sec, Baileys, Kahlúa, Campari, Aperol, Cointreau, Jägermeister, Pimm's, White Russian, Irish coffee]
     fr: [Liqueur, crème de cassis, Cointreau, limoncello, Suze, génépi, Grand Marnier, Baileys, amaretto, Chartreuse, triple sec]
     es: [Licor, pacharán, crema de whisky, licor de hierbas, fernet, Baileys, rompope, amaretto]
-    de: [Likör, Kräuterlikör, Eierlikör, Amaretto, Aperol, Baileys]
+    de: [Likör, Kräuterlikör, Eierlikör, Amaretto, Aperol, Baileys, Jägermeister, Magenbitter, Ramazzotti, Campari, Kräuterschnaps, Limoncello, Kirschlikör, Sahnelikör]
     zh-Hans: [利口酒, 力娇酒, 果酒, 百利甜]
     zh-Hant: [利口酒, 香甜酒, 奶酒]
   servings: { shot: 42, glass: 63, fluidOunce: 30 }
@@ -474,7 +474,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sangria]
+    en: [Sangria, wine cooler]
     fr: [Sangria]
     es: [Sangría, tinto de verano, calimocho, kalimotxo, clericó, rebujito]
     de: [Sangria, Bowle]
@@ -494,7 +494,7 @@
     en: [Mulled wine]
     fr: [Vin chaud]
     es: [Vino caliente]
-    de: [Glühwein]
+    de: [Glühwein, Punsch, Feuerzangenbowle, Jagertee]
     zh-Hans: [热红酒]
     zh-Hant: [熱紅酒]
   servings: { mug: 200, fluidOunce: 30 }
@@ -511,7 +511,7 @@
     en: [Wine spritzer]
     fr: [Vin blanc à l’eau gazeuse, spritzer]
     es: [Vino con soda]
-    de: [Weinschorle, Gespritzter]
+    de: [Weinschorle, Gespritzter, Weißweinschorle, weißer Spritzer]
     zh-Hans: [葡萄酒苏打]
     zh-Hant: [白酒蘇打]
   servings: { glass: 250, fluidOunce: 30 }
@@ -524,10 +524,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Spritz, Aperol spritz]
+    en: [Spritz, Aperol spritz, mimosa, Buck's fizz, bellini]
     fr: [Spritz]
     es: [Spritz]
-    de: [Aperol Spritz, Spritz]
+    de: [Aperol Spritz, Spritz, Hugo, Lillet]
     zh-Hans: [橙光鸡尾酒, 阿佩罗]
     zh-Hant: [艾普羅氣泡調酒]
   servings: { glass: 180, fluidOunce: 30 }
@@ -541,7 +541,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Gin and tonic, G&T]
+    en: [Gin and tonic, G&T, vodka tonic]
     fr: [Gin tonic]
     es: [Gin-tonic]
     de: [Gin Tonic]
@@ -558,10 +558,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Rum and cola, Cuba libre, rum and Coke, mixed drink]
+    en: [Rum and cola, Cuba libre, rum and Coke, mixed drink, Jack and Coke, whiskey and Coke, vodka and Coke, Long Island iced tea, Moscow mule, screwdriver, hard lemonade, alcopop, vodka cranberry, rum punch, mai tai]
     fr: [Rhum-coca, Cuba libre]
     es: [Cubalibre, cubata, ron con cola, piscola, fernet con coca, cuba libre]
-    de: [Cuba Libre, Rum-Cola, Longdrink]
+    de: [Cuba Libre, Rum-Cola, Longdrink, Whisky-Cola, Wodka Lemon, Alkopop]
     zh-Hans: [自由古巴]
     zh-Hant: [自由古巴]
   servings: { glass: 225, fluidOunce: 30 }
@@ -575,7 +575,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Margarita (cocktail), cocktail]
+    en: [Margarita (cocktail), cocktail, cosmopolitan]
     fr: [Margarita (cocktail), cocktail]
     es: [Margarita (cóctel), cóctel]
     de: [Margarita (Cocktail), Cocktail]
@@ -609,7 +609,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Sour (cocktail), whiskey sour, daiquiri, caipirinha]
+    en: [Sour (cocktail), whiskey sour, daiquiri, caipirinha, hot toddy]
     fr: [Whisky sour, daïquiri, caïpirinha, ti-punch, punch, planteur]
     es: [Cóctel sour, pisco sour, daiquiri, caipiriña]
     de: [Whiskey Sour, Caipirinha, Daiquiri]
@@ -626,7 +626,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Martini (cocktail), dry martini]
+    en: [Martini (cocktail), dry martini, negroni, Manhattan, old fashioned]
     fr: [Dry martini]
     es: [Martini seco]
     de: [Martini (Cocktail)]

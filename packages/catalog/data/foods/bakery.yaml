@@ -5,10 +5,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [White bread, bread, toast, sandwich bread, sliced bread]
+    en: [White bread, bread, toast, sandwich bread, sliced bread, white toast, buttered toast, Texas toast, soda bread]
     fr: [Pain de mie, pain blanc, pain grillé, toast, pain suédois]
     es: [Pan blanco, pan, pan de molde, pan tostado, pan de caja, tostada, pan Bimbo, pan lactal, tostada con mantequilla, tosta]
-    de: [Weißbrot, Toast, Toastbrot, Sandwichbrot]
+    de: [Weißbrot, Toast, Toastbrot, Sandwichbrot, Weizenbrot, Buttertoast, Weizentoast, Kastenweißbrot]
     zh-Hans: [白面包, 面包, 吐司, 切片面包, 土司, 面包片]
     zh-Hant: [白吐司, 麵包, 吐司, 白麵包, 方包, 多士, 土司, 厚片, 厚片吐司, 麪包]
   servings: { slice: 28, portion: 56 }
@@ -40,10 +40,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Whole wheat bread, wholemeal bread, brown bread, wholegrain bread, multigrain bread, wheat bread, granary bread]
+    en: [Whole wheat bread, wholemeal bread, brown bread, wholegrain bread, multigrain bread, wheat bread, granary bread, whole wheat toast, wheat toast, wholemeal toast, brown toast, seeded bread, whole grain bread]
     fr: [Pain complet, pain aux céréales, pain de mie complet, pain aux graines, pain au son, pain d'épeautre, pain aux noix, pain de blé entier, pain intégral]
     es: [Pan integral, pan multicereales, pan de semillas]
-    de: [Vollkornbrot, Mehrkornbrot, Vollkorntoast, Dinkelbrot, Körnerbrot, Vollkornbrötchen]
+    de: [Vollkornbrot, Mehrkornbrot, Vollkorntoast, Dinkelbrot, Körnerbrot, Vollkornbrötchen, Körnerbrötchen, Mehrkornbrötchen, Dinkelbrötchen, Kornspitz, Sonnenblumenbrot, Kürbiskernbrot, Dinkelvollkornbrot, Grahambrot, Vollkornsemmel]
     zh-Hans: [全麦面包, 杂粮面包, 全麦吐司]
     zh-Hant: [全麥麵包, 全麥吐司, 雜糧麵包, 麥包, 全麥麪包, 全麥土司]
   servings: { slice: 32, portion: 64 }
@@ -55,10 +55,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Bread roll, dinner roll, bap, kaiser roll, sub roll]
+    en: [Bread roll, dinner roll, bap, kaiser roll, sub roll, hoagie roll, barm cake]
     fr: [Petit pain]
     es: [Panecillo, bolillo, telera, mollete, marraqueta, hallulla, pan amasado, birote]
-    de: [Brötchen, Semmel, Schrippe, Weckle, Weggli, Aufbackbrötchen]
+    de: [Brötchen, Semmel, Schrippe, Weckle, Weggli, Aufbackbrötchen, Weizenbrötchen, Kaisersemmel, Kaiserbrötchen, Mohnbrötchen, Sesambrötchen, Weckerl, Wecken, Rundstück, Brötli, Bürli]
     zh-Hans: [小餐包, 餐包, 小面包]
     zh-Hant: [小餐包, 餐包, 豬仔包]
   servings: { piece: 50, small: 28 }
@@ -70,10 +70,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sourdough bread, sourdough, country bread]
+    en: [Sourdough bread, sourdough, country bread, sourdough toast]
     fr: [Pain de campagne, pain au levain]
     es: [Pan de masa madre, pan de pueblo, hogaza]
-    de: [Mischbrot, Brot, Sauerteigbrot, Bauernbrot, Graubrot]
+    de: [Mischbrot, Brot, Sauerteigbrot, Bauernbrot, Graubrot, Roggenmischbrot, Weizenmischbrot, Landbrot, Ruchbrot, Krustenbrot, Butterbrot, Stulle, Walnussbrot, Zwiebelbrot]
     zh-Hans: [酸面包, 欧包, 乡村面包]
     zh-Hant: [酸種麵包, 歐式麵包, 鄉村麵包]
   servings: { slice: 45, portion: 90 }
@@ -85,10 +85,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Rye bread, pumpernickel]
+    en: [Rye bread, pumpernickel, rye toast]
     fr: [Pain de seigle, pain noir]
     es: [Pan de centeno, pan negro]
-    de: [Roggenbrot, Schwarzbrot, Pumpernickel]
+    de: [Roggenbrot, Schwarzbrot, Pumpernickel, Roggenbrötchen, Roggenvollkornbrot, Vinschgauer]
     zh-Hans: [黑麦面包, 黑面包]
     zh-Hant: [裸麥麵包, 黑麥麵包]
   servings: { slice: 32, portion: 64 }
@@ -190,7 +190,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Bagel]
+    en: [Bagel, cinnamon raisin bagel, everything bagel]
     fr: [Bagel]
     es: [Bagel]
     de: [Bagel]
@@ -223,7 +223,7 @@
     en: [Brioche, challah, milk bread]
     fr: [Brioche, pain au lait, pain brioché, pain viennois, fouace, kouglof, gâche]
     es: [Brioche, pan de leche, medianoche, bollo, bollo suizo, roscón de Reyes, rosca de Reyes]
-    de: [Hefezopf, Brioche, Milchbrötchen, Zopf, Striezel]
+    de: [Hefezopf, Brioche, Milchbrötchen, Zopf, Striezel, Butterzopf, Stuten]
     zh-Hans: [布里欧修, 牛奶面包, 黄油面包, 手撕面包]
     zh-Hant: [布里歐, 牛奶麵包, 奶油麵包]
   servings: { slice: 35, piece: 60 }
@@ -238,7 +238,7 @@
     en: [Soft pretzel]
     fr: [Bretzel]
     es: [Pretzel blando, bretzel]
-    de: [Brezel, Breze, Laugenbrezel, Laugenstange, Laugenbrötchen]
+    de: [Brezel, Breze, Laugenbrezel, Laugenstange, Laugenbrötchen, Brezn, Laugengebäck, Butterbrezel, Laugenecke]
     zh-Hans: [碱水面包, 碱水结]
     zh-Hant: [德國結麵包, 鹼水麵包]
   servings: { piece: 85, large: 143 }

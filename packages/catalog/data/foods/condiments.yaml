@@ -7,7 +7,7 @@
     en: [Salt, sea salt, table salt, kosher salt]
     fr: [Sel, gros sel, fleur de sel, sel de mer]
     es: [Sal, sal marina, sal gruesa]
-    de: [Salz, Meersalz, Speisesalz, Jodsalz]
+    de: [Salz, Meersalz, Speisesalz, Jodsalz, Kräutersalz, Kochsalz]
     zh-Hans: [盐, 食盐, 食用盐, 海盐, 椒盐, 低钠盐]
     zh-Hant: [鹽, 食鹽, 海鹽, 鹽巴, 胡椒鹽, 低鈉鹽]
   servings: { pinch: 0.4, teaspoon: 6 }
@@ -19,10 +19,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Sugar, white sugar, caster sugar, granulated sugar, icing sugar, powdered sugar, cane sugar]
+    en: [Sugar, white sugar, caster sugar, granulated sugar, icing sugar, powdered sugar, cane sugar, confectioners' sugar, fructose]
     fr: [Sucre, sucre en poudre, sucre glace, sucre vanillé, sucre de canne, sucre semoule, sucre blanc, morceau de sucre]
     es: [Azúcar, azúcar blanco, azúcar glas, azúcar de caña, azúcar glass, azúcar impalpable, azúcar flor]
-    de: [Zucker, Puderzucker, Vanillezucker, Kristallzucker, Kandis, Gelierzucker]
+    de: [Zucker, Puderzucker, Vanillezucker, Kristallzucker, Kandis, Gelierzucker, Vanillinzucker, Staubzucker, Würfelzucker, Haushaltszucker, Kandiszucker, Fruchtzucker, Fruktose]
     zh-Hans: [白糖, 糖, 白砂糖, 冰糖, 糖粉, 绵白糖]
     zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖, 二砂, 細砂糖, 白砂糖]
   servings: { teaspoon: 4, tablespoon: 13, cup: 200 }
@@ -35,10 +35,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Vegetable oil, oil, cooking oil, sunflower oil, canola oil, rapeseed oil, soybean oil, corn oil, peanut oil, palm oil]
+    en: [Vegetable oil, oil, cooking oil, sunflower oil, canola oil, rapeseed oil, soybean oil, corn oil, peanut oil, palm oil, avocado oil, grapeseed oil, safflower oil, walnut oil, flaxseed oil, cooking spray, vegetable shortening, Crisco]
     fr: [Huile végétale, huile, huile de tournesol, huile de colza, huile d'arachide, huile de palme, huile de noix, huile de lin, huile de pépins de raisin, huile de canola, huile neutre]
     es: [Aceite vegetal, aceite, aceite de girasol, aceite de maíz, aceite de canola, aceite de palma, aceite de soya, aceite de soja]
-    de: [Pflanzenöl, Öl, Rapsöl, Sonnenblumenöl, Speiseöl, Erdnussöl, Palmöl]
+    de: [Pflanzenöl, Öl, Rapsöl, Sonnenblumenöl, Speiseöl, Erdnussöl, Palmöl, Leinöl, Kürbiskernöl, Walnussöl, Distelöl, Maiskeimöl, Sojaöl, Bratöl, Frittierfett, Pflanzenfett]
     zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油, 调和油, 色拉油, 菜油, 豆油, 茶油, 山茶油, 亚麻籽油, 稻米油, 花椒油, 辣椒油]
     zh-Hant: [植物油, 油, 沙拉油, 葵花油, 芥花油, 花生油, 大豆油, 棕櫚油, 食用油, 苦茶油, 葡萄籽油, 玄米油, 亞麻仁油, 粟米油, 辣油, 辣椒油]
   servings: { tablespoon: 14, teaspoon: 5 }
@@ -87,7 +87,7 @@
     en: [Honey]
     fr: [Miel]
     es: [Miel, miel de abeja]
-    de: [Honig, Blütenhonig]
+    de: [Honig, Blütenhonig, Waldhonig, Bienenhonig]
     zh-Hans: [蜂蜜]
     zh-Hant: [蜂蜜, 蜜糖]
   servings: { tablespoon: 21, teaspoon: 7 }
@@ -103,10 +103,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Ketchup, tomato ketchup, catsup]
+    en: [Ketchup, tomato ketchup, catsup, cocktail sauce]
     fr: [Ketchup]
     es: [Kétchup, cátsup]
-    de: [Ketchup, Tomatenketchup]
+    de: [Ketchup, Tomatenketchup, Curryketchup, Gewürzketchup]
     zh-Hans: [番茄酱, 番茄沙司]
     zh-Hant: [番茄醬, 茄汁, 蕃茄醬]
   servings: { tablespoon: 17, packet: 9 }
@@ -120,10 +120,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Mayonnaise, mayo, aioli, tartar sauce]
+    en: [Mayonnaise, mayo, aioli, tartar sauce, Miracle Whip, tartare sauce]
     fr: [Mayonnaise, aïoli, sauce tartare, mayo, rouille, sauce gribiche, sauce samouraï, sauce algérienne, sauce cocktail, rémoulade]
     es: [Mayonesa, alioli, salsa tártara, mahonesa]
-    de: [Mayonnaise, Mayo, Remoulade, Aioli]
+    de: [Mayonnaise, Mayo, Remoulade, Aioli, Salatcreme, Salatmayonnaise, Knoblauchsoße, Knoblauchsauce, Miracel Whip]
     zh-Hans: [蛋黄酱, 美乃滋]
     zh-Hant: [美乃滋, 蛋黃醬, 塔塔醬]
   servings: { tablespoon: 14, teaspoon: 5 }
@@ -151,10 +151,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Jam, preserves, marmalade, strawberry jam, apricot jam, grape jelly]
+    en: [Jam, preserves, marmalade, strawberry jam, apricot jam, grape jelly, jelly, cranberry sauce, lemon curd, mango chutney, raspberry jam]
     fr: [Confiture, marmelade, confiture de fraises, confiture d'abricots, gelée de fruits, pâte de fruits, pâte de coing, gelée de groseille]
     es: [Mermelada, confitura, jalea, mermelada de fresa, dulce de membrillo, carne de membrillo, ate de membrillo, bocadillo de guayaba, dulce de batata]
-    de: [Marmelade, Konfitüre, Erdbeermarmelade, Fruchtaufstrich, Gelee]
+    de: [Marmelade, Konfitüre, Erdbeermarmelade, Fruchtaufstrich, Gelee, Pflaumenmus, Powidl, Aprikosenmarmelade, Marillenmarmelade, Himbeermarmelade, Kirschmarmelade, Orangenmarmelade, Erdbeerkonfitüre, Aprikosenkonfitüre, Himbeerkonfitüre, Quittengelee, Johannisbeergelee, Preiselbeermarmelade]
     zh-Hans: [果酱, 草莓酱, 蓝莓酱]
     zh-Hant: [果醬, 草莓果醬, 果占]
   servings: { tablespoon: 20, teaspoon: 7 }
@@ -170,7 +170,7 @@
     en: [Mustard, Dijon mustard, yellow mustard, wholegrain mustard]
     fr: [Moutarde, moutarde de Dijon, moutarde à l'ancienne]
     es: [Mostaza, mostaza de Dijon]
-    de: [Senf, Dijonsenf]
+    de: [Senf, Dijonsenf, süßer Senf, mittelscharfer Senf, Mostrich]
     zh-Hans: [黄芥末酱, 芥末酱]
     zh-Hant: [黃芥末醬, 芥末醬]
   servings: { teaspoon: 5, tablespoon: 15 }
@@ -183,10 +183,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Creamy salad dressing, salad dressing, ranch dressing, Caesar dressing, thousand island, salad cream]
+    en: [Creamy salad dressing, salad dressing, ranch dressing, Caesar dressing, thousand island, salad cream, blue cheese dressing, French dressing]
     fr: [Sauce crudités, sauce salade, sauce César]
     es: [Aderezo para ensalada, salsa César, salsa rosa, salsa golf]
-    de: [Salatdressing, Salatsoße, Dressing, Cocktailsoße]
+    de: [Salatdressing, Salatsoße, Dressing, Cocktailsoße, Joghurtdressing, Joghurtsoße, Salatsauce, Cocktailsauce]
     zh-Hans: [沙拉酱, 千岛酱]
     zh-Hant: [沙拉醬, 千島醬, 沙律醬]
   servings: { portion: 30, tablespoon: 15 }
@@ -214,10 +214,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Vinegar, wine vinegar, apple cider vinegar, balsamic vinegar, white vinegar, malt vinegar]
+    en: [Vinegar, wine vinegar, apple cider vinegar, balsamic vinegar, white vinegar, malt vinegar, red wine vinegar, white wine vinegar, sherry vinegar, balsamic]
     fr: [Vinaigre, vinaigre balsamique, vinaigre de cidre, vinaigre de vin, vinaigre blanc, vinaigre de xérès]
     es: [Vinagre, vinagre balsámico, vinagre de manzana, vinagre de vino, vinagre de Jerez, vinagre blanco, aceto balsámico]
-    de: [Essig, Balsamico, Apfelessig, Weinessig, Weißweinessig, Branntweinessig]
+    de: [Essig, Balsamico, Apfelessig, Weinessig, Weißweinessig, Branntweinessig, Balsamicoessig, Kräuteressig, Rotweinessig, Obstessig]
     zh-Hans: [醋, 食醋, 苹果醋, 果醋]
     zh-Hant: [醋, 蘋果醋, 巴薩米克醋]
   servings: { tablespoon: 15, teaspoon: 5 }
@@ -262,10 +262,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Tomato sauce, marinara, pasta sauce, passata, pizza sauce]
+    en: [Tomato sauce, marinara, pasta sauce, passata, pizza sauce, spaghetti sauce, marinara sauce, enchilada sauce]
     fr: [Sauce tomate, coulis de tomate, purée de tomates, passata, sauce napolitaine]
     es: [Salsa de tomate, tomate frito, sofrito, hogao, salsa brava]
-    de: [Tomatensoße, Tomatensauce, passierte Tomaten, Passata]
+    de: [Tomatensoße, Tomatensauce, passierte Tomaten, Passata, Pizzasoße, Pizzasauce, Nudelsoße]
     zh-Hans: [番茄意面酱, 披萨酱]
     zh-Hant: [番茄紅醬, 紅醬, 義大利麵醬]
   servings: { halfCup: 125, tablespoon: 15 }
@@ -307,10 +307,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Gravy, brown gravy, meat gravy]
+    en: [Gravy, brown gravy, meat gravy, turkey gravy, chicken gravy, beef gravy, au jus, Bisto, onion gravy]
     fr: [Jus de viande, sauce brune, sauce au poivre, sauce au vin]
     es: [Salsa de carne, gravy]
-    de: [Bratensoße, Bratensauce, braune Soße]
+    de: [Bratensoße, Bratensauce, braune Soße, dunkle Soße, Rahmsoße, Rahmsauce, Jägersoße, Jägersauce, Pfeffersoße, Pfeffersauce, Bratensaft]
     zh-Hans: [肉汁]
     zh-Hant: [肉汁, 燒汁]
   servings: { portion: 60, tablespoon: 15 }
@@ -322,10 +322,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [White sauce, béchamel]
+    en: [White sauce, béchamel, cheese sauce, Alfredo sauce, cream sauce]
     fr: [Béchamel, sauce blanche, sauce Mornay]
     es: [Bechamel, salsa blanca]
-    de: [Béchamelsoße, helle Soße]
+    de: [Béchamelsoße, helle Soße, Béchamelsauce, Sahnesoße, Sahnesauce, Käsesoße, Käsesauce, Senfsoße, weiße Soße]
     zh-Hans: [白酱, 白汁]
     zh-Hant: [白醬, 白汁]
   servings: { portion: 60, cup: 250 }
@@ -398,7 +398,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Brown sugar, muscovado, demerara, jaggery]
+    en: [Brown sugar, muscovado, demerara, jaggery, coconut sugar, palm sugar]
     fr: [Sucre roux, cassonade, vergeoise, sucre de coco, sucre complet]
     es: [Azúcar moreno, piloncillo, azúcar mascabado, panela, azúcar morena, chancaca, papelón]
     de: [Brauner Zucker, Rohrzucker]
@@ -447,10 +447,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Syrup, golden syrup, corn syrup, high-fructose corn syrup, pancake syrup, glucose syrup]
+    en: [Syrup, golden syrup, corn syrup, high-fructose corn syrup, pancake syrup, glucose syrup, molasses, treacle, HFCS, chocolate syrup, simple syrup]
     fr: [Sirop de sucre, sirop de glucose, sirop de glucose-fructose, sirop de canne, mélasse, sirop de maïs]
     es: [Jarabe, almíbar, sirope, jarabe de maíz, jarabe de glucosa, melaza, miel de caña]
-    de: [Zuckersirup, Sirup, Glukosesirup, Maissirup, Zuckerrübensirup]
+    de: [Zuckersirup, Sirup, Glukosesirup, Maissirup, Zuckerrübensirup, Rübenkraut, Reissirup, Melasse]
     zh-Hans: [糖浆, 果葡糖浆, 玉米糖浆, 麦芽糖]
     zh-Hant: [糖漿, 高果糖糖漿, 玉米糖漿, 麥芽糖]
   servings: { tablespoon: 21, teaspoon: 7 }
@@ -464,10 +464,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sweetener, sugar substitute, stevia, sucralose, aspartame, erythritol, Splenda]
+    en: [Sweetener, sugar substitute, stevia, sucralose, aspartame, erythritol, Splenda, artificial sweetener, monk fruit, saccharin]
     fr: [Édulcorant, stévia, sucrette, aspartame]
     es: [Edulcorante, estevia, sacarina, sucralosa]
-    de: [Süßstoff, Stevia, Erythrit]
+    de: [Süßstoff, Stevia, Erythrit, Süßungsmittel, Aspartam, Saccharin, Sucralose]
     zh-Hans: [代糖, 甜味剂, 甜菊糖, 赤藓糖醇]
     zh-Hant: [代糖, 甜味劑, 甜菊糖, 赤藻糖醇]
   servings: { packet: 1, teaspoon: 4 }
@@ -479,10 +479,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Barbecue sauce, BBQ sauce, brown sauce]
+    en: [Barbecue sauce, BBQ sauce, brown sauce, HP sauce, steak sauce]
     fr: [Sauce barbecue]
     es: [Salsa barbacoa, salsa BBQ]
-    de: [Barbecuesoße, Grillsoße, BBQ-Sauce]
+    de: [Barbecuesoße, Grillsoße, BBQ-Sauce, Barbecuesauce, Grillsauce]
     zh-Hans: [烧烤酱, 烤肉酱]
     zh-Hant: [烤肉醬, 燒烤醬]
   servings: { tablespoon: 17, portion: 34 }
@@ -529,10 +529,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Hot sauce, chili sauce, chilli sauce, sriracha, Tabasco, sambal, harissa]
+    en: [Hot sauce, chili sauce, chilli sauce, sriracha, Tabasco, sambal, harissa, Buffalo sauce]
     fr: [Sauce piquante, harissa, Tabasco, sriracha]
     es: [Salsa picante, Tabasco, sriracha, salsa Valentina]
-    de: [Chilisoße, Sambal Oelek, Tabasco, Sriracha, Harissa]
+    de: [Chilisoße, Sambal Oelek, Tabasco, Sriracha, Harissa, Chilisauce, scharfe Soße]
     zh-Hans: [辣椒酱, 辣酱, 剁椒, 蒜蓉辣酱, 剁辣椒]
     zh-Hant: [辣椒醬, 辣醬, 是拉差]
   servings: { teaspoon: 5, tablespoon: 15 }
@@ -544,7 +544,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sweet chili sauce, sweet chilli sauce, sweet and sour sauce]
+    en: [Sweet chili sauce, sweet chilli sauce, sweet and sour sauce, duck sauce, plum sauce]
     fr: [Sauce aigre-douce]
     es: [Salsa agridulce, salsa de chile dulce]
     de: [Süße Chilisoße, Süß-Sauer-Soße]
@@ -653,7 +653,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Sweet flour sauce, tianmianjiang, sweet bean sauce]
+    en: [Sweet bean sauce, tianmianjiang, sweet flour sauce]
     fr: [Sauce tianmian]
     es: [Salsa tianmian]
     de: [Tianmian-Soße]
@@ -766,7 +766,7 @@
   preparation: dried
   frequency: common
   names:
-    en: [Chili powder, cayenne pepper, chilli powder, chili flakes, red pepper flakes]
+    en: [Chili powder, cayenne pepper, chilli powder, chili flakes, red pepper flakes, taco seasoning, Cajun seasoning]
     fr: [Piment en poudre, piment de Cayenne, piment d'Espelette]
     es: [Chile en polvo, cayena, ají molido, chile guajillo, chile ancho, chile pasilla, chile seco, merkén]
     de: [Chilipulver, Cayennepfeffer, Chiliflocken]
@@ -857,10 +857,10 @@
   preparation: dried
   frequency: common
   names:
-    en: [Spices, nutmeg, cloves, cardamom, star anise, allspice, five spice, saffron, caraway, Sichuan pepper, vanilla]
+    en: [Spices, nutmeg, cloves, cardamom, star anise, allspice, five spice, saffron, caraway, Sichuan pepper, vanilla, bay leaf, ground coriander, coriander seeds, vanilla extract, mustard seeds, fennel seeds, juniper berries, mixed spice, sumac]
     fr: [Épices, noix de muscade, clou de girofle, cardamome, badiane, safran, vanille, quatre-épices, extrait de vanille, gousse de vanille, muscade, baies de genièvre, baies roses, anis étoilé, herbes séchées, laurier, feuille de laurier, origan, marjolaine, sarriette, herbes de Provence]
     es: [Especias, nuez moscada, clavo, cardamomo, anís estrellado, azafrán, vainilla, clavo de olor, esencia de vainilla, extracto de vainilla, anís en grano, achiote, hierbas secas, orégano, laurel, hoja de laurel, mejorana, hierbas provenzales]
-    de: [Gewürze, Muskatnuss, Nelken, Kardamom, Sternanis, Kümmel, Safran, Vanille]
+    de: [Gewürze, Muskatnuss, Nelken, Kardamom, Sternanis, Kümmel, Safran, Vanille, Muskat, Piment, Anis, Gewürznelken, Wacholderbeeren, Lorbeer, Lorbeerblatt, Vanilleschote, Vanilleextrakt, Senfkörner, Koriandersamen, Fenchelsamen, Lebkuchengewürz]
     zh-Hans: [香辛料, 花椒, 八角, 五香粉, 十三香, 丁香, 肉豆蔻, 香料, 大料, 香叶, 麻椒, 藤椒, 草果, 小茴香, 花椒粉]
     zh-Hant: [香料, 花椒, 八角, 五香粉, 丁香, 肉豆蔻, 月桂葉, 滷包, 花椒粉, 香草精]
   servings: { pinch: 0.3, teaspoon: 2 }
@@ -938,7 +938,7 @@
     en: [Fresh yeast, compressed yeast]
     fr: [Levure fraîche]
     es: [Levadura fresca]
-    de: [Frischhefe, Hefewürfel]
+    de: [Frischhefe, Hefewürfel, frische Hefe]
     zh-Hans: [鲜酵母]
     zh-Hant: [新鮮酵母]
   servings: { portion: 10, block: 42 }
@@ -950,10 +950,10 @@
   preparation: dried
   frequency: common
   names:
-    en: [Baking powder]
+    en: [Baking powder, baking soda, bicarbonate of soda, cream of tartar]
     fr: [Levure chimique, poudre à lever, sachet de levure, poudre à pâte, bicarbonate, bicarbonate de soude]
     es: [Polvo de hornear, levadura química, polvo para hornear, polvo Royal, bicarbonato, bicarbonato de sodio, impulsor]
-    de: [Backpulver]
+    de: [Backpulver, Natron, Weinsteinbackpulver]
     zh-Hans: [泡打粉]
     zh-Hant: [泡打粉, 發粉]
   servings: { teaspoon: 5, packet: 15 }
@@ -965,7 +965,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Yeast extract, Marmite, Vegemite]
+    en: [Yeast extract, Marmite, Vegemite, Bovril]
     fr: [Extrait de levure, Viandox, Cenovis]
     es: [Extracto de levadura]
     de: [Hefeextrakt, Cenovis]
@@ -980,10 +980,10 @@
   preparation: dried
   frequency: common
   names:
-    en: [Stock cube or powder, bouillon cube, stock cube, bouillon powder, consommé powder, Oxo]
+    en: [Stock cube or powder, bouillon cube, stock cube, bouillon powder, consommé powder, Oxo, beef bouillon, beef stock cube, chicken stock cube, vegetable stock cube]
     fr: [Bouillon cube, bouillon en poudre, Kub Or]
     es: [Pastilla de caldo, consomé en polvo, cubito de caldo, Avecrem, caldo Knorr, Starlux]
-    de: [Brühwürfel, Brühpulver, gekörnte Brühe, Suppenwürfel]
+    de: [Brühwürfel, Brühpulver, gekörnte Brühe, Suppenwürfel, Bouillonwürfel, Instantbrühe, Suppenpulver]
     zh-Hans: [高汤块, 清汤粉, 浓汤宝]
     zh-Hant: [高湯塊, 湯粒]
   servings: { teaspoon: 3, piece: 10 }

@@ -7,7 +7,7 @@
     en: [Egg (boiled), hard-boiled egg, soft-boiled egg, poached egg]
     fr: [Œuf (cuit), œuf dur, œuf à la coque, œuf mollet, œuf poché, œuf cocotte]
     es: [Huevo (cocido), huevo duro, huevo pasado por agua, huevo escalfado, huevo tibio, huevo hervido, blanquillo]
-    de: [Ei (gekocht), Eier, Frühstücksei, Hühnerei, pochiertes Ei]
+    de: [Ei (gekocht), Eier, Frühstücksei, Hühnerei, pochiertes Ei, gekochtes Ei, hartgekochtes Ei, weichgekochtes Ei]
     zh-Hans: [鸡蛋（熟）, 蛋, 水煮蛋, 煮鸡蛋, 白煮蛋, 溏心蛋, 土鸡蛋, 柴鸡蛋, 温泉蛋]
     zh-Hant: [雞蛋（熟）, 蛋, 水煮蛋, 溏心蛋, 溫泉蛋, 烚蛋, 白煮蛋, 土雞蛋, 鷄蛋]
   servings: { piece: 50, portion: 100 }
@@ -23,7 +23,7 @@
     en: [Whole milk, milk, full-fat milk, cow's milk]
     fr: [Lait entier, lait de vache, lait cru, lait de brebis]
     es: [Leche entera, leche, leche de vaca, productos lácteos]
-    de: [Vollmilch, Milch, Kuhmilch, H-Milch, Frischmilch]
+    de: [Vollmilch, Milch, Kuhmilch, H-Milch, Frischmilch, "Milch 3,5 %"]
     zh-Hans: [全脂牛奶, 牛奶, 纯牛奶, 鲜奶, 奶, 鲜牛奶, 牛乳]
     zh-Hant: [全脂牛奶, 牛奶, 鮮奶, 鮮乳, 保久乳, 奶, 牛乳]
   servings: { glass: 244, cup: 244, fluidOunce: 30 }
@@ -39,7 +39,7 @@
     en: [Low-fat milk, semi-skimmed milk, 2% milk, 1% milk, reduced-fat milk]
     fr: [Lait demi-écrémé, lait, produits laitiers]
     es: [Leche semidesnatada, leche semidescremada]
-    de: [Fettarme Milch, Halbfettmilch]
+    de: [Fettarme Milch, Halbfettmilch, "Milch 1,5 %", teilentrahmte Milch]
     zh-Hans: [低脂牛奶, 低脂奶]
     zh-Hant: [低脂牛奶, 低脂鮮乳]
   servings: { glass: 244, cup: 244, fluidOunce: 30 }
@@ -121,7 +121,7 @@
     en: [Fruit yogurt, flavored yogurt, strawberry yogurt, vanilla yogurt]
     fr: [Yaourt aux fruits, yaourt aromatisé, yaourt sucré, yaourt à la vanille, Activia, yaourt à la fraise]
     es: [Yogur de frutas, yogur de sabores, yogur de fresa, Danonino]
-    de: [Fruchtjoghurt, Erdbeerjoghurt, Vanillejoghurt]
+    de: [Fruchtjoghurt, Erdbeerjoghurt, Vanillejoghurt, Fruchtquark, Quarkspeise, Kirschjoghurt, Erdbeerquark, Joghurt mit Früchten]
     zh-Hans: [果味酸奶, 风味酸奶, 果粒酸奶, 老酸奶, 安慕希]
     zh-Hant: [水果優格, 調味優格, 果味乳酪]
   servings: { container: 170, small: 113, cup: 245 }
@@ -152,7 +152,7 @@
     en: [Cheese]
     fr: [Fromage]
     es: [Queso]
-    de: [Käse, Schnittkäse, Käseaufschnitt]
+    de: [Käse, Schnittkäse, Käseaufschnitt, Scheibenkäse, Käsescheiben, Käseplatte, Käsewürfel, Räucherkäse]
     zh-Hans: [奶酪, 芝士, 干酪, 起司]
     zh-Hant: [起司, 乳酪, 芝士, 起士]
   servings: { portion: 30, slice: 21 }
@@ -165,7 +165,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Cheddar, cheddar cheese, Red Leicester, Double Gloucester]
+    en: [Cheddar, cheddar cheese, Red Leicester, Double Gloucester, Wensleydale, Cheshire cheese, sharp cheddar, mature cheddar]
     fr: [Cheddar, fromage en grains]
     es: [Queso cheddar]
     de: [Cheddar, Chester]
@@ -195,10 +195,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Parmesan, parmesan cheese, Parmigiano Reggiano, Grana Padano, pecorino, hard cheese]
+    en: [Parmesan, parmesan cheese, Parmigiano Reggiano, Grana Padano, pecorino, hard cheese, Asiago, Romano cheese]
     fr: [Parmesan, grana padano, pecorino]
     es: [Queso parmesano, parmesano, grana padano, pecorino]
-    de: [Parmesan, Grana Padano, Pecorino, Hartkäse]
+    de: [Parmesan, Grana Padano, Pecorino, Hartkäse, Parmesankäse, Sbrinz]
     zh-Hans: [帕玛森奶酪, 帕尔马干酪]
     zh-Hant: [帕瑪森起司, 巴馬臣芝士]
   servings: { tablespoon: 6, portion: 30 }
@@ -213,7 +213,7 @@
     en: [Grated cheese, shredded cheese]
     fr: [Fromage râpé, gruyère râpé, emmental râpé]
     es: [Queso rallado]
-    de: [Geriebener Käse, Reibekäse, Streukäse, Pizzakäse]
+    de: [Geriebener Käse, Reibekäse, Streukäse, Pizzakäse, Gratinkäse]
     zh-Hans: [奶酪碎, 芝士粉, 芝士碎]
     zh-Hant: [起司絲, 起司粉, 乳酪絲]
   servings: { handful: 30, tablespoon: 6, cup: 100 }
@@ -274,7 +274,7 @@
     en: [Camembert or Brie, Camembert, Brie]
     fr: [Camembert ou brie, camembert, brie, coulommiers, fromage à pâte molle, Caprice des Dieux, chaource, brillat-savarin, neufchâtel, saint-marcellin, saint-félicien]
     es: [Queso camembert o brie, camembert, brie]
-    de: [Camembert oder Brie, Camembert, Brie, Weichkäse]
+    de: [Camembert oder Brie, Camembert, Brie, Weichkäse, Ofenkäse, Backcamembert]
     zh-Hans: [卡门贝尔奶酪, 布里奶酪]
     zh-Hant: [卡門貝爾起司, 布里起司]
   servings: { portion: 30, piece: 38 }
@@ -289,7 +289,7 @@
     en: [Feta, feta cheese]
     fr: [Feta]
     es: [Queso feta]
-    de: [Feta, Schafskäse, Hirtenkäse]
+    de: [Feta, Schafskäse, Hirtenkäse, Fetakäse, Salzlakenkäse, Schafkäse]
     zh-Hans: [菲达奶酪]
     zh-Hant: [菲達起司]
   servings: { portion: 38, cup: 150 }
@@ -379,7 +379,7 @@
     en: [Washed-rind cheese, Muenster, Limburger, taleggio]
     fr: [Fromage à croûte lavée, reblochon, munster, maroilles, époisses, mont d'or, pont-l'évêque, livarot, vacherin Mont-d'Or]
     es: [Queso de corteza lavada, munster]
-    de: [Rotschmierkäse, Limburger, Romadur, Münsterkäse, Harzer Käse]
+    de: [Rotschmierkäse, Limburger, Romadur, Münsterkäse, Harzer Käse, Harzer Roller, Handkäse, Handkäs mit Musik, Sauermilchkäse, Quargel]
     zh-Hans: [洗浸奶酪]
     zh-Hant: [洗皮起司]
   servings: { portion: 30, slice: 21 }
@@ -391,10 +391,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Processed cheese, American cheese, cheese slices, cheese spread]
+    en: [Processed cheese, American cheese, cheese slices, cheese spread, Velveeta, Dairylea, nacho cheese]
     fr: [Fromage fondu, Vache qui rit, crème de gruyère, cancoillotte]
     es: [Queso procesado, quesitos, queso americano, queso amarillo, queso en lonchas, queso fundido]
-    de: [Schmelzkäse, Scheibletten, Streichkäse]
+    de: [Schmelzkäse, Scheibletten, Streichkäse, Kochkäse]
     zh-Hans: [再制奶酪, 芝士片, 奶酪棒]
     zh-Hant: [起司片, 加工起司, 芝士片]
   servings: { slice: 21, portion: 30 }
@@ -411,7 +411,7 @@
     en: [Cream cheese, soft cheese, Philadelphia]
     fr: [Fromage à tartiner, fromage frais, Philadelphia, Boursin, Kiri, St Môret, Carré Frais, fromage à la crème]
     es: [Queso crema, queso de untar, Philadelphia]
-    de: [Frischkäse, Kräuterfrischkäse, Philadelphia]
+    de: [Frischkäse, Kräuterfrischkäse, Philadelphia, Doppelrahmfrischkäse]
     zh-Hans: [奶油奶酪, 奶油芝士]
     zh-Hant: [奶油乳酪, 奶油起司, 忌廉芝士]
   servings: { portion: 30, tablespoon: 15 }
@@ -442,7 +442,7 @@
     en: [Quark, fromage frais, curd cheese]
     fr: [Fromage blanc, petit-suisse, faisselle, séré]
     es: [Queso quark, queso fresco batido, petit suisse]
-    de: [Quark, Magerquark, Speisequark, Topfen, Kräuterquark]
+    de: [Quark, Magerquark, Speisequark, Topfen, Kräuterquark, Sahnequark, Magertopfen, Schichtkäse, Kräuterdip]
     zh-Hans: [夸克奶酪]
     zh-Hant: [夸克起司]
   servings: { portion: 125, container: 250, tablespoon: 20 }
@@ -530,10 +530,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Cream, heavy cream, double cream, whipping cream, single cream]
+    en: [Cream, heavy cream, double cream, whipping cream, single cream, clotted cream, heavy whipping cream]
     fr: [Crème liquide, crème, crème entière, crème fleurette, crème fraîche liquide]
     es: [Nata, crema de leche, nata para cocinar, nata para montar, crema para batir, crema]
-    de: [Sahne, Rahm, Obers, Kochsahne, süße Sahne]
+    de: [Sahne, Rahm, Obers, Kochsahne, süße Sahne, Vollrahm, Halbrahm, Crème double]
     zh-Hans: [淡奶油, 奶油, 稀奶油, 鲜奶油]
     zh-Hant: [鮮奶油, 忌廉, 動物性鮮奶油]
   servings: { tablespoon: 15, halfCup: 120, cup: 240 }
@@ -576,7 +576,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Half-and-half, coffee cream, light cream]
+    en: [Half-and-half, coffee cream, light cream, coffee creamer, creamer]
     fr: [Crème légère, crème à café]
     es: [Media crema, nata ligera]
     de: [Kaffeesahne, Kaffeerahm]
@@ -626,7 +626,7 @@
     en: [Kefir]
     fr: [Kéfir]
     es: [Kéfir]
-    de: [Kefir, Dickmilch, Sauermilch]
+    de: [Kefir, Dickmilch, Sauermilch, Ayran]
     zh-Hans: [开菲尔]
     zh-Hant: [克菲爾]
   servings: { glass: 244, cup: 244, fluidOunce: 30 }
@@ -673,7 +673,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Lactose-free milk]
+    en: [Lactose-free milk, Lactaid]
     fr: [Lait sans lactose]
     es: [Leche sin lactosa, leche deslactosada]
     de: [Laktosefreie Milch]
@@ -750,7 +750,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Lard, pork fat, dripping, tallow, duck fat, goose fat]
+    en: [Lard, pork fat, dripping, tallow, duck fat, goose fat, suet, bacon grease, bacon fat, beef dripping]
     fr: [Saindoux, graisse de porc, graisse de canard]
     es: [Manteca de cerdo, manteca, grasa de cerdo]
     de: [Schmalz, Schweineschmalz, Gänseschmalz]
@@ -796,7 +796,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Egg white]
+    en: [Egg white, Egg Beaters]
     fr: [Blanc d'œuf]
     es: [Clara de huevo, clara]
     de: [Eiweiß, Eiklar]
@@ -831,7 +831,7 @@
     en: [Century egg, preserved egg, pidan]
     fr: [Œuf de cent ans]
     es: [Huevo centenario]
-    de: [Tausendjähriges Ei]
+    de: [Tausendjähriges Ei, hundertjähriges Ei]
     zh-Hans: [皮蛋, 松花蛋]
     zh-Hant: [皮蛋, 松花蛋]
   servings: { piece: 60, half: 30 }
@@ -1003,7 +1003,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Non-dairy cream, plant cream, whipped topping]
+    en: [Non-dairy cream, plant cream, whipped topping, Cool Whip]
     fr: [Crème végétale, crème de soja, soja cuisine]
     es: [Nata vegetal, crema vegetal]
     de: [Pflanzliche Sahne, Pflanzencreme]

@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Water, tap water, still water, mineral water, bottled water]
+    en: [Water, tap water, still water, mineral water, bottled water, lemon water, ice water]
     fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source, Évian, Volvic, Contrex, Vittel, Cristaline]
     es: [Agua, agua del grifo, agua mineral, agua sin gas]
-    de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser]
+    de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser, Tafelwasser, Heilwasser, Zitronenwasser, stilles Mineralwasser]
     zh-Hans: [水, 白开水, 矿泉水, 纯净水, 饮用水, 温水, 热水, 开水, 温开水, 凉白开, 清水, 冰水]
     zh-Hant: [水, 白開水, 礦泉水, 開水, 蒸餾水, 溫開水, 溫水, 熱水, 冰水, 白水, 清水, 滾水]
   servings: { glass: 240, bottle: 500, fluidOunce: 30 }
@@ -19,10 +19,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Coffee (black), filter coffee, americano, instant coffee, decaf, cold brew, iced coffee]
+    en: [Coffee (black), filter coffee, americano, instant coffee, decaf, cold brew, iced coffee, decaf coffee, decaffeinated coffee, drip coffee]
     fr: [Café (noir), café filtre, café soluble, café allongé, déca, café décaféiné, café moulu, Nescafé, Ricoré]
     es: [Café (solo), café negro, café americano, café soluble, descafeinado, café molido, Nescafé, café tinto]
-    de: [Kaffee (schwarz), Filterkaffee, Instantkaffee, Verlängerter, entkoffeinierter Kaffee, Kaffeebohnen]
+    de: [Kaffee (schwarz), Filterkaffee, Instantkaffee, Verlängerter, entkoffeinierter Kaffee, Kaffeebohnen, Bohnenkaffee, Kaffee Crema, koffeinfreier Kaffee, schwarzer Kaffee, löslicher Kaffee, Kaffeepulver]
     zh-Hans: [咖啡, 黑咖啡, 美式咖啡, 冷萃咖啡, 速溶咖啡, 冰美式, 手冲咖啡]
     zh-Hant: [咖啡, 黑咖啡, 美式咖啡, 齋啡, 即溶咖啡, 冰美式, 手沖咖啡]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
@@ -35,10 +35,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Black tea, tea, Earl Grey, English breakfast tea, unsweetened iced tea]
+    en: [Black tea, tea, Earl Grey, English breakfast tea, unsweetened iced tea, unsweet tea, hot tea]
     fr: [Thé noir, thé, Earl Grey]
     es: [Té negro, té]
-    de: [Schwarztee, Tee, schwarzer Tee, Earl Grey]
+    de: [Schwarztee, Tee, schwarzer Tee, Earl Grey, Ostfriesentee, Darjeeling]
     zh-Hans: [红茶, 茶, 茶水]
     zh-Hant: [紅茶（無糖）, 茶]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
@@ -101,10 +101,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Cola, Coke, Coca-Cola, Pepsi, soda, soft drink, pop, fizzy drink]
+    en: [Cola, Coke, Coca-Cola, Pepsi, soda, soft drink, pop, fizzy drink, Dr Pepper]
     fr: [Cola, Coca, Coca-Cola, Pepsi, soda, boisson gazeuse, boisson sucrée]
     es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco, Inca Kola, bebida gaseosa]
-    de: [Cola, Coca-Cola, Pepsi, Spezi, Softdrink]
+    de: [Cola, Coca-Cola, Pepsi, Spezi, Softdrink, Mezzo Mix, Cola-Mix]
     zh-Hans: [可乐, 可口可乐, 百事可乐, 碳酸饮料, 含糖饮料, 甜饮料]
     zh-Hant: [可樂, 可口可樂, 百事可樂, 碳酸飲料, 含糖飲料, 檸樂]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
@@ -119,10 +119,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Diet soda, diet cola, Diet Coke, Coke Zero, Pepsi Max, diet soft drink]
+    en: [Diet soda, diet cola, Diet Coke, Coke Zero, Pepsi Max, diet soft drink, Diet Pepsi, Sprite Zero, Diet Dr Pepper, Diet Mountain Dew, sugar-free soda, zero sugar soda, diet lemonade, diet ginger ale, diet tonic, slimline tonic, sugar-free energy drink, sugar-free Red Bull]
     fr: [Soda sans sucres, Coca zéro, Coca light, cola light, soda light]
     es: [Refresco sin azúcar, refresco light, Coca-Cola Zero, Coca-Cola light, gaseosa light, gaseosa sin azúcar]
-    de: [Cola light, Cola Zero, zuckerfreie Limonade]
+    de: [Cola light, Cola Zero, zuckerfreie Limonade, Cola ohne Zucker, Limonade ohne Zucker, Fanta Zero, Sprite Zero]
     zh-Hans: [无糖汽水, 无糖可乐, 零度可乐, 元气森林]
     zh-Hant: [無糖汽水, 零卡可樂, 健怡可樂, 無糖可樂]
   servings: { can: 360, glass: 240, bottle: 500, fluidOunce: 30 }
@@ -134,10 +134,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Sparkling water, soda water, club soda, seltzer, carbonated water]
+    en: [Sparkling water, soda water, club soda, seltzer, carbonated water, LaCroix, Perrier, fizzy water]
     fr: [Eau gazeuse, eau pétillante, Perrier, Badoit, eau de Vichy, San Pellegrino, St-Yorre]
     es: [Agua con gas, agua carbonatada, agua de seltz, sifón]
-    de: [Sprudelwasser, Mineralwasser, Sprudel, Sodawasser, Selters]
+    de: [Sprudelwasser, Mineralwasser, Sprudel, Sodawasser, Selters, Wasser mit Kohlensäure]
     zh-Hans: [气泡水, 苏打水]
     zh-Hant: [氣泡水, 蘇打水, 梳打水]
   servings: { glass: 240, bottle: 500, fluidOunce: 30 }
@@ -152,7 +152,7 @@
     en: [Espresso, ristretto, double espresso]
     fr: [Expresso, espresso, café serré, café noisette, ristretto]
     es: [Café expreso, espresso]
-    de: [Espresso, Ristretto]
+    de: [Espresso, Ristretto, Mokka]
     zh-Hans: [浓缩咖啡, 意式浓缩]
     zh-Hant: [濃縮咖啡, 義式濃縮, 特濃咖啡]
   servings: { cup: 30, large: 60, fluidOunce: 30 }
@@ -165,7 +165,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Latte, caffè latte, flat white, coffee with milk, iced latte]
+    en: [Latte, caffè latte, flat white, coffee with milk, iced latte, coffee with cream, café au lait, cortado, macchiato, white coffee, oat latte, soy latte]
     fr: [Café au lait, café crème, latte]
     es: [Café con leche, latte, cortado]
     de: [Milchkaffee, Latte macchiato, Kaffee mit Milch]
@@ -214,7 +214,7 @@
     en: [Herbal tea, chamomile tea, peppermint tea, rooibos, fruit tea, ginger tea, hibiscus tea]
     fr: [Tisane, infusion, camomille, verveine, rooibos, tilleul]
     es: [Infusión, manzanilla, tila, poleo, té de hierbas, rooibos, poleo menta, agua aromática, té de manzanilla]
-    de: [Kräutertee, Früchtetee, Kamillentee, Pfefferminztee, Fencheltee, Rooibostee, Ingwertee]
+    de: [Kräutertee, Früchtetee, Kamillentee, Pfefferminztee, Fencheltee, Rooibostee, Ingwertee, Brennnesseltee, Hagebuttentee, Salbeitee, Melissentee, Minztee]
     zh-Hans: [花草茶, 菊花茶, 薄荷茶, 大麦茶, 苦荞茶, 玉米须茶, 玫瑰花茶, 决明子茶, 金银花茶, 枸杞茶]
     zh-Hant: [花草茶, 菊花茶, 洋甘菊茶, 國寶茶, 麥茶, 玉米鬚茶, 決明子茶, 蕎麥茶, 花茶]
   servings: { cup: 240, mug: 360, fluidOunce: 30 }
@@ -286,7 +286,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Milk tea (sweetened), chai latte, masala chai, Thai tea]
+    en: [Milk tea (sweetened), chai latte, masala chai, Thai tea, chai]
     fr: [Thé au lait sucré, chai latte]
     es: [Té con leche azucarado, té chai]
     de: [Milchtee (gesüßt), Chai Latte]
@@ -318,7 +318,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Iced tea (sweetened), sweet tea, lemon iced tea]
+    en: [Iced tea (sweetened), sweet tea, lemon iced tea, Arnold Palmer]
     fr: [Thé glacé (sucré), ice tea]
     es: [Té helado (azucarado), té frío, Nestea]
     de: [Eistee]
@@ -335,10 +335,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Hot chocolate, hot cocoa, drinking chocolate]
+    en: [Hot chocolate, hot cocoa, drinking chocolate, chocolate milk, Ovaltine, Horlicks, Nesquik]
     fr: [Chocolat chaud, lait chocolaté, Nesquik, Banania]
     es: [Chocolate caliente, chocolate a la taza, Cola Cao, leche con chocolate, chocolatada, Cacaolat, Nesquik, Colacao, champurrado]
-    de: [Heiße Schokolade, Kakao, Trinkschokolade]
+    de: [Heiße Schokolade, Kakao, Trinkschokolade, Kakaomilch, Schokomilch, Kakaogetränk, Ovomaltine, Kaba, Nesquik]
     zh-Hans: [热巧克力, 热可可, 巧克力牛奶, 阿华田, 高乐高]
     zh-Hant: [熱可可, 熱巧克力, 熱朱古力, 巧克力牛奶, 阿華田, 美祿]
   servings: { cup: 250, mug: 360, fluidOunce: 30 }
@@ -354,7 +354,7 @@
     en: [Lemon-lime soda, Sprite, '7UP', Mountain Dew]
     fr: [Limonade, Sprite, '7UP', diabolo]
     es: [Refresco de lima-limón, gaseosa, Sprite]
-    de: [Zitronenlimonade, Limonade, Limo, Sprite, Kracherl]
+    de: [Zitronenlimonade, Limonade, Limo, Sprite, Kracherl, Almdudler, Kräuterlimonade, Rivella, Club-Mate]
     zh-Hans: [柠檬味汽水, 雪碧, 七喜, 汽水]
     zh-Hant: [檸檬汽水, 雪碧, 七喜, 汽水, 蘋果西打]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
@@ -368,10 +368,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Orange soda, Fanta, fruit soda]
+    en: [Orange soda, Fanta, fruit soda, Irn-Bru]
     fr: [Soda à l’orange, Orangina, Fanta]
     es: [Refresco de naranja, Fanta]
-    de: [Orangenlimonade, Fanta, Brause]
+    de: [Orangenlimonade, Fanta, Brause, Bionade, Fassbrause]
     zh-Hans: [橙味汽水, 芬达, 北冰洋, 美年达, 橘子汽水]
     zh-Hant: [橘子汽水, 芬達, 橙汁汽水]
   servings: { can: 372, glass: 248, bottle: 524, fluidOunce: 30 }
@@ -448,10 +448,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Fruit squash (diluted), cordial, orange squash, Kool-Aid]
+    en: [Fruit squash (diluted), cordial, orange squash, Kool-Aid, Ribena]
     fr: [Sirop à l’eau, grenadine, menthe à l’eau, sirop de menthe, sirop de grenadine, sirop de fraise]
     es: [Agua de sabor, agua fresca, agua de jamaica, agua de panela, aguapanela, agua de tamarindo]
-    de: [Sirup mit Wasser, Verdünnungssaft]
+    de: [Sirup mit Wasser, Verdünnungssaft, Holunderblütensirup, Himbeersirup]
     zh-Hans: [果味饮料, 果珍]
     zh-Hant: [果味飲料, 利賓納]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
@@ -464,10 +464,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Fruit juice, juice, mixed fruit juice]
+    en: [Fruit juice, juice, mixed fruit juice, prune juice, pomegranate juice, pear juice]
     fr: [Jus de fruits, jus, jus multifruits, jus de pruneau, jus d'abricot, jus de poire, jus de grenade]
     es: [Zumo de frutas, zumo, jugo, jugo de frutas, zumo de melocotón, jugo de durazno, jugo natural, zumo natural]
-    de: [Fruchtsaft, Saft, Multivitaminsaft]
+    de: [Fruchtsaft, Saft, Multivitaminsaft, Johannisbeersaft, Birnensaft, Holundersaft, Granatapfelsaft, Maracujasaft, Pflaumensaft, Obstsaft, Direktsaft]
     zh-Hans: [果汁, 混合果汁, 鲜榨果汁, 西瓜汁, 桃汁, 梨汁]
     zh-Hant: [果汁, 綜合果汁, 現榨果汁, 西瓜汁]
   servings: { glass: 248, bottle: 520, fluidOunce: 30 }
@@ -481,7 +481,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Fruit drink, fruit punch, nectar, Capri-Sun]
+    en: [Fruit drink, fruit punch, nectar, Capri-Sun, slushie]
     fr: [Boisson aux fruits, nectar, Oasis]
     es: [Bebida de frutas, néctar]
     de: [Fruchtsaftgetränk, Fruchtnektar, Capri-Sun]
@@ -598,7 +598,7 @@
     en: [Apple spritzer]
     fr: [Jus de pomme pétillant]
     es: [Zumo de manzana con gas]
-    de: [Apfelschorle, Saftschorle, Schorle]
+    de: [Apfelschorle, Saftschorle, Schorle, Apfelsaftschorle, Rhabarberschorle, Johannisbeerschorle, Apfelsaft gespritzt, Traubenschorle]
     zh-Hans: [苹果气泡饮]
     zh-Hant: [蘋果氣泡飲]
   servings: { glass: 240, bottle: 500, fluidOunce: 30 }
@@ -611,7 +611,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Fruit smoothie, smoothie]
+    en: [Fruit smoothie, smoothie, green smoothie, berry smoothie, banana smoothie, strawberry smoothie]
     fr: [Smoothie]
     es: [Batido de frutas, smoothie, licuado]
     de: [Smoothie]
@@ -689,7 +689,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sports drink, Gatorade, Powerade, Lucozade]
+    en: [Sports drink, Gatorade, Powerade, Lucozade, vitamin water]
     fr: [Boisson isotonique, Powerade]
     es: [Bebida isotónica, Aquarius, Gatorade]
     de: [Sportgetränk, Isodrink]
@@ -720,7 +720,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Almond milk (unsweetened)]
+    en: [Almond milk (unsweetened), cashew milk, nut milk]
     fr: [Lait d’amande (sans sucres)]
     es: [Bebida de almendras (sin azúcar), leche de almendras]
     de: [Mandeldrink (ungesüßt), Mandelmilch]
@@ -785,7 +785,7 @@
     en: [Alcohol-free beer, non-alcoholic beer]
     fr: [Bière sans alcool]
     es: [Cerveza sin alcohol, cerveza 0.0]
-    de: [Alkoholfreies Bier, alkoholfreies Weizen]
+    de: [Alkoholfreies Bier, alkoholfreies Weizen, Hefeweizen alkoholfrei, Weißbier alkoholfrei, Pils alkoholfrei]
     zh-Hans: [无醇啤酒, 无酒精啤酒]
     zh-Hant: [無酒精啤酒, 零酒精啤酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }

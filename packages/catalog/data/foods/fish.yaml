@@ -4,7 +4,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Salmon (cooked), salmon fillet, grilled salmon, baked salmon]
+    en: [Salmon (cooked), salmon fillet, grilled salmon, baked salmon, Atlantic salmon, poached salmon]
     fr: [Saumon (cuit), pavé de saumon, filet de saumon, saumon grillé, darne de saumon, saumon en papillote, saumon au four]
     es: [Salmón (cocinado), salmón a la plancha, filete de salmón]
     de: [Lachs (gegart), Lachsfilet, Lachssteak]
@@ -108,10 +108,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Tuna (cooked), tuna steak, grilled tuna]
+    en: [Tuna (cooked), tuna steak, grilled tuna, seared tuna]
     fr: [Thon (cuit), steak de thon]
     es: [Atún (cocinado), atún a la plancha]
-    de: [Thunfisch (gegart), Thunfischsteak]
+    de: [Thunfisch (gegart), Thunfischsteak, Thunfischfilet]
     zh-Hans: [金枪鱼（熟）]
     zh-Hant: [鮪魚（熟）, 鮪魚排]
   servings: { steak: 140, portion: 100 }
@@ -123,7 +123,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Tuna (raw), ahi, yellowfin tuna, albacore]
+    en: [Tuna (raw), ahi, yellowfin tuna, albacore, ahi tuna]
     fr: [Thon (cru), thon rouge, tartare de thon]
     es: [Atún (crudo), atún rojo, bonito del norte, tartar de atún]
     de: [Thunfisch (roh)]
@@ -139,7 +139,7 @@
   preparation: canned
   frequency: common
   names:
-    en: [Sardines (canned), tinned sardines, sardines in oil]
+    en: [Sardines (canned), tinned sardines, sardines in oil, tinned pilchards]
     fr: [Sardines (en conserve), sardines à l’huile]
     es: [Sardinas (en lata), sardinas en aceite, sardinillas]
     de: [Sardinen (Dose), Ölsardinen]
@@ -255,10 +255,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Mackerel (cooked), grilled mackerel]
+    en: [Mackerel (cooked), grilled mackerel, oily fish]
     fr: [Maquereau (cuit), maquereau grillé, poisson gras]
     es: [Caballa (cocinada), verdel, pescado azul]
-    de: [Makrele (gegart), Steckerlfisch]
+    de: [Makrele (gegart), Steckerlfisch, Makrelenfilet]
     zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼, 海鱼]
     zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚, 海魚]
   servings: { fillet: 88, portion: 120 }
@@ -307,10 +307,10 @@
   preparation: cured
   frequency: common
   names:
-    en: [Smoked mackerel]
+    en: [Smoked mackerel, smoked fish]
     fr: [Maquereau fumé]
     es: [Caballa ahumada]
-    de: [Räuchermakrele, geräucherte Makrele]
+    de: [Räuchermakrele, geräucherte Makrele, Räucherfisch]
     zh-Hans: [烟熏青花鱼, 烟熏鲭鱼]
     zh-Hant: [煙燻鯖魚]
   servings: { fillet: 88 }
@@ -436,7 +436,7 @@
     en: [Pollock (cooked), coley, saithe, Alaska pollock]
     fr: [Lieu (cuit), lieu noir, colin d’Alaska, lieu jaune]
     es: [Abadejo (cocinado), carbonero]
-    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs]
+    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs, Schlemmerfilet, Köhler]
     zh-Hans: [狭鳕（熟）, 明太鱼]
     zh-Hant: [明太魚（熟）, 狹鱈]
   servings: { fillet: 150 }
@@ -478,7 +478,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Sea bass (cooked), branzino]
+    en: [Sea bass (cooked), branzino, striped bass, barramundi]
     fr: [Bar (cuit), loup de mer]
     es: [Lubina (cocinada), róbalo]
     de: [Wolfsbarsch (gegart), Branzino]
@@ -515,7 +515,7 @@
     en: [Sea bream (raw), porgy, madai]
     fr: [Daurade (crue), dorade]
     es: [Dorada (cruda), besugo, sargo]
-    de: [Dorade (roh), Goldbrasse, Meerbrasse]
+    de: [Dorade (roh), Goldbrasse, Meerbrasse, Dorade royale, Doradenfilet]
     zh-Hans: [鲷鱼（生）, 真鲷, 加吉鱼, 黑鲷]
     zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚, 黑鯛, 赤鯮, 黃腳鱲]
   servings: { fillet: 150 }
@@ -663,7 +663,7 @@
     en: [Pickled herring, rollmops, matjes]
     fr: [Hareng mariné, rollmops]
     es: [Arenque marinado]
-    de: [Eingelegter Hering, Matjes, Rollmops, Bismarckhering, Matjesfilet]
+    de: [Eingelegter Hering, Matjes, Rollmops, Bismarckhering, Matjesfilet, Matjeshering]
     zh-Hans: [腌鲱鱼]
     zh-Hant: [醃鯡魚]
   servings: { portion: 85, piece: 15 }
@@ -693,7 +693,7 @@
     en: [Herring (canned)]
     fr: [Hareng (en conserve)]
     es: [Arenque (en lata)]
-    de: [Hering (Dose), Heringsfilet in Tomatensauce, Brathering]
+    de: [Hering (Dose), Heringsfilet in Tomatensauce, Brathering, Fischkonserve, Dosenfisch]
     zh-Hans: [鲱鱼（罐头）]
     zh-Hant: [鯡魚（罐頭）]
   servings: { portion: 100, can: 190 }
@@ -875,7 +875,7 @@
     en: [Shark (raw), dogfish]
     fr: [Roussette (crue), saumonette, requin]
     es: [Cazón (crudo), tiburón, tollo]
-    de: [Hai (roh), Dornhai]
+    de: [Hai (roh), Dornhai, Schillerlocken]
     zh-Hans: [鲨鱼肉（生）]
     zh-Hant: [鯊魚肉（生）]
   servings: { portion: 150 }
@@ -903,10 +903,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Perch (cooked), freshwater bass]
+    en: [Perch (cooked), freshwater bass, crappie, bluegill]
     fr: [Perche (cuite)]
     es: [Perca (cocinada)]
-    de: [Barsch (gegart), Egli, Flussbarsch]
+    de: [Barsch (gegart), Egli, Flussbarsch, Eglifilet, Viktoriabarsch]
     zh-Hans: [淡水鲈鱼（熟）, 鲈鱼, 河鲈, 加州鲈]
     zh-Hant: [淡水鱸魚（熟）, 加州鱸]
   servings: { portion: 120, fillet: 46 }
@@ -935,7 +935,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Rockfish (raw), ocean perch]
+    en: [Rockfish (raw), ocean perch, redfish]
     fr: [Sébaste (cru), rascasse]
     es: [Gallineta (cruda), cabracho]
     de: [Rotbarsch (roh), Goldbarsch, Rotbarschfilet]
@@ -1051,7 +1051,7 @@
     en: [Hairtail (raw), beltfish, cutlassfish]
     fr: [Poisson-sabre (cru)]
     es: [Pez sable (crudo)]
-    de: [Haarschwanz (roh), Degenfisch]
+    de: [Degenfisch (roh), Degenfisch, Haarschwanz]
     zh-Hans: [带鱼（生）, 刀鱼]
     zh-Hant: [白帶魚（生）, 牙帶魚]
   servings: { portion: 150, piece: 40 }
@@ -1101,7 +1101,7 @@
     en: [Pacific saury (raw), sanma]
     fr: [Balaou du Pacifique (cru)]
     es: [Paparda (cruda)]
-    de: [Makrelenhecht (roh)]
+    de: [Makrelenhecht (roh), Sanma]
     zh-Hans: [秋刀鱼（生）]
     zh-Hant: [秋刀魚（生）]
   servings: { piece: 100 }
@@ -1248,7 +1248,7 @@
     en: [Yellowtail (raw), hamachi, amberjack]
     fr: [Sériole (crue)]
     es: [Pez limón (crudo), seriola]
-    de: [Gelbschwanzmakrele (roh)]
+    de: [Gelbschwanzmakrele (roh), Hamachi]
     zh-Hans: [鰤鱼（生）]
     zh-Hant: [青甘（生）, 鰤魚, 油甘魚, 紅甘]
   servings: { portion: 100, slice: 15 }
@@ -1395,7 +1395,7 @@
     en: [Topmouth culter (cooked)]
     fr: [Culter (cuit)]
     es: [Culter (cocinado)]
-    de: [Raubkarpfen (gegart)]
+    de: [Chinesischer Raubkarpfen (gegart)]
     zh-Hans: [白鱼（熟）]
     zh-Hant: [翹嘴鮊（熟）]
   servings: { portion: 120 }
@@ -1411,7 +1411,7 @@
     en: [Topmouth culter (raw)]
     fr: [Culter (cru)]
     es: [Culter (crudo)]
-    de: [Raubkarpfen (roh)]
+    de: [Chinesischer Raubkarpfen (roh)]
     zh-Hans: [白鱼（生）, 翘嘴鱼]
     zh-Hant: [翹嘴鮊（生）, 曲腰魚, 總統魚]
   servings: { portion: 150 }
@@ -1536,10 +1536,10 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Arabesque greenling (raw), hokke]
+    en: [Arabesque greenling (raw), hokke, Atka mackerel]
     fr: [Hokke (poisson cru), hokke, terpuga arabesque]
     es: [Hokke (pescado crudo), hokke, lorcha de Ojotsk]
-    de: [Ochotskischer Grünling (roh), Hokke]
+    de: [Hokke (roh), Hokke, Atka-Makrele]
     zh-Hans: [远东多线鱼（生）]
     zh-Hant: [花魚（生）, 遠東多線魚]
   servings: { fillet: 120 }
@@ -1555,7 +1555,7 @@
     en: [Fat greenling (raw), ainame]
     fr: [Ainame (poisson cru), ainame, sourcil du Japon]
     es: [Ainame (pescado crudo), ainame, lorcha japonesa]
-    de: [Japanischer Grünling (roh), Ainame]
+    de: [Ainame (roh), Ainame, Japanischer Grünling]
     zh-Hans: [大泷六线鱼（生）]
     zh-Hant: [大瀧六線魚（生）]
   servings: { fillet: 120 }
@@ -1619,7 +1619,7 @@
     en: [Gnomefish (raw), mutsu]
     fr: [Mutsu (cru)]
     es: [Mutsu (crudo)]
-    de: [Gnomenfisch (roh)]
+    de: [Gnomenfisch (roh), Mutsu]
     zh-Hans: [牛眼鯥（生）]
     zh-Hant: [牛眼鯥（生）]
   servings: { fillet: 120 }
@@ -1635,7 +1635,7 @@
     en: [Striped pigfish (raw), isaki, grunt]
     fr: [Grondeur japonais (cru), isaki]
     es: [Ronco japonés (crudo), isaki]
-    de: [Grunzerfisch (roh), Isaki]
+    de: [Isaki (roh), Isaki, Grunzer, Grunzerfisch]
     zh-Hans: [三线矶鲈（生）]
     zh-Hant: [黃雞魚（生）, 三線磯鱸]
   servings: { fillet: 120 }
@@ -1651,7 +1651,7 @@
     en: [Sailfin sandfish (raw), hatahata]
     fr: [Hatahata (cru)]
     es: [Hatahata (crudo)]
-    de: [Japanischer Sandfisch (roh)]
+    de: [Japanischer Sandfisch (roh), Hatahata]
     zh-Hans: [日本叉牙鱼（生）]
     zh-Hant: [日本叉牙魚（生）]
   servings: { portion: 100 }
@@ -1667,7 +1667,7 @@
     en: [Gizzard shad (raw), kohada, shad]
     fr: [Alose (crue)]
     es: [Alosa (cruda)]
-    de: [Fadenflossenalse (roh), Kohada]
+    de: [Kohada (roh), Kohada, Konoshiro]
     zh-Hans: [斑鰶（生）]
     zh-Hant: [窩斑鰶（生）, 小鰭]
   servings: { portion: 100 }
@@ -1699,7 +1699,7 @@
     en: [Tilefish (raw), amadai]
     fr: [Tile japonais (cru), amadai]
     es: [Blanquillo japonés (crudo), amadai]
-    de: [Ziegelbarsch (roh)]
+    de: [Ziegelbarsch (roh), Amadai]
     zh-Hans: [马头鱼（生）, 方头鱼]
     zh-Hant: [馬頭魚（生）, 甘鯛]
   servings: { fillet: 150 }
@@ -1715,7 +1715,7 @@
     en: [Japanese whiting (raw), sillago, kisu]
     fr: [Sillago (cru)]
     es: [Sillago (crudo)]
-    de: [Sillago (roh)]
+    de: [Sillago (roh), Kisu]
     zh-Hans: [沙钻鱼（生）, 沙尖鱼]
     zh-Hant: [沙鮻（生）, 沙梭]
   servings: { portion: 100 }
@@ -2128,10 +2128,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Fish roe, salmon roe, ikura]
+    en: [Fish roe, salmon roe, ikura, cod roe]
     fr: [Œufs de poisson, œufs de saumon, œufs de lump]
     es: [Huevas de pescado, huevas de salmón]
-    de: [Fischrogen, Rogen, Lachskaviar]
+    de: [Fischrogen, Rogen, Lachskaviar, Seehasenrogen, Forellenkaviar]
     zh-Hans: [鱼子, 鱼籽, 三文鱼籽]
     zh-Hant: [魚卵, 鮭魚卵, 三文魚籽]
   servings: { portion: 30, tablespoon: 14 }
@@ -2213,7 +2213,7 @@
     en: [Striped pigfish milt]
     fr: [Laitance de grondeur]
     es: [Lecha de ronco]
-    de: [Grunzerfisch-Shirako]
+    de: [Isaki-Shirako]
     zh-Hans: [三线矶鲈白子]
     zh-Hant: [黃雞魚白子]
   servings: { portion: 50 }
@@ -2261,10 +2261,10 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Fish liver, sea bass liver, turbot liver]
+    en: [Fish liver, sea bass liver, turbot liver, cod liver]
     fr: [Foie de poisson, foie de morue]
     es: [Hígado de pescado]
-    de: [Fischleber]
+    de: [Fischleber, Dorschleber]
     zh-Hans: [鱼肝]
     zh-Hant: [魚肝]
   servings: { portion: 40 }

@@ -4,10 +4,10 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Apple, green apple, Granny Smith, Gala apple, Fuji apple, fruit]
+    en: [Apple, green apple, Granny Smith, Gala apple, Fuji apple, fruit, Honeycrisp, Pink Lady, Bramley]
     fr: [Pomme, pomme golden, pomme verte, fruit, pomme au four, pomme cuite]
     es: [Manzana, manzana verde, fruta]
-    de: [Apfel, Äpfel, Elstar, Boskoop, Obst]
+    de: [Apfel, Äpfel, Elstar, Boskoop, Obst, Früchte, Braeburn, Jonagold]
     zh-Hans: [苹果, 红富士, 水果]
     zh-Hant: [蘋果, 青蘋果, 水果]
   servings: { medium: 182, small: 149, cup: 125 }
@@ -37,10 +37,10 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Orange, navel orange, blood orange]
+    en: [Orange, navel orange, blood orange, citrus fruit]
     fr: [Orange, orange sanguine, agrumes, zeste d'orange]
     es: [Naranja, frutos cítricos]
-    de: [Orange, Apfelsine, Blutorange]
+    de: [Orange, Apfelsine, Blutorange, Zitrusfrüchte]
     zh-Hans: [橙子, 橙, 脐橙, 甜橙]
     zh-Hant: [柳橙, 柳丁, 橙, 香吉士]
   servings: { medium: 131, large: 184 }
@@ -91,7 +91,7 @@
     en: [Cherries, sweet cherries, tart cherries, sour cherries, Montmorency]
     fr: [Cerises, griottes, bigarreaux]
     es: [Cerezas, guindas, picotas]
-    de: [Kirschen, Sauerkirschen, Süßkirschen, Weichseln, Chriesi]
+    de: [Kirschen, Sauerkirschen, Süßkirschen, Weichseln, Chriesi, Schattenmorellen]
     zh-Hans: [樱桃, 车厘子]
     zh-Hant: [櫻桃, 車厘子]
   servings: { cup: 138, handful: 80, piece: 8.2 }
@@ -105,7 +105,7 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Mandarin, tangerine, clementine, satsuma]
+    en: [Mandarin, tangerine, clementine, satsuma, mandarin orange]
     fr: [Mandarine, clémentine]
     es: [Mandarina, clementina]
     de: [Mandarine, Clementine, Klementine]
@@ -125,7 +125,7 @@
     en: [Pear, Conference pear, Bartlett pear]
     fr: [Poire]
     es: [Pera]
-    de: [Birne]
+    de: [Birne, Williamsbirne]
     zh-Hans: [西洋梨, 啤梨]
     zh-Hant: [西洋梨, 啤梨]
   servings: { medium: 178, small: 148 }
@@ -314,10 +314,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Lemon]
+    en: [Lemon, lemon juice, lemon zest]
     fr: [Citron, jus de citron, zeste de citron, citron confit, citron jaune]
     es: [Limón, limón amarillo, zumo de limón, jugo de limón, ralladura de limón]
-    de: [Zitrone]
+    de: [Zitrone, Zitronensaft, Zitronenschale, Zitronenabrieb]
     zh-Hans: [柠檬]
     zh-Hant: [檸檬]
   servings: { half: 29, medium: 58, slice: 7 }
@@ -330,10 +330,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Lime]
+    en: [Lime, lime juice, lime zest]
     fr: [Citron vert, lime, jus de citron vert]
     es: [Lima, limón verde]
-    de: [Limette]
+    de: [Limette, Limettensaft]
     zh-Hans: [青柠, 酸橙]
     zh-Hant: [萊姆, 青檸]
   servings: { half: 34, medium: 67 }
@@ -408,7 +408,7 @@
     en: [Mixed berries, berries, frozen berries]
     fr: [Fruits rouges, fruits des bois]
     es: [Frutos rojos, frutos del bosque]
-    de: [Beerenmischung, Beeren, Waldbeeren]
+    de: [Beerenmischung, Beeren, Waldbeeren, Beerenobst, Waldfrüchte]
     zh-Hans: [混合莓果, 浆果]
     zh-Hant: [綜合莓果, 雜莓]
   servings: { cup: 140, handful: 70 }
@@ -658,7 +658,7 @@
     en: [Prunes, dried plums]
     fr: [Pruneaux, pruneaux d'Agen]
     es: [Ciruelas pasas, ciruelas secas]
-    de: [Trockenpflaumen, Backpflaumen, Dörrzwetschken]
+    de: [Trockenpflaumen, Backpflaumen, Dörrzwetschken, Dörrpflaumen, getrocknete Pflaumen]
     zh-Hans: [西梅干]
     zh-Hant: [黑棗乾, 加州梅, 西梅乾]
   servings: { handful: 38, piece: 9.5 }
@@ -715,7 +715,7 @@
   preparation: dried
   frequency: common
   names:
-    en: [Dried fruit (mixed)]
+    en: [Dried fruit (mixed), dried mango]
     fr: [Fruits séchés (mélange)]
     es: [Fruta deshidratada, frutas desecadas]
     de: [Trockenobst, Trockenfrüchte, Dörrobst]

@@ -4,7 +4,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [White rice (cooked), rice, steamed rice, boiled rice, basmati rice, jasmine rice, long grain rice, sushi rice]
+    en: [White rice (cooked), rice, steamed rice, boiled rice, basmati rice, jasmine rice, long grain rice, sushi rice, pilau rice, rice pilaf]
     fr: [Riz blanc (cuit), riz, riz basmati, riz thaï, riz nature, riz long, riz pilaf]
     es: [Arroz blanco (cocido), arroz, arroz basmati, arroz hervido, arroz jazmín, arroz amarillo]
     de: [Reis (gekocht), weißer Reis, Basmatireis, Jasminreis, Langkornreis, Sushireis]
@@ -21,10 +21,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pasta (cooked), spaghetti, penne, macaroni, fusilli, tagliatelle, linguine, fettuccine, rigatoni, farfalle, orzo]
+    en: [Pasta (cooked), spaghetti, penne, macaroni, fusilli, tagliatelle, linguine, fettuccine, rigatoni, farfalle, orzo, angel hair, rotini, ziti, pappardelle, elbow macaroni, vermicelli, pasta shells]
     fr: [Pâtes (cuites), spaghetti, coquillettes, tagliatelles, penne, macaroni, fusilli, farfalle, pâtes au beurre, linguine, torsades, cheveux d'ange, crozets, féculents]
     es: [Pasta (cocida), espaguetis, macarrones, tallarines, espirales, coditos, plumas, moñitos, tirabuzones]
-    de: [Nudeln (gekocht), Pasta, Spaghetti, Penne, Makkaroni, Fusilli, Bandnudeln, Tagliatelle, Rigatoni, Farfalle, Teigwaren, Hörnli]
+    de: [Nudeln (gekocht), Pasta, Spaghetti, Penne, Makkaroni, Fusilli, Bandnudeln, Tagliatelle, Rigatoni, Farfalle, Teigwaren, Hörnli, Spirelli, Linguine, Hörnchennudeln, Spiralnudeln]
     zh-Hans: [意大利面（熟）, 意面, 通心粉, 螺旋面, 意粉]
     zh-Hant: [義大利麵（熟）, 意粉, 通心粉, 通粉, 筆管麵, 意大利粉, 意大利麵]
   servings: { plate: 250, cup: 140 }
@@ -37,7 +37,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Oatmeal (cooked), porridge, oat porridge, instant oatmeal, hot cereal]
+    en: [Oatmeal (cooked), porridge, oat porridge, instant oatmeal, hot cereal, overnight oats]
     fr: [Porridge, bouillie d'avoine, gruau]
     es: [Gachas de avena, avena cocida, porridge]
     de: [Haferbrei, Porridge, Haferschleim]
@@ -55,7 +55,7 @@
     en: [Oats (dry), rolled oats, oat flakes, steel-cut oats, porridge oats, oat flour]
     fr: [Flocons d'avoine, avoine]
     es: [Copos de avena, avena, hojuelas de avena, harina de avena]
-    de: [Haferflocken, Hafer, Schmelzflocken]
+    de: [Haferflocken, Hafer, Schmelzflocken, Getreideflocken, Dinkelflocken]
     zh-Hans: [燕麦（干）, 燕麦片, 麦片, 莜麦]
     zh-Hant: [燕麥（乾）, 燕麥片, 麥片]
   servings: { halfCup: 40, cup: 81, tablespoon: 5 }
@@ -68,7 +68,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Cornflakes, corn flakes, cereal, breakfast cereal, corn cereal]
+    en: [Cornflakes, corn flakes, cereal, breakfast cereal, corn cereal, Rice Krispies, Special K]
     fr: [Corn flakes, pétales de maïs, céréales, céréales du petit-déjeuner]
     es: [Copos de maíz, cereales, hojuelas de maíz, corn flakes, cereales de desayuno]
     de: [Cornflakes, Frühstücksflocken, Cerealien]
@@ -87,7 +87,7 @@
     en: [Wheat noodles (cooked), noodles, Chinese noodles, somen]
     fr: [Nouilles de blé (cuites), nouilles, nouilles chinoises, vermicelles]
     es: [Fideos de trigo (cocidos), fideos, fideos chinos, noodles]
-    de: [Weizennudeln (gekocht), Mie-Nudeln, Woknudeln, Suppennudeln]
+    de: [Weizennudeln (gekocht), Mie-Nudeln, Woknudeln, Suppennudeln, Fadennudeln]
     zh-Hans: [面条（熟）, 面, 手擀面, 刀削面, 切面]
     zh-Hant: [麵條（熟）, 麵, 白麵條, 麵線, 刀削麵, 關廟麵, 麪, 麪條]
   servings: { bowl: 220, cup: 176 }
@@ -99,10 +99,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Brown rice (cooked), wholegrain rice]
+    en: [Brown rice (cooked), wholegrain rice, wild rice]
     fr: [Riz complet (cuit), riz brun]
     es: [Arroz integral (cocido)]
-    de: [Vollkornreis (gekocht), Naturreis, brauner Reis]
+    de: [Vollkornreis (gekocht), Naturreis, brauner Reis, Wildreis]
     zh-Hans: [糙米饭, 杂粮饭, 粗粮, 杂粮, 二米饭, 五谷饭, 红米饭]
     zh-Hant: [糙米飯, 胚芽飯, 五穀飯, 十穀飯, 雜糧飯, 紅米飯]
   servings: { bowl: 180, cup: 195 }
@@ -114,10 +114,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Muesli, granola]
+    en: [Muesli, granola, Weetabix, shredded wheat, bran flakes, Cheerios]
     fr: [Muesli, granola]
     es: [Muesli, granola]
-    de: [Müsli, Knuspermüsli, Granola, Müesli, Früchtemüsli]
+    de: [Müsli, Knuspermüsli, Granola, Müesli, Früchtemüsli, Schokomüsli]
     zh-Hans: [什锦麦片, 格兰诺拉, 坚果麦片]
     zh-Hant: [綜合穀片, 什錦麥片, 烤燕麥]
   servings: { bowl: 60, cup: 85 }
@@ -129,7 +129,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sweetened cereal, frosted flakes, Frosties, chocolate cereal, Froot Loops, Coco Pops]
+    en: [Sweetened cereal, frosted flakes, Frosties, chocolate cereal, Froot Loops, Coco Pops, Lucky Charms, Honey Nut Cheerios, Cinnamon Toast Crunch, raisin bran]
     fr: [Céréales sucrées, céréales au chocolat, céréales au miel, Chocapic]
     es: [Cereales azucarados, cereales de chocolate, Zucaritas]
     de: [Gezuckerte Cerealien, Frosties, Schokoflakes, Smacks]
@@ -145,7 +145,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Whole wheat pasta (cooked), wholemeal pasta, whole wheat spaghetti]
+    en: [Whole wheat pasta (cooked), wholemeal pasta, whole wheat spaghetti, whole grain pasta]
     fr: [Pâtes complètes (cuites)]
     es: [Pasta integral (cocida), espaguetis integrales]
     de: [Vollkornnudeln (gekocht), Vollkornspaghetti, Dinkelnudeln]
@@ -330,7 +330,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Polenta (cooked), grits, cornmeal porridge]
+    en: [Polenta (cooked), grits, cornmeal porridge, hominy]
     fr: [Polenta (cuite)]
     es: [Polenta (cocida), gachas de maíz]
     de: [Polenta (gekocht), Maisbrei]
@@ -345,7 +345,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Barley (cooked), pearl barley]
+    en: [Barley (cooked), pearl barley, farro]
     fr: [Orge (cuite), orge perlé]
     es: [Cebada (cocida), cebada perlada]
     de: [Graupen (gekocht), Gerste, Rollgerste]
@@ -442,7 +442,7 @@
   preparation: dry
   frequency: common
   names:
-    en: [Wheat flour, flour, all-purpose flour, plain flour, white flour, self-raising flour]
+    en: [Wheat flour, flour, all-purpose flour, plain flour, white flour, self-raising flour, self-rising flour]
     fr: [Farine de blé, farine, farine blanche, farine T55]
     es: [Harina de trigo, harina, harina común, harina leudante]
     de: [Weizenmehl, Mehl, Weißmehl, Mehl Type 405]
@@ -467,7 +467,7 @@
     en: [Whole wheat flour, wholemeal flour, wheat]
     fr: [Farine complète, farine de blé complet, blé]
     es: [Harina integral, trigo]
-    de: [Vollkornmehl, Weizenvollkornmehl, Weizen]
+    de: [Vollkornmehl, Weizenvollkornmehl, Weizen, Getreide]
     zh-Hans: [全麦粉, 全麦面粉, 小麦]
     zh-Hant: [全麥麵粉, 小麥]
   servings: { portion: 30, cup: 120, tablespoon: 8 }
@@ -594,7 +594,7 @@
     en: [Cornstarch, cornflour, starch]
     fr: [Fécule de maïs, Maïzena, fécule, amidon]
     es: [Almidón de maíz, maicena, fécula de maíz]
-    de: [Speisestärke, Maisstärke, Stärke, Soßenbinder]
+    de: [Speisestärke, Maisstärke, Stärke, Soßenbinder, Puddingpulver, Maizena, Mondamin]
     zh-Hans: [玉米淀粉, 淀粉, 生粉, 水淀粉]
     zh-Hant: [玉米澱粉, 粟粉, 澱粉]
   servings: { tablespoon: 8, cup: 128 }

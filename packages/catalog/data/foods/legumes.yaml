@@ -25,10 +25,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Lentils (cooked), green lentils, red lentils, brown lentils, canned lentils]
+    en: [Lentils (cooked), green lentils, red lentils, brown lentils, canned lentils, pulses, legumes and pulses]
     fr: [Lentilles (cuites), lentilles corail, lentilles vertes, légumineuses, légumes secs, salade de lentilles, lentilles du Puy]
     es: [Lentejas (cocidas), lentejas rojas, lentejas pardinas, legumbres, ensalada de lentejas]
-    de: [Linsen (gekocht), rote Linsen, Tellerlinsen, Belugalinsen, Berglinsen]
+    de: [Linsen (gekocht), rote Linsen, Tellerlinsen, Belugalinsen, Berglinsen, Hülsenfrüchte, Linsensalat]
     zh-Hans: [小扁豆（熟）, 兵豆]
     zh-Hant: [小扁豆（熟）, 紅扁豆]
   servings: { cup: 198, halfCup: 99 }
@@ -96,7 +96,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sweet soy milk]
+    en: [Soy milk (sweetened), sweet soy milk]
     fr: [Lait de soja sucré, boisson au soja sucrée]
     es: [Bebida de soja azucarada]
     de: [Gesüßter Sojadrink]
@@ -163,7 +163,7 @@
     en: [White beans (cooked), cannellini beans, great northern beans, haricot beans]
     fr: [Haricots blancs (cuits), flageolets, mogettes, lingots, cocos de Paimpol, haricots tarbais]
     es: [Alubias blancas (cocidas), alubias, judías blancas, fabes, frijoles blancos, pochas, mongetes]
-    de: [Weiße Bohnen (gekocht), Cannellini-Bohnen]
+    de: [Weiße Bohnen (gekocht), Cannellini-Bohnen, Käferbohnen, Riesenbohnen]
     zh-Hans: [白芸豆（熟）]
     zh-Hant: [白腰豆（熟）, 白芸豆]
   servings: { cup: 179, halfCup: 90 }
@@ -175,7 +175,7 @@
   preparation: canned
   frequency: common
   names:
-    en: [Baked beans, beans in tomato sauce]
+    en: [Baked beans, beans in tomato sauce, pork and beans]
     fr: [Haricots blancs à la tomate, fèves au lard]
     es: [Alubias con tomate]
     de: [Baked Beans, Bohnen in Tomatensoße]
@@ -288,7 +288,7 @@
     en: [Mung beans (cooked), moong, green gram]
     fr: [Haricots mungo (cuits)]
     es: [Judías mungo (cocidas), soja verde]
-    de: [Mungbohnen (gekocht)]
+    de: [Mungobohnen (gekocht), Mungbohnen]
     zh-Hans: [绿豆（熟）]
     zh-Hant: [綠豆（熟）]
   servings: { halfCup: 101, cup: 202 }
@@ -741,7 +741,7 @@
     en: [Mung beans (dry)]
     fr: [Haricots mungo (secs)]
     es: [Judías mungo (secas)]
-    de: [Mungbohnen (trocken)]
+    de: [Mungobohnen (trocken), Mungbohnen]
     zh-Hans: [绿豆（干）]
     zh-Hant: [綠豆（乾）]
   servings: { portion: 50, cup: 207 }

@@ -5,10 +5,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek]
+    en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek, stew meat, chuck roast, braising steak, stewing steak]
     fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte, basse côte, jarret de bœuf]
     es: [Carne de res (cocinada), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res, aguja de ternera, añojo, carne para guisar, posta de res, sobrebarriga, chambarete, diezmillo, aguayón, matambre, carrilleras de ternera]
-    de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe]
+    de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe, Tafelspitz, Siedfleisch, Ochsenbäckchen, Ochsenfleisch, Rinderbäckchen]
     zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条]
     zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛]
   servings: { portion: 120, slice: 30, cup: 135 }
@@ -27,10 +27,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak]
+    en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak, New York strip, strip steak, porterhouse, skirt steak, round steak, sirloin steak, ribeye steak, fillet steak, tri-tip, London broil]
     fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, brochette de bœuf]
     es: [Filete o bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera, bistec, vacío de res, entraña, bife de chorizo, lomo de res, lomo fino, lomo vetado, picaña, cuadril, nalga, bola de lomo, rib eye, sirloin, bistec encebollado, filete de res, bisté]
-    de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried]
+    de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried, Filetsteak, Rib-Eye-Steak, Lungenbraten, Rostbraten, Zwiebelrostbraten, Rindsfilet, Beefsteak, Rinderhüfte]
     zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊]
     zh-Hant: [牛排（熟）, 牛扒, 沙朗, 菲力, 肋眼, 牛柳]
   servings: { steak: 160, small: 120, large: 240 }
@@ -42,10 +42,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Ground beef (cooked), mince, minced beef, beef mince, ground meat, beef patty, burger patty, hamburger meat]
+    en: [Ground beef (cooked), mince, minced beef, beef mince, ground meat, beef patty, burger patty, hamburger meat, minced meat, lean ground beef, ground chuck, hamburger patty, steak mince]
     fr: [Bœuf haché (cuit), steak haché, viande hachée]
     es: [Carne picada de res (cocinada), carne picada, carne molida]
-    de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch]
+    de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch, Hackfleisch halb und halb, Rindergehacktes, Rinderfaschiertes]
     zh-Hans: [牛肉末（熟）, 牛肉饼, 牛肉糜, 牛肉碎]
     zh-Hant: [牛絞肉（熟）, 免治牛肉, 漢堡肉]
   servings: { portion: 100, cup: 135 }
@@ -61,7 +61,7 @@
     en: [Pork (cooked), roast pork, pork roast, pork shoulder, pork butt, pork leg, pork neck]
     fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon, rouelle de porc, sauté de porc, palette de porc, joue de porc, rôti de porc froid]
     es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo, secreto ibérico, presa ibérica, pluma ibérica, carrilleras, lechón, cabeza de lomo, pierna de cerdo, carne de puerco, marrano]
-    de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel]
+    de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel, Schweinekamm, Schopfbraten, Rollbraten, Schweinegeschnetzeltes, Nackenbraten, Schweinebäckchen]
     zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 猪头肉]
     zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉]
   servings: { portion: 120, slice: 30, cup: 135 }
@@ -77,10 +77,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pork chop (cooked), pork steak, loin chop]
+    en: [Pork chop (cooked), pork steak, loin chop, pork cutlet]
     fr: [Côte de porc (cuite), côtelette de porc, côtelette, escalope de porc]
     es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo, chuleta de puerco, chuleta de chancho]
-    de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak]
+    de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak, Grillfleisch, Naturschnitzel, Holzfällersteak, Karbonade]
     zh-Hans: [猪排（熟）, 大排, 猪扒]
     zh-Hant: [豬排（熟）, 豬扒]
   servings: { chop: 120, small: 90, large: 180 }
@@ -95,7 +95,7 @@
     en: [Pork tenderloin (cooked), pork loin, pork fillet, pork medallions]
     fr: [Filet mignon de porc (cuit), filet mignon, filet de porc, longe de porc]
     es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo, lomo adobado, lomo a la plancha]
-    de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken]
+    de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken, Schweinelachs, Schweinelendchen]
     zh-Hans: [猪里脊（熟）, 里脊肉, 里脊]
     zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳, 里肌, 小里肌, 大里肌, 里脊, 裡脊]
   servings: { portion: 120, slice: 30 }
@@ -155,7 +155,7 @@
     en: [Roast beef, beef joint, prime rib, topside, silverside]
     fr: [Rôti de bœuf, rosbif]
     es: [Rosbif, asado de res, redondo de ternera, peceto]
-    de: [Rinderbraten, Roastbeef]
+    de: [Rinderbraten, Roastbeef, Hochrippe, Rindsbraten]
     zh-Hans: [烤牛肉]
     zh-Hant: [烤牛肉, 燒牛肉]
   servings: { portion: 120, slice: 60 }
@@ -183,10 +183,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb]
+    en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb, minced lamb]
     fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau, collier d'agneau, méchoui, agneau haché, selle d'agneau]
     es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido]
-    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack]
+    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack, Lammlachse, Lammhaxe, Lammrücken, Hammelfleisch, Lammhackfleisch]
     zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿]
     zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
   servings: { portion: 120, slice: 30, cup: 135 }
@@ -216,7 +216,7 @@
     en: [Veal (cooked), veal cutlet, veal chop, veal escalope, roast veal]
     fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau, paupiette de veau, paupiette, tendron, quasi de veau, grenadin de veau, veau haché]
     es: [Ternera blanca (cocinada), ternera lechal, escalope de ternera]
-    de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe]
+    de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe, Kalbsrücken, Kalbssteak, Kalbsmedaillons]
     zh-Hans: [小牛肉（熟）, 犊牛肉]
     zh-Hant: [小牛肉（熟）, 牛仔肉]
   servings: { portion: 120, chop: 90, slice: 30 }
@@ -247,7 +247,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lamb skewers, lamb kebab, yang rou chuan]
+    en: [Lamb skewers, lamb kebab, yang rou chuan, shish kebab]
     fr: [Brochettes d'agneau]
     es: [Brochetas de cordero, pinchos de cordero]
     de: [Lammspieße]
@@ -299,7 +299,7 @@
     en: [Rabbit (cooked), hare]
     fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin, lapin à la moutarde, civet, civet de lapin, gibelotte]
     es: [Conejo (cocinado), liebre]
-    de: [Kaninchen (gegart), Hase, Kaninchenkeule]
+    de: [Kaninchen (gegart), Hase, Kaninchenkeule, Kaninchenbraten, Hasenbraten, Kaninchenfleisch]
     zh-Hans: [兔肉（熟）, 兔子]
     zh-Hant: [兔肉（熟）]
   servings: { portion: 120, cup: 135 }
@@ -317,7 +317,7 @@
     en: [Venison (cooked), game, game meat, deer, elk, moose]
     fr: [Chevreuil (cuit), gibier, cerf, biche, venaison, orignal]
     es: [Venado (cocinado), ciervo, corzo, carne de caza]
-    de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten]
+    de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten, Rehbraten, Rehkeule, Rehragout, Rehgulasch, Hirschgulasch, Hirschsteak, Hirschfleisch, Wildgulasch, Wildbret]
     zh-Hans: [鹿肉（熟）, 野味]
     zh-Hant: [鹿肉（熟）, 野味]
   servings: { portion: 120, steak: 160, slice: 30 }
@@ -394,10 +394,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Ground beef (raw), raw mince]
+    en: [Ground beef (raw), raw mince, raw minced beef, raw beef mince]
     fr: [Bœuf haché (cru), viande hachée crue, steak haché cru]
     es: [Carne picada de res (cruda), carne molida cruda]
-    de: [Rinderhackfleisch (roh), Schabefleisch]
+    de: [Rinderhackfleisch (roh), Schabefleisch, rohes Hackfleisch]
     zh-Hans: [牛肉末（生）, 牛肉馅, 牛绞肉]
     zh-Hant: [牛絞肉（生）, 免治牛肉]
   servings: { portion: 125, cup: 225 }
@@ -410,10 +410,10 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Ground pork (raw)]
+    en: [Ground pork (raw), raw minced pork, raw pork mince]
     fr: [Porc haché (cru)]
     es: [Carne picada de cerdo (cruda)]
-    de: [Schweinehackfleisch (roh), Mett, Hackepeter]
+    de: [Schweinehackfleisch (roh), Mett, Hackepeter, Schweinemett, Zwiebelmett, Thüringer Mett, Mettbrötchen]
     zh-Hans: [猪肉末（生）, 肉馅, 猪肉馅, 绞肉]
     zh-Hant: [豬絞肉（生）, 絞肉, 免治豬肉, 肉餡]
   servings: { portion: 125, cup: 225 }
@@ -540,7 +540,7 @@
     en: [Pig's ear (cooked), pork ear]
     fr: [Oreille de porc (cuite)]
     es: [Oreja de cerdo (cocida), oreja]
-    de: [Ohr vom Schwein (gekocht)]
+    de: [Ohr vom Schwein (gekocht), Schweineohren]
     zh-Hans: [猪耳朵（熟）, 猪耳, 卤猪耳]
     zh-Hant: [豬耳朵（熟）, 豬耳, 滷豬耳]
   servings: { portion: 60, plate: 110 }

@@ -25,7 +25,7 @@
     en: [Mushrooms (cooked), sautéed mushrooms, grilled mushrooms]
     fr: [Champignons cuits, champignons poêlés]
     es: [Champiñones cocinados, champiñones salteados]
-    de: [Champignons (gegart), gebratene Pilze]
+    de: [Champignons (gegart), gebratene Pilze, Rahmchampignons, Pilzpfanne, Champignonpfanne]
     zh-Hans: [口蘑（熟）, 炒蘑菇]
     zh-Hant: [洋菇（熟）]
   servings: { halfCup: 78, cup: 156 }
@@ -142,10 +142,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Porcini (fresh), ceps, wild mushrooms]
+    en: [Porcini (fresh), ceps, wild mushrooms, morels]
     fr: [Cèpes (frais), bolets, champignons des bois, morilles]
     es: [Boletus (frescos), setas silvestres, níscalos, robellones, colmenillas]
-    de: [Steinpilze (frisch), Waldpilze, Herrenpilze]
+    de: [Steinpilze (frisch), Waldpilze, Herrenpilze, Morcheln]
     zh-Hans: [牛肝菌（鲜）]
     zh-Hant: [牛肝菌（鮮）]
   servings: { portion: 100, cup: 70 }
@@ -612,7 +612,7 @@
     en: [Late oyster mushrooms (dried), mukitake]
     fr: [Pleurotes tardifs (séchés)]
     es: [Setas de ostra tardías (secas)]
-    de: [Muschelseitlinge (getrocknet)]
+    de: [Gelbstielige Muschelseitlinge (getrocknet)]
     zh-Hans: [元蘑（干）]
     zh-Hant: [元蘑（乾）]
   servings: { handful: 15 }

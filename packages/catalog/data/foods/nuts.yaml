@@ -20,10 +20,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Almonds, flaked almonds, ground almonds, roasted almonds]
+    en: [Almonds, flaked almonds, ground almonds, roasted almonds, almond flour, almond meal]
     fr: [Amandes, amandes effilées, poudre d'amande]
     es: [Almendras, almendra molida, harina de almendra]
-    de: [Mandeln, gemahlene Mandeln, Mandelblättchen]
+    de: [Mandeln, gemahlene Mandeln, Mandelblättchen, Mandelmehl, Mandelstifte, Mandelkerne]
     zh-Hans: [巴旦木, 大杏仁, 扁桃仁, 杏仁]
     zh-Hant: [杏仁果, 杏仁, 杏仁片]
   servings: { handful: 28, piece: 1.2, tablespoon: 9 }
@@ -104,7 +104,7 @@
     en: [Pistachios, pistachio nuts]
     fr: [Pistaches]
     es: [Pistachos, pistaches]
-    de: [Pistazien]
+    de: [Pistazien, Pistazienkerne]
     zh-Hans: [开心果]
     zh-Hant: [開心果]
   servings: { handful: 28, piece: 0.7 }
@@ -120,7 +120,7 @@
     en: [Hazelnuts, filberts]
     fr: [Noisettes]
     es: [Avellanas]
-    de: [Haselnüsse, Haselnuss, gemahlene Haselnüsse]
+    de: [Haselnüsse, Haselnuss, gemahlene Haselnüsse, Haselnusskerne]
     zh-Hans: [榛子]
     zh-Hant: [榛果, 榛子]
   servings: { handful: 28, piece: 1.4 }
@@ -214,7 +214,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Sunflower seeds]
+    en: [Sunflower seeds, sunflower butter]
     fr: [Graines de tournesol]
     es: [Pipas de girasol, semillas de girasol, pipas]
     de: [Sonnenblumenkerne]
@@ -344,7 +344,7 @@
     en: [Coconut (fresh), coconut meat]
     fr: [Noix de coco (fraîche)]
     es: [Coco (fresco)]
-    de: [Kokosnuss (frisch)]
+    de: [Kokosnuss (frisch), Kokos]
     zh-Hans: [椰肉, 椰子]
     zh-Hant: [椰肉, 椰子]
   servings: { piece: 45, cup: 80 }

@@ -22,7 +22,7 @@
     en: [Chicken liver (cooked), giblets]
     fr: [Foie de volaille (cuit), foie de poulet]
     es: [Hígado de pollo (cocinado), higaditos, menudencias]
-    de: [Hühnerleber (gegart), Hähnchenleber, Geflügelleber]
+    de: [Hühnerleber (gegart), Hähnchenleber, Geflügelleber, Putenleber]
     zh-Hans: [鸡肝（熟）, 鸡杂]
     zh-Hant: [雞肝（熟）, 雞膶, 雞雜]
   servings: { portion: 85, piece: 30 }
@@ -134,7 +134,7 @@
     en: [Pork kidney (cooked)]
     fr: [Rognons de porc (cuits)]
     es: [Riñones de cerdo (cocinados)]
-    de: [Schweineniere (gegart)]
+    de: [Schweineniere (gegart), saure Nierchen, saure Nieren]
     zh-Hans: [猪腰（熟）, 腰花, 腰子, 猪肾]
     zh-Hant: [豬腰（熟）, 腰花, 腰子]
   servings: { portion: 85 }
@@ -709,7 +709,7 @@
     en: [Pork lung (raw)]
     fr: [Poumon de porc (cru)]
     es: [Pulmón de cerdo (crudo), bofe]
-    de: [Schweinelunge (roh), Lunge]
+    de: [Schweinelunge (roh), Lunge, Beuschel, saures Lüngerl]
     zh-Hans: [猪肺（生）]
     zh-Hant: [豬肺（生）]
   servings: { portion: 120 }

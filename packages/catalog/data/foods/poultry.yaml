@@ -4,10 +4,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken]
+    en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken, whole chicken, baked chicken, roasted chicken, Cornish hen, jerk chicken, peri-peri chicken, canned chicken]
     fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet, viande blanche, poularde, poule au pot, poulet frites, poulet fermier]
     es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave, carne blanca, pollo a la brasa, pollo al horno, pollo hervido, pollo deshebrado, pollo guisado, tinga de pollo]
-    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet]
+    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Grillhähnchen, halbes Hähnchen, Suppenhuhn, Poularde, Geflügelfleisch, Broiler, Brathendl, Hähnchenspieß, Hähnchenpfanne]
     zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡]
     zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞]
   servings: { portion: 120, cup: 135, slice: 30 }
@@ -24,10 +24,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken breast (cooked), chicken fillet, grilled chicken breast]
+    en: [Chicken breast (cooked), chicken fillet, grilled chicken breast, chicken cutlet, chicken tenderloin, boneless skinless chicken breast]
     fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet, poitrine de poulet, émincé de poulet, suprême de volaille, brochette de poulet, escalope]
     es: [Pechuga de pollo (cocinada), pechuga, filete de pollo, pechuga a la plancha, solomillo de pollo, suprema de pollo]
-    de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust]
+    de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust, Hühnchenbrust, Hühnerbrustfilet, Hühnerfilet, Hähncheninnenfilet, Hähnchenschnitzel]
     zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉]
     zh-Hant: [雞胸肉（熟）, 雞胸, 雞里肌, 舒肥雞胸]
   servings: { piece: 120, cup: 135, slice: 30 }
@@ -39,10 +39,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken thigh (cooked), chicken leg]
+    en: [Chicken thigh (cooked), chicken leg, dark meat]
     fr: [Cuisse de poulet (cuite), haut de cuisse, sot-l'y-laisse]
     es: [Muslo de pollo (cocinado), contramuslo, trutro]
-    de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel]
+    de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel, Hühnerschenkel]
     zh-Hans: [鸡腿（熟）, 鸡腿肉]
     zh-Hant: [雞腿（熟）, 雞腿排, 雞髀, 雞扒]
   servings: { piece: 80, portion: 120, cup: 135 }
@@ -84,10 +84,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak]
+    en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak, turkey wings]
     fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde, cuisse de dinde, sauté de dinde, émincé de dinde]
     es: [Pavo (cocinado), pechuga de pavo, pavo asado, guajolote]
-    de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule]
+    de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule, Putenschnitzel, Putengeschnetzeltes, Putenbrustfilet, Putenfilet, Putenbraten, Putengulasch, Trutenbrust]
     zh-Hans: [火鸡肉（熟）, 火鸡, 火鸡胸]
     zh-Hant: [火雞肉（熟）, 火雞, 火雞胸]
   servings: { portion: 120, slice: 60, cup: 135 }
@@ -99,7 +99,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Ground turkey (cooked), turkey mince, turkey patty]
+    en: [Ground turkey (cooked), turkey mince, turkey patty, minced turkey, turkey meatballs]
     fr: [Dinde hachée (cuite)]
     es: [Carne picada de pavo (cocinada), pavo molido]
     de: [Putenhackfleisch (gebraten), Putenhack]
@@ -118,7 +118,7 @@
     en: [Duck (cooked), duck breast, duck leg, roast duck]
     fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette, aiguillettes de canard, magret fumé, canard à l'orange, filet de canard]
     es: [Pato (cocinado), pechuga de pato, magret de pato]
-    de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten]
+    de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten, Entenbrustfilet, Entenfleisch, knusprige Ente]
     zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子]
     zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸, 鴨賞]
   servings: { portion: 120, piece: 90, cup: 140 }
@@ -133,7 +133,7 @@
     en: [Goose (cooked), roast goose]
     fr: [Oie (cuite), oie rôtie]
     es: [Ganso (cocinado), oca]
-    de: [Gans (gegart), Gänsebraten, Gänsekeule, Gänsebrust]
+    de: [Gans (gegart), Gänsebraten, Gänsekeule, Gänsebrust, Martinsgans, Weihnachtsgans, Gänsefleisch]
     zh-Hans: [鹅肉（熟）, 鹅, 大鹅, 卤鹅, 铁锅炖大鹅]
     zh-Hant: [鵝肉（熟）, 鵝, 滷水鵝]
   servings: { portion: 120, cup: 140 }
@@ -343,7 +343,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Ground chicken (raw), chicken mince]
+    en: [Ground chicken (raw), chicken mince, minced chicken]
     fr: [Poulet haché (cru)]
     es: [Carne picada de pollo (cruda), pollo molido, pollo picado]
     de: [Hähnchenhackfleisch (roh), Geflügelhack]
@@ -358,7 +358,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Ground turkey (raw)]
+    en: [Ground turkey (raw), raw turkey mince]
     fr: [Dinde hachée (crue)]
     es: [Carne picada de pavo (cruda)]
     de: [Putenhackfleisch (roh)]

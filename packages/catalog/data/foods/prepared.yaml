@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Chocolate, milk chocolate, chocolate bar, chocolate chips]
+    en: [Chocolate, milk chocolate, chocolate bar, chocolate chips, Hershey bar, Dairy Milk]
     fr: [Chocolat, chocolat au lait, tablette de chocolat, pépites de chocolat]
     es: [Chocolate, chocolate con leche, tableta de chocolate]
-    de: [Schokolade, Vollmilchschokolade, Milchschokolade, Kuvertüre, Schoggi]
+    de: [Schokolade, Vollmilchschokolade, Milchschokolade, Kuvertüre, Schoggi, Nussschokolade, Kinderschokolade, Schokostreusel, Schokotropfen, Schoko, Milka]
     zh-Hans: [巧克力, 牛奶巧克力]
     zh-Hant: [巧克力, 牛奶巧克力, 朱古力]
   servings: { portion: 28, piece: 7, bar: 44 }
@@ -24,7 +24,7 @@
     en: [Plain biscuits, tea biscuits, Marie biscuits, digestives, rich tea]
     fr: [Biscuit sec, biscuit, petit-beurre, boudoir, biscuit à la cuillère, langue de chat]
     es: [Galletas María, galletas, galletitas, galletas digestive, galletas dulces, galletas integrales]
-    de: [Butterkeks, Keks]
+    de: [Butterkeks, Keks, Vollkornkeks]
     zh-Hans: [饼干, 玛丽饼干, 消化饼干]
     zh-Hant: [餅乾, 瑪麗餅, 消化餅]
   servings: { portion: 30, piece: 8 }
@@ -74,7 +74,7 @@
     en: [Mung bean cake]
     fr: [Gâteau de haricots mungo]
     es: [Pastel de judía mungo]
-    de: [Mungbohnenkuchen]
+    de: [Mungobohnenkuchen]
     zh-Hans: [绿豆糕]
     zh-Hant: [綠豆糕]
   servings: { piece: 30 }
@@ -156,7 +156,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Potato chips, crisps, chips]
+    en: [Potato chips, crisps, chips, potato crisps]
     fr: [Chips, chips de pommes de terre, croustilles]
     es: [Patatas fritas de bolsa, papitas, patatas chips]
     de: [Kartoffelchips, Chips]
@@ -189,7 +189,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Rice crackers, senbei, puffed rice cakes]
+    en: [Rice crackers, senbei, puffed rice cakes, rice cakes]
     fr: [Crackers de riz, galettes de riz soufflé]
     es: [Galletas de arroz, tortitas de arroz]
     de: [Reiscracker, Reiswaffeln]

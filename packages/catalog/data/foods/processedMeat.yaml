@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Ham, cooked ham, deli ham, sliced ham, smoked ham, canned ham, cold cuts, deli meat, lunch meat]
+    en: [Ham, cooked ham, deli ham, sliced ham, smoked ham, canned ham, cold cuts, deli meat, lunch meat, processed meat]
     fr: [Jambon blanc, jambon, jambon cuit, jambon de Paris, charcuterie, jambon fumé, jambon persillé, dés de jambon, jambon à l'os]
     es: [Jamón cocido, jamón, jamón de York, jamón dulce, fiambre]
-    de: [Kochschinken, Schinken, gekochter Schinken, Aufschnitt, Hinterschinken]
+    de: [Kochschinken, Schinken, gekochter Schinken, Aufschnitt, Hinterschinken, Beinschinken, Vorderschinken, Prager Schinken]
     zh-Hans: [火腿, 火腿片, 火腿罐头]
     zh-Hant: [火腿, 火腿片, 三明治火腿]
   servings: { portion: 56, slice: 28 }
@@ -23,7 +23,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Bacon (cooked), streaky bacon, rashers, crispy bacon, bacon bits]
+    en: [Bacon (cooked), streaky bacon, rashers, crispy bacon, bacon bits, back bacon, smoked bacon]
     fr: [Bacon (cuit), lard grillé, filet de bacon]
     es: [Beicon (frito), bacon, tocino, tocineta]
     de: [Bacon (gebraten), Frühstücksspeck]
@@ -40,10 +40,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pork sausage (cooked), sausage, banger, bratwurst, breakfast sausage, chipolata, Italian sausage, Cumberland sausage, sausage patty]
+    en: [Pork sausage (cooked), sausage, banger, bratwurst, breakfast sausage, chipolata, Italian sausage, Cumberland sausage, sausage patty, brats, sausage links, beef sausage, Lincolnshire sausage]
     fr: [Saucisse de porc (cuite), saucisse, chipolata, saucisse de Toulouse, crépinette, diot, chipo, rougail saucisse]
     es: [Salchicha fresca (cocinada), longaniza, butifarra, chorizo criollo, chistorra]
-    de: [Bratwurst (gebraten), Wurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst, Salsiccia]
+    de: [Bratwurst (gebraten), Wurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst, Salsiccia, Bratwürstchen, Rostbratwürstchen, Grillwürstchen, Schweinsbratwurst, Wurstwaren]
     zh-Hans: [猪肉香肠（熟）, 香肠, 德式香肠]
     zh-Hant: [豬肉香腸（熟）, 德式香腸, 德國香腸]
   servings: { piece: 75, small: 20, slice: 15 }
@@ -57,10 +57,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Frankfurter, hot dog sausage, wiener, Vienna sausage, cocktail sausage]
+    en: [Frankfurter, hot dog sausage, wiener, Vienna sausage, cocktail sausage, beef franks, knockwurst, saveloy]
     fr: [Saucisse de Francfort, saucisse de Strasbourg, knack, Knacki, saucisse cocktail]
     es: [Salchicha de Frankfurt, salchicha, salchicha de Viena, vienesa]
-    de: [Wiener Würstchen, Würstchen, Frankfurter, Bockwurst, Wienerli, Knackwurst]
+    de: [Wiener Würstchen, Würstchen, Frankfurter, Bockwurst, Wienerli, Knackwurst, Würstel, Würstl, Saitenwürstle, Rindswurst, Brühwurst, Knacker]
     zh-Hans: [法兰克福香肠, 热狗肠, 维也纳香肠]
     zh-Hant: [熱狗腸, 維也納香腸, 腸仔, 法蘭克福香腸]
   servings: { piece: 57, small: 16 }
@@ -79,10 +79,10 @@
   preparation: cured
   frequency: everyday
   names:
-    en: [Salami, dry sausage, Genoa salami]
+    en: [Salami, dry sausage, Genoa salami, summer sausage, soppressata, Slim Jim, Peperami]
     fr: [Saucisson sec, saucisson, salami, rosette, saucisse sèche, jésus de Lyon]
     es: [Salchichón, salami, fuet, salame, embutido]
-    de: [Salami, Dauerwurst, Cervelatwurst, Landjäger]
+    de: [Salami, Dauerwurst, Cervelatwurst, Landjäger, Geflügelsalami, Pfefferbeißer, Kaminwurzen, Sucuk, Minisalami, BiFi, Salsiz]
     zh-Hans: [萨拉米, 意大利腊肠]
     zh-Hant: [義式臘腸, 莎樂美腸, 薩拉米]
   servings: { portion: 30, slice: 10 }
@@ -101,7 +101,7 @@
     en: [Dry-cured ham, prosciutto, Parma ham, Serrano ham, Iberico ham, country ham]
     fr: [Jambon cru, jambon sec, jambon de Bayonne, jambon de Parme, jambon serrano, speck, jambon de pays]
     es: [Jamón serrano, jamón ibérico, jamón curado, jamón crudo, prosciutto, paleta ibérica, jamón de bellota]
-    de: [Rohschinken, Parmaschinken, Serranoschinken, Schwarzwälder Schinken, Schinkenspeck, Lachsschinken]
+    de: [Rohschinken, Parmaschinken, Serranoschinken, Schwarzwälder Schinken, Schinkenspeck, Lachsschinken, roher Schinken, Räucherschinken, Katenschinken, Südtiroler Speck, Nussschinken, Bauernschinken]
     zh-Hans: [风干火腿, 帕尔马火腿, 金华火腿, 西班牙火腿]
     zh-Hant: [生火腿, 帕瑪火腿, 金華火腿, 伊比利火腿]
   servings: { portion: 30, slice: 9 }
@@ -115,7 +115,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Deli turkey, sliced turkey, turkey ham, smoked turkey]
+    en: [Deli turkey, sliced turkey, turkey ham, smoked turkey, turkey bacon]
     fr: [Blanc de dinde (en tranches), jambon de dinde]
     es: [Fiambre de pavo, jamón de pavo]
     de: [Putenaufschnitt, Putenschinken]
@@ -149,7 +149,7 @@
     en: [Bacon (uncooked), lardons, pancetta, guanciale, salt pork]
     fr: [Lardons, lard, poitrine fumée, pancetta, lardons fumés, allumettes de lardons, ventrèche]
     es: [Beicon (crudo), panceta curada, panceta ahumada]
-    de: [Speck, Speckwürfel, Bauchspeck, Schinkenwürfel, Pancetta]
+    de: [Speck, Speckwürfel, Bauchspeck, Schinkenwürfel, Pancetta, Räucherspeck, durchwachsener Speck]
     zh-Hans: [培根（生）]
     zh-Hant: [培根（生）]
   servings: { portion: 56, slice: 28 }
@@ -209,10 +209,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Smoked sausage, kielbasa, Polish sausage, kabanos]
+    en: [Smoked sausage, kielbasa, Polish sausage, kabanos, andouille sausage]
     fr: [Saucisse fumée, saucisse de Morteau, saucisse de Montbéliard, gendarme]
     es: [Salchicha ahumada, salchicha polaca]
-    de: [Räucherwurst, Krakauer, Mettenden, Cabanossi, Käsekrainer]
+    de: [Räucherwurst, Krakauer, Mettenden, Cabanossi, Käsekrainer, Debreziner, Pinkel, Kohlwurst, Burenwurst]
     zh-Hans: [烟熏香肠, 波兰香肠]
     zh-Hant: [煙燻香腸, 波蘭香腸]
   servings: { piece: 75, slice: 15 }
@@ -227,7 +227,7 @@
     en: [Mortadella, bologna, baloney, polony]
     fr: [Mortadelle, cervelas, saucisson à l'ail]
     es: [Mortadela, chóped]
-    de: [Mortadella, Fleischwurst, Lyoner, Bierschinken, Jagdwurst, Extrawurst, Cervelat, Schinkenwurst]
+    de: [Mortadella, Fleischwurst, Lyoner, Bierschinken, Jagdwurst, Extrawurst, Cervelat, Schinkenwurst, Gelbwurst, Bierwurst, Wurstaufschnitt, Stadtwurst]
     zh-Hans: [博洛尼亚香肠]
     zh-Hant: [波隆那香腸]
   servings: { portion: 45, slice: 15 }
@@ -242,7 +242,7 @@
     en: [Leberkäse, Bavarian meat loaf]
     fr: [Leberkäse, fromage d'Italie]
     es: [Leberkäse, pastel de carne bávaro]
-    de: [Leberkäse, Fleischkäse, Leberkas]
+    de: [Leberkäse, Fleischkäse, Leberkas, Saumagen]
     zh-Hans: [德式肉糕]
     zh-Hant: [德式肉糕]
   servings: { slice: 120 }
@@ -257,7 +257,7 @@
     en: [Gammon (cooked), ham steak, baked ham, smoked pork loin, Canadian bacon]
     fr: [Petit salé (cuit), palette fumée, jambon braisé]
     es: [Lacón (cocido), chuleta ahumada, lomo de Sajonia]
-    de: [Kasseler (gegart), Kassler, Geselchtes, Rippli]
+    de: [Kasseler (gegart), Kassler, Geselchtes, Rippli, Selchfleisch, Kasselernacken]
     zh-Hans: [烟熏猪排, 火腿排]
     zh-Hant: [煙燻豬排, 火腿排]
   servings: { steak: 120, slice: 60 }
@@ -319,7 +319,7 @@
     en: [Black pudding, blood sausage]
     fr: [Boudin noir, boudin]
     es: [Morcilla, moronga, prieta]
-    de: [Blutwurst, Rotwurst, Blunzen]
+    de: [Blutwurst, Rotwurst, Blunzen, Zungenwurst, Grützwurst, Flönz]
     zh-Hans: [血肠]
     zh-Hant: [血腸]
   servings: { portion: 100, slice: 25 }
@@ -407,7 +407,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Pastrami, salt beef, corned beef, smoked meat]
+    en: [Pastrami, salt beef, smoked meat, corned beef brisket]
     fr: [Pastrami, viande fumée]
     es: [Pastrami, pastrón]
     de: [Pastrami]
@@ -503,7 +503,7 @@
   preparation: dried
   frequency: common
   names:
-    en: [Beef jerky, jerky, biltong]
+    en: [Beef jerky, jerky, biltong, turkey jerky]
     fr: [Bœuf séché, jerky]
     es: [Carne seca, charqui, tasajo, machaca]
     de: [Beef Jerky, Trockenfleisch]
@@ -552,10 +552,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Chicken sausage, poultry sausage]
+    en: [Chicken sausage, poultry sausage, turkey sausage]
     fr: [Saucisse de volaille, saucisse de poulet]
     es: [Salchicha de pollo, salchicha de pavo]
-    de: [Geflügelwurst, Geflügelwürstchen]
+    de: [Geflügelwurst, Geflügelwürstchen, Putenwurst, Geflügelwiener]
     zh-Hans: [鸡肉肠]
     zh-Hant: [雞肉香腸, 雞肉腸]
   servings: { piece: 57, slice: 15 }

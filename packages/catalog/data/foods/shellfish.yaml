@@ -7,7 +7,7 @@
     en: [Shrimp (cooked), prawns, king prawns, grilled shrimp, seafood, shellfish]
     fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer, crevettes grises, crustacés]
     es: [Gambas (cocinadas), camarones, langostinos, mariscos, gambas a la plancha, carabineros, quisquillas, gambones, mariscada]
-    de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte]
+    de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte, Nordseekrabben, Gambas, Krustentiere, Schalentiere, Krebstiere]
     zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜, 海虾, 罗氏虾, 黑虎虾]
     zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮, 泰國蝦, 胡椒蝦]
   servings: { portion: 85, piece: 6, skewer: 40 }
@@ -337,7 +337,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Crayfish (raw), crawfish]
+    en: [Crayfish (raw), crawfish, crawdads]
     fr: [Écrevisses (crues)]
     es: [Cangrejos de río (crudos)]
     de: [Flusskrebse (roh)]

@@ -8,7 +8,7 @@
     en: [Chicken broth, chicken stock, broth, stock]
     fr: [Bouillon de volaille, bouillon de poulet, bouillon, fond de volaille]
     es: [Caldo de pollo, caldo, consomé de pollo, consomé]
-    de: [Hühnerbrühe, Geflügelfond, Brühe]
+    de: [Hühnerbrühe, Geflügelfond, Brühe, Bouillon, Hühnerbouillon, Hühnerfond]
     zh-Hans: [鸡高汤, 高汤, 清鸡汤]
     zh-Hant: [雞高湯, 高湯, 清雞湯, 上湯]
   servings: { cup: 240, bowl: 300 }
@@ -23,7 +23,7 @@
     en: [Beef broth, beef stock, meat broth]
     fr: [Bouillon de bœuf, fond de veau]
     es: [Caldo de carne, fondo de carne, caldo de res, caldo de ternera]
-    de: [Rinderbrühe, Fleischbrühe, Rinderfond, Rindsuppe]
+    de: [Rinderbrühe, Fleischbrühe, Rinderfond, Rindsuppe, Kalbsfond, Kraftbrühe, Rinderbouillon, Rindfleischsuppe, Fond]
     zh-Hans: [牛肉汤, 牛肉高汤, 肉汤]
     zh-Hant: [牛肉高湯, 牛肉清湯, 肉湯]
   servings: { cup: 240, bowl: 300 }

@@ -53,7 +53,7 @@
     en: [Whey protein powder, whey protein, casein]
     fr: [Protéine de lactosérum en poudre, whey]
     es: [Proteína de suero en polvo, whey]
-    de: [Molkenproteinpulver, Whey]
+    de: [Molkenproteinpulver, Whey, Eiweißpulver, Proteinpulver]
     zh-Hans: [乳清蛋白粉]
     zh-Hant: [乳清蛋白粉, 乳清蛋白, 高蛋白粉]
   servings: { scoop: 30, tablespoon: 7 }

@@ -4,10 +4,10 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Tomato, cherry tomatoes, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato]
+    en: [Tomato, cherry tomatoes, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato, grape tomatoes, heirloom tomato, baby plum tomatoes]
     fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue, tomates cerises, tomates cocktail, tomate roma]
     es: [Tomate, jitomate, tomate pera, tomate rojo, tomate cherry, jitomate cherry, tomatitos, tomate cereza, tomate en rama, tomate raf]
-    de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate]
+    de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate, Kirschtomaten, Cherrytomaten, Cocktailtomaten, Datteltomaten, Romatomaten, Eiertomaten, Minitomaten, Snacktomaten]
     zh-Hans: [番茄, 西红柿, 圣女果, 小番茄, 小西红柿, 樱桃番茄, 千禧果, 蕃茄, 洋柿子]
     zh-Hant: [番茄, 牛番茄, 蕃茄, 小番茄, 聖女番茄, 玉女番茄, 小蕃茄, 大番茄, 車厘茄]
   servings: { medium: 123, cup: 180, slice: 20 }
@@ -22,7 +22,7 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Potato, russet potato, red potato, new potatoes, baby potatoes, spud]
+    en: [Potato, russet potato, red potato, new potatoes, baby potatoes, spud, Yukon Gold, fingerling potatoes, Maris Piper]
     fr: [Pomme de terre, patate, pommes de terre grenaille, ratte, bintje]
     es: [Patata, papa, papa criolla]
     de: [Kartoffel, Erdäpfel, Frühkartoffeln, Drillinge, festkochende Kartoffeln, mehligkochende Kartoffeln]
@@ -42,7 +42,7 @@
     en: [Boiled potatoes, steamed potatoes, cooked potatoes]
     fr: [Pommes de terre à l'eau, pommes vapeur, pommes de terre cuites]
     es: [Patatas cocidas, papas hervidas, papas cocidas, patatas al vapor, papas arrugadas]
-    de: [Salzkartoffeln, Pellkartoffeln, gekochte Kartoffeln, Gschwellti]
+    de: [Salzkartoffeln, Pellkartoffeln, gekochte Kartoffeln, Gschwellti, Petersilienkartoffeln, Schwenkkartoffeln, Petersilerdäpfel, Dampfkartoffeln]
     zh-Hans: [煮土豆, 蒸土豆]
     zh-Hant: [水煮馬鈴薯, 烚薯仔]
   servings: { medium: 167, cup: 156, small: 125 }
@@ -57,7 +57,7 @@
     en: [Onion, red onion, yellow onion, white onion, sweet onion, cooked onions]
     fr: [Oignon, oignon rouge, oignon jaune, oignon blanc]
     es: [Cebolla, cebolla morada, cebolla blanca, cebolla roja]
-    de: [Zwiebel, rote Zwiebel, Gemüsezwiebel]
+    de: [Zwiebel, rote Zwiebel, Gemüsezwiebel, Silberzwiebeln, Speisezwiebeln]
     zh-Hans: [洋葱, 圆葱, 紫洋葱]
     zh-Hant: [洋蔥, 紫洋蔥]
   servings: { half: 55, medium: 110, tablespoon: 10 }
@@ -73,7 +73,7 @@
     en: [Carrot, baby carrots, cooked carrots, carrot sticks]
     fr: [Carotte, carottes cuites, carotte crue, purée de carottes, carottes Vichy]
     es: [Zanahoria]
-    de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe]
+    de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe, Bundmöhren, Babykarotten]
     zh-Hans: [胡萝卜, 红萝卜]
     zh-Hant: [紅蘿蔔, 胡蘿蔔, 甘筍]
   servings: { medium: 61, cup: 128, halfCup: 64 }
@@ -87,10 +87,10 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Lettuce, iceberg lettuce, romaine lettuce, cos lettuce, butter lettuce, little gem, salad leaves, mixed greens, spring mix]
+    en: [Lettuce, iceberg lettuce, romaine lettuce, cos lettuce, butter lettuce, little gem, salad leaves, mixed greens, spring mix, salad greens]
     fr: [Laitue, batavia, sucrine, romaine, iceberg, feuille de chêne, mesclun, jeunes pousses]
     es: [Lechuga, lechuga romana, lechuga iceberg, cogollos]
-    de: [Blattsalat, Kopfsalat, Eisbergsalat, Römersalat, Salatherzen, Häuptelsalat, Lollo rosso]
+    de: [Blattsalat, Kopfsalat, Eisbergsalat, Römersalat, Salatherzen, Häuptelsalat, Lollo rosso, Eissalat, Eichblattsalat, Romanasalat, Pflücksalat, Salatmischung, grüner Salat, Bataviasalat]
     zh-Hans: [生菜, 球生菜, 罗马生菜]
     zh-Hant: [萵苣, 美生菜, 生菜, 蘿蔓, 大陸妹, 福山萵苣, 西生菜, 唐生菜]
   servings: { portion: 85, cup: 47 }
@@ -107,7 +107,7 @@
     en: [Cucumber, English cucumber]
     fr: [Concombre]
     es: [Pepino, pepino cohombro]
-    de: [Gurke, Salatgurke, Schlangengurke]
+    de: [Gurke, Salatgurke, Schlangengurke, Minigurken, Snackgurken]
     zh-Hans: [黄瓜, 青瓜]
     zh-Hant: [小黃瓜, 黃瓜, 大黃瓜, 胡瓜, 青瓜]
   servings: { cup: 104, medium: 201, slice: 7 }
@@ -124,7 +124,7 @@
     en: [Garlic, garlic clove, minced garlic]
     fr: [Ail, gousse d'ail, ail en poudre]
     es: [Ajo, diente de ajo]
-    de: [Knoblauch, Knoblauchzehe]
+    de: [Knoblauch, Knoblauchzehe, Knoblauchpulver, Knofel]
     zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉, 蒜末, 蒜片, 蒜泥]
     zh-Hant: [蒜頭, 大蒜, 蒜, 蒜蓉, 蒜末, 蒜片, 蒜泥]
   servings: { clove: 3, teaspoon: 2.8 }
@@ -173,10 +173,10 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Red bell pepper, bell pepper, red pepper, yellow pepper, orange pepper, sweet pepper, capsicum]
+    en: [Red bell pepper, bell pepper, red pepper, yellow pepper, orange pepper, sweet pepper, capsicum, peppers, roasted red peppers]
     fr: [Poivron rouge, poivron, poivron jaune]
     es: [Pimiento rojo, pimiento, morrón, pimiento amarillo, chile morrón, pimientos del piquillo, pimiento morrón, pimentón rojo, chile dulce]
-    de: [Paprika (rot), Paprikaschote, rote Paprika, gelbe Paprika, Spitzpaprika]
+    de: [Paprika (rot), Paprikaschote, rote Paprika, gelbe Paprika, Spitzpaprika, Gemüsepaprika]
     zh-Hans: [彩椒, 甜椒, 红椒, 黄椒]
     zh-Hant: [甜椒, 彩椒, 紅椒, 黃椒]
   servings: { medium: 119, cup: 149 }
@@ -194,7 +194,7 @@
     en: [Cabbage, green cabbage, white cabbage, savoy cabbage, pointed cabbage, cooked cabbage]
     fr: [Chou, chou blanc, chou vert, chou de Milan, chou pommé]
     es: [Repollo, col, col blanca]
-    de: [Weißkohl, Kohl, Weißkraut, Spitzkohl, Wirsing, Kabis, Wirz]
+    de: [Weißkohl, Kohl, Weißkraut, Spitzkohl, Wirsing, Kabis, Wirz, Wirsingkohl, Spitzkraut, Rahmwirsing]
     zh-Hans: [卷心菜, 包菜, 圆白菜, 甘蓝, 洋白菜, 莲花白, 包心菜, 牛心菜]
     zh-Hant: [高麗菜, 甘藍, 椰菜]
   servings: { cup: 89, smallBowl: 100 }
@@ -226,7 +226,7 @@
     en: [Green beans, string beans, French beans, runner beans, snap beans, wax beans]
     fr: [Haricots verts, haricots beurre, haricots plats]
     es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes, habichuelas verdes]
-    de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen]
+    de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen, Bohnensalat]
     zh-Hans: [四季豆, 豆角, 菜豆, 芸豆, 扁豆, 刀豆, 架豆]
     zh-Hant: [四季豆, 敏豆, 玉豆]
   servings: { cup: 100, halfCup: 50 }
@@ -404,7 +404,7 @@
     en: [Asparagus, white asparagus, green asparagus]
     fr: [Asperges, asperges blanches, asperges vertes]
     es: [Espárragos, espárragos trigueros, espárragos blancos]
-    de: [Spargel, grüner Spargel, weißer Spargel]
+    de: [Spargel, grüner Spargel, weißer Spargel, Stangenspargel, Spargelspitzen, Spargelsalat]
     zh-Hans: [芦笋]
     zh-Hant: [蘆筍, 露筍]
   servings: { cup: 134, piece: 16 }
@@ -565,10 +565,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Chili pepper, chilli, green chili, red chili, hot pepper, jalapeño, serrano pepper, habanero, poblano]
+    en: [Chili pepper, chilli, green chili, red chili, hot pepper, jalapeño, serrano pepper, habanero, poblano, chili, chilies, chillies, chile, Scotch bonnet, chipotle]
     fr: [Piment, piment vert, piment rouge, jalapeño]
     es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto, chipotle, ají amarillo, rajas, chile de árbol]
-    de: [Chilischote, Chili, Peperoncini, Pfefferoni, Jalapeño]
+    de: [Chilischote, Chili, Peperoncini, Pfefferoni, Jalapeño, Peperoni]
     zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒, 小米辣, 螺丝椒, 杭椒, 二荆条]
     zh-Hant: [辣椒, 青辣椒, 朝天椒, 糯米椒, 指天椒]
   servings: { small: 14, medium: 45 }
@@ -665,7 +665,7 @@
     en: [Parsnip]
     fr: [Panais]
     es: [Chirivía, pastinaca]
-    de: [Pastinake]
+    de: [Pastinake, Petersilienwurzel]
     zh-Hans: [欧防风]
     zh-Hant: [歐防風, 歐洲蘿蔔]
   servings: { halfCup: 67, cup: 133 }
@@ -680,7 +680,7 @@
     en: [Celeriac, celery root]
     fr: [Céleri-rave, céleri rémoulade]
     es: [Apionabo]
-    de: [Knollensellerie, Sellerieknolle]
+    de: [Knollensellerie, Sellerieknolle, Selleriesalat]
     zh-Hans: [根芹]
     zh-Hant: [根芹菜]
   servings: { halfCup: 78, cup: 156 }
@@ -1016,7 +1016,7 @@
     en: [Luffa, loofah, sponge gourd, ridge gourd]
     fr: [Luffa, courge éponge]
     es: [Lufa]
-    de: [Schwammkürbis, Luffa]
+    de: [Schwammkürbis, Luffa, Schwammgurke]
     zh-Hans: [丝瓜]
     zh-Hant: [絲瓜, 菜瓜, 勝瓜]
   servings: { smallBowl: 120, cup: 95, medium: 178 }
@@ -1190,7 +1190,7 @@
     en: [Celtuce, stem lettuce]
     fr: [Laitue asperge, celtuce]
     es: [Lechuga de tallo]
-    de: [Spargelsalat]
+    de: [Stängelsalat, Celtuce, chinesischer Spargelsalat]
     zh-Hans: [莴笋, 青笋, 莴苣]
     zh-Hant: [萵筍, A菜心]
   servings: { smallBowl: 100, plate: 200 }
@@ -1441,10 +1441,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Mixed vegetables, vegetables, veggies, frozen vegetables]
+    en: [Mixed vegetables, vegetables, veggies, frozen vegetables, veg, steamed vegetables, stir-fry vegetables, peas and carrots]
     fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés, macédoine, macédoine de légumes, légumes vapeur, julienne de légumes, printanière de légumes, purée de légumes, légumes verts]
     es: [Verduras mixtas, verduras, vegetales, hortalizas, menestra, menestra de verduras, verduras al vapor, verduras hervidas]
-    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse]
+    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse, Suppengrün, Suppengemüse, Wurzelgemüse, Leipziger Allerlei, Buttergemüse, Wokgemüse, Pfannengemüse, Gemüsemischung, Erbsen und Möhren]
     zh-Hans: [什锦蔬菜, 蔬菜, 素菜]
     zh-Hant: [綜合蔬菜, 蔬菜, 雜菜, 三色豆]
   servings: { portion: 120, halfCup: 65 }
@@ -1456,10 +1456,10 @@
   preparation: canned
   frequency: common
   names:
-    en: [Canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes]
+    en: [Canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes]
     fr: [Tomates en conserve, tomates pelées, tomates concassées, pulpe de tomate]
     es: [Tomate en lata, tomate triturado, tomate pelado]
-    de: [Dosentomaten, gehackte Tomaten, stückige Tomaten, geschälte Tomaten]
+    de: [Dosentomaten, gehackte Tomaten, stückige Tomaten, geschälte Tomaten, Pizzatomaten, Pelati, Tomaten aus der Dose]
     zh-Hans: [番茄罐头]
     zh-Hant: [番茄罐頭]
   servings: { halfCup: 120, can: 400 }
@@ -1486,10 +1486,10 @@
   preparation: cured
   frequency: common
   names:
-    en: [Pickles, gherkins, dill pickle, pickled cucumber, cornichons]
+    en: [Pickles, gherkins, dill pickle, pickled cucumber, cornichons, relish, pickle relish]
     fr: [Cornichons]
     es: [Pepinillos, encurtidos]
-    de: [Gewürzgurken, Essiggurken, saure Gurken, Cornichons, Essiggurkerl]
+    de: [Gewürzgurken, Essiggurken, saure Gurken, Cornichons, Essiggurkerl, Senfgurken, Salzgurken, Spreewaldgurken]
     zh-Hans: [酸黄瓜, 腌黄瓜]
     zh-Hant: [酸黃瓜, 醃黃瓜, 脆瓜, 花瓜]
   servings: { small: 37, medium: 65, slice: 7 }
