@@ -75,6 +75,7 @@ function emitBarcode(camera, code) {
   return act(async () => camera.session.onBarcode(code));
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('plate', () => {
@@ -88,9 +89,11 @@ describe('plate', () => {
   it('lists each candidate with its verdict and confidence', async () => {
     await scanPlate(PLATE);
     expect(
-      screen.getByRole('button', { name: /^Char siu, Moderate.*82% confidence/ }),
+      screen.getByRole('button', { name: /^Char siu, Moderate.*82%\sconfidence/ }),
     ).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Hummus, Safe.*10% confidence/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Hummus, Safe.*10%\sconfidence/ }),
+    ).toBeOnTheScreen();
   });
 
   it('opens Food Detail for a candidate', async () => {
@@ -131,7 +134,6 @@ describe('failures', () => {
 
   it('times out after 15 seconds', async () => {
     await openScan({ scanBodies: [PENDING] });
-    jest.useFakeTimers();
     await pressButton('Take photo');
     await act(() => jest.advanceTimersByTimeAsync(14_999));
     expect(screen.getByText('Checking your photo…')).toBeOnTheScreen();

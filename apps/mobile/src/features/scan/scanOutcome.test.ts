@@ -7,6 +7,7 @@ function getLabelOutcome(ingredientsText) {
 it.each([
   'INGREDIENTS: wheat flour, water, salt, yeast',
   'Ingredients\nmilk',
+  'ngredients: rice, water',
   'Pain. Ingrédients : farine de blé, eau, sel',
   'Ingredientes: harina de trigo, agua, sal',
   'Zutaten: Weizenmehl, Wasser, Salz',

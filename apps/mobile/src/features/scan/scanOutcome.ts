@@ -45,8 +45,9 @@ const FAILURES_BY_API_ERROR: Partial<Record<ApiError, ScanFailure>> = {
   unsupportedMediaType: 'unreadablePhoto',
 };
 
-const HEADING_WORDS = '(?:[il1]ngr[eé]diente?s?|zutaten|配料表?|成[分份]|原材?料)';
-const HEADING_PATTERN = new RegExp(`^${HEADING_WORDS}|${HEADING_WORDS}[:：;]`, 'im');
+/** Matches the end of a heading only, because its first letters are often cropped or misread. */
+const HEADING_PATTERN =
+  /(?:diente?s?|taten|配料表?|成[分份]|原材?料)[:：;]|^(?:ingr[eé]dient|zutaten|配料|成[分份])/im;
 
 /**
  * Safe depends on the first ingredients, so it requires the heading that starts the list. Text

@@ -29,7 +29,7 @@ export const scan = {
     title: 'Is it one of these?',
     singleTitle: 'Is this your food?',
     hint: 'Suggestions from a photo can be wrong. Tap a food to confirm it.',
-    confidence: '{{percent, number}}% confidence',
+    confidence: '{{percent, number}}%\u00a0confidence',
   },
   package: {
     title: 'Ingredient list',
