@@ -135,6 +135,9 @@ function reportResults(results: PhotoResult[]): void {
     `top-3 on all ${countClasses(dishes)} classes: ${formatPercent(countCorrect(dishes), dishes.length)}`,
   );
   console.log(
+    `top-3 on photos of mapped classes with a suggestion: ${formatPercent(countCorrect(mapped), countMatched(mapped))}`,
+  );
+  console.log(
     `photos of unmapped classes with a suggestion: ${formatPercent(countMatched(unmapped), unmapped.length)}`,
   );
 }

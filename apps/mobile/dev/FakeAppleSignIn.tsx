@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import type { AppleButtonProps, AppleSignIn } from '../src/services/appleSignIn';
 import { Button } from '../src/ui/Button';
 
+/** On a phone, iOS supplies and translates this text. */
+const SYSTEM_LABEL = 'Sign in with Apple';
+
 function FakeAppleButton({ onPress }: AppleButtonProps): ReactElement {
-  return <Button variant="secondary" label="Sign in with Apple" onPress={onPress} />;
+  return <Button variant="secondary" label={SYSTEM_LABEL} onPress={onPress} />;
 }
 
 export class FakeAppleSignIn implements AppleSignIn {

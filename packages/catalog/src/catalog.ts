@@ -1,17 +1,21 @@
 import type { FoodCategory } from '@gout/domain';
+import { createLazyValue } from './createLazyValue';
 import type { Food } from './food';
 import { compareByFrequency } from './frequency';
-import { FOODS } from './generated/foods';
+import { parseFoods } from './generated/foods';
 
-const foodsById = new Map(FOODS.map((food) => [food.id, food]));
+/** The search index refers to indexes into this array. */
+export const getFoods = createLazyValue<readonly Food[]>(parseFoods);
 
+const getFoodsById = createLazyValue(() => new Map(getFoods().map((food) => [food.id, food])));
+
+/** Returns a copy that the caller may sort. */
 export function listFoods(): Food[] {
-  // The search index refers to positions in FOODS, so callers receive a copy that they may sort.
-  return FOODS.slice();
+  return getFoods().slice();
 }
 
 export function findFood(id: string): Food | undefined {
-  return foodsById.get(id);
+  return getFoodsById().get(id);
 }
 
 export function getFood(id: string): Food {
@@ -22,10 +26,14 @@ export function getFood(id: string): Food {
 
 /** Lists the most often eaten foods first. */
 export function listFoodsInCategory(category: FoodCategory): Food[] {
-  return FOODS.filter((food) => food.category === category).sort(compareByFrequency);
+  return getFoods()
+    .filter((food) => food.category === category)
+    .sort(compareByFrequency);
 }
 
 /** Lists the most often eaten foods first. */
 export function listProtectiveFoods(): Food[] {
-  return FOODS.filter((food) => food.protective).sort(compareByFrequency);
+  return getFoods()
+    .filter((food) => food.protective)
+    .sort(compareByFrequency);
 }

@@ -1,6 +1,6 @@
 import type { DayLog, FoodEntry } from './diary';
 import { groupEpisodes } from './episodes';
-import { TRIGGER_FACTORS, type TriggerFactor } from './exposures';
+import type { TriggerFactor } from './exposures';
 import type { LocalDate } from './localDate';
 import { calculatePValue } from './triggerSignificance';
 import {
@@ -72,8 +72,13 @@ export function getTriggerProgress(input: TriggerInput): TriggerProgress {
   };
 }
 
-function countExposureDays(loggedDays: LoggedDay[], factor: TriggerFactor): number {
-  return loggedDays.filter(({ exposedFactors }) => exposedFactors.includes(factor)).length;
+/** A factor without any exposure has no entry. */
+function countExposureDays(loggedDays: Iterable<LoggedDay>): Map<TriggerFactor, number> {
+  const dayCounts = new Map<TriggerFactor, number>();
+  for (const { exposedFactors } of loggedDays) {
+    for (const factor of exposedFactors) dayCounts.set(factor, (dayCounts.get(factor) ?? 0) + 1);
+  }
+  return dayCounts;
 }
 
 function countExposedWindows(windows: FactorWindow[]): number {
@@ -107,13 +112,12 @@ export function findTriggers(input: TriggerInput): TriggerInsight[] {
   if (loggedDayCount < MIN_TRIGGER_LOGGED_DAYS || episodeCount < MIN_TRIGGER_EPISODES) return [];
 
   const { dayLogs, foodEntries, today } = omitDeletedAndFutureRecords(input);
-  const loggedDayIndex = indexLoggedDays(dayLogs, foodEntries);
-  const loggedDays = [...loggedDayIndex.values()];
-  const dayWindows = listDayWindows(loggedDayIndex, today);
-  const factors = TRIGGER_FACTORS.filter((factor) => countExposureDays(loggedDays, factor) > 0);
+  const loggedDays = indexLoggedDays(dayLogs, foodEntries);
+  const dayWindows = listDayWindows(loggedDays, today);
+  const exposureDaysByFactor = countExposureDays(loggedDays.values());
 
   const insights: TriggerInsight[] = [];
-  for (const factor of factors) {
+  for (const [factor, exposureDays] of exposureDaysByFactor) {
     const windows = listFactorWindows(dayWindows, factor);
     const association = measureAssociation(windows);
     if (association.flaresAfter < MIN_FLARES_AFTER || association.lift < MIN_LIFT) continue;
@@ -121,11 +125,11 @@ export function findTriggers(input: TriggerInput): TriggerInsight[] {
     insights.push({
       factor,
       ...association,
-      exposureDays: countExposureDays(loggedDays, factor),
+      exposureDays,
       windowHours: TRIGGER_WINDOW_HOURS,
       excludedEpisodeCount: episodeCount - association.totalFlares,
       pValue,
-      evidenceStrength: getEvidenceStrength(pValue, factors.length),
+      evidenceStrength: getEvidenceStrength(pValue, exposureDaysByFactor.size),
     });
   }
   return insights.sort((left, right) => right.lift - left.lift || left.pValue - right.pValue);

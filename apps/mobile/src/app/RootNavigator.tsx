@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { use, useMemo, type ReactElement } from 'react';
+import { useReminderSchedule } from '../features/medications/useReminderSchedule';
 import { ColorSchemeContext } from '../ui/theme';
 import { COLORS, type ColorScheme } from '../ui/tokens';
 import { StackNavigator } from './StackNavigator';
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
   const scheme = use(ColorSchemeContext);
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   useStorageErrorToasts();
+  useReminderSchedule();
   return (
     <NavigationContainer theme={theme}>
       <StackNavigator />

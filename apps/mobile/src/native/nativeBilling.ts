@@ -16,13 +16,7 @@ function convertError({ code }: { code?: unknown }): PurchaseEvent {
   return { status: isPending ? 'pending' : 'failed' };
 }
 
-/** Idempotent, so each operation calls it and a failed connection is retried. */
-async function connectToStore(): Promise<void> {
-  if (!(await Iap.initConnection())) throw new Error('initConnection returned false');
-}
-
 async function fetchPlans(): Promise<Plan[]> {
-  await connectToStore();
   const products = (await Iap.fetchProducts({ skus: [...PRODUCT_IDS], type: 'subs' })) ?? [];
   return products.flatMap((product) => {
     const productId = findProductId(product.id);
@@ -39,6 +33,19 @@ export function createNativeBilling(): Billing {
   const listeners = new Set<(event: PurchaseEvent) => void>();
   /** `finishTransaction` requires the store's own purchase object. */
   const nativePurchaseByReceipt = new Map<string, Iap.Purchase>();
+  let connection: Promise<boolean> | undefined;
+
+  /** Connects on first use, and again after a failed operation. */
+  async function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      connection ??= Iap.initConnection();
+      await connection;
+      return await operation();
+    } catch (error) {
+      connection = undefined;
+      throw error;
+    }
+  }
 
   function convertPurchase(nativePurchase: Iap.Purchase): StorePurchase | undefined {
     const productId = findProductId(nativePurchase.productId);
@@ -49,18 +56,18 @@ export function createNativeBilling(): Billing {
   }
 
   async function getActivePurchases(): Promise<StorePurchase[]> {
-    await connectToStore();
-    const nativePurchases = await Iap.getAvailablePurchases();
+    const nativePurchases = await callStore(Iap.getAvailablePurchases);
     return nativePurchases.flatMap((nativePurchase) => convertPurchase(nativePurchase) ?? []);
   }
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    getProducts: fetchPlans,
+    getProducts: () => callStore(fetchPlans),
     getActivePurchases,
 
     async requestPurchase(sku) {
-      const offerToken = (await fetchPlans()).find((plan) => plan.productId === sku)?.offerToken;
+      const plans = await callStore(fetchPlans);
+      const offerToken = plans.find((plan) => plan.productId === sku)?.offerToken;
       const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
       const request = { apple: { sku }, google: { skus: [sku], subscriptionOffers } };
       // expo-iap reports a cancellation or failure as an event, a rejection, or both.
@@ -86,8 +93,7 @@ export function createNativeBilling(): Billing {
     },
 
     async restorePurchases() {
-      await connectToStore();
-      await Iap.restorePurchases();
+      await callStore(Iap.restorePurchases);
     },
 
     async finishPurchase({ receipt }) {

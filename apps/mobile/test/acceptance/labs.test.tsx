@@ -1,6 +1,6 @@
 import { addDays } from '@gout/domain';
 import { buildFlareLog, buildLabResult } from '@gout/domain/test/builders';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { MESSAGES } from '../../src/i18n/createI18n';
 import { DEFAULT_DATABASE_NAME } from '../../src/state/diary/DiaryFiles';
 import { selectRecords } from '../../src/state/diary/recordTable';
@@ -33,7 +33,10 @@ async function addResult(text, { unit = 'mg/dL', date = undefined } = {}) {
   await enterText('Uric acid value', text);
   await pressControl('radio', unit);
   if (date) await pickValue(/^Date of the test/, date);
-  await pressButton('Save');
+  // pressButton would await the handler, which stays pending while the unit dialog is open.
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
 }
 
 function listStoredResults({ databases }) {
@@ -112,7 +115,7 @@ it('edits a result after a tap on its row', async () => {
 
 it('deletes a result after a swipe', async () => {
   await openLabs({ labResults: [buildLabResult(TODAY, 7.2)] });
-  await fireEventAsync(screen.getByRole('button', { name: /^7\.2/ }), 'swipeableWillOpen');
+  await fireEventAsync(screen.getByRole('button', { name: /^7\.2/ }), 'swipeableOpenStartDrag');
   await pressButton('Delete');
   expect(screen.getByText('No lab results yet')).toBeOnTheScreen();
 });

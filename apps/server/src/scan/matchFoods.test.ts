@@ -26,15 +26,19 @@ it('returns the three best foods in descending order', () => {
 });
 
 it('does not redistribute the score of an unmapped label', () => {
-  expect(matchScores({ Chaudin: 0.6, Ramen: 0.4 })).toEqual([{ foodId: 'ramen', confidence: 0.4 }]);
+  expect(matchScores({ Chaudin: 0.4, Ramen: 0.6 })).toEqual([{ foodId: 'ramen', confidence: 0.6 }]);
 });
 
-it('returns no match when an unmapped label dominates', () => {
-  expect(matchScores({ Chaudin: 0.9, Ramen: 0.1 })).toEqual([]);
+it('returns no match when an unmapped label has over half of the score', () => {
+  expect(matchScores({ Chaudin: 0.51, Ramen: 0.49 })).toEqual([]);
 });
 
 it('matches similar dishes that share the score', () => {
-  expect(matchScores({ Ramen: 0.15, Udon: 0.15, Pho: 0.15 })).toHaveLength(3);
+  expect(matchScores({ Ramen: 0.2, Udon: 0.2, Pho: 0.2 })).toHaveLength(3);
+});
+
+it('returns no match when the three best foods total less than 0.5', () => {
+  expect(matchScores({ Ramen: 0.16, Udon: 0.16, Pho: 0.16, 'Neapolitan pizza': 0.15 })).toEqual([]);
 });
 
 it('omits a food below 1% confidence', () => {

@@ -3,10 +3,11 @@ import labelsByFoodId from './data/labelsByFoodId.json';
 import type { LabelScore } from './recognizer';
 
 /**
- * A photo has no match unless its candidates together reach this confidence. A higher value rejects
- * more non-food photos and more dishes; the dishPhotos evaluation measures both.
+ * A photo has no match unless its candidates together reach this confidence. At 0.5, unmapped labels
+ * cannot outweigh the candidates. A lower value accepts more dishes and more non-food photos; the
+ * dishPhotos evaluation measures both.
  */
-const MIN_TOTAL_CONFIDENCE = 0.27;
+const MIN_TOTAL_CONFIDENCE = 0.5;
 const MIN_CANDIDATE_CONFIDENCE = 0.01;
 
 interface FoodMatch {

@@ -1,4 +1,4 @@
-import { createLazyValue } from './createLazyValue';
+import { createLazyValue } from '../createLazyValue';
 import {
   INGREDIENT_HEADINGS,
   INGREDIENT_NOTES,
@@ -38,7 +38,7 @@ const getPatterns = createLazyValue(() => {
   };
 });
 
-/** Removes Open Food Facts' markup and the hyphens and spaces that OCR leaves in words. */
+/** Removes Open Food Facts' markup, and corrects OCR's hyphens, spaces and misread characters. */
 function normalizeTypography(text: string): string {
   return text
     .normalize('NFKC')
@@ -49,7 +49,8 @@ function normalizeTypography(text: string): string {
     .replace(/(?:[^\S\n]|_)+/g, ' ')
     .replace(/ ?\n\s*/g, '\n')
     .replace(/(\p{L})[-\u00ad]\n/gu, '$1')
-    .replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1');
+    .replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1')
+    .replace(/糖[桨槳]/g, '糖浆');
 }
 
 /** A line break separates ingredients only in a list that has no other separator. */

@@ -1,8 +1,7 @@
 import type { Language } from '@gout/domain';
 import { distance } from 'fastest-levenshtein';
-import { listWordForms } from './grammar';
-import type { SearchIndex } from './searchIndex';
-import { includesAny, padText, splitWords } from './words';
+import { isKnownWord, type SearchIndex } from './searchIndex';
+import { splitWords } from './words';
 
 /** One edit turns a shorter word into another food too often: `beet`, `beef`, `beer`. */
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
@@ -33,9 +32,9 @@ function getMaxEditCount(wordLength: number): number {
 
 /** Returns the nearest catalog word with the same first letter, or `word` if none is near enough. */
 export function correctTypo(index: SearchIndex, word: string, language: Language): string {
-  const vocabulary = index[language].wordsByInitial[word.charAt(0)] ?? '';
-  if (includesAny(vocabulary, listWordForms(word, language).map(padText))) return word;
+  if (isKnownWord(index, word, language)) return word;
 
+  const vocabulary = index[language].wordsByInitial[word.charAt(0)] ?? '';
   let nearest = { word, editCount: Infinity };
   for (const candidate of splitWords(vocabulary)) {
     const maxEditCount = getMaxEditCount(Math.max(word.length, candidate.length));

@@ -9,10 +9,12 @@ import { containsHan } from './words';
 /** Results are ordered by ascending sum of penalties. A match type without a penalty is rejected. */
 type MatchPenalties = Partial<Record<MatchType, number>>;
 
-const WHOLE_WORD_PENALTIES: MatchPenalties = { exact: 0, equivalent: 12, wholeWords: 100 };
+const FULL_NAME_PENALTIES: MatchPenalties = { exact: 0, equivalent: 12 };
+const WHOLE_WORD_PENALTIES: MatchPenalties = { ...FULL_NAME_PENALTIES, wholeWords: 100 };
 
 const PRIMARY_LANGUAGE_PENALTIES: MatchPenalties = {
   ...WHOLE_WORD_PENALTIES,
+  headNoun: 85,
   prefix: 115,
   wordPrefix: 135,
   substring: 180,
@@ -27,6 +29,13 @@ const OTHER_LANGUAGE_PENALTIES: MatchPenalties = {
   prefix: 235,
   wordPrefix: 255,
   substring: 300,
+};
+
+// An exact match in the other Chinese script is no coincidence.
+const OTHER_SCRIPT_PENALTIES: MatchPenalties = {
+  ...OTHER_LANGUAGE_PENALTIES,
+  exact: 40,
+  headNoun: 205,
 };
 
 const FREQUENCY_PENALTIES: Record<Frequency, number> = { everyday: 0, common: 10, rare: 25 };
@@ -75,14 +84,25 @@ export function findDirectMatches(
 ): Food[] {
   const text = words.join('');
   const isSpecific = containsHan(text) || text.length >= MIN_OTHER_LANGUAGE_QUERY_LENGTH;
+  const otherPenalties = containsHan(text) ? OTHER_SCRIPT_PENALTIES : OTHER_LANGUAGE_PENALTIES;
   const searches = (isSpecific ? LANGUAGES : [primaryLanguage]).map((language) => {
     const isPrimaryLanguage = language === primaryLanguage;
     return {
       query: parseQuery(words, language, isPrimaryLanguage),
-      matchPenalties: isPrimaryLanguage ? PRIMARY_LANGUAGE_PENALTIES : OTHER_LANGUAGE_PENALTIES,
+      matchPenalties: isPrimaryLanguage ? PRIMARY_LANGUAGE_PENALTIES : otherPenalties,
     };
   });
   return rankFoods(catalog, searches);
+}
+
+/** Finds the foods that have `words` as a complete name or alias. */
+export function findFullNameMatches(
+  catalog: IndexedCatalog,
+  words: string[],
+  language: Language,
+): Food[] {
+  const query = parseQuery(words, language, false);
+  return rankFoods(catalog, [{ query, matchPenalties: FULL_NAME_PENALTIES }]);
 }
 
 export function findWholeWordMatches(catalog: IndexedCatalog, query: Query): Food[] {

@@ -1,6 +1,7 @@
 import type { Food } from '../food';
 import { compareByFrequency } from '../frequency';
 import { isTermCovered } from './matchTerm';
+import { containsNegation } from './negation';
 import { getCommonPrefix, type Query } from './parseQuery';
 import { parseDocument } from './searchDocument';
 import type { IndexedCatalog } from './searchIndex';
@@ -55,7 +56,9 @@ export function findPhraseMatches({ foods, index }: IndexedCatalog, query: Query
     const { terms, qualifier } = parseDocument(documentText);
     for (const term of terms) {
       const indexes = locateTerm(term, qualifier);
-      if (indexes.length > 0) matches.push({ food, indexes });
+      if (indexes.length === 0) continue;
+      // `alcohol free cider` does not name cider.
+      if (!query.hasNegation || containsNegation(term + qualifier)) matches.push({ food, indexes });
     }
   });
 

@@ -1,17 +1,19 @@
 import { isFillerWord } from './grammar';
+import { negatesWord } from './negation';
 import type { Query } from './parseQuery';
-import { includesAny, padText, removeSpaces, splitWords } from './words';
+import { containsHan, includesAny, padText, removeSpaces, splitWords } from './words';
 
 /**
  * - `exact`: the same letters, ignoring spaces.
  * - `equivalent`: the same words, ignoring order, plural endings, filler words and qualifiers.
+ * - `headNoun`: a Chinese term ends with the query, and so names a kind of it.
  * - `wholeWords`: each query word is a word of the term.
  * - `prefix`: the term starts with the query.
  * - `wordPrefix`: each query word starts a word of the term.
  * - `substring`: a query word occurs only inside a word.
  */
 export type MatchType =
-  'exact' | 'equivalent' | 'wholeWords' | 'prefix' | 'wordPrefix' | 'substring';
+  'exact' | 'equivalent' | 'headNoun' | 'wholeWords' | 'prefix' | 'wordPrefix' | 'substring';
 
 /** A shorter prefix crosses a space by chance: `pear` in `pea risotto`. */
 const MIN_UNSPACED_PREFIX_LENGTH = 5;
@@ -27,11 +29,11 @@ export function isTermCovered(term: string, { words, language }: Query): boolean
 
 function matchWords(text: string, query: Query): MatchType | undefined {
   let matchType: MatchType = 'wholeWords';
-  for (const { forms, prefix, substrings } of query.words) {
+  for (const { forms, prefix, substringPattern } of query.words) {
     if (includesAny(text, forms)) continue;
     if (text.includes(prefix)) {
       if (matchType === 'wholeWords') matchType = 'wordPrefix';
-    } else if (includesAny(text, substrings)) {
+    } else if (substringPattern?.test(text)) {
       matchType = 'substring';
     } else {
       return undefined;
@@ -40,12 +42,12 @@ function matchWords(text: string, query: Query): MatchType | undefined {
   return matchType;
 }
 
-/** `term` and `qualifier` come from one `SearchDocument`. */
-export function matchTerm(term: string, qualifier: string, query: Query): MatchType | undefined {
+function getMatchType(term: string, qualifier: string, query: Query): MatchType | undefined {
   const { unspacedText, unspacedForms, words } = query;
   const unspacedTerm = removeSpaces(term);
   if (unspacedTerm === unspacedText) return 'exact';
   if (unspacedForms.includes(unspacedTerm)) return 'equivalent';
+  if (unspacedTerm.endsWith(unspacedText) && containsHan(unspacedText)) return 'headNoun';
 
   // A qualifier only narrows a match: `oil` alone does not find `Tuna (canned in oil)`.
   const wordMatchType = matchWords(words.length > 1 ? term + qualifier : term, query);
@@ -56,4 +58,10 @@ export function matchTerm(term: string, qualifier: string, query: Query): MatchT
     unspacedTerm.startsWith(unspacedText) &&
     (wordMatchType !== undefined || unspacedText.length >= MIN_UNSPACED_PREFIX_LENGTH);
   return isPrefix ? 'prefix' : wordMatchType;
+}
+
+/** `term` and `qualifier` come from one `SearchDocument`. */
+export function matchTerm(term: string, qualifier: string, query: Query): MatchType | undefined {
+  const matchType = getMatchType(term, qualifier, query);
+  return matchType && !negatesWord(term, query.unspacedText) ? matchType : undefined;
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@gout/domain';
 import { normalizeText } from '../normalizeText';
 import { isFillerWord, listWordForms } from './grammar';
+import { containsNegation } from './negation';
 import { containsHan, padText, splitWords } from './words';
 
 /** The strings that one word of a query can match in a padded term. */
@@ -9,14 +10,15 @@ interface QueryWord {
   forms: string[];
   /** The word after a space. */
   prefix: string;
-  /** What may match inside a word. */
-  substrings: string[];
+  /** Matches the word as part of a longer one. */
+  substringPattern?: RegExp;
 }
 
 export interface Query {
   language: Language;
   /** Excludes filler words, unless the query has no others. */
   words: QueryWord[];
+  hasNegation: boolean;
   /** The query without spaces. */
   unspacedText: string;
   unspacedForms: string[];
@@ -27,9 +29,16 @@ export interface Query {
 /** No food name is longer, and the limit bounds the work for a pasted text. */
 const MAX_QUERY_LENGTH = 120;
 
-/** A shorter Latin word occurs inside unrelated words: `tea` in `steak`. */
-const MIN_SUBSTRING_LENGTH = 4;
 const MIN_SUFFIX_LENGTH = 3;
+
+/**
+ * Regular expression sources for the first part of a closed compound. Fewer than four letters
+ * precede a word by chance (`maggi` in `formaggi`), unless they are listed here.
+ */
+const COMPOUND_MODIFIERS: Partial<Record<Language, string>> = {
+  en: '[a-z]{4}| (?:cat|cup|egg|ham|oat|pan|pea|pop|sea|soy)',
+  de: '[a-z]{4}| (?:aal|alt|bio|eis|kuh|reh|roh|rot|see|tee|wal)',
+};
 
 /** Returns the normalized words of `text`, or none if it exceeds `MAX_QUERY_LENGTH`. */
 export function splitQuery(text: string): string[] {
@@ -42,12 +51,22 @@ export function getCommonPrefix(texts: string[]): string {
   return prefix;
 }
 
-function listSubstrings(word: string, forms: string[], isPrimaryLanguage: boolean): string[] {
-  if (containsHan(word)) return [word];
-  if (!isPrimaryLanguage || word.length < MIN_SUFFIX_LENGTH) return [];
-  if (word.length < MIN_SUBSTRING_LENGTH) return [`${word} `, `${word}s `];
-  const longForms = forms.filter((form) => form.length >= MIN_SUBSTRING_LENGTH);
-  return [word, ...longForms.map((form) => `${form} `)];
+function createCompoundPattern(word: string, language: Language): RegExp | undefined {
+  const modifier = COMPOUND_MODIFIERS[language];
+  if (modifier === undefined) return undefined;
+  const heads = listWordForms(word, language).filter(
+    (form) => form === word || form.length > MIN_SUFFIX_LENGTH,
+  );
+  return new RegExp(`(?:${modifier})(?:${heads.join('|')}) `);
+}
+
+function parseWord(text: string, language: Language, isPrimaryLanguage: boolean): QueryWord {
+  const forms = listWordForms(text, language);
+  const word = { forms: forms.map(padText), prefix: ` ${text}` };
+  // Normalized text has no regular expression metacharacters.
+  if (containsHan(text)) return { ...word, substringPattern: new RegExp(text) };
+  if (!isPrimaryLanguage || text.length < MIN_SUFFIX_LENGTH) return word;
+  return { ...word, substringPattern: createCompoundPattern(text, language) };
 }
 
 function getRequiredText(words: QueryWord[], unspacedText: string): string {
@@ -62,15 +81,14 @@ function getRequiredText(words: QueryWord[], unspacedText: string): string {
 /** Only the primary language matches inside Latin words; in the others that gives chance matches. */
 export function parseQuery(texts: string[], language: Language, isPrimaryLanguage: boolean): Query {
   const contentTexts = texts.filter((text) => !isFillerWord(text, language));
-  const words = (contentTexts.length > 0 ? contentTexts : texts).map((text) => {
-    const forms = listWordForms(text, language);
-    const substrings = listSubstrings(text, forms, isPrimaryLanguage);
-    return { forms: forms.map(padText), prefix: ` ${text}`, substrings };
-  });
+  const words = (contentTexts.length > 0 ? contentTexts : texts).map((text) =>
+    parseWord(text, language, isPrimaryLanguage),
+  );
   const unspacedText = texts.join('');
   return {
     language,
     words,
+    hasNegation: containsNegation(padText(texts.join(' '))),
     unspacedText,
     unspacedForms: listWordForms(unspacedText, language),
     requiredText: getRequiredText(words, unspacedText),

@@ -76,6 +76,35 @@ describe('direct matching', () => {
     expect(listDirectNames(['Steak'], 'tea')).toEqual([]);
   });
 
+  it.each([
+    ['de', 'Maggi', 'Pizza Quattro Formaggi'],
+    ['fr', 'oseille', 'Groseilles'],
+    ['es', 'mote', 'Camote'],
+  ])('in %s does not match %p to the end of %p', (language, query, name) => {
+    expect(searchItems([name], query, language)).toEqual([]);
+  });
+
+  it.each([
+    ['en', 'alcohol', 'Alcohol-free beer'],
+    ['fr', 'alcool', 'Bière sans alcool'],
+    ['de', 'Alkohol', 'Alkoholfreies Bier'],
+    ['zh-Hans', '糖', '无糖可乐'],
+  ])('in %s does not match %p to its negation %p', (language, query, name) => {
+    expect(searchItems([name], query, language)).toEqual([]);
+  });
+
+  it.each([
+    ['en', 'fresh organic kale', 'Kale'],
+    ['es', 'sepia a la plancha', 'Sepia'],
+    ['zh-Hans', '一碗米饭', '米饭'],
+  ])('in %s ignores the neutral words of %p', (language, query, name) => {
+    expect(listDirectNames([name], query, language)).toEqual([name]);
+  });
+
+  it('keeps a neutral word that is part of a name', () => {
+    expect(listDirectNames(['Beans', 'Baked beans'], 'baked beans')).toEqual(['Baked beans']);
+  });
+
   it('does not match inside a Latin word of another language', () => {
     expect(listDirectNames([buildFood('Erdbeere', { language: 'de' })], 'beer')).toEqual([]);
   });
@@ -98,6 +127,15 @@ describe('ranking', () => {
   it('ranks the typed word order first', () => {
     const items = ['Milk chocolate', 'Chocolate milk'];
     expect(listDirectNames(items, 'chocolate milk')[0]).toBe('Chocolate milk');
+  });
+
+  it('ranks a rare food first for its display name', () => {
+    const items = ['Riz au lait', buildFood('Lait de riz', { language: 'fr', frequency: 'rare' })];
+    expect(listDirectNames(items, 'lait de riz', 'fr')[0]).toBe('Lait de riz');
+  });
+
+  it('ranks a Chinese head noun before a prefix', () => {
+    expect(listDirectNames(['酒粕', '啤酒'], '酒', 'zh-Hans')).toEqual(['啤酒', '酒粕']);
   });
 
   it('ranks the name with the typed accents first', () => {
@@ -136,6 +174,21 @@ describe('approximate matching', () => {
   it('omits a food whose name is part of a longer match', () => {
     const items = ['Butter', 'Peanut butter'];
     expect(listApproximateNames(items, 'organic peanut butter')).toEqual(['Peanut butter']);
+  });
+
+  it.each([
+    ['en', 'non alcoholic wine', 'Wine'],
+    ['de', 'alkoholfreier Sekt', 'Sekt'],
+    ['zh-Hant', '無糖可樂', '可樂'],
+  ])('in %s keeps the negation of %p', (language, query, name) => {
+    expect(searchItems([name], query, language)).toEqual([]);
+  });
+
+  it('finds the parts of an unknown German compound', () => {
+    expect(listApproximateNames(['Butter', 'Sardelle'], 'Sardellenbutter', 'de')).toEqual([
+      'Sardelle',
+      'Butter',
+    ]);
   });
 
   it('finds the foods in a Chinese dish name', () => {

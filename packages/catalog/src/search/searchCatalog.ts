@@ -1,12 +1,13 @@
 import type { Language } from '@gout/domain';
 import type { Food } from '../food';
-import { normalizeText } from '../normalizeText';
 import { correctTypo } from './correctTypo';
-import { findDirectMatches, findWholeWordMatches } from './findDirectMatches';
+import { findCompoundMatches } from './findCompoundMatches';
+import { findDirectMatches, findFullNameMatches, findWholeWordMatches } from './findDirectMatches';
 import { findPhraseMatches } from './findPhraseMatches';
+import { removeNeutralWords } from './neutralWords';
 import { parseQuery, splitQuery } from './parseQuery';
 import { removeQualifier } from './searchDocument';
-import type { IndexedCatalog } from './searchIndex';
+import { isKnownWord, type IndexedCatalog } from './searchIndex';
 import { containsHan } from './words';
 
 export interface SearchResult {
@@ -27,18 +28,30 @@ function guessLanguages(text: string, language: Language): [Language, Language] 
   return [language.startsWith('zh') ? 'en' : language, 'en'];
 }
 
-/** Accents and punctuation, when typed, decide between the best matches: `pâté` or `pâtes`. */
+/**
+ * A complete display name ranks its food first. Otherwise accents and punctuation, when typed,
+ * decide between the best matches: `pâté` or `pâtes`.
+ */
 function promoteLiteralMatch(foods: Food[], query: string, language: Language): Food[] {
-  const text = query.trim().toLowerCase();
-  if (text === normalizeText(text)) return foods;
-  const literalMatch = foods
-    .slice(0, LITERAL_MATCH_CANDIDATE_COUNT)
-    .find(({ names, aliases }) =>
-      [names[language], removeQualifier(names[language]), ...aliases[language]].some(
-        (name) => name.toLowerCase() === text,
-      ),
+  const text = query.trim().toLowerCase().replace(/'/g, '’');
+  const isLiteral = (name: string): boolean => name.toLowerCase() === text;
+  const candidates = foods.slice(0, LITERAL_MATCH_CANDIDATE_COUNT);
+  let literalMatch = candidates.find(({ names }) => isLiteral(names[language]));
+  if (!literalMatch && /[^a-z\d ]/.test(text) && !containsHan(text)) {
+    literalMatch = candidates.find(({ names, aliases }) =>
+      [removeQualifier(names[language]), ...aliases[language]].some(isLiteral),
     );
+  }
   return literalMatch ? [...new Set([literalMatch, ...foods])] : foods;
+}
+
+/** `fresh organic kale` names kale, but a name that has such a word takes precedence. */
+function findNamedFoods(catalog: IndexedCatalog, words: string[], language: Language): Food[] {
+  const directMatches = findDirectMatches(catalog, words, language);
+  if (directMatches.length > 0) return directMatches;
+  const nameWords = removeNeutralWords(words, language);
+  const isShortened = nameWords.length > 0 && nameWords.join('') !== words.join('');
+  return isShortened ? findFullNameMatches(catalog, nameWords, language) : [];
 }
 
 function findApproximateMatches(
@@ -50,7 +63,13 @@ function findApproximateMatches(
   const typoMatches = findWholeWordMatches(catalog, parseQuery(correctedWords, language, false));
   if (typoMatches.length > 0) return typoMatches;
   // A phrase has words that are not foods, and correcting those would turn `lunch` into `punch`.
-  return [...new Set(findPhraseMatches(catalog, parseQuery(words, language, false)))];
+  const query = parseQuery(words, language, false);
+  const compounds =
+    language === 'de' && !query.hasNegation
+      ? words.filter((word) => !isKnownWord(catalog.index, word, language))
+      : [];
+  const compoundMatches = compounds.flatMap((word) => findCompoundMatches(catalog, word));
+  return [...new Set([...compoundMatches, ...findPhraseMatches(catalog, query)])];
 }
 
 export function searchCatalog(
@@ -62,7 +81,7 @@ export function searchCatalog(
   if (words.length === 0) return [];
 
   const languages = guessLanguages(words.join(''), language);
-  const directMatches = findDirectMatches(catalog, words, languages[0]);
+  const directMatches = findNamedFoods(catalog, words, languages[0]);
   if (directMatches.length > 0 || words.length > MAX_APPROXIMATE_WORD_COUNT) {
     const foods = promoteLiteralMatch(directMatches, query, languages[0]);
     return foods.map((food) => ({ food, isApproximate: false }));

@@ -1,8 +1,9 @@
 import type { Language } from '@gout/domain';
 import type { Food } from '../food';
 import { mapLanguages } from '../mapLanguages';
+import { listWordForms } from './grammar';
 import { createSearchDocument, serializeDocument, type SearchDocument } from './searchDocument';
-import { containsHan, splitWords } from './words';
+import { containsHan, includesAny, padText, splitWords } from './words';
 
 interface LanguageIndex {
   /** Serialized documents in catalog order. A substring test rules out most without parsing. */
@@ -14,7 +15,7 @@ interface LanguageIndex {
 export type SearchIndex = Record<Language, LanguageIndex>;
 
 export interface IndexedCatalog {
-  foods: Food[];
+  foods: readonly Food[];
   index: SearchIndex;
 }
 
@@ -29,6 +30,11 @@ function groupWordsByInitial(documents: SearchDocument[]): Record<string, string
     wordsByInitial[initial] = `${wordsByInitial[initial] ?? ' '}${word} `;
   }
   return wordsByInitial;
+}
+
+export function isKnownWord(index: SearchIndex, word: string, language: Language): boolean {
+  const vocabulary = index[language].wordsByInitial[word.charAt(0)] ?? '';
+  return includesAny(vocabulary, listWordForms(word, language).map(padText));
 }
 
 export function buildSearchIndex(foods: Pick<Food, 'names' | 'aliases'>[]): SearchIndex {

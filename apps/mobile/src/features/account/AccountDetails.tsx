@@ -70,7 +70,7 @@ export function AccountDetails({ email }: { email: string | null }): ReactElemen
           accessory={null}
           isDestructive
           isDisabled={isBusy}
-          onPress={() => runAction(deleteAccount)}
+          onPress={() => void runAction(deleteAccount)}
         />
       </ListCard>
       {errorMessage && <Notice tone="error" message={errorMessage} />}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { AccountError } from '../../i18n/formatAccountError';
 import { useAppStores, useSetting } from '../../state/useAppStores';
 import { Button } from '../../ui/Button';
+import { FooterNotice } from '../../ui/FooterNotice';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
-import { FieldError, TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { useAccountAction } from './useAccountAction';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -47,8 +48,12 @@ export function CodeForm({ email, onClose }: { email: string; onClose(): void })
 
   const footer = (
     <>
-      <FieldError message={errorMessage} />
-      <Button label={t('account.signIn')} isBusy={isBusy} onPress={() => runAction(verifyCode)} />
+      {errorMessage && <FooterNotice tone="error" message={errorMessage} />}
+      <Button
+        label={t('account.signIn')}
+        isBusy={isBusy}
+        onPress={() => void runAction(verifyCode)}
+      />
     </>
   );
   return (
@@ -62,13 +67,13 @@ export function CodeForm({ email, onClose }: { email: string; onClose(): void })
         autoComplete="one-time-code"
         autoFocus
         onChangeText={setCodeText}
-        onSubmitEditing={() => runAction(verifyCode)}
+        onSubmitEditing={() => void runAction(verifyCode)}
       />
       <Button
         variant="plain"
         label={t('account.resendCode')}
         isDisabled={isBusy}
-        onPress={() => runAction(resendCode)}
+        onPress={() => void runAction(resendCode)}
       />
       <Button
         variant="plain"

@@ -8,10 +8,11 @@ import { useServices } from '../../services/services';
 import { useAppStores, useSetting } from '../../state/useAppStores';
 import { useOpenLegalPage } from '../../state/useOpenLegalPage';
 import { Button } from '../../ui/Button';
+import { FooterNotice } from '../../ui/FooterNotice';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { FieldError, TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { AppleSignInButton } from './AppleSignInButton';
 import { ConsentField } from './ConsentField';
@@ -62,8 +63,12 @@ export function SignInForm({ defaultEmail, onCodeSent }: SignInFormProps): React
 
   const footer = (
     <>
-      <FieldError message={errorMessage} />
-      <Button label={t('account.sendCode')} isBusy={isBusy} onPress={() => runAction(sendCode)} />
+      {errorMessage && <FooterNotice tone="error" message={errorMessage} />}
+      <Button
+        label={t('account.sendCode')}
+        isBusy={isBusy}
+        onPress={() => void runAction(sendCode)}
+      />
     </>
   );
   return (
@@ -89,7 +94,7 @@ export function SignInForm({ defaultEmail, onCodeSent }: SignInFormProps): React
         isInvalid={submittedMethod !== null && !hasConsent}
         onChange={setHasConsent}
       />
-      <AppleSignInButton onPress={() => runAction(signInWithApple)} />
+      <AppleSignInButton onPress={() => void runAction(signInWithApple)} />
       <Button
         variant="plain"
         icon="externalLink"

@@ -1,7 +1,7 @@
 import type { TriggerInsight } from '@gout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeInsight } from '../../i18n/describeInsight';
 import { Badge } from '../../ui/Badge';
 import { Card, Divider } from '../../ui/Card';
@@ -20,11 +20,13 @@ function RateBar({ label, rate, counts }: RateBarProps): ReactElement {
   return (
     <View style={layout.column}>
       <View style={layout.wrappingRow}>
-        <Text variant="secondaryLabel" style={layout.rowText}>
+        <Text variant="secondaryLabel" style={layout.shrink}>
           {label}
         </Text>
         {counts ? <Text variant="secondary">{counts}</Text> : null}
-        <Text variant="label">{t('insights.percent', { percent: Math.round(rate * 100) })}</Text>
+        <Text variant="label" style={styles.percent}>
+          {t('insights.percent', { percent: Math.round(rate * 100) })}
+        </Text>
       </View>
       <ProgressBar label={label} fraction={rate} />
     </View>
@@ -37,8 +39,8 @@ export function InsightCard({ insight }: { insight: TriggerInsight }): ReactElem
   const description = describeInsight(t, insight);
   return (
     <Card testID="insightCard">
-      <View style={layout.wrappingRow}>
-        <Heading style={layout.shrink}>{description.factorName}</Heading>
+      <View style={layout.column}>
+        <Heading>{description.factorName}</Heading>
         <Badge
           label={description.strength}
           tone={evidenceStrength === 'strong' ? 'primary' : 'neutral'}
@@ -62,3 +64,5 @@ export function InsightCard({ insight }: { insight: TriggerInsight }): ReactElem
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ percent: { marginStart: 'auto' } });

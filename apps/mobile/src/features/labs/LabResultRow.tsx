@@ -1,5 +1,5 @@
 import type { LabUnit, UrateReading } from '@gout/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/LocaleProvider';
@@ -23,6 +23,7 @@ export function LabResultRow({ reading, unit }: LabResultRowProps): ReactElement
   const { formatter } = useLocale();
   const navigation = useStackNavigation();
   const deleteLabResult = useDeleteLabResult();
+  const [isSwiped, setIsSwiped] = useState(false);
   const openEditor = (): void =>
     navigation.navigate('LabResultEditor', { labResultId: reading.id });
 
@@ -42,10 +43,16 @@ export function LabResultRow({ reading, unit }: LabResultRowProps): ReactElement
   ].filter((part) => part !== false);
 
   return (
-    <SwipeActions onEdit={openEditor} onDelete={() => deleteLabResult(reading.id)}>
+    <SwipeActions
+      isOpen={isSwiped}
+      onOpenChange={setIsSwiped}
+      onEdit={openEditor}
+      onDelete={() => deleteLabResult(reading.id)}
+    >
       <Touchable
         label={formatter.formatList(labelParts)}
-        onPress={openEditor}
+        // The release that ends a swipe is not a tap.
+        onPress={isSwiped ? undefined : openEditor}
         style={[layout.row, styles.row]}
       >
         <View style={[layout.fill, layout.column]}>

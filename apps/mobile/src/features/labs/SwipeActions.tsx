@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -8,15 +8,23 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 interface SwipeActionsProps extends PropsWithChildren {
+  /** True from the start of the swipe. */
+  isOpen: boolean;
+  onOpenChange(isOpen: boolean): void;
   onEdit(): void;
   onDelete(): void;
 }
 
 /** Reveals Edit and Delete behind a row that is swiped to the left. */
-export function SwipeActions({ onEdit, onDelete, children }: SwipeActionsProps): ReactElement {
+export function SwipeActions({
+  isOpen,
+  onOpenChange,
+  onEdit,
+  onDelete,
+  children,
+}: SwipeActionsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const [isOpen, setIsOpen] = useState(false);
 
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     return (
@@ -47,8 +55,8 @@ export function SwipeActions({ onEdit, onDelete, children }: SwipeActionsProps):
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableWillClose={() => onOpenChange(false)}
     >
       {children}
     </Swipeable>

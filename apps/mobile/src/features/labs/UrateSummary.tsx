@@ -43,6 +43,7 @@ export function UrateSummary({ series }: { series: UrateSeries }): ReactElement 
         />
         <Text variant="secondary">
           {t('labs.targetLegend', { value: formatter.formatLabValue(target, unit) })}
+          {readings.some(({ isNearFlare }) => isNearFlare) && `\n${t('labs.nearFlareLegend')}`}
         </Text>
       </Card>
       {last.status === 'aboveTarget' && (

@@ -38,7 +38,7 @@ export function DateSwitcher({ date, onChange }: DateSwitcherProps): ReactElemen
 
   const title = formatTitle();
   const isTitleRelative = date === today || nextDate === today;
-  const subtitle = formatter.formatDate(date, isTitleRelative ? 'weekdayAndDay' : 'month');
+  const subtitle = formatter.formatDate(date, isTitleRelative ? 'weekdayAndDay' : 'shortMonth');
   return (
     <>
       <View style={styles.row}>

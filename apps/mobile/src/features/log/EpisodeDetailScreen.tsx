@@ -32,9 +32,7 @@ function EpisodeDetail({ date }: { date: LocalDate }): ReactElement {
   return (
     <>
       <View>
-        <Heading variant="title">
-          {formatter.formatDateRange(episode.startDate, episode.endDate)}
-        </Heading>
+        <Heading>{formatter.formatDateRange(episode.startDate, episode.endDate)}</Heading>
         <Text color="textSecondary">{t('log.dayCount', { count: countEpisodeDays(episode) })}</Text>
       </View>
       <Card>

@@ -12,6 +12,10 @@ import {
   pressControl,
 } from '../../../test/userActions';
 
+// The tab navigator sets state on a timer, which must not fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const DOSE_HISTORY = [{ date: '2026-03-01', dailyDoseMg: 50 }];
 const LOSARTAN = buildMedication('custom-1', {
   customName: 'Losartan',

@@ -55,5 +55,5 @@ it('moves the start of an unchanged dose to an earlier date', () => {
 
 it('rejects a stop date before the last dose change', () => {
   const { dateError } = parseEditForm({ schedule: 'stopped', changeDate: '2026-02-01' });
-  expect(dateError).toBe('stopBeforeLastChange');
+  expect(dateError).toBe('beforeLastChange');
 });

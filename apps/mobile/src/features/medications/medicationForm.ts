@@ -32,7 +32,7 @@ export interface MedicationForm {
 
 export interface ParsedMedicationForm {
   nameError: 'choiceRequired' | 'nameRequired' | 'duplicateName' | null;
-  dateError: 'stopBeforeLastChange' | null;
+  dateError: 'beforeLastChange' | null;
   /** Null unless the schedule is daily. */
   dose: ParsedAmount | null;
   /** Null while a field is invalid. */
@@ -122,15 +122,12 @@ export function parseMedicationForm(
   const { nameError, ...identity } = parseIdentity(form, medications, formatter);
   const isDaily = form.schedule === 'daily';
   const dose = isDaily ? parseAmount(form.doseText, MAX_DAILY_DOSE_MG) : null;
-  const hasLaterDose = form.doseHistory.some(
-    ({ date, dailyDoseMg }) => date > form.changeDate && dailyDoseMg > 0,
-  );
-  const dateError = form.schedule === 'stopped' && hasLaterDose ? 'stopBeforeLastChange' : null;
-  const isValid = nameError === null && dateError === null && dose?.isValid !== false;
-  const medication = {
-    ...identity,
-    doseHistory: createDoseHistory(form, dose?.isValid ? dose.value : 0),
-    reminderTime: isDaily ? form.reminderTime : null,
-  };
-  return { nameError, dateError, dose, medication: isValid ? medication : null };
+  if (dose?.isValid === false) return { nameError, dateError: null, dose, medication: null };
+
+  const doseHistory = createDoseHistory(form, dose?.value ?? 0);
+  // A later entry in the history would override a backdated stop or restart.
+  const dateError =
+    getMedicationSchedule(doseHistory) === form.schedule ? null : 'beforeLastChange';
+  const medication = { ...identity, doseHistory, reminderTime: isDaily ? form.reminderTime : null };
+  return { nameError, dateError, dose, medication: nameError || dateError ? null : medication };
 }

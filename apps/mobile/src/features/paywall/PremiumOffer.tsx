@@ -6,6 +6,7 @@ import { useStackNavigation } from '../../routes';
 import { useAppStores } from '../../state/useAppStores';
 import { Button } from '../../ui/Button';
 import { LoadingState } from '../../ui/EmptyState';
+import { FooterNotice } from '../../ui/FooterNotice';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -28,7 +29,10 @@ export function PremiumOffer(): ReactElement {
   const footer = (
     <>
       {outcome && (
-        <Notice tone={isError ? 'error' : 'neutral'} message={t(`paywall.outcomes.${outcome}`)} />
+        <FooterNotice
+          tone={isError ? 'error' : 'neutral'}
+          message={t(`paywall.outcomes.${outcome}`)}
+        />
       )}
       {product ? (
         <Button
@@ -53,7 +57,7 @@ export function PremiumOffer(): ReactElement {
         <PlanPicker products={products} selectedId={product.productId} onSelect={setSelectedId} />
       )}
       <Button
-        variant="secondary"
+        variant="plain"
         label={t('paywall.restore')}
         isBusy={activeOperation === 'restore'}
         onPress={restorePurchases}

@@ -71,7 +71,7 @@ export function DeleteDataRow(): ReactElement {
       accessory={null}
       isDestructive
       isDisabled={isDeleting}
-      onPress={deleteData}
+      onPress={() => void deleteData()}
     />
   );
 }

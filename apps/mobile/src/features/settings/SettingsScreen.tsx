@@ -5,7 +5,10 @@ import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { AccountSection } from './AccountSection';
+import { DeleteDataRow } from './DeleteDataRow';
 import { Preferences } from './Preferences';
+import { TransferRows } from './TransferRows';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +16,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <Preferences />
+      <AccountSection />
+      <Section title={t('settings.data')}>
+        <ListCard>
+          <TransferRows />
+          <DeleteDataRow />
+        </ListCard>
+      </Section>
       <Section title={t('settings.about')}>
         <ListCard>
           <ListRow

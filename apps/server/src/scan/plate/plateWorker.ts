@@ -21,19 +21,10 @@ export default async function classifyCrops(
 
   return labels
     .map((name, labelIndex) => {
-      const scores = outputs.map((output) => output[labelIndex] ?? 0);
-      return { name, confidence: averageScores(scores) / OUTPUT_SCALE };
+      const scoreSum = outputs.reduce((sum, output) => sum + (output[labelIndex] ?? 0), 0);
+      return { name, confidence: scoreSum / outputs.length / OUTPUT_SCALE };
     })
     .filter(({ confidence }) => confidence > 0);
-}
-
-/**
- * The power mean with exponent 1/2. It equals the arithmetic mean when the crops agree and is lower
- * when they disagree, as they tend to on photos without food.
- */
-function averageScores(scores: number[]): number {
-  const rootSum = scores.reduce((sum, score) => sum + Math.sqrt(score), 0);
-  return (rootSum / scores.length) ** 2;
 }
 
 async function compileModel(): Promise<CompiledModel> {

@@ -59,7 +59,7 @@ export const FOOD_TERMS: Record<string, string> = {
   chocolate: 'choco, Schoko',
   thyme: `oregano, marjoram, bay, tarragon, lovage, origan, marjolaine, laurier, estragon,
     livèche, sarriette, cerfeuil, laurel, Majoran, Lorbeer, Liebstöckel, Bohnenkraut`,
-  spices: `coriander, fenugreek, mace, cayenne, curry, anise, galangal, lemongrass, tamarind,
+  spices: `coriander, fenugreek, mace, cayenne, curry, anise, anis, galangal, lemongrass, tamarind,
     caper, horseradish, muscade, fenugrec, macis, carvi, girofle, citronnelle, câpre, raifort,
     Muskat, Würze, spice, seasoning, herb, hops, assaisonnement, aromate, plante, houblon,
     especia, hierba, condimento, lúpulo, Gewürz, Kräuter, Hopfen, 香辛料, 调味料, 調味料, 啤酒花`,

@@ -19,6 +19,7 @@ export const labs: Messages['labs'] = {
   normalRangeNote:
     'Ein Wert kann laut Labor normal sein und doch über dem Zielwert liegen, denn dieser ist bei Gicht strenger.',
   nearFlare: 'Nahe an einem Anfall',
+  nearFlareLegend: 'Nicht ausgefüllt: nahe an einem Anfall',
   nearFlareNote:
     'Während eines Anfalls und {{days, number}} Tage danach kann der Wert niedriger ausfallen.',
   results: 'Werte',

@@ -35,7 +35,7 @@ export const log: Messages['log'] = {
   continueFlare: 'Hält der Anfall an?',
   sameJoints: 'Wie am Vortag',
   fever: 'Fieber oder Schüttelfrost bei heißem, dickem Gelenk: Holen Sie sofort ärztliche Hilfe.',
-  warningSigns: 'Erste Anzeichen',
+  warningSigns: 'Vorboten',
   medicines: {
     hint: 'Einnahme abhaken',
     more: 'Mehr',
@@ -91,6 +91,6 @@ export const log: Messages['log'] = {
     before: 'Die zwei Tage davor',
     beforeNote: 'Was vor einem Anfall war, muss nicht seine Ursache sein.',
     notLogged: 'Nicht erfasst',
-    warningSigns: 'Erste Anzeichen: {{signs}}',
+    warningSigns: 'Vorboten: {{signs}}',
   },
 };

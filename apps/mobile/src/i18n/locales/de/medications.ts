@@ -1,7 +1,7 @@
 import type { Messages } from '../../messages';
 
 export const medications: Messages['medications'] = {
-  title: 'Meine Medikamente',
+  title: 'Meine Medikation',
   emptyTitle: 'Noch keine Einträge',
   emptyMessage:
     'Tragen Sie ein, was Ihnen verordnet wurde. Haken Sie es täglich ab, auf Wunsch mit Erinnerung.',
@@ -31,7 +31,7 @@ export const medications: Messages['medications'] = {
     choiceRequired: 'Wählen Sie ein Medikament.',
     nameRequired: 'Geben Sie den Namen ein.',
     duplicateName: 'Dieses Medikament steht schon in Ihrer Liste.',
-    stopBeforeLastChange: 'Dieses Datum liegt vor dem letzten Eintrag im Dosisverlauf.',
+    beforeLastChange: 'Dieses Datum liegt vor dem letzten Eintrag im Dosisverlauf.',
   },
   rash: 'Bei Ausschlag unter Allopurinol brauchen Sie sofort ärztliche Hilfe. Das Risiko ist in den ersten drei Monaten am höchsten.',
   reminder: {

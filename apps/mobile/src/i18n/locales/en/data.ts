@@ -18,7 +18,7 @@ export const data = {
   importErrors: {
     truncated: 'This backup is incomplete or damaged. Export or download it again.',
     foreign:
-      'This file is not a backup as this app saves it. Choose an unedited .json file whose name starts with “gout-diary”.',
+      'This file is not in this app’s backup format. Choose an unedited .json file whose name starts with “gout-diary”.',
     csvExport:
       'This is the spreadsheet export, which cannot be imported. Choose the backup, whose name ends in .json.',
     newerVersion:

@@ -26,7 +26,7 @@ export const insights = {
   },
   strengthExplanation: {
     strong: 'Unlikely to be chance, but not proof of a cause.',
-    inconclusive: 'Too early to tell. Keep logging to see if it holds.',
+    inconclusive: 'Not enough evidence yet. Keep logging to see if it holds.',
   },
   excludedEpisodes_one:
     '{{count, number}} flare is left out because this was not recorded on the two days before it.',

@@ -16,6 +16,7 @@ export const labs = {
   normalRangeNote:
     'The target for gout is stricter than a lab’s normal range, so a “normal” result can still be above it.',
   nearFlare: 'Near a flare',
+  nearFlareLegend: 'Hollow marks: near a flare',
   nearFlareNote: 'Uric acid can read low during a flare and for {{days, number}} days after it.',
   results: 'Results',
   enteredAs: 'Entered as {{value}}',

@@ -28,7 +28,7 @@ export const medications = {
     choiceRequired: 'Choose a medicine.',
     nameRequired: 'Enter the medicine’s name.',
     duplicateName: 'This medicine is already in your list.',
-    stopBeforeLastChange: 'This date is before the last entry in the dose history.',
+    beforeLastChange: 'This date is before the last entry in the dose history.',
   },
   rash: 'A rash while taking allopurinol needs urgent care. The risk is highest in the first three months.',
   reminder: {

@@ -18,6 +18,7 @@ export const labs: Messages['labs'] = {
   normalRangeNote:
     'El laboratorio puede dar por normal un valor que supera el objetivo para la gota, porque este es más estricto que su rango.',
   nearFlare: 'Cerca de un ataque',
+  nearFlareLegend: 'Marcas huecas: cerca de un ataque',
   nearFlareNote:
     'El ácido úrico puede salir más bajo durante un ataque y los {{days, number}} días siguientes.',
   results: 'Resultados',

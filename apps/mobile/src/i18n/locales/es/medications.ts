@@ -30,7 +30,7 @@ export const medications: Messages['medications'] = {
     choiceRequired: 'Elige un medicamento.',
     nameRequired: 'Escribe el nombre del medicamento.',
     duplicateName: 'Este medicamento ya está en tu lista.',
-    stopBeforeLastChange: 'Esta fecha es anterior a la última entrada del historial.',
+    beforeLastChange: 'Esta fecha es anterior a la última entrada del historial.',
   },
   rash: 'Un sarpullido al tomar alopurinol requiere atención urgente. Si aparece, suele ser en los tres primeros meses.',
   reminder: {

@@ -18,6 +18,7 @@ export const labs: Messages['labs'] = {
   normalRangeNote:
     'Le laboratoire peut juger normale une valeur qui dépasse l’objectif pour la goutte, car cet objectif est plus strict que sa norme.',
   nearFlare: 'Proche d’une crise',
+  nearFlareLegend: 'Repères vides : proche d’une crise',
   nearFlareNote:
     'L’acide urique peut paraître plus bas pendant une crise et les {{days, number}} jours suivants.',
   results: 'Résultats',

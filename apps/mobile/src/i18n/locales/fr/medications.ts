@@ -1,7 +1,7 @@
 import type { Messages } from '../../messages';
 
 export const medications: Messages['medications'] = {
-  title: 'Mes médicaments',
+  title: 'Mon traitement',
   emptyTitle: 'Aucun médicament',
   emptyMessage:
     'Ajoutez ce que votre médecin a prescrit. Cochez ensuite la prise d’un geste chaque jour, avec un rappel si vous le souhaitez.',
@@ -31,7 +31,7 @@ export const medications: Messages['medications'] = {
     choiceRequired: 'Choisissez un médicament.',
     nameRequired: 'Indiquez le nom du médicament.',
     duplicateName: 'Ce médicament est déjà dans votre liste.',
-    stopBeforeLastChange: 'Cette date précède la dernière entrée de l’historique.',
+    beforeLastChange: 'Cette date précède la dernière entrée de l’historique.',
   },
   rash: 'Une éruption cutanée sous allopurinol impose de consulter en urgence. Elle survient surtout les trois premiers mois.',
   reminder: {

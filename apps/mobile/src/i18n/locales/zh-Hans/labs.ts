@@ -16,6 +16,7 @@ export const labs: ChineseMessages['labs'] = {
   singleResultSummary: '尿酸趋势图，仅一次结果：{{lastDate}}，{{lastValue}}。',
   normalRangeNote: '痛风的目标值低于化验单的正常上限，所以化验单显示正常，也可能尚未达标。',
   nearFlare: '发作期或刚缓解',
+  nearFlareLegend: '空心标记：发作期或刚缓解',
   nearFlareNote: '发作期间及之后 {{days, number}} 天内，尿酸值可能偏低。',
   results: '化验结果',
   enteredAs: '输入值：{{value}}',

@@ -29,7 +29,7 @@ export const medications: ChineseMessages['medications'] = {
     choiceRequired: '请选择药物。',
     nameRequired: '请输入药物名称。',
     duplicateName: '列表中已有这种药物。',
-    stopBeforeLastChange: '这个日期早于最后一条剂量记录。',
+    beforeLastChange: '这个日期早于最后一条剂量记录。',
   },
   rash: '服用别嘌醇期间如出现皮疹，请立即就医。多见于用药的前三个月。',
   reminder: {

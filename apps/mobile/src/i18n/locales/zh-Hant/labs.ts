@@ -16,6 +16,7 @@ export const labs: ChineseMessages['labs'] = {
   singleResultSummary: '尿酸趨勢圖，僅一筆結果：{{lastDate}}，{{lastValue}}。',
   normalRangeNote: '痛風的目標值低於檢驗單的正常上限，所以檢驗單顯示正常，也可能尚未達標。',
   nearFlare: '發作期或剛緩解',
+  nearFlareLegend: '空心標記：發作期或剛緩解',
   nearFlareNote: '發作期間及之後 {{days, number}} 天內，尿酸值可能偏低。',
   results: '檢驗結果',
   enteredAs: '輸入值：{{value}}',

@@ -29,7 +29,7 @@ export const medications: ChineseMessages['medications'] = {
     choiceRequired: '請選擇藥物。',
     nameRequired: '請輸入藥物名稱。',
     duplicateName: '清單中已有這種藥物。',
-    stopBeforeLastChange: '這個日期早於最後一筆劑量紀錄。',
+    beforeLastChange: '這個日期早於最後一筆劑量紀錄。',
   },
   rash: '服用別嘌醇（Allopurinol）期間若出現皮疹，請立即就醫。多見於用藥的前三個月。',
   reminder: {
