@@ -20,8 +20,10 @@ export async function readModel(modelPath?: string): Promise<Model> {
   return { bytes, labels: readLabels(bytes) };
 }
 
-async function readDefaultModel(): Promise<Buffer> {
-  const modelPath = require.resolve(DEFAULT_MODEL_SPECIFIER);
+/** Rejects unless the file at `modelPath` has the SHA-256 of the default model. */
+export async function readDefaultModel(
+  modelPath = require.resolve(DEFAULT_MODEL_SPECIFIER),
+): Promise<Buffer> {
   const bytes = await readFile(modelPath);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   if (sha256 !== DEFAULT_MODEL_SHA256) {
