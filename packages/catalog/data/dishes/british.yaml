@@ -10,7 +10,7 @@
     es: [Pescado con patatas fritas, fish and chips]
     de: [Fish and Chips, Backfisch mit Pommes]
     zh-Hans: [炸鱼薯条]
-    zh-Hant: [炸魚薯條]
+    zh-Hant: [炸魚薯條, 炸魚和薯條]
   servings: { plate: 430, small: 280 }
   recipe:
     origin: project
@@ -23,10 +23,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Battered fish, fried fish, battered cod, fish fry]
+    en: [Battered fish, fried fish, battered cod, fish fry, battered haddock, fried cod, fried whiting, fried flounder]
     fr: [Beignet de poisson, poisson frit, accras, acras de morue]
-    es: [Pescado rebozado, pescado capeado, merluza rebozada, pescado frito, buñuelos de bacalao, merluza a la romana]
-    de: [Backfisch, Fisch im Bierteig, Bratfisch]
+    es: [Pescado rebozado, pescado capeado, merluza rebozada, pescado frito, merluza a la romana, bacalao rebozado, pavías de bacalao, soldaditos de Pavía, bacalao frito, merluza frita]
+    de: [Backfisch, Fisch im Bierteig, Bratfisch, Kibbeling, Fischknusperli, Egliknusperli, Fischnuggets, Lekkerbekje, gebackener Fisch]
     zh-Hans: [炸鱼排, 炸鱼]
     zh-Hant: [炸魚排, 炸魚, 炸魚柳]
   servings: { fillet: 180, small: 110 }
@@ -73,10 +73,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Shepherd's pie]
-    fr: [Parmentier d'agneau, shepherd's pie]
+    en: [Shepherd’s pie]
+    fr: [Parmentier d’agneau, shepherd’s pie]
     es: [Pastel de cordero, pastel del pastor]
-    de: [Shepherd's Pie]
+    de: [Shepherd’s Pie]
     zh-Hans: [牧羊人派]
     zh-Hant: [牧羊人派, 牧羊人批]
   servings: { portion: 350, cup: 240 }
@@ -110,7 +110,7 @@
   frequency: common
   names:
     en: [Sunday roast, roast dinner, roast beef dinner, carvery]
-    fr: [Rôti du dimanche à l'anglaise]
+    fr: [Rôti du dimanche à l’anglaise]
     es: [Asado dominical inglés]
     de: [Englischer Sonntagsbraten]
     zh-Hans: [英式周日烤肉]
@@ -147,10 +147,10 @@
   names:
     en: [Bacon sandwich, bacon butty, bacon roll, bacon sarnie, bacon bap]
     fr: [Sandwich au bacon]
-    es: [Sándwich de beicon, sándwich de tocino]
+    es: [Sándwich de beicon, sándwich de tocino, bocadillo de beicon, bocadillo de bacon]
     de: [Bacon-Sandwich]
     zh-Hans: [培根三明治]
-    zh-Hant: [培根三明治, 煙肉三文治]
+    zh-Hant: [培根三明治, 煙肉三文治, 培根蛋吐司, 培根吐司, 培根蛋堡]
   servings: { piece: 125 }
   recipe:
     origin: project
@@ -181,8 +181,8 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Steak pie, meat pie, steak and ale pie, beef pie, Scotch pie, steak bake]
-    fr: [Tourte au bœuf, tourte à la viande, tourtière]
+    en: [Steak pie, meat pie, steak and ale pie, beef pie, Scotch pie, steak bake, mince and cheese pie, party pie, minced beef and onion pie, beef pot pie]
+    fr: [Tourte au bœuf, tourte à la viande, tourtière, cipaille, cipâte, tourtière du Lac-Saint-Jean, pâté à la viande, tourte lorraine]
     es: [Pastel inglés de ternera, pay de carne]
     de: [Rindfleischpastete, Steak Pie]
     zh-Hans: [牛肉派]
@@ -253,7 +253,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Fish pie, fisherman's pie]
+    en: [Fish pie, fisherman’s pie]
     fr: [Parmentier de poisson, gratin de poisson, brandade, brandade de morue]
     es: [Pastel de pescado con puré]
     de: [Fischauflauf]
@@ -274,7 +274,7 @@
     en: [Fishcake (with potato), cod fishcake, fish patty]
     fr: [Croquette de poisson, galette de poisson]
     es: [Tortita de pescado]
-    de: [Fischfrikadelle, Fischbulette, Fischlaibchen]
+    de: [Fischfrikadelle, Fischbulette, Fischlaibchen, Fischküchle, Fischpflanzerl, Fiskekaker]
     zh-Hans: [英式土豆鱼饼]
     zh-Hant: [英式馬鈴薯魚餅]
   servings: { portion: 180, piece: 90 }
@@ -304,7 +304,7 @@
   frequency: rare
   names:
     en: [Toad in the hole]
-    fr: [Saucisses en pâte à l'anglaise, toad in the hole]
+    fr: [Saucisses en pâte à l’anglaise, toad in the hole]
     es: [Salchichas horneadas en masa, toad in the hole]
     de: [Würstchen im Eierteig, Toad in the Hole]
     zh-Hans: [英式面糊烤香肠]
@@ -322,7 +322,7 @@
   frequency: rare
   names:
     en: [Scotch egg]
-    fr: [Œuf à l'écossaise]
+    fr: [Œuf à l’écossaise]
     es: [Huevo a la escocesa]
     de: [Schottisches Ei]
     zh-Hans: [苏格兰蛋]
@@ -339,7 +339,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Liver and onions, liver and bacon, calf's liver and bacon]
+    en: [Liver and onions, liver and bacon, calf’s liver and bacon]
     fr: [Foie aux oignons, foie de veau à la lyonnaise]
     es: [Hígado encebollado]
     de: [Leber mit Zwiebeln, Leber Berliner Art, geröstete Leber]
@@ -355,9 +355,9 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Irish stew, lamb stew, Lancashire hotpot, cawl, scouse]
-    fr: [Ragoût irlandais, Irish stew, navarin, navarin d'agneau, ragoût de mouton]
-    es: [Estofado irlandés, estofado de cordero, caldereta de cordero]
+    en: [Irish stew, lamb stew, Lancashire hotpot, cawl, scouse, lamb hotpot, lamb casserole]
+    fr: [Ragoût irlandais, Irish stew, navarin, navarin d’agneau, ragoût de mouton, sauté d’agneau, ragoût d’agneau]
+    es: [Estofado irlandés, estofado de cordero, caldereta de cordero, seco de cordero]
     de: [Irish Stew, Lammeintopf]
     zh-Hans: [爱尔兰炖羊肉]
     zh-Hant: [愛爾蘭燉羊肉]
@@ -414,7 +414,7 @@
     en: [Cauliflower cheese, cauliflower gratin]
     fr: [Chou-fleur gratiné au cheddar]
     es: [Coliflor gratinada]
-    de: [Blumenkohlauflauf, Blumenkohlgratin]
+    de: [Blumenkohlauflauf, Blumenkohlgratin, Brokkoliauflauf, Brokkoligratin, Rosenkohlauflauf, Spinatauflauf, Spargelauflauf]
     zh-Hans: [芝士焗菜花]
     zh-Hant: [焗烤白花椰菜, 芝士焗椰菜花]
   servings: { portion: 200, cup: 230 }
@@ -422,3 +422,347 @@
     origin: project
     ingredients: { cauliflower: 130, white-sauce: 70, cheddar: 22 }
     yieldGrams: 200
+
+- id: scotch-broth
+  category: soups
+  cuisine: british
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Scotch broth]
+    fr: [Soupe écossaise à l’orge]
+    es: [Caldo escocés]
+    de: [Schottische Graupensuppe]
+    zh-Hans: [苏格兰羊肉大麦汤]
+    zh-Hant: [蘇格蘭羊肉大麥湯]
+  servings: { bowl: 350, cup: 245 }
+  recipe:
+    origin: project
+    ingredients: { beef-broth: 58, barley-cooked: 12, lamb-cooked: 8, carrot: 7, rutabaga: 6, split-peas-cooked: 5, leek: 4 }
+
+- id: fish-chowder
+  category: soups
+  cuisine: british
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Fish chowder, Cullen skink, seafood chowder, salmon chowder]
+    fr: [Chaudrée de poisson]
+    es: [Crema de pescado con patata]
+    de: [Fischcremesuppe]
+    zh-Hans: [奶油鱼汤]
+    zh-Hant: [鮮魚巧達湯]
+  servings: { bowl: 350, cup: 245 }
+  recipe:
+    origin: project
+    ingredients: { milk-whole: 35, fish-broth: 18, haddock-smoked: 20, potato-boiled: 20, onion: 5, butter: 2 }
+
+- id: mulligatawny
+  category: soups
+  cuisine: british
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Mulligatawny soup]
+    fr: [Soupe mulligatawny]
+    es: [Sopa mulligatawny]
+    de: [Mulligatawny-Suppe]
+    zh-Hans: [英式咖喱鸡汤]
+    zh-Hant: [英式咖哩雞湯]
+  servings: { bowl: 350, cup: 245 }
+  recipe:
+    origin: project
+    ingredients: { chicken-broth: 58, chicken-cooked: 10, lentils-cooked: 10, rice-white-cooked: 6, onion: 5, carrot: 5, coconut-milk: 5, curry-powder: 1 }
+
+- id: prawn-sandwich
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Prawn sandwich, prawn mayo sandwich, shrimp salad sandwich, crab sandwich]
+    fr: [Sandwich aux crevettes]
+    es: [Sándwich de gambas]
+    de: [Garnelensandwich]
+    zh-Hans: [鲜虾三明治]
+    zh-Hant: [鮮蝦三明治]
+  servings: { piece: 170 }
+  recipe:
+    origin: project
+    ingredients: { bread-white: 75, shrimp-cooked: 65, mayonnaise: 30 }
+
+- id: chip-butty
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Chip butty, chip sandwich, crisp sandwich]
+    fr: [Sandwich aux frites]
+    es: [Bocadillo de patatas fritas]
+    de: [Pommes-Sandwich]
+    zh-Hans: [薯条三明治]
+    zh-Hant: [薯條三明治]
+  servings: { piece: 190 }
+  recipe:
+    origin: project
+    ingredients: { bread-roll: 70, french-fries: 110, butter: 10 }
+
+- id: yeast-extract-toast
+  category: dishes
+  cuisine: british
+  mealRole: handheld
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Toast with yeast extract, Marmite on toast, Vegemite toast, Vegemite sandwich, Marmite sandwich]
+    fr: [Toast à la Marmite]
+    es: [Tostada con Marmite]
+    de: [Toast mit Marmite]
+    zh-Hans: [酵母酱吐司]
+    zh-Hant: [酵母醬吐司]
+  servings: { slice: 41 }
+  recipe:
+    origin: project
+    ingredients: { bread-white: 30, butter: 6, yeast-extract: 5 }
+
+- id: beef-wellington
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Beef Wellington]
+    fr: [Bœuf Wellington]
+    es: [Solomillo Wellington]
+    de: [Filet Wellington]
+    zh-Hans: [惠灵顿牛排]
+    zh-Hant: [威靈頓牛排]
+  servings: { portion: 232, slice: 116 }
+  recipe:
+    origin: fndds
+    reference: '27214300'
+    ingredients: { beef-roast: 71, wheat-flour: 13, vegetable-oil: 6, liver-pate: 5, water: 3, mushrooms: 3, onion: 1 }
+    yieldGrams: 100
+
+- id: pork-faggots
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pork faggots in gravy, savoury ducks]
+    fr: [Boulettes de foie de porc à l’anglaise]
+    es: [Albóndigas inglesas de hígado]
+    de: [Englische Leberklöße, Leberknödel mit Sauerkraut]
+    zh-Hans: [英式猪肝肉丸]
+    zh-Hant: [英式豬肝肉丸]
+  servings: { portion: 200, piece: 75 }
+  recipe:
+    origin: project
+    ingredients: { pork-ground-cooked: 30, pork-liver-cooked: 20, breadcrumbs: 10, onion: 8, gravy: 32 }
+
+- id: kedgeree
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Kedgeree]
+    fr: [Kedgeree]
+    es: [Kedgeree]
+    de: [Kedgeree]
+    zh-Hans: [英式熏鱼咖喱饭]
+    zh-Hant: [英式燻魚咖哩飯]
+  servings: { plate: 330 }
+  recipe:
+    origin: project
+    ingredients: { rice-white-cooked: 52, haddock-smoked: 27, egg-boiled: 13, onion: 4, butter: 3, curry-powder: 1 }
+
+- id: ploughmans-lunch
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Ploughman’s lunch]
+    fr: [Assiette du laboureur]
+    es: [Almuerzo del labrador]
+    de: [Ploughman’s Lunch]
+    zh-Hans: [英式农夫午餐]
+    zh-Hant: [英式農夫午餐]
+  servings: { plate: 330 }
+  recipe:
+    origin: project
+    ingredients: { baguette: 90, cheddar: 70, ham: 50, apple: 60, pickles: 30, lettuce: 20, butter: 10 }
+
+- id: bubble-and-squeak
+  category: dishes
+  cuisine: british
+  mealRole: staple
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Bubble and squeak, rumbledethumps]
+    fr: [Poêlée de purée et de chou]
+    es: [Salteado de puré y col]
+    de: [Kartoffel-Kohl-Pfanne]
+    zh-Hans: [卷心菜煎土豆泥]
+    zh-Hant: [高麗菜煎薯泥]
+  servings: { portion: 180 }
+  recipe:
+    origin: project
+    ingredients: { mashed-potatoes: 62, cabbage: 20, brussels-sprouts: 13, butter: 5 }
+
+- id: sausage-casserole
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Sausage casserole, sausage stew, curried sausages, Dublin coddle]
+    fr: [Mijoté de saucisses]
+    es: [Guiso de salchichas]
+    de: [Bratwurst-Eintopf]
+    zh-Hans: [英式炖香肠]
+    zh-Hant: [英式燉香腸]
+  servings: { portion: 350 }
+  recipe:
+    origin: project
+    ingredients: { pork-sausage-cooked: 32, tomato-canned: 30, chicken-broth: 14, white-beans-canned: 14, onion: 10 }
+
+- id: nut-roast
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Nut roast, nut loaf]
+    fr: [Rôti végétal aux noix]
+    es: [Asado de frutos secos]
+    de: [Nussbraten]
+    zh-Hans: [坚果素烤糕]
+    zh-Hant: [堅果素烤糕]
+  servings: { slice: 130 }
+  recipe:
+    origin: project
+    ingredients: { mixed-nuts: 30, lentils-cooked: 20, breadcrumbs: 13, mushrooms-cooked: 12, onion: 10, egg: 8, carrot: 7 }
+
+- id: scampi-and-chips
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Scampi and chips, shrimp and fries]
+    fr: [Scampis panés et frites]
+    es: [Gambas rebozadas con patatas]
+    de: [Panierte Scampi mit Pommes]
+    zh-Hans: [炸虾薯条]
+    zh-Hant: [炸蝦薯條]
+  servings: { plate: 380 }
+  recipe:
+    origin: project
+    ingredients: { fried-shrimp: 170, french-fries: 210 }
+
+- id: chicken-and-chips
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Fried chicken and fries, chicken and chips, chicken tenders and fries]
+    fr: [Poulet frit et frites]
+    es: [Pollo frito con patatas]
+    de: [Backhähnchen mit Pommes]
+    zh-Hans: [炸鸡配薯条]
+    zh-Hant: [炸雞配薯條]
+  servings: { plate: 350 }
+  recipe:
+    origin: project
+    ingredients: { fried-chicken: 190, french-fries: 160 }
+
+- id: egg-and-chips
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Egg and chips]
+    fr: [Œufs-frites]
+    es: [Huevos fritos con patatas]
+    de: [Spiegelei mit Pommes]
+    zh-Hans: [煎蛋配薯条]
+    zh-Hant: [煎蛋配薯條]
+  servings: { plate: 290 }
+  recipe:
+    origin: project
+    ingredients: { fried-egg: 110, french-fries: 180 }
+
+- id: pie-and-mash
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pie and mash]
+    fr: [Tourte à la viande et purée]
+    es: [Pastel de carne con puré]
+    de: [Fleischpastete mit Püree]
+    zh-Hans: [肉派配土豆泥]
+    zh-Hant: [肉派配薯泥]
+  servings: { plate: 430 }
+  recipe:
+    origin: project
+    ingredients: { steak-pie: 180, mashed-potatoes: 190, gravy: 60 }
+
+- id: savory-mince
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Savory mince, savoury mince, mince and onions, hamburger gravy]
+    fr: [Bœuf haché en sauce]
+    es: [Carne picada en salsa]
+    de: [Hackfleisch in Bratensauce]
+    zh-Hans: [英式烩牛肉末]
+    zh-Hant: [英式燴牛絞肉]
+  servings: { portion: 220 }
+  recipe:
+    origin: project
+    ingredients: { beef-ground-cooked: 52, gravy: 26, onion: 12, carrot: 10 }
+
+- id: potato-baked-tuna
+  category: dishes
+  cuisine: british
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Baked potato with tuna, tuna jacket potato]
+    fr: [Pomme de terre au four au thon]
+    es: [Patata asada con atún]
+    de: [Ofenkartoffel mit Thunfisch]
+    zh-Hans: [金枪鱼烤土豆]
+    zh-Hant: [鮪魚烤馬鈴薯]
+  servings: { piece: 350 }
+  recipe:
+    origin: project
+    ingredients: { potato-baked: 250, tuna-salad: 100 }

@@ -5,12 +5,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [French fries, fries, chips (fries), oven chips, steak fries, curly fries]
+    en: [French fries, fries, chips (fries), oven chips, steak fries, curly fries, waffle fries, crinkle cut fries, shoestring fries, hot chips, chunky chips, chip shop chips, seasoned fries]
     fr: [Frites, pommes frites, patates frites]
-    es: [Patatas fritas, papas fritas, papas a la francesa]
-    de: [Pommes frites, Pommes, Fritten]
+    es: [Patatas fritas, papas fritas, papas a la francesa, patatas congeladas]
+    de: [Pommes frites, Pommes, Fritten, Pommes rot-weiß, Pommes Schranke, Backofenpommes, Pommes mit Mayo, Pommes mit Ketchup]
     zh-Hans: [薯条, 炸薯条]
-    zh-Hant: [薯條, 炸薯條]
+    zh-Hant: [薯條, 炸薯條, 脆薯, 炸馬鈴薯條]
   servings: { medium: 145, small: 110, large: 180 }
   recipe:
     origin: project
@@ -24,11 +24,11 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Hamburger, burger, beef burger, beefburger, slider]
+    en: [Hamburger, burger, beef burger, beefburger, slider, bison burger, lamb burger, Whopper Jr, chili burger, Angus burger]
     fr: [Hamburger, burger, McDo]
-    es: [Hamburguesa, hamburguesa de res, hamburguesa de ternera]
+    es: [Hamburguesa, hamburguesa de res, hamburguesa de ternera, amburguesa, hamburgesa, Paty]
     de: [Hamburger, Burger]
-    zh-Hans: [汉堡, 汉堡包, 牛肉汉堡]
+    zh-Hans: [汉堡, 汉堡包, 牛肉汉堡, 麦当劳, 汉堡王]
     zh-Hant: [漢堡, 漢堡包, 牛肉漢堡, 牛肉堡]
   servings: { piece: 145, small: 100, large: 200 }
   recipe:
@@ -44,7 +44,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Cheeseburger, Quarter Pounder, patty melt]
+    en: [Cheeseburger, Quarter Pounder, patty melt, mushroom Swiss burger, smash burger]
     fr: [Cheeseburger, burger au fromage]
     es: [Hamburguesa con queso, cheeseburger]
     de: [Cheeseburger]
@@ -64,9 +64,9 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Hot dog, hotdog, Chicago-style hot dog]
+    en: [Hot dog, hotdog, Chicago-style hot dog, hot dog on a bun]
     fr: [Hot-dog]
-    es: [Perrito caliente, hot dog, pancho, perro caliente, jocho]
+    es: [Perrito caliente, hot dog, pancho, perro caliente, jocho, superpancho, hotdog]
     de: [Hotdog, Hot Dog]
     zh-Hans: [热狗]
     zh-Hant: [熱狗堡, 熱狗, 大亨堡]
@@ -83,12 +83,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Fried chicken, Southern fried chicken, crispy fried chicken, KFC, hot chicken]
+    en: [Fried chicken, Southern fried chicken, crispy fried chicken, KFC, hot chicken, fried chicken breast, fried chicken thigh, fried chicken drumstick, chicken fried chicken]
     fr: [Poulet frit, poulet pané, KFC]
-    es: [Pollo frito, pollo broaster, pollo crujiente, KFC]
+    es: [Pollo frito, pollo broaster, pollo crujiente, KFC, chicharrón de pollo, pica pollo, pollo apanado]
     de: [Frittiertes Hähnchen, Fried Chicken, KFC, Backhendl, Backhähnchen]
-    zh-Hans: [炸鸡, 美式炸鸡, 炸鸡腿, 肯德基]
-    zh-Hant: [炸雞, 美式炸雞, 炸雞腿, 肯德基]
+    zh-Hans: [炸鸡, 美式炸鸡, 炸鸡腿, 肯德基, 德克士, 吮指原味鸡, 香酥鸡, 脆皮鸡, 葫芦鸡]
+    zh-Hant: [炸雞, 美式炸雞, 炸雞腿, 肯德基, 印尼炸雞, 炸雞髀, 家鄉雞, 脆皮炸雞]
   servings: { portion: 200, piece: 100 }
   recipe:
     origin: project
@@ -101,12 +101,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken nuggets, nuggets, McNuggets, chicken dippers]
+    en: [Chicken nuggets, nuggets, McNuggets, chicken dippers, popcorn chicken, chicken bites, chicken fries]
     fr: [Nuggets de poulet, nuggets, croquettes de poulet]
     es: [Nuggets de pollo, nuggets]
     de: [Chicken Nuggets, Nuggets, Hähnchennuggets]
-    zh-Hans: [炸鸡块, 鸡块, 麦乐鸡, 鸡米花]
-    zh-Hant: [雞塊, 麥克雞塊, 麥樂雞, 雞米花]
+    zh-Hans: [炸鸡块, 鸡块, 麦乐鸡, 鸡米花, 椒盐鸡米花, 上校鸡块]
+    zh-Hant: [雞塊, 麥克雞塊, 麥樂雞, 雞米花, 炸雞塊]
   servings: { portion: 96, piece: 16 }
   recipe: { origin: fcid, reference: '22974', ingredients: { chicken-cooked: 65.8, wheat-flour: 17.7, vegetable-oil: 17.2 }, yieldGrams: 100 }
 
@@ -117,12 +117,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken burger, chicken sandwich, fried chicken sandwich, McChicken]
+    en: [Chicken burger, chicken sandwich, fried chicken sandwich, McChicken, chicken biscuit, crispy chicken sandwich, spicy chicken sandwich, chicken fillet sandwich, Chick-fil-A sandwich, Zinger burger, chicken parm sub]
     fr: [Burger au poulet, sandwich au poulet, chicken burger]
     es: [Hamburguesa de pollo, sándwich de pollo]
     de: [Chickenburger, Hähnchenburger]
-    zh-Hans: [鸡肉汉堡, 鸡腿堡, 香辣鸡腿堡]
-    zh-Hant: [雞肉漢堡, 雞腿堡, 卡啦雞腿堡, 麥香雞]
+    zh-Hans: [鸡肉汉堡, 鸡腿堡, 香辣鸡腿堡, 华莱士, 塔斯汀, 板烧鸡腿堡, 奥尔良鸡腿堡]
+    zh-Hant: [雞肉漢堡, 雞腿堡, 卡啦雞腿堡, 麥香雞, 卡拉雞腿堡, 咔啦雞腿堡, 香雞堡, 雞排堡]
   servings: { piece: 180, large: 280 }
   recipe:
     origin: project
@@ -135,7 +135,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Double cheeseburger, double burger, Big Mac, Whopper]
+    en: [Double cheeseburger, double burger, Big Mac, Whopper, McDouble]
     fr: [Double cheeseburger, Big Mac, Whopper]
     es: [Hamburguesa doble con queso, Big Mac, Whopper]
     de: [Doppel-Cheeseburger, Big Mac, Whopper]
@@ -151,7 +151,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Bacon cheeseburger, bacon burger]
+    en: [Bacon cheeseburger, bacon burger, Baconator]
     fr: [Burger au bacon, bacon cheeseburger]
     es: [Hamburguesa con beicon, hamburguesa con tocino]
     de: [Bacon-Cheeseburger, Baconburger]
@@ -169,12 +169,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Buffalo wings, hot wings, fried chicken wings, BBQ wings]
+    en: [Buffalo wings, hot wings, fried chicken wings, BBQ wings, lemon pepper wings, garlic Parmesan wings, buffalo chicken wings]
     fr: [Ailes de poulet épicées, ailes Buffalo]
     es: [Alitas búfalo, alitas picantes, alitas BBQ]
     de: [Buffalo Wings, Hot Wings]
-    zh-Hans: [香辣鸡翅, 炸鸡翅, 布法罗鸡翅]
-    zh-Hant: [水牛城辣雞翅, 炸雞翅, 炸雞翼]
+    zh-Hans: [香辣鸡翅, 炸鸡翅, 布法罗鸡翅, 咸蛋黄鸡翅]
+    zh-Hant: [水牛城辣雞翅, 炸雞翅, 炸雞翼, 辣雞翅, 水牛城雞翼]
   servings: { portion: 150, piece: 25 }
   recipe:
     origin: project
@@ -189,7 +189,7 @@
   names:
     en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings, chicken schnitzel, chicken Kiev]
     fr: [Tenders de poulet, aiguillettes de poulet panées]
-    es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado, milanesa de pollo, pechuga empanada]
+    es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado, milanesa de pollo, pechuga empanada, lagrimitas de pollo, pollo rebozado]
     de: [Panierte Hähnchenstreifen, Chicken Strips, Chicken Tenders]
     zh-Hans: [炸鸡柳, 鸡柳]
     zh-Hant: [炸雞柳, 雞柳條]
@@ -204,9 +204,9 @@
   frequency: common
   names:
     en: [Fish fingers, fish sticks, breaded fish, fish nuggets]
-    fr: [Bâtonnets de poisson pané, poisson pané]
-    es: [Palitos de pescado, varitas de merluza, pescado empanizado]
-    de: [Fischstäbchen, panierter Fisch]
+    fr: [Bâtonnets de poisson pané, poisson pané, nuggets de poisson, colin pané, Croustibat, cabillaud pané]
+    es: [Palitos de pescado, varitas de merluza, pescado empanizado, varitas de pescado]
+    de: [Fischstäbchen, panierter Fisch, Fischstäbchen mit Kartoffelbrei, Seelachs paniert, paniertes Fischfilet]
     zh-Hans: [炸鱼条, 鱼柳条]
     zh-Hant: [炸魚條, 魚手指, 魚柳條]
   servings: { portion: 112, piece: 28 }
@@ -224,7 +224,7 @@
     en: [Fish burger, fish sandwich, Filet-O-Fish, fish finger sandwich]
     fr: [Burger au poisson, Filet-O-Fish]
     es: [Hamburguesa de pescado]
-    de: [Fischburger, Filet-o-Fish]
+    de: [Fischburger, Filet-o-Fish, Backfischbrötchen, Bremer]
     zh-Hans: [鱼排汉堡, 麦香鱼, 鳕鱼堡]
     zh-Hant: [魚排漢堡, 麥香魚, 魚柳包]
   servings: { piece: 140, large: 260 }
@@ -239,7 +239,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken wrap, wrap sandwich, chicken Caesar wrap]
+    en: [Chicken wrap, wrap sandwich, chicken Caesar wrap, buffalo chicken wrap, snack wrap, chicken salad wrap, chicken fajita wrap]
     fr: [Wrap au poulet]
     es: [Wrap de pollo]
     de: [Hähnchen-Wrap, Chicken Wrap]
@@ -275,7 +275,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Veggie burger, vegan burger, plant-based burger, bean burger, Impossible Burger, Beyond Burger]
+    en: [Veggie burger, vegan burger, plant-based burger, bean burger, Impossible Burger, Beyond Burger, black bean burger]
     fr: [Burger végétarien, burger végétal]
     es: [Hamburguesa vegetariana (con pan), hamburguesa vegana]
     de: [Veggie-Burger (im Brötchen), Gemüseburger]
@@ -292,7 +292,7 @@
   frequency: common
   names:
     en: [Onion rings]
-    fr: [Rondelles d'oignon frites, onion rings, beignets d'oignon]
+    fr: [Rondelles d’oignon frites, onion rings, beignets d’oignon]
     es: [Aros de cebolla]
     de: [Zwiebelringe, Onion Rings]
     zh-Hans: [洋葱圈]
@@ -310,7 +310,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Sweet potato fries]
+    en: [Sweet potato fries, sweet potato wedges, sweet potato tots]
     fr: [Frites de patate douce]
     es: [Boniato frito, camote frito, batatas fritas]
     de: [Süßkartoffelpommes]
@@ -334,7 +334,7 @@
     es: [Banderilla de salchicha, corn dog]
     de: [Corn Dog, Würstchen im Maisteig]
     zh-Hans: [玉米热狗, 热狗棒]
-    zh-Hant: [炸熱狗, 熱狗棒]
+    zh-Hant: [炸熱狗, 熱狗棒, 韓式熱狗, 起司熱狗, 韓式炸熱狗]
   servings: { piece: 88, large: 113 }
   recipe:
     origin: project

@@ -5,12 +5,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Cheese pizza, pizza, pizza Margherita, Neapolitan pizza, New York-style pizza, plain pizza, frozen pizza]
-    fr: [Pizza margherita, pizza, pizza marguerite, pizza au fromage]
-    es: [Pizza margarita, pizza, pizza de queso, pizza de muzzarella, fugazza, fugazzeta]
+    en: [Cheese pizza, pizza, pizza Margherita, Neapolitan pizza, New York-style pizza, plain pizza, frozen pizza, deep dish pizza, thin crust pizza, stuffed crust pizza, flatbread pizza, French bread pizza]
+    fr: [Pizza margherita, pizza, pizza marguerite, pizza au fromage, part de pizza]
+    es: [Pizza margarita, pizza, pizza de queso, pizza de muzzarella, fugazza, fugazzeta, pizza napolitana, pitsa]
     de: [Pizza Margherita, Pizza, Käsepizza, Tiefkühlpizza]
     zh-Hans: [玛格丽特披萨, 披萨, 比萨, 芝士披萨, 比萨饼]
-    zh-Hant: [瑪格麗特披薩, 披薩, 比薩, 起司披薩, 芝士薄餅]
+    zh-Hant: [瑪格麗特披薩, 披薩, 比薩, 起司披薩, 芝士薄餅, 薄餅, 意大利薄餅, 批薩]
   servings: { portion: 258, slice: 86, medium: 350 }
   recipe: { origin: project, ingredients: { pizza-dough: 230, tomato-sauce: 80, mozzarella: 95, olive-oil: 8 }, yieldGrams: 350 }
 
@@ -23,10 +23,10 @@
   names:
     en: [Spaghetti Bolognese, spaghetti with meat sauce, spag bol, pasta Bolognese, tagliatelle al ragù]
     fr: [Spaghettis bolognaise, pâtes à la bolognaise, pâtes bolo, tagliatelles bolognaise]
-    es: [Espaguetis a la boloñesa, macarrones a la boloñesa, pasta boloñesa, macarrones con carne, tallarines con tuco]
+    es: [Espaguetis a la boloñesa, macarrones a la boloñesa, pasta boloñesa, macarrones con carne, tallarines con tuco, fideos con tuco, tallarines rojos]
     de: [Spaghetti Bolognese, Nudeln mit Hackfleischsoße, Pasta asciutta, Nudeln Bolognese, Ghackets mit Hörnli]
     zh-Hans: [意大利肉酱面, 肉酱意面, 番茄肉酱意面]
-    zh-Hant: [義大利肉醬麵, 肉醬義大利麵, 肉醬意粉]
+    zh-Hant: [義大利肉醬麵, 肉醬義大利麵, 肉醬意粉, 肉醬麵, 番茄肉醬麵, 波隆那肉醬麵]
   servings: { plate: 400, cup: 250 }
   recipe: { origin: project, ingredients: { pasta-cooked: 230, bolognese-sauce: 160, parmesan: 10 } }
 
@@ -37,10 +37,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pasta with tomato sauce, spaghetti marinara, penne arrabbiata, pasta al pomodoro, spaghetti with tomato sauce]
+    en: [Pasta with tomato sauce, spaghetti marinara, penne arrabbiata, pasta al pomodoro, spaghetti with tomato sauce, SpaghettiOs, spaghetti hoops, tinned spaghetti, penne alla vodka, pasta primavera, tomato pasta]
     fr: [Pâtes à la sauce tomate, spaghettis napolitaine, penne arrabbiata]
-    es: [Pasta con tomate, macarrones con tomate, espaguetis con tomate, espagueti rojo, pasta a la napolitana]
-    de: [Nudeln mit Tomatensoße, Spaghetti Napoli, Penne all'arrabbiata, Spaghetti Pomodoro]
+    es: [Pasta con tomate, macarrones con tomate, espaguetis con tomate, espagueti rojo, pasta a la napolitana, fideos con salsa]
+    de: [Nudeln mit Tomatensoße, Spaghetti Napoli, Penne all’arrabbiata, Spaghetti Pomodoro, Nudeln mit Ketchup, Spaghetti mit Tomatensoße, Mirácoli]
     zh-Hans: [番茄意面, 茄汁意大利面]
     zh-Hant: [番茄義大利麵, 紅醬義大利麵, 茄汁意粉]
   servings: { plate: 360, cup: 250 }
@@ -69,12 +69,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Lasagna, lasagne, beef lasagna, lasagne al forno]
+    en: [Lasagna, lasagne, beef lasagna, lasagne al forno, meat lasagna]
     fr: [Lasagnes, lasagnes à la bolognaise]
-    es: [Lasaña, lasaña de carne, lasaña boloñesa, pasticho]
+    es: [Lasaña, lasaña de carne, lasaña boloñesa, pasticho, lasagna, lasaña de pollo]
     de: [Lasagne, Lasagne Bolognese, Lasagne al forno]
     zh-Hans: [意式千层面, 千层面]
-    zh-Hant: [千層麵, 肉醬千層麵]
+    zh-Hant: [千層麵, 肉醬千層麵, 千層闊麵]
   servings: { portion: 350, piece: 232, cup: 250 }
   recipe: { origin: project, ingredients: { pasta-dry: 250, bolognese-sauce: 1000, white-sauce: 600, mozzarella: 150, parmesan: 60, water: 100 }, yieldGrams: 1950 }
 
@@ -90,7 +90,7 @@
     es: [Espaguetis a la carbonara, pasta carbonara, carbonara]
     de: [Spaghetti Carbonara, Carbonara, Nudeln mit Schinken-Sahne-Soße]
     zh-Hans: [培根蛋酱意面, 奶油培根意面, 卡邦尼意面]
-    zh-Hant: [培根蛋義大利麵, 奶油培根義大利麵, 卡邦尼意粉]
+    zh-Hant: [培根蛋義大利麵, 奶油培根義大利麵, 卡邦尼意粉, 卡邦尼, 白醬培根義大利麵, 煙肉意粉]
   servings: { plate: 340, cup: 220 }
   recipe: { origin: project, ingredients: { pasta-cooked: 230, bacon-raw: 55, egg: 50, parmesan: 25 }, yieldGrams: 340 }
 
@@ -104,7 +104,7 @@
     en: [Ham and mushroom pizza, pizza capricciosa, ham pizza, pizza quattro stagioni]
     fr: [Pizza reine, pizza jambon fromage, pizza royale, pizza quatre saisons, pizza regina]
     es: [Pizza de jamón y champiñones, pizza de jamón y queso, pizza cuatro estaciones, pizza caprichosa]
-    de: [Pizza Prosciutto e Funghi, Schinkenpizza, Pizza Schinken, Pizza Speciale, Pizza Capricciosa]
+    de: [Pizza Prosciutto e Funghi, Schinkenpizza, Pizza Schinken, Pizza Speciale, Pizza Capricciosa, Pizzaschnecke, Pizzabaguette, Pizzatoast]
     zh-Hans: [火腿蘑菇披萨]
     zh-Hant: [火腿蘑菇披薩]
   servings: { portion: 300, slice: 100, medium: 420 }
@@ -215,7 +215,7 @@
   names:
     en: [Pasta with pesto, pesto pasta]
     fr: [Pâtes au pesto, pâtes au pistou]
-    es: [Pasta al pesto, espaguetis al pesto]
+    es: [Pasta al pesto, espaguetis al pesto, tallarines verdes, espagueti verde]
     de: [Nudeln mit Pesto, Spaghetti al Pesto]
     zh-Hans: [青酱意面]
     zh-Hant: [青醬義大利麵, 香草醬意粉]
@@ -246,7 +246,7 @@
   frequency: common
   names:
     en: [Spaghetti aglio e olio, pasta with garlic and oil]
-    fr: [Spaghettis à l'ail et à l'huile]
+    fr: [Spaghettis à l’ail et à l’huile]
     es: [Espaguetis al ajillo, pasta con ajo y aceite]
     de: [Spaghetti aglio e olio]
     zh-Hans: [蒜香意面]
@@ -277,7 +277,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Seafood pasta, spaghetti ai frutti di mare, shrimp pasta]
+    en: [Seafood pasta, spaghetti ai frutti di mare, shrimp pasta, shrimp Alfredo, lobster mac and cheese, prawn linguine]
     fr: [Pâtes aux fruits de mer]
     es: [Pasta con marisco, espaguetis a la marinera]
     de: [Spaghetti Frutti di Mare, Nudeln mit Meeresfrüchten]
@@ -309,10 +309,10 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Pasta all'amatriciana, bucatini amatriciana]
-    fr: [Pâtes à l'amatriciana]
+    en: [Pasta all’amatriciana, bucatini amatriciana]
+    fr: [Pâtes à l’amatriciana]
     es: [Pasta a la amatriciana, macarrones con chorizo]
-    de: [Pasta all'amatriciana]
+    de: [Pasta all’amatriciana]
     zh-Hans: [番茄培根意面]
     zh-Hant: [番茄培根義大利麵]
   servings: { plate: 370 }
@@ -326,11 +326,11 @@
   frequency: common
   names:
     en: [Pasta bake (with ham), baked ziti]
-    fr: [Gratin de pâtes, coquillettes au jambon, gratin de coquillettes]
+    fr: [Gratin de pâtes, coquillettes au jambon, gratin de coquillettes, pâtes au jambon]
     es: [Macarrones gratinados, pasta al horno]
-    de: [Nudelauflauf, Schinkennudeln, Schinkenfleckerl, Rigatoni al forno, Auflauf]
+    de: [Nudelauflauf, Schinkennudeln, Schinkenfleckerl, Rigatoni al forno, Auflauf, Schinkenspätzle, Makkaroniauflauf]
     zh-Hans: [焗意面]
-    zh-Hant: [焗烤義大利麵, 焗意粉]
+    zh-Hant: [焗烤義大利麵, 焗意粉, 焗烤麵, 焗肉醬意粉]
   servings: { plate: 350, cup: 240 }
   recipe: { origin: project, ingredients: { pasta-cooked: 200, ham: 50, cream: 45, tomato-sauce: 45, cheese-grated: 40 }, yieldGrams: 350 }
 
@@ -357,7 +357,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken Parmesan, chicken parmigiana, chicken parm]
+    en: [Chicken Parmesan, chicken parmigiana, chicken parm, chicken parma, parmo]
     fr: [Poulet à la parmigiana]
     es: [Pollo a la parmesana]
     de: [Hähnchen Parmigiana]
@@ -376,7 +376,7 @@
     en: [Frittata]
     fr: [Frittata]
     es: [Frittata, tortilla de verduras, tortilla de calabacín, tortilla de espinacas]
-    de: [Frittata]
+    de: [Frittata, Pilzomelett, Omelett mit Pilzen, Gemüseomelett]
     zh-Hans: [意式烘蛋]
     zh-Hant: [義式烘蛋]
   servings: { slice: 150 }
@@ -407,7 +407,7 @@
   names:
     en: [Cannelloni (meat)]
     fr: [Cannellonis]
-    es: [Canelones, canelones de carne]
+    es: [Canelones, canelones de carne, canelones de pollo]
     de: [Cannelloni]
     zh-Hans: [意式肉馅面卷]
     zh-Hant: [義式肉餡麵捲]
@@ -421,10 +421,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Ravioli (meat), tortellini, beef ravioli, agnolotti]
-    fr: [Raviolis (à la viande), raviolis au bœuf, tortellinis]
+    en: [Ravioli (meat), tortellini, beef ravioli, agnolotti, Chef Boyardee, canned ravioli]
+    fr: [Raviolis (à la viande), raviolis au bœuf, tortellinis, raviolis en boîte, raviolis sauce tomate]
     es: [Raviolis (de carne), ravioles, tortellini, capeletis]
-    de: [Ravioli (mit Fleisch), Tortellini]
+    de: [Ravioli (mit Fleisch), Tortellini, Dosenravioli]
     zh-Hans: [意式肉馅饺, 意大利饺]
     zh-Hant: [義大利肉餃, 義大利餃]
   servings: { plate: 250, cup: 160, piece: 15 }
@@ -439,8 +439,8 @@
   names:
     en: [Cheese ravioli, cheese tortellini, spinach and ricotta ravioli, tortelloni, stuffed shells, manicotti]
     fr: [Raviolis au fromage, ravioles, raviolis ricotta épinards]
-    es: [Raviolis de queso, ravioles de ricota, tortellini de queso, sorrentinos]
-    de: [Käseravioli, Tortelloni, Käsetortellini, Schlutzkrapfen, Kasnudeln]
+    es: [Raviolis de queso, ravioles de ricota, tortellini de queso, sorrentinos, raviolis de espinaca, ravioles de verdura]
+    de: [Käseravioli, Tortelloni, Käsetortellini, Schlutzkrapfen, Kasnudeln, Kärntner Kasnudeln, Schlipfkrapfen, Gemüsemaultaschen]
     zh-Hans: [意式奶酪饺]
     zh-Hant: [義大利起司餃]
   servings: { plate: 250, cup: 160, piece: 15 }
@@ -455,8 +455,8 @@
   names:
     en: [Gnocchi, potato gnocchi]
     fr: [Gnocchis, gnocchis de pommes de terre]
-    es: [Ñoquis, gnocchi]
-    de: [Gnocchi]
+    es: [Ñoquis, gnocchi, ñoquis de papa, ñoquis de patata, ñoquis con salsa]
+    de: [Gnocchi, Gnocchipfanne]
     zh-Hans: [意式土豆团子, 玉棋]
     zh-Hant: [義式麵疙瘩, 玉棋]
   servings: { portion: 220, cup: 188 }
@@ -472,7 +472,7 @@
     en: [Risotto, risotto alla milanese, Parmesan risotto]
     fr: [Risotto, risotto au parmesan]
     es: [Risotto, risoto]
-    de: [Risotto, Safranrisotto]
+    de: [Risotto, Safranrisotto, Kürbisrisotto, Spargelrisotto, Gemüserisotto, Tomatenrisotto]
     zh-Hans: [意式烩饭, 意大利烩饭]
     zh-Hant: [義式燉飯, 燉飯, 意大利飯]
   servings: { plate: 300, cup: 220 }
@@ -517,7 +517,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Minestrone]
+    en: [Minestrone, minestrone soup]
     fr: [Minestrone, soupe au pistou]
     es: [Minestrone, sopa minestrone]
     de: [Minestrone]
@@ -534,7 +534,7 @@
   frequency: common
   names:
     en: [Caprese salad, tomato and mozzarella salad]
-    fr: [Tomates mozzarella, salade caprese]
+    fr: [Tomates mozzarella, salade caprese, salade tomate mozzarella]
     es: [Ensalada caprese, tomate con mozzarella]
     de: [Tomate-Mozzarella, Caprese]
     zh-Hans: [卡普里沙拉, 番茄马苏里拉沙拉]
@@ -566,9 +566,9 @@
   frequency: common
   names:
     en: [Focaccia, schiacciata, fougasse]
-    fr: [Focaccia, fougasse]
+    fr: [Focaccia, fougasse, pain aux olives]
     es: [Focaccia]
-    de: [Focaccia, Pizzabrot]
+    de: [Focaccia, Pizzabrot, Pizzabrötchen]
     zh-Hans: [佛卡夏]
     zh-Hant: [佛卡夏]
   servings: { slice: 57, piece: 114 }
@@ -598,7 +598,7 @@
   frequency: common
   names:
     en: [Eggplant Parmesan, parmigiana, aubergine parmigiana]
-    fr: [Aubergines à la parmigiana, gratin d'aubergines]
+    fr: [Aubergines à la parmigiana, gratin d’aubergines]
     es: [Berenjenas a la parmesana, berenjenas gratinadas]
     de: [Parmigiana, Auberginenauflauf]
     zh-Hans: [帕玛森焗茄子]
@@ -614,7 +614,7 @@
   frequency: rare
   names:
     en: [Osso buco]
-    fr: [Osso buco, jarret de veau à la milanaise]
+    fr: [Osso buco, jarret de veau à la milanaise, osso bucco]
     es: [Osobuco a la milanesa, ossobuco]
     de: [Ossobuco]
     zh-Hans: [米兰炖小牛膝]
@@ -766,3 +766,244 @@
     zh-Hant: [義大利水果麵包, 潘妮朵尼]
   servings: { slice: 80 }
   recipe: { origin: project, ingredients: { wheat-flour: 500, egg: 200, butter: 170, sugar: 150, raisins: 200, milk-whole: 130, yeast-fresh: 25 }, yieldGrams: 1230 }
+
+- id: faina
+  category: dishes
+  cuisine: italian
+  mealRole: smallDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Farinata (chickpea flatbread)]
+    fr: [Farinata, socca, panisse, karantika, garantita]
+    es: [Fainá, farinata]
+    de: [Farinata]
+    zh-Hans: [意式鹰嘴豆饼]
+    zh-Hant: [義式鷹嘴豆餅]
+  servings: { slice: 80 }
+  recipe: { origin: project, ingredients: { chickpea-flour: 250, water: 700, olive-oil: 60 }, yieldGrams: 720 }
+
+- id: pasta-puttanesca
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pasta puttanesca, spaghetti alla puttanesca]
+    fr: [Pâtes à la puttanesca]
+    es: [Pasta a la puttanesca, espaguetis a la putanesca, pasta con anchoas]
+    de: [Spaghetti alla puttanesca]
+    zh-Hans: [烟花女意面]
+    zh-Hant: [煙花女義大利麵]
+  servings: { plate: 360 }
+  recipe: { origin: project, ingredients: { pasta-cooked: 220, tomato-sauce: 100, anchovy-canned: 12, olives: 20, olive-oil: 8 } }
+
+- id: pasta-con-le-sarde
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pasta with sardines, pasta con le sarde]
+    fr: [Pâtes aux sardines]
+    es: [Pasta con sardinas]
+    de: [Pasta mit Sardinen]
+    zh-Hans: [沙丁鱼意面]
+    zh-Hant: [沙丁魚義大利麵]
+  servings: { plate: 360 }
+  recipe: { origin: project, ingredients: { pasta-cooked: 210, sardine-cooked: 75, anchovy-canned: 6, fennel-bulb: 45, raisins: 8, pine-nuts: 6, olive-oil: 10 } }
+
+- id: pasta-tuna
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pasta with tuna and tomato, pasta al tonno]
+    fr: [Pâtes au thon et à la tomate]
+    es: [Macarrones con atún, pasta con atún, espaguetis con atún, fideos con atún]
+    de: [Nudeln mit Thunfisch-Tomatensoße]
+    zh-Hans: [番茄金枪鱼意面]
+    zh-Hant: [番茄鮪魚義大利麵]
+  servings: { plate: 360 }
+  recipe: { origin: project, ingredients: { pasta-cooked: 220, tuna-canned: 55, tomato-sauce: 80, olive-oil: 5 } }
+
+- id: pasta-alla-norma
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pasta alla Norma]
+    fr: [Pâtes à la Norma]
+    es: [Pasta a la Norma, pasta con berenjena, pasta con verduras]
+    de: [Pasta alla Norma]
+    zh-Hans: [诺玛茄子意面]
+    zh-Hant: [諾瑪茄子義大利麵]
+  servings: { plate: 380 }
+  recipe: { origin: project, ingredients: { pasta-cooked: 200, eggplant: 100, tomato-sauce: 90, ricotta: 15, olive-oil: 15 }, yieldGrams: 380 }
+
+- id: pasta-e-fagioli
+  category: soups
+  cuisine: italian
+  mealRole: soup
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pasta e fagioli, pasta fazool, pasta e ceci]
+    fr: [Pasta e fagioli]
+    es: [Pasta con alubias]
+    de: [Pasta e fagioli]
+    zh-Hans: [意式豆子面汤]
+    zh-Hant: [義式豆子麵湯]
+  servings: { bowl: 400 }
+  recipe: { origin: project, ingredients: { pinto-beans-cooked: 120, pasta-cooked: 90, chicken-broth: 140, tomato: 35, bacon-raw: 10, olive-oil: 5 } }
+
+- id: ribollita
+  category: soups
+  cuisine: italian
+  mealRole: soup
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Ribollita, Tuscan bean soup]
+    fr: [Ribollita]
+    es: [Ribollita]
+    de: [Ribollita]
+    zh-Hans: [托斯卡纳面包蔬菜汤]
+    zh-Hant: [托斯卡尼麵包蔬菜湯]
+  servings: { bowl: 400 }
+  recipe: { origin: project, ingredients: { white-beans-cooked: 85, kale: 60, bread-white: 40, tomato: 30, carrot: 25, vegetable-broth: 150, olive-oil: 10 } }
+
+- id: porchetta
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Porchetta]
+    fr: [Porchetta]
+    es: [Porchetta, arrollado de huaso, arrollado de cerdo]
+    de: [Porchetta]
+    zh-Hans: [意式脆皮烤猪肉卷]
+    zh-Hant: [義式脆皮烤豬肉捲]
+  servings: { portion: 130, slice: 40 }
+  recipe: { origin: project, ingredients: { pork-cooked: 125, garlic: 2, rosemary: 1, salt: 2 } }
+
+- id: caponata
+  category: dishes
+  cuisine: italian
+  mealRole: vegetable
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Caponata]
+    fr: [Caponata]
+    es: [Caponata, berenjenas en escabeche, alboronía]
+    de: [Caponata]
+    zh-Hans: [西西里炖茄子]
+    zh-Hant: [西西里燉茄子]
+  servings: { portion: 170 }
+  recipe: { origin: project, ingredients: { eggplant: 140, tomato: 50, celery: 20, onion: 20, olives: 12, olive-oil: 15, vinegar: 8, sugar: 4 }, yieldGrams: 200 }
+
+- id: panzanella
+  category: dishes
+  cuisine: italian
+  mealRole: vegetable
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Panzanella]
+    fr: [Panzanella]
+    es: [Panzanella]
+    de: [Panzanella, italienischer Brotsalat]
+    zh-Hans: [意式面包沙拉]
+    zh-Hant: [義式麵包沙拉]
+  servings: { portion: 250 }
+  recipe: { origin: project, ingredients: { bread-white: 60, tomato: 120, cucumber: 40, onion: 15, olive-oil: 12, vinegar: 5 } }
+
+- id: trippa-alla-romana
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Roman-style tripe, trippa alla romana, lampredotto]
+    fr: [Tripes à la romaine]
+    es: [Callos a la romana]
+    de: [Kutteln auf römische Art]
+    zh-Hans: [罗马番茄炖牛肚]
+    zh-Hant: [羅馬番茄燉牛肚]
+  servings: { plate: 300 }
+  recipe: { origin: project, ingredients: { beef-tripe-cooked: 180, tomato-sauce: 100, parmesan: 12, olive-oil: 8 } }
+
+- id: fritto-misto
+  category: dishes
+  cuisine: italian
+  mealRole: mainDish
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Fritto misto]
+    fr: [Fritto misto]
+    es: [Fritura de mariscos, jalea mixta, jalea de mariscos]
+    de: [Fritto misto]
+    zh-Hans: [意式炸海鲜拼盘]
+    zh-Hant: [義式炸海鮮拼盤]
+  servings: { portion: 220 }
+  recipe: { origin: project, ingredients: { squid-raw: 110, shrimp-raw: 80, anchovy-raw: 50, wheat-flour: 22, vegetable-oil: 22 }, yieldGrams: 220 }
+
+- id: sfogliatella
+  category: sweets
+  cuisine: italian
+  mealRole: dessert
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Sfogliatella]
+    fr: [Sfogliatella]
+    es: [Sfogliatella]
+    de: [Sfogliatella]
+    zh-Hans: [意式贝壳酥]
+    zh-Hant: [義式貝殼酥]
+  servings: { piece: 90 }
+  recipe: { origin: project, ingredients: { puff-pastry: 45, ricotta: 28, semolina-dry: 7, sugar: 13, egg: 5 }, yieldGrams: 90 }
+
+- id: zabaglione
+  category: sweets
+  cuisine: italian
+  mealRole: dessert
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Zabaglione, zabaione]
+    fr: [Zabaione]
+    es: [Sambayón, sabayón]
+    de: [Zabaione]
+    zh-Hans: [萨巴雍]
+    zh-Hant: [沙巴雍]
+  servings: { portion: 80 }
+  fructoseFlag: true
+  recipe: { origin: project, ingredients: { egg-yolk: 36, sugar: 25, wine-fortified: 30 }, yieldGrams: 82 }
+
+- id: affogato
+  category: sweets
+  cuisine: italian
+  mealRole: dessert
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Affogato]
+    fr: [Affogato]
+    es: [Affogato, café con helado]
+    de: [Affogato]
+    zh-Hans: [阿芙佳朵]
+    zh-Hant: [阿芙佳朵]
+  servings: { portion: 100 }
+  recipe: { origin: project, ingredients: { ice-cream: 70, espresso: 30 } }

@@ -4,12 +4,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Salmon (cooked), salmon fillet, grilled salmon, baked salmon, Atlantic salmon, poached salmon]
+    en: [Salmon (cooked), salmon fillet, grilled salmon, baked salmon, Atlantic salmon, poached salmon, blackened salmon, pan-seared salmon]
     fr: [Saumon (cuit), pavé de saumon, filet de saumon, saumon grillé, darne de saumon, saumon en papillote, saumon au four]
-    es: [Salmón (cocinado), salmón a la plancha, filete de salmón]
-    de: [Lachs (gegart), Lachsfilet, Lachssteak]
+    es: [Salmón (cocinado), salmón a la plancha, filete de salmón, lomo de salmón, salmón rosado]
+    de: [Lachs (gegart), Lachsfilet, Lachssteak, Flammlachs, Ofenlachs, gebratener Lachs]
     zh-Hans: [三文鱼（熟）, 煎三文鱼, 烤三文鱼, 鲑鱼]
-    zh-Hant: [鮭魚（熟）, 煎鮭魚, 烤鮭魚, 三文魚]
+    zh-Hant: [鮭魚（熟）, 煎鮭魚, 烤鮭魚, 三文魚, 鹽烤鮭魚, 鹽燒三文魚, 三文魚扒, 鮭魚排, 鮭魚菲力, 三文魚柳, 鮭魚肚, 鮭魚頭, 鮭魚下巴, 鮭魚切片, 鮭魚片]
   servings: { fillet: 140, portion: 100 }
   waterContent: { foodId: salmon-raw, fromPercent: 71.86, toPercent: 69.51, reference: sr26 15272 15273 }
 
@@ -21,10 +21,10 @@
   names:
     en: [Tuna (canned), tinned tuna, tuna fish, tuna in oil, tuna in water]
     fr: [Thon (en conserve), thon en boîte, thon au naturel, thon à l’huile, miettes de thon, thon albacore, thon blanc]
-    es: [Atún (en lata), atún en aceite, atún en conserva, atún en agua, atún claro, atún al natural, ventresca, bonito en aceite]
-    de: [Thunfisch (Dose), Dosenthunfisch, Thon]
+    es: [Atún (en lata), atún en aceite, atún en conserva, atún en agua, atún claro, atún al natural, ventresca, bonito en aceite, atún enlatado, atún en aceite de oliva, atún en escabeche, lomitos de atún, bonito del norte en conserva]
+    de: [Thunfisch (Dose), Dosenthunfisch, Thon, Thunfisch in Öl, Thunfisch im eigenen Saft, Tunfisch]
     zh-Hans: [金枪鱼（罐头）, 金枪鱼罐头, 吞拿鱼]
-    zh-Hant: [鮪魚（罐頭）, 鮪魚罐頭, 吞拿魚]
+    zh-Hant: [鮪魚（罐頭）, 鮪魚罐頭, 吞拿魚, 水煮鮪魚, 油漬鮪魚, 罐頭吞拿魚, 海底雞]
   servings: { portion: 85, can: 165 }
   measurements:
     - [usda-2025, 'Tuna, canned', 142]
@@ -39,11 +39,11 @@
   frequency: everyday
   names:
     en: [Cod (cooked), fish, white fish, cod fillet, baked cod]
-    fr: [Cabillaud (cuit), poisson, poisson blanc, dos de cabillaud, filet de poisson, filet de cabillaud, poisson maigre, poisson grillé, poisson vapeur, lingue, filet de julienne]
-    es: [Bacalao (cocinado), pescado, pescado blanco, filete de pescado, pescado a la plancha, pescado al horno, bacalao al pil pil]
-    de: [Kabeljau (gegart), Fisch, Dorsch, Kabeljaufilet, Fischfilet]
+    fr: [Cabillaud (cuit), poisson, poisson blanc, dos de cabillaud, filet de poisson, filet de cabillaud, poisson maigre, poisson grillé, poisson vapeur, filet de julienne, papillote de poisson]
+    es: [Bacalao (cocinado), pescado, pescado blanco, filete de pescado, pescado a la plancha, pescado al horno, bacalao al pil pil, lomo de bacalao, bacalao confitado, pescado a la talla, pescado zarandeado, pescado empapelado, pescado al mojo de ajo]
+    de: [Kabeljau (gegart), Fisch, Dorsch, Kabeljaufilet, Fischfilet, Kabeljau mit Senfsoße, Steinbeißer, Dorschfilet]
     zh-Hans: [鳕鱼（熟）, 蒸鳕鱼]
-    zh-Hant: [鱈魚（熟）, 清蒸鱈魚]
+    zh-Hant: [鱈魚（熟）, 清蒸鱈魚, 鱈魚排, 鱈魚柳, 鱈魚片, 白肉魚, 大西洋鱈]
   servings: { fillet: 180, portion: 120 }
   waterContent: { foodId: cod-raw, fromPercent: 81.22, toPercent: 75.92, reference: sr26 15015 15016 }
 
@@ -58,7 +58,7 @@
     es: [Salmón (crudo), salmón fresco, tartar de salmón]
     de: [Lachs (roh), Wildlachs]
     zh-Hans: [三文鱼（生）, 鲑鱼, 大马哈鱼]
-    zh-Hant: [鮭魚（生）, 三文魚]
+    zh-Hant: [鮭魚（生）, 三文魚, 挪威鮭魚, 大西洋鮭, 紅鮭]
   servings: { fillet: 170, portion: 100, slice: 15 }
   measurements:
     - [usda-2025, 'Salmon, Atlantic, farmed, raw', 249.9]
@@ -78,9 +78,9 @@
     en: [Smoked salmon, lox, gravlax]
     fr: [Saumon fumé, gravlax]
     es: [Salmón ahumado]
-    de: [Räucherlachs, geräucherter Lachs, Graved Lachs, Stremellachs]
+    de: [Räucherlachs, geräucherter Lachs, Graved Lachs, Stremellachs, Rauchlachs, gebeizter Lachs]
     zh-Hans: [烟熏三文鱼, 熏鲑鱼]
-    zh-Hant: [煙燻鮭魚, 煙三文魚]
+    zh-Hant: [煙燻鮭魚, 煙三文魚, 燻鮭魚, 煙燻三文魚]
   servings: { portion: 56, slice: 20 }
   measurements:
     - [nhc-2024, 大马哈鱼(熏熟), 147]
@@ -110,7 +110,7 @@
   names:
     en: [Tuna (cooked), tuna steak, grilled tuna, seared tuna]
     fr: [Thon (cuit), steak de thon]
-    es: [Atún (cocinado), atún a la plancha]
+    es: [Atún (cocinado), atún a la plancha, atún encebollado, bonito con tomate, tataki de atún, lomo de atún]
     de: [Thunfisch (gegart), Thunfischsteak, Thunfischfilet]
     zh-Hans: [金枪鱼（熟）]
     zh-Hant: [鮪魚（熟）, 鮪魚排]
@@ -128,7 +128,7 @@
     es: [Atún (crudo), atún rojo, bonito del norte, tartar de atún]
     de: [Thunfisch (roh)]
     zh-Hans: [金枪鱼（生）, 吞拿鱼]
-    zh-Hant: [鮪魚（生）, 黑鮪魚, 吞拿魚]
+    zh-Hant: [鮪魚（生）, 黑鮪魚, 吞拿魚, 吞拿魚腩, 拖羅, 鮪魚肚]
   servings: { steak: 170, portion: 100, slice: 15 }
   measurements:
     - [usda-2025, 'Tuna, raw (unspecified)', 157.2]
@@ -140,8 +140,8 @@
   frequency: common
   names:
     en: [Sardines (canned), tinned sardines, sardines in oil, tinned pilchards]
-    fr: [Sardines (en conserve), sardines à l’huile]
-    es: [Sardinas (en lata), sardinas en aceite, sardinillas]
+    fr: [Sardines (en conserve), sardines à l’huile, sardines en boîte, sardines à la tomate]
+    es: [Sardinas (en lata), sardinas en aceite, sardinillas, sardinas en tomate, sardinas en escabeche, sardinas en conserva, sardinas enlatadas]
     de: [Sardinen (Dose), Ölsardinen]
     zh-Hans: [沙丁鱼（罐头）, 沙丁鱼罐头]
     zh-Hant: [沙丁魚（罐頭）, 沙甸魚罐頭]
@@ -176,7 +176,7 @@
   names:
     en: [Grilled sardines]
     fr: [Sardines grillées]
-    es: [Sardinas asadas, espeto]
+    es: [Sardinas asadas, espeto, sardinas a la plancha, sardinas al horno, sardinas fritas]
     de: [Gegrillte Sardinen]
     zh-Hans: [烤沙丁鱼]
     zh-Hant: [烤沙丁魚]
@@ -190,9 +190,9 @@
   frequency: common
   names:
     en: [Anchovies (canned), anchovy fillets]
-    fr: [Anchois (en conserve), filets d’anchois, anchoïade, crème d'anchois]
-    es: [Anchoas (en lata)]
-    de: [Sardellen (Dose), Sardellenfilets, Anchovis]
+    fr: [Anchois (en conserve), filets d’anchois]
+    es: [Anchoas (en lata), anchoas en aceite, anchoas en salazón, anchoas del Cantábrico]
+    de: [Sardellen (Dose), Sardellenfilets, Anchovis, Sardellenringe]
     zh-Hans: [鳀鱼（罐头）]
     zh-Hant: [鯷魚（罐頭）, 油漬鯷魚]
   servings: { portion: 20, piece: 4, can: 45 }
@@ -224,7 +224,7 @@
   names:
     en: [Cod (raw)]
     fr: [Cabillaud (cru), morue fraîche]
-    es: [Bacalao (crudo), bacalao fresco]
+    es: [Bacalao (crudo), bacalao fresco, bacalao desalado, skrei]
     de: [Kabeljau (roh), Dorsch, Skrei]
     zh-Hans: [鳕鱼（生）]
     zh-Hant: [鱈魚（生）]
@@ -259,8 +259,8 @@
     fr: [Maquereau (cuit), maquereau grillé, poisson gras]
     es: [Caballa (cocinada), verdel, pescado azul]
     de: [Makrele (gegart), Steckerlfisch, Makrelenfilet]
-    zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼, 海鱼]
-    zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚, 海魚]
+    zh-Hans: [青花鱼（熟）, 烤鲭鱼, 鲭鱼, 海鱼, 深海鱼]
+    zh-Hant: [鯖魚（熟）, 烤鯖魚, 鹽烤鯖魚, 海魚, 鹽燒鯖魚, 煎鯖魚, 薄鹽鯖魚, 挪威鯖魚, 鯖魚片]
   servings: { fillet: 88, portion: 120 }
   waterContent: { foodId: mackerel-raw, fromPercent: 63.55, toPercent: 53.27, reference: sr26 15046 15047 }
 
@@ -290,8 +290,8 @@
   frequency: common
   names:
     en: [Mackerel (canned), tinned mackerel]
-    fr: [Maquereau (en conserve), maquereau au vin blanc]
-    es: [Caballa (en lata), melva]
+    fr: [Maquereau (en conserve), maquereau au vin blanc, maquereau à la moutarde, maquereau en boîte, maquereau à la tomate]
+    es: [Caballa (en lata), melva, jurel en lata, caballa en aceite, caballa en escabeche]
     de: [Makrele (Dose)]
     zh-Hans: [青花鱼（罐头）, 茄汁鲭鱼, 鲭鱼罐头]
     zh-Hant: [鯖魚（罐頭）, 茄汁鯖魚, 鯖魚罐頭]
@@ -322,12 +322,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Tilapia (cooked)]
+    en: [Tilapia (cooked), fried tilapia]
     fr: [Tilapia (cuit)]
-    es: [Tilapia (cocinada), mojarra]
+    es: [Tilapia (cocinada), mojarra, mojarra frita]
     de: [Tilapia (gegart)]
     zh-Hans: [罗非鱼（熟）, 非洲鲫]
-    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉, 臺灣鯛, 煎魚, 魚片]
+    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉, 臺灣鯛, 煎魚, 魚片, 鹽烤台灣鯛, 鹽烤魚, 乾煎吳郭魚, 烤鯛魚]
   servings: { fillet: 87, portion: 120 }
   waterContent: { foodId: tilapia-raw, fromPercent: 78.08, toPercent: 71.59, reference: sr26 15261 15262 }
 
@@ -342,7 +342,7 @@
     es: [Tilapia (cruda)]
     de: [Tilapia (roh)]
     zh-Hans: [罗非鱼（生）]
-    zh-Hant: [吳郭魚（生）, 台灣鯛]
+    zh-Hant: [吳郭魚（生）, 台灣鯛, 羅非魚, 福壽魚, 非洲鯽, 尼羅紅魚]
   servings: { fillet: 116, portion: 150 }
   measurements:
     - [usda-2025, 'Tilapia, farmed, raw', 185.8]
@@ -355,9 +355,9 @@
   frequency: common
   names:
     en: [Trout (cooked)]
-    fr: [Truite (cuite)]
-    es: [Trucha (cocinada)]
-    de: [Forelle (gegart), Forellenfilet, Forelle blau]
+    fr: [Truite (cuite), truite aux amandes, truite meunière, truite saumonée]
+    es: [Trucha (cocinada), trucha arcoíris, trucha asalmonada, trucha a la navarra]
+    de: [Forelle (gegart), Forellenfilet, Forelle blau, Forelle Müllerin, Forelle Müllerin Art, Bachforelle, gebratene Forelle, Seeforelle]
     zh-Hans: [虹鳟鱼（熟）, 鳟鱼]
     zh-Hant: [鱒魚（熟）]
   servings: { portion: 142, fillet: 71 }
@@ -369,10 +369,10 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Trout (raw), rainbow trout, steelhead]
+    en: [Trout (raw), rainbow trout, steelhead, sea trout]
     fr: [Truite (crue), truite arc-en-ciel]
     es: [Trucha (cruda)]
-    de: [Forelle (roh), Regenbogenforelle, Lachsforelle]
+    de: [Forelle (roh), Regenbogenforelle, Lachsforelle, Rakfisk]
     zh-Hans: [虹鳟鱼（生）, 金鳟鱼]
     zh-Hant: [鱒魚（生）, 虹鱒]
   servings: { portion: 158, fillet: 79 }
@@ -390,7 +390,7 @@
     en: [Smoked trout]
     fr: [Truite fumée]
     es: [Trucha ahumada]
-    de: [Räucherforelle, geräucherte Forelle]
+    de: [Räucherforelle, geräucherte Forelle, Räucherforellenfilet]
     zh-Hans: [烟熏鳟鱼]
     zh-Hant: [煙燻鱒魚]
   servings: { fillet: 63, slice: 20 }
@@ -420,8 +420,8 @@
   names:
     en: [Smoked haddock]
     fr: [Haddock (fumé)]
-    es: [Eglefino ahumado]
-    de: [Geräucherter Schellfisch]
+    es: [Eglefino ahumado, bacalao ahumado]
+    de: [Geräucherter Schellfisch, Räucherheilbutt, geräucherter Heilbutt]
     zh-Hans: [烟熏黑线鳕]
     zh-Hant: [煙燻黑線鱈]
   servings: { fillet: 120 }
@@ -433,10 +433,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Pollock (cooked), coley, saithe, Alaska pollock]
-    fr: [Lieu (cuit), lieu noir, colin d’Alaska, lieu jaune]
+    en: [Pollock (cooked), coley, saithe, Alaska pollock, pollack]
+    fr: [Lieu (cuit), lieu noir, colin d’Alaska, lieu jaune, dos de lieu]
     es: [Abadejo (cocinado), carbonero]
-    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs, Schlemmerfilet, Köhler]
+    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs, Schlemmerfilet, Köhler, Seelachsschnitzel, Lachsersatz, Schlemmerfilet Bordelaise, Kochfisch]
     zh-Hans: [狭鳕（熟）, 明太鱼]
     zh-Hant: [明太魚（熟）, 狹鱈]
   servings: { fillet: 150 }
@@ -449,8 +449,8 @@
   frequency: common
   names:
     en: [Hake (cooked), hoki]
-    fr: [Merlu (cuit), colin, hoki]
-    es: [Merluza (cocinada), pescadilla, merluza a la plancha, brótola, merluza al horno]
+    fr: [Merlu (cuit), colin, hoki, dos de colin]
+    es: [Merluza (cocinada), pescadilla, merluza a la plancha, brótola, merluza al horno, kokotxas, cocochas, lomos de merluza, medallones de merluza, rosada, pijota, merluza a la gallega, merluza con patatas]
     de: [Seehecht (gegart), Hoki]
     zh-Hans: [无须鳕（熟）]
     zh-Hant: [無鬚鱈（熟）]
@@ -480,10 +480,10 @@
   names:
     en: [Sea bass (cooked), branzino, striped bass, barramundi]
     fr: [Bar (cuit), loup de mer]
-    es: [Lubina (cocinada), róbalo]
+    es: [Lubina (cocinada), róbalo, lubina a la sal, lubina a la espalda]
     de: [Wolfsbarsch (gegart), Branzino]
     zh-Hans: [海鲈鱼（熟）, 鲈鱼]
-    zh-Hant: [海鱸魚（熟）, 鱸魚]
+    zh-Hant: [海鱸魚（熟）, 鱸魚, 鱸魚片, 鱸魚排]
   servings: { fillet: 101, portion: 150 }
   measurements:
     - [nhc-2024, 海鲈鱼(熟), 165]
@@ -499,7 +499,7 @@
     es: [Lubina (cruda)]
     de: [Wolfsbarsch (roh)]
     zh-Hans: [海鲈鱼（生）]
-    zh-Hant: [海鱸魚（生）, 七星鱸]
+    zh-Hant: [海鱸魚（生）, 七星鱸, 金目鱸, 盲曹]
   servings: { fillet: 129 }
   measurements:
     - [usda-2025, 'Seabass, mixed species, raw', 107.3]
@@ -514,10 +514,10 @@
   names:
     en: [Sea bream (raw), porgy, madai]
     fr: [Daurade (crue), dorade]
-    es: [Dorada (cruda), besugo, sargo]
+    es: [Dorada (cruda), besugo, sargo, pagel, breca, urta, dentón]
     de: [Dorade (roh), Goldbrasse, Meerbrasse, Dorade royale, Doradenfilet]
     zh-Hans: [鲷鱼（生）, 真鲷, 加吉鱼, 黑鲷]
-    zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚, 黑鯛, 赤鯮, 黃腳鱲]
+    zh-Hant: [真鯛（生）, 嘉鱲, 鯛魚, 黑鯛, 赤鯮, 黃腳鱲, 黑毛, 白毛, 立魚, 鱲魚, 紅鱲, 加納魚, 黃鰭鯛, 龍尖, 赤鯮魚, 嘉鱲魚]
   servings: { fillet: 150 }
   measurements:
     - [usda-2025, 'Red seabream, raw', 129.1]
@@ -566,7 +566,7 @@
     es: [Panga (crudo), basa]
     de: [Pangasius (roh), Pangasiusfilet]
     zh-Hans: [巴沙鱼（生）]
-    zh-Hant: [巴沙魚（生）, 多利魚]
+    zh-Hant: [巴沙魚（生）, 多利魚, 魴魚片, 鯰魚片]
   servings: { fillet: 150 }
   similarFoodId: catfish-raw
 
@@ -579,7 +579,7 @@
     en: [Flounder (cooked), plaice, flatfish]
     fr: [Plie (cuite), carrelet, limande]
     es: [Platija (cocinada), solla, gallo]
-    de: [Scholle (gegart), Flunder, Schollenfilet]
+    de: [Scholle (gegart), Flunder, Schollenfilet, Rotzunge, Kliesche, Maischolle, Limande]
     zh-Hans: [比目鱼（熟）, 鲽鱼]
     zh-Hant: [比目魚（熟）, 鰈魚]
   servings: { fillet: 127 }
@@ -619,7 +619,7 @@
     es: [Lenguado (cocinado)]
     de: [Seezunge (gegart)]
     zh-Hans: [龙利鱼（熟）, 舌鳎]
-    zh-Hant: [龍利魚（熟）, 牛舌魚]
+    zh-Hant: [龍利魚（熟）, 牛舌魚, 龍脷柳, 龍脷, 撻沙, 鰨魚]
   servings: { fillet: 127 }
   similarFoodId: flounder-cooked
 
@@ -632,7 +632,7 @@
     en: [Halibut (raw)]
     fr: [Flétan (cru)]
     es: [Fletán (crudo), halibut]
-    de: [Heilbutt (roh)]
+    de: [Heilbutt (roh), Heilbuttfilet]
     zh-Hans: [大比目鱼（生）, 牙鲆, 鸦片鱼]
     zh-Hant: [大比目魚（生）, 扁鱈, 左口魚]
   servings: { fillet: 170 }
@@ -663,7 +663,7 @@
     en: [Pickled herring, rollmops, matjes]
     fr: [Hareng mariné, rollmops]
     es: [Arenque marinado]
-    de: [Eingelegter Hering, Matjes, Rollmops, Bismarckhering, Matjesfilet, Matjeshering]
+    de: [Eingelegter Hering, Matjes, Rollmops, Bismarckhering, Matjesfilet, Matjeshering, Heringshappen, Salzhering, Kräuterhering, Gabelrollmops, saurer Hering, Hollandse Nieuwe, Matjes mit Bratkartoffeln, Hering in Gelee]
     zh-Hans: [腌鲱鱼]
     zh-Hant: [醃鯡魚]
   servings: { portion: 85, piece: 15 }
@@ -693,7 +693,7 @@
     en: [Herring (canned)]
     fr: [Hareng (en conserve)]
     es: [Arenque (en lata)]
-    de: [Hering (Dose), Heringsfilet in Tomatensauce, Brathering, Fischkonserve, Dosenfisch]
+    de: [Hering (Dose), Heringsfilet in Tomatensauce, Brathering, Fischkonserve, Dosenfisch, Hering in Tomatensoße, Bratrollmops, Surströmming]
     zh-Hans: [鲱鱼（罐头）]
     zh-Hant: [鯡魚（罐頭）]
   servings: { portion: 100, can: 190 }
@@ -726,7 +726,7 @@
     es: [Pargo (crudo), huachinango]
     de: [Schnapper (roh), Red Snapper]
     zh-Hans: [笛鲷（生）, 红鱼]
-    zh-Hant: [笛鯛（生）, 赤筆]
+    zh-Hant: [笛鯛（生）, 赤筆, 紅鯛, 紅魚, 紅鮋, 紅槽, 金目鯛]
   servings: { fillet: 170 }
   similarFoodId: sea-bream-raw
 
@@ -741,7 +741,7 @@
     es: [Mero (crudo)]
     de: [Zackenbarsch (roh)]
     zh-Hans: [石斑鱼（生）, 东星斑, 龙趸]
-    zh-Hant: [石斑魚（生）, 龍膽石斑, 石斑, 東星斑, 龍躉]
+    zh-Hant: [石斑魚（生）, 龍膽石斑, 石斑, 東星斑, 龍躉, 青斑, 老虎斑, 龍虎斑, 紅條, 老鼠斑, 沙巴躉]
   servings: { fillet: 170 }
   similarFoodId: sea-bass-raw
 
@@ -753,7 +753,7 @@
   names:
     en: [Swordfish (raw)]
     fr: [Espadon (cru)]
-    es: [Pez espada (crudo), emperador]
+    es: [Pez espada (crudo), emperador, albacora chilena]
     de: [Schwertfisch (roh)]
     zh-Hans: [剑鱼（生）]
     zh-Hant: [劍旗魚（生）, 旗魚]
@@ -787,7 +787,7 @@
     es: [Sabalote (crudo)]
     de: [Milchfisch (roh)]
     zh-Hans: [虱目鱼（生）, 遮目鱼]
-    zh-Hant: [虱目魚（生）, 虱目魚肚]
+    zh-Hant: [虱目魚（生）, 虱目魚肚, 虱目魚柳, 無刺虱目魚肚]
   servings: { portion: 150 }
   similarFoodId: gizzard-shad-raw
 
@@ -815,7 +815,7 @@
     en: [Pike-perch (cooked), zander, walleye]
     fr: [Sandre (cuit)]
     es: [Lucioperca (cocinada)]
-    de: [Zander (gegart), Zanderfilet]
+    de: [Zander (gegart), Zanderfilet, gebratenes Zanderfilet, Zanderfilet gebraten, Fogosch]
     zh-Hans: [梭鲈（熟）]
     zh-Hant: [梭鱸（熟）]
   servings: { fillet: 124 }
@@ -845,7 +845,7 @@
     en: [Arctic char (raw)]
     fr: [Omble chevalier (cru)]
     es: [Salvelino (crudo)]
-    de: [Saibling (roh)]
+    de: [Saibling (roh), Saiblingsfilet, Seesaibling, Bachsaibling]
     zh-Hans: [北极红点鲑（生）]
     zh-Hant: [北極紅點鮭（生）]
   servings: { fillet: 150 }
@@ -857,7 +857,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Skate (raw), ray wing]
+    en: [Skate (raw), ray wing, skate wing]
     fr: [Raie (crue), aile de raie]
     es: [Raya (cruda)]
     de: [Rochen (roh)]
@@ -877,7 +877,7 @@
     es: [Cazón (crudo), tiburón, tollo]
     de: [Hai (roh), Dornhai, Schillerlocken]
     zh-Hans: [鲨鱼肉（生）]
-    zh-Hant: [鯊魚肉（生）]
+    zh-Hant: [鯊魚肉（生）, 鯊魚, 鯊魚煙]
   servings: { portion: 150 }
   similarFoodId: swordfish-raw
 
@@ -904,7 +904,7 @@
   frequency: common
   names:
     en: [Perch (cooked), freshwater bass, crappie, bluegill]
-    fr: [Perche (cuite)]
+    fr: [Perche (cuite), filets de perche meunière]
     es: [Perca (cocinada)]
     de: [Barsch (gegart), Egli, Flussbarsch, Eglifilet, Viktoriabarsch]
     zh-Hans: [淡水鲈鱼（熟）, 鲈鱼, 河鲈, 加州鲈]
@@ -940,7 +940,7 @@
     es: [Gallineta (cruda), cabracho]
     de: [Rotbarsch (roh), Goldbarsch, Rotbarschfilet]
     zh-Hans: [平鲉（生）, 黑头鱼]
-    zh-Hant: [平鮋（生）, 石狗公]
+    zh-Hant: [平鮋（生）, 石狗公, 喜知次, 石九公]
   servings: { fillet: 150 }
   measurements:
     - [usda-2025, 'Rockfish (Mebaru), raw', 124.1]
@@ -954,7 +954,7 @@
     en: [Carp (raw)]
     fr: [Carpe (crue)]
     es: [Carpa (cruda)]
-    de: [Karpfen (roh)]
+    de: [Karpfen (roh), Karpfen blau, Spiegelkarpfen, Karpfenfilet, Schleie, Weihnachtskarpfen, gebackener Karpfen]
     zh-Hans: [鲤鱼（生）]
     zh-Hant: [鯉魚（生）]
   servings: { portion: 150, fillet: 218 }
@@ -972,7 +972,7 @@
     fr: [Carpe amour (cuite)]
     es: [Carpa herbívora (cocinada)]
     de: [Graskarpfen (gegart)]
-    zh-Hans: [草鱼（熟）, 鱼, 鱼肉, 鲩鱼, 淡水鱼, 河鱼, 青鱼, 鱼片, 鱼块]
+    zh-Hans: [草鱼（熟）, 鱼, 鱼肉, 鲩鱼, 淡水鱼, 河鱼, 青鱼, 鱼片, 鱼块, 鱼类]
     zh-Hant: [草魚（熟）, 鯇魚, 淡水魚]
   servings: { portion: 120, piece: 40 }
   measurements:
@@ -1053,7 +1053,7 @@
     es: [Pez sable (crudo)]
     de: [Degenfisch (roh), Degenfisch, Haarschwanz]
     zh-Hans: [带鱼（生）, 刀鱼]
-    zh-Hant: [白帶魚（生）, 牙帶魚]
+    zh-Hant: [白帶魚（生）, 牙帶魚, 帶魚]
   servings: { portion: 150, piece: 40 }
   measurements:
     - [usda-2025, 'Beltfish, raw', 139.26]
@@ -1071,7 +1071,7 @@
     es: [Corvina (cruda)]
     de: [Gelber Umberfisch (roh)]
     zh-Hans: [黄花鱼（生）, 黄鱼, 大黄鱼, 小黄鱼]
-    zh-Hant: [黃魚（生）, 黃花魚]
+    zh-Hant: [黃魚（生）, 黃花魚, 大黃魚, 小黃魚, 白口, 黑喉, 獅頭魚, 鮸魚, 三牙]
   servings: { portion: 150, fillet: 79 }
   measurements:
     - [nhc-2024, 黄花鱼, 165]
@@ -1086,8 +1086,8 @@
     fr: [Pompaneau (cru)]
     es: [Pámpano (crudo), palometa, japuta, reineta]
     de: [Pompano (roh)]
-    zh-Hans: [金鲳鱼（生）, 鲳鱼, 平鱼, 白鲳, 银鲳]
-    zh-Hant: [金鯧（生）, 鯧魚, 白鯧, 金鯧魚]
+    zh-Hans: [金鲳鱼（生）, 鲳鱼, 平鱼, 白鲳, 银鲳, 金昌鱼, 昌鱼]
+    zh-Hant: [金鯧（生）, 鯧魚, 白鯧, 金鯧魚, 黑鯧, 白鯧魚, 鷹鯧, 黃立鯧, 倉魚]
   servings: { portion: 150 }
   measurements:
     - [nhc-2024, 金昌鱼, 130]
@@ -1119,7 +1119,7 @@
     es: [Sierra (cruda), carite]
     de: [Königsmakrele (roh)]
     zh-Hans: [鲅鱼（生）, 马鲛鱼]
-    zh-Hant: [土魠魚（生）, 馬鮫魚, 鰆魚, 鮫魚]
+    zh-Hant: [土魠魚（生）, 馬鮫魚, 鰆魚, 鮫魚, 白腹魚, 白北魚]
   servings: { portion: 150 }
   measurements:
     - [usda-2025, 'Mackerel, Spanish, raw', 161.95]
@@ -1153,7 +1153,7 @@
     es: [Jurel (crudo), chicharro]
     de: [Stöcker (roh), Bastardmakrele]
     zh-Hans: [竹荚鱼（生）]
-    zh-Hant: [竹筴魚（生）]
+    zh-Hant: [竹筴魚（生）, 四破魚, 竹莢魚, 池魚, 巴攏]
   servings: { portion: 150, piece: 70 }
   measurements:
     - [kaneko-2014, Jack mackerel, 165.3]
@@ -1164,12 +1164,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Eel (cooked), unagi, grilled eel, smoked eel]
-    fr: [Anguille (cuite), anguille fumée]
+    en: [Eel (cooked), unagi, grilled eel, smoked eel, jellied eels]
+    fr: [Anguille (cuite), anguille fumée, anguille au vert, matelote d’anguille]
     es: [Anguila (cocinada)]
-    de: [Aal (gegart), Räucheraal]
+    de: [Aal (gegart), Räucheraal, geräucherter Aal, Aal geräuchert, Aal grün]
     zh-Hans: [鳗鱼（熟）, 烤鳗鱼]
-    zh-Hant: [鰻魚（熟）, 蒲燒鰻]
+    zh-Hant: [鰻魚（熟）, 蒲燒鰻, 蒲燒鰻魚, 烤鰻魚]
   servings: { portion: 100, fillet: 159 }
   waterContent: { foodId: eel-raw, fromPercent: 68.26, toPercent: 59.31, reference: sr26 15025 15026 }
 
@@ -1250,7 +1250,7 @@
     es: [Pez limón (crudo), seriola]
     de: [Gelbschwanzmakrele (roh), Hamachi]
     zh-Hans: [鰤鱼（生）]
-    zh-Hant: [青甘（生）, 鰤魚, 油甘魚, 紅甘]
+    zh-Hant: [青甘（生）, 鰤魚, 油甘魚, 紅甘, 紅魽, 青魽]
   servings: { portion: 100, slice: 15 }
   measurements:
     - [usda-2025, 'Yellowtail (amberjack), raw', 120.8]
@@ -1267,7 +1267,7 @@
     es: [Bonito (crudo), listado, barrilete]
     de: [Bonito (roh)]
     zh-Hans: [鲣鱼（生）]
-    zh-Hant: [鰹魚（生）]
+    zh-Hant: [鰹魚（生）, 鰹魚半敲燒, 炙燒鰹魚]
   servings: { portion: 100, slice: 15 }
   measurements:
     - [usda-2025, 'Tuna (Bonito), raw', 211.2]
@@ -1278,7 +1278,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Turbot (raw)]
+    en: [Turbot (raw), brill]
     fr: [Turbot (cru)]
     es: [Rodaballo (crudo)]
     de: [Steinbutt (roh)]
@@ -1300,7 +1300,7 @@
     es: [Bacalao negro (crudo)]
     de: [Kohlenfisch (roh)]
     zh-Hans: [银鳕鱼（生）]
-    zh-Hant: [銀鱈（生）, 銀鱈魚]
+    zh-Hant: [銀鱈（生）, 銀鱈魚, 圓鱈, 黑鱈]
   servings: { fillet: 150 }
   measurements:
     - [usda-2025, 'Sablefish meat, raw', 123.4]
@@ -1315,7 +1315,7 @@
     en: [Lake whitefish (raw), whitefish]
     fr: [Corégone (cru), féra]
     es: [Corégono (crudo)]
-    de: [Felchen (roh), Renke, Maräne]
+    de: [Felchen (roh), Renke, Maräne, Felchenfilet, Reinanke, Bodenseefelchen]
     zh-Hans: [白鲑（生）]
     zh-Hant: [白鮭（生）]
   servings: { fillet: 150 }
@@ -1349,7 +1349,7 @@
     es: [Pez cabeza de serpiente (crudo)]
     de: [Schlangenkopffisch (roh)]
     zh-Hans: [黑鱼（生）, 乌鳢]
-    zh-Hant: [烏鱧（生）, 鱧魚]
+    zh-Hant: [烏鱧（生）, 鱧魚, 烏鱧魚]
   servings: { portion: 150 }
   measurements:
     - [nhc-2024, 黑鱼, 169]
@@ -1458,10 +1458,10 @@
   names:
     en: [Grey mullet (raw), mullet]
     fr: [Mulet (cru)]
-    es: [Mújol (crudo), lisa]
+    es: [Mújol (crudo), lisa, pejerrey]
     de: [Meeräsche (roh)]
     zh-Hans: [梭鱼（生）, 鲻鱼]
-    zh-Hant: [烏魚（生）, 烏頭, 豆仔魚]
+    zh-Hant: [烏魚（生）, 烏頭, 豆仔魚, 烏頭魚]
   servings: { fillet: 119 }
   measurements:
     - [nhc-2024, 梭鱼, 137]
@@ -1765,7 +1765,7 @@
     es: [Bolas de pescado]
     de: [Fischbällchen]
     zh-Hans: [鱼丸, 鱼蛋]
-    zh-Hant: [魚丸, 魚蛋, 咖喱魚蛋, 鯪魚球, 虱目魚丸]
+    zh-Hant: [魚丸, 魚蛋, 咖喱魚蛋, 鯪魚球, 虱目魚丸, 魚漿, 魚滑]
   servings: { portion: 90, piece: 15, skewer: 60 }
   measurements:
     - [usda-2025, 'Fish ball, processed', 67.7]
@@ -1778,7 +1778,7 @@
   names:
     en: [Crab sticks, imitation crab, surimi]
     fr: [Surimi, bâtonnets de surimi]
-    es: [Palitos de cangrejo, surimi, gulas, kanikama]
+    es: [Palitos de cangrejo, surimi, gulas, kanikama, palitos de mar]
     de: [Surimi, Krebsfleischimitat]
     zh-Hans: [蟹棒, 蟹柳, 蟹肉棒]
     zh-Hant: [蟹味棒, 蟹肉棒, 蟹柳]
@@ -1796,7 +1796,7 @@
     es: [Kamaboko]
     de: [Kamaboko]
     zh-Hans: [鱼板, 鱼糕]
-    zh-Hant: [魚板]
+    zh-Hant: [魚板, 魚糕, 蒲鉾]
   servings: { portion: 50, slice: 12 }
   measurements:
     - [usda-2025, 'Fish product (kamaboko), processed', 26.4]
@@ -1860,7 +1860,7 @@
     es: [Satsuma-age]
     de: [Satsuma-age]
     zh-Hans: [炸鱼饼, 甜不辣, 鱼豆腐]
-    zh-Hant: [甜不辣, 黑輪, 魚豆腐, 炸魚漿片]
+    zh-Hant: [甜不辣, 黑輪, 魚豆腐, 炸魚漿片, 炸甜不辣, 烤甜不辣, 薩摩炸魚餅, 薩摩揚, 基隆天婦羅, 旗魚黑輪]
   servings: { portion: 100, piece: 35 }
   measurements:
     - [usda-2025, 'Fish product (Satsuma age), processed', 21.5]
@@ -1876,7 +1876,7 @@
     es: [Chikuwa]
     de: [Chikuwa]
     zh-Hans: [竹轮]
-    zh-Hant: [竹輪]
+    zh-Hant: [竹輪, 吉古拉]
   servings: { piece: 30 }
   measurements:
     - [usda-2025, 'Fishcake tube, processed', 47.7]
@@ -1970,7 +1970,7 @@
   names:
     en: [Anchovies (dried), ikan bilis]
     fr: [Anchois (séchés)]
-    es: [Anchoas (secas)]
+    es: [Anchoas (secas), charales]
     de: [Sardellen (getrocknet)]
     zh-Hans: [鳀鱼干, 小鱼干]
     zh-Hant: [小魚乾, 丁香魚乾, 鯷魚乾]
@@ -2005,7 +2005,7 @@
     es: [Alevines (secos), shirasu]
     de: [Jungfische (getrocknet), Shirasu]
     zh-Hans: [小白鱼干, 白饭鱼干, 吻仔鱼]
-    zh-Hant: [吻仔魚（乾）, 魩仔魚]
+    zh-Hant: [吻仔魚（乾）, 魩仔魚, 吻仔魚乾]
   servings: { portion: 15, tablespoon: 5 }
   measurements:
     - [usda-2025, 'Whitebait, dried', 471.1]
@@ -2130,10 +2130,10 @@
   names:
     en: [Fish roe, salmon roe, ikura, cod roe]
     fr: [Œufs de poisson, œufs de saumon, œufs de lump]
-    es: [Huevas de pescado, huevas de salmón]
+    es: [Huevas de pescado, huevas de salmón, huevas de merluza, huevas de bacalao, huevas aliñadas]
     de: [Fischrogen, Rogen, Lachskaviar, Seehasenrogen, Forellenkaviar]
     zh-Hans: [鱼子, 鱼籽, 三文鱼籽]
-    zh-Hant: [魚卵, 鮭魚卵, 三文魚籽]
+    zh-Hant: [魚卵, 鮭魚卵, 三文魚籽, 鯡魚卵, 辛子明太子, 魚子, 鱈魚卵, 魚春]
   servings: { portion: 30, tablespoon: 14 }
   measurements:
     - [usda-2025, 'Roe, mixed species, raw', 80.79]
@@ -2165,7 +2165,7 @@
     es: [Huevas de pez volador, tobiko]
     de: [Tobiko, Flugfischrogen]
     zh-Hans: [飞鱼籽]
-    zh-Hant: [飛魚卵, 飛魚籽]
+    zh-Hant: [飛魚卵, 飛魚籽, 蝦卵, 蟹籽, 蟹子]
   servings: { tablespoon: 14, teaspoon: 5 }
   measurements:
     - [usda-2025, 'Roe, flying fish, in soy sauce', 91.6]
@@ -2417,3 +2417,366 @@
   servings: { portion: 50 }
   measurements:
     - [cfct-2019, 熏鲨鱼翅（俄式）, 116]
+
+- id: lutefisk
+  category: fish
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Lutefisk]
+    fr: [Lutefisk]
+    es: [Lutefisk]
+    de: [Lutefisk, Laugenfisch]
+    zh-Hans: [北欧碱渍鱼]
+    zh-Hant: [北歐鹼漬魚]
+  servings: { portion: 200 }
+  similarFoodId: flounder-cooked
+
+- id: mojama
+  category: fish
+  mealRole: coldCut
+  preparation: cured
+  frequency: rare
+  names:
+    en: [Mojama (salt-cured tuna)]
+    fr: [Mojama (thon séché)]
+    es: [Mojama, mojama de atún]
+    de: [Mojama (luftgetrockneter Thunfisch)]
+    zh-Hans: [西班牙风干金枪鱼]
+    zh-Hant: [西班牙風乾鮪魚]
+  servings: { portion: 30, slice: 6 }
+  recipe: { origin: project, ingredients: { tuna-raw: 200, salt: 7 }, yieldGrams: 100 }
+
+- id: haddock-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Haddock (raw)]
+    fr: [Églefin (cru)]
+    es: [Eglefino (crudo)]
+    de: [Schellfisch (roh)]
+    zh-Hans: [黑线鳕（生）]
+    zh-Hant: [黑線鱈（生）]
+  servings: { fillet: 193, portion: 150 }
+  similarFoodId: cod-raw
+
+- id: john-dory-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [John Dory (raw)]
+    fr: [Saint-pierre (cru)]
+    es: [Pez de San Pedro (crudo)]
+    de: [Petersfisch (roh)]
+    zh-Hans: [海鲂（生）]
+    zh-Hant: [魴魚（生）, 海魴]
+  servings: { fillet: 150 }
+  similarFoodId: flounder-raw
+
+- id: ling-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ling (raw), lingcod, cusk]
+    fr: [Lingue (crue), julienne]
+    es: [Maruca (cruda)]
+    de: [Lengfisch (roh), Leng]
+    zh-Hans: [舒鳕（生）]
+    zh-Hant: [魣鱈（生）]
+  servings: { fillet: 150 }
+  similarFoodId: rockfish-raw
+
+- id: wahoo-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Wahoo (raw), ono]
+    fr: [Thazard noir (cru)]
+    es: [Peto (crudo)]
+    de: [Wahoo (roh)]
+    zh-Hans: [刺鲅（生）]
+    zh-Hant: [石喬（生）, 棘鰆]
+  servings: { steak: 170 }
+  similarFoodId: spanish-mackerel-raw
+
+- id: bluefish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Bluefish (raw)]
+    fr: [Tassergal (cru)]
+    es: [Anjova (cruda)]
+    de: [Blaufisch (roh)]
+    zh-Hans: [扁鲹（生）]
+    zh-Hant: [扁鰺（生）]
+  servings: { fillet: 150 }
+  similarFoodId: mackerel-raw
+
+- id: cobia-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Cobia (raw)]
+    fr: [Cobia (cru)]
+    es: [Cobia (cruda), esmedregal]
+    de: [Cobia (roh), Offiziersbarsch]
+    zh-Hans: [军曹鱼（生）]
+    zh-Hant: [海鱺（生）, 海鱺魚]
+  servings: { fillet: 150 }
+  similarFoodId: yellowtail-raw
+
+- id: threadfin-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Fourfinger threadfin (raw), threadfin]
+    fr: [Barbure (cru)]
+    es: [Barbudo (crudo)]
+    de: [Fadenflosser (roh)]
+    zh-Hans: [马友鱼（生）, 午鱼]
+    zh-Hant: [午仔魚（生）, 午魚, 馬友, 馬友魚]
+  servings: { portion: 150 }
+  similarFoodId: yellow-croaker-raw
+
+- id: butterfish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Japanese butterfish (raw), butterfish]
+    fr: [Stromaté du Japon (cru)]
+    es: [Pámpano del Pacífico (crudo)]
+    de: [Japanischer Butterfisch (roh)]
+    zh-Hans: [刺鲳（生）, 肉鲳]
+    zh-Hant: [肉魚（生）, 肉鯽仔, 刺鯧]
+  servings: { portion: 100 }
+  similarFoodId: pomfret-raw
+
+- id: bigeye-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Red bigeye (raw)]
+    fr: [Beauclaire (cru)]
+    es: [Catalufa (cruda)]
+    de: [Großaugenbarsch (roh)]
+    zh-Hans: [大眼鲷（生）]
+    zh-Hant: [紅目鰱（生）, 大眼雞, 大眼鯛, 木棉魚]
+  servings: { portion: 150 }
+  similarFoodId: threadfin-bream-raw
+
+- id: rabbitfish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Rabbitfish (raw)]
+    fr: [Poisson-lapin (cru)]
+    es: [Sigano (crudo)]
+    de: [Kaninchenfisch (roh)]
+    zh-Hans: [泥猛鱼（生）, 篮子鱼]
+    zh-Hant: [臭肚魚（生）, 泥鯭, 象魚]
+  servings: { portion: 150 }
+  similarFoodId: grunt-raw
+
+- id: parrotfish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Parrotfish (raw), wrasse]
+    fr: [Poisson-perroquet (cru)]
+    es: [Pez loro (crudo), vieja]
+    de: [Papageifisch (roh)]
+    zh-Hans: [青衣鱼（生）, 鹦哥鱼]
+    zh-Hant: [鸚哥魚（生）, 青衣]
+  servings: { portion: 150 }
+  similarFoodId: grunt-raw
+
+- id: mud-carp-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Mud carp (raw), dace]
+    fr: [Carpe de vase (crue)]
+    es: [Carpa de fango (cruda)]
+    de: [Schlammkarpfen (roh)]
+    zh-Hans: [鲮鱼（生）]
+    zh-Hant: [鯪魚（生）, 鯪魚肉]
+  servings: { portion: 150 }
+  similarFoodId: crucian-carp-raw
+
+- id: marlin-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Marlin (raw), sailfish]
+    fr: [Marlin (cru)]
+    es: [Marlín (crudo)]
+    de: [Marlin (roh)]
+    zh-Hans: [枪鱼（生）, 马林鱼]
+    zh-Hant: [馬林魚（生）, 白旗魚, 黑皮旗魚]
+  servings: { steak: 170 }
+  similarFoodId: tuna-raw
+
+- id: fish-skin-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Fish skin (raw), salmon skin, milkfish skin]
+    fr: [Peau de poisson (crue), peau de saumon]
+    es: [Piel de pescado (cruda), piel de salmón]
+    de: [Fischhaut (roh), Lachshaut]
+    zh-Hans: [鱼皮（生）, 三文鱼皮]
+    zh-Hant: [魚皮（生）, 虱目魚皮, 鮭魚皮, 三文魚皮]
+  servings: { portion: 50 }
+  similarFoodId: mackerel-skin-raw
+
+- id: pollock-roe-salted
+  category: fish
+  mealRole: smallDish
+  preparation: cured
+  frequency: rare
+  names:
+    en: [Mentaiko, tarako, salted pollock roe]
+    fr: [Mentaiko]
+    es: [Mentaiko]
+    de: [Mentaiko]
+    zh-Hans: [明太子]
+    zh-Hant: [明太子, 鱈魚子]
+  servings: { piece: 30, tablespoon: 14 }
+  similarFoodId: fish-roe
+
+- id: flounder-dried
+  category: fish
+  mealRole: seasoning
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried flounder]
+    fr: [Flet séché]
+    es: [Platija seca]
+    de: [Getrocknete Flunder]
+    zh-Hans: [大地鱼干]
+    zh-Hant: [扁魚, 大地魚, 扁魚酥]
+  servings: { portion: 5 }
+  recipe:
+    origin: project
+    ingredients: { flounder-raw: 400 }
+    yieldGrams: 100
+
+- id: marble-goby-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Marble goby (raw)]
+    fr: [Gobie marbré (cru)]
+    es: [Gobio marmolado (crudo)]
+    de: [Marmorgrundel (roh)]
+    zh-Hans: [笋壳鱼（生）]
+    zh-Hant: [筍殼魚（生）]
+  servings: { portion: 150 }
+  similarFoodId: perch-raw
+
+- id: garfish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Garfish (raw), halfbeak, needlefish]
+    fr: [Orphie (crue)]
+    es: [Pez aguja (crudo)]
+    de: [Hornhecht (roh)]
+    zh-Hans: [针鱼（生）, 马步鱼]
+    zh-Hant: [水針魚（生）, 水針]
+  servings: { portion: 120 }
+  similarFoodId: saury-raw
+
+- id: dace-black-bean
+  category: fish
+  mealRole: protein
+  preparation: canned
+  frequency: common
+  names:
+    en: [Fried dace with black beans (canned)]
+    fr: [Vandoise frite aux haricots noirs (en conserve)]
+    es: [Carpa frita con soja negra (en lata)]
+    de: [Schlammkarpfen mit schwarzen Bohnen (Dose)]
+    zh-Hans: [豆豉鲮鱼（罐头）, 鲮鱼罐头]
+    zh-Hant: [豆豉鯪魚（罐頭）]
+  servings: { portion: 60, can: 184 }
+  recipe: { origin: project, ingredients: { grass-carp-cooked: 190, soybean-paste: 30, vegetable-oil: 40 }, yieldGrams: 200 }
+
+- id: filefish-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Filefish (raw)]
+    fr: [Poisson-lime (cru)]
+    es: [Pez lija (crudo)]
+    de: [Feilenfisch (roh)]
+    zh-Hans: [马面鱼（生）, 耗儿鱼, 剥皮鱼, 橡皮鱼]
+    zh-Hant: [剝皮魚（生）]
+  servings: { portion: 150 }
+  similarFoodId: yellow-croaker-raw
+
+- id: bombay-duck-raw
+  category: fish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Bombay duck fish (raw)]
+    fr: [Bumalo (cru)]
+    es: [Bumalo (crudo)]
+    de: [Bombay-Ente (Fisch roh)]
+    zh-Hans: [龙头鱼（生）, 豆腐鱼, 九肚鱼, 水潺]
+    zh-Hant: [九肚魚（生）, 那個魚]
+  servings: { portion: 150 }
+  similarFoodId: yellow-croaker-raw
+
+- id: fish-cured-chinese
+  category: fish
+  mealRole: protein
+  preparation: cured
+  frequency: common
+  names:
+    en: [Chinese air-dried fish]
+    fr: [Poisson séché à la chinoise]
+    es: [Pescado curado al estilo chino]
+    de: [Luftgetrockneter Fisch nach chinesischer Art]
+    zh-Hans: [腊鱼, 风干鱼, 鱼干, 火焙鱼, 糍粑鱼]
+    zh-Hant: [臘魚]
+  servings: { portion: 60 }
+  recipe: { origin: project, ingredients: { grass-carp-raw: 250, salt: 8 }, yieldGrams: 100 }

@@ -5,11 +5,11 @@
   frequency: everyday
   names:
     en: [Apple, green apple, Granny Smith, Gala apple, Fuji apple, fruit, Honeycrisp, Pink Lady, Bramley]
-    fr: [Pomme, pomme golden, pomme verte, fruit, pomme au four, pomme cuite]
-    es: [Manzana, manzana verde, fruta]
+    fr: [Pomme, pomme golden, pomme verte, fruit, pomme au four, pomme cuite, pomme gala, pomme Pink Lady, pomme granny, reinette, pomme rouge, Chantecler, boskoop, fruit de saison]
+    es: [Manzana, manzana verde, fruta, manzana golden, manzana reineta, manzana roja, manzana fuji, manzana gala, manzana granny smith]
     de: [Apfel, Äpfel, Elstar, Boskoop, Obst, Früchte, Braeburn, Jonagold]
-    zh-Hans: [苹果, 红富士, 水果]
-    zh-Hant: [蘋果, 青蘋果, 水果]
+    zh-Hans: [苹果, 红富士, 水果, 沙果, 海棠果, 青苹果, 蛇果, 嘎啦果, 红苹果, 花牛苹果]
+    zh-Hant: [蘋果, 青蘋果, 水果, 富士蘋果, 五爪蘋果, 蜜蘋果, 加拉蘋果, 蛇果, 紅蘋果]
   servings: { medium: 182, small: 149, cup: 125 }
   measurements:
     - [nhc-2024, 苹果, 1]
@@ -22,7 +22,7 @@
   names:
     en: [Banana]
     fr: [Banane]
-    es: [Plátano, banana, banano, guineo, cambur]
+    es: [Plátano, banana, banano, guineo, cambur, plátano de Canarias, plátano tabasco, plátano dominico, plátano de seda]
     de: [Banane]
     zh-Hans: [香蕉]
     zh-Hant: [香蕉, 芭蕉]
@@ -38,11 +38,11 @@
   frequency: everyday
   names:
     en: [Orange, navel orange, blood orange, citrus fruit]
-    fr: [Orange, orange sanguine, agrumes, zeste d'orange]
-    es: [Naranja, frutos cítricos]
+    fr: [Orange, orange sanguine, agrumes, zeste d’orange]
+    es: [Naranja, frutos cítricos, naranja de mesa, naranja sanguina, naranja navel, naranja agria, naranjas para zumo]
     de: [Orange, Apfelsine, Blutorange, Zitrusfrüchte]
-    zh-Hans: [橙子, 橙, 脐橙, 甜橙]
-    zh-Hant: [柳橙, 柳丁, 橙, 香吉士]
+    zh-Hans: [橙子, 橙, 脐橙, 甜橙, 果冻橙, 血橙, 冰糖橙, 褚橙, 赣南脐橙, 广柑]
+    zh-Hant: [柳橙, 柳丁, 橙, 香吉士, 臍橙, 血橙, 甜橙, 香橙, 橙皮, 柳橙皮, 新奇士橙]
   servings: { medium: 131, large: 184 }
   protectiveKind: vitaminC
   similarFoodId: mandarin
@@ -56,7 +56,7 @@
     en: [Strawberries]
     fr: [Fraises, gariguette]
     es: [Fresas, frutillas, fresón]
-    de: [Erdbeeren]
+    de: [Erdbeeren, Walderdbeeren]
     zh-Hans: [草莓]
     zh-Hant: [草莓, 士多啤梨]
   servings: { cup: 144, medium: 12 }
@@ -71,11 +71,11 @@
   frequency: everyday
   names:
     en: [Grapes, red grapes, green grapes]
-    fr: [Raisin, raisin blanc, raisin noir, chasselas]
-    es: [Uvas]
+    fr: [Raisin, raisin blanc, raisin noir, chasselas, raisin muscat, grappe de raisin, raisin Italia]
+    es: [Uvas, uva de mesa, uvas blancas, uvas negras, uvas verdes, uvas rojas, uva moscatel, uvas sin semillas]
     de: [Weintrauben, Trauben]
-    zh-Hans: [葡萄, 提子, 巨峰葡萄, 马奶葡萄, 阳光玫瑰, 红提, 青提]
-    zh-Hant: [葡萄, 提子, 巨峰葡萄, 麝香葡萄, 青提, 紅提]
+    zh-Hans: [葡萄, 提子, 巨峰葡萄, 马奶葡萄, 阳光玫瑰, 红提, 青提, 夏黑, 玫瑰香葡萄, 黑提, 无籽葡萄, 紫葡萄]
+    zh-Hant: [葡萄, 提子, 巨峰葡萄, 麝香葡萄, 青提, 紅提, 綠葡萄, 紅葡萄, 無籽葡萄, 黑提子, 香印提子, 白葡萄]
   servings: { cup: 151, handful: 80, piece: 4.9 }
   measurements:
     - [nhc-2024, 提子, 9]
@@ -107,10 +107,10 @@
   names:
     en: [Mandarin, tangerine, clementine, satsuma, mandarin orange]
     fr: [Mandarine, clémentine]
-    es: [Mandarina, clementina]
+    es: [Mandarina, clementina, tangerina]
     de: [Mandarine, Clementine, Klementine]
-    zh-Hans: [橘子, 桔子, 柑橘, 蜜橘, 砂糖橘, 沃柑, 丑橘, 耙耙柑, 芦柑, 柑子]
-    zh-Hant: [橘子, 椪柑, 柑, 茂谷柑, 砂糖橘, 桶柑, 海梨, 柑橘]
+    zh-Hans: [橘子, 桔子, 柑橘, 蜜橘, 砂糖橘, 沃柑, 丑橘, 耙耙柑, 芦柑, 柑子, 粑粑柑, 沙糖桔, 砂糖桔, 沙糖橘, 蜜桔, 丑柑, 皇帝柑, 贡柑, 不知火]
+    zh-Hant: [橘子, 椪柑, 柑, 茂谷柑, 砂糖橘, 桶柑, 海梨, 柑橘, 蜜柑, 桔子, 沃柑, 年柑]
   servings: { medium: 88, small: 76 }
   measurements:
     - [nhc-2024, 蜜橘, 9]
@@ -123,11 +123,11 @@
   frequency: everyday
   names:
     en: [Pear, Conference pear, Bartlett pear]
-    fr: [Poire]
-    es: [Pera]
+    fr: [Poire, poire williams, poire conférence, poire comice]
+    es: [Pera, pera conferencia, pera de agua, pera limonera]
     de: [Birne, Williamsbirne]
     zh-Hans: [西洋梨, 啤梨]
-    zh-Hant: [西洋梨, 啤梨]
+    zh-Hant: [西洋梨, 啤梨, 洋梨, 西洋梨子]
   servings: { medium: 178, small: 148 }
   similarFoodId: asian-pear
 
@@ -138,11 +138,11 @@
   frequency: everyday
   names:
     en: [Watermelon]
-    fr: [Pastèque, melon d'eau]
+    fr: [Pastèque, melon d’eau]
     es: [Sandía, patilla]
     de: [Wassermelone]
-    zh-Hans: [西瓜]
-    zh-Hant: [西瓜]
+    zh-Hans: [西瓜, 麒麟瓜, 无籽西瓜]
+    zh-Hant: [西瓜, 小玉西瓜, 紅西瓜]
   servings: { slice: 286, cup: 152 }
   measurements:
     - [nhc-2024, 西瓜, 6]
@@ -169,11 +169,11 @@
   frequency: common
   names:
     en: [Peach, flat peach]
-    fr: [Pêche, pêche plate]
+    fr: [Pêche, pêche plate, pêche blanche, pêche jaune, pêche de vigne]
     es: [Melocotón, durazno, paraguayo, paraguaya]
-    de: [Pfirsich, Plattpfirsich]
-    zh-Hans: [桃子, 桃, 水蜜桃, 黄桃, 蟠桃]
-    zh-Hant: [桃子, 水蜜桃, 桃]
+    de: [Pfirsich, Plattpfirsich, Weinbergpfirsich]
+    zh-Hans: [桃子, 桃, 水蜜桃, 黄桃, 蟠桃, 毛桃, 脆桃, 白桃]
+    zh-Hant: [桃子, 水蜜桃, 桃, 蜜桃, 白桃, 黃桃, 蟠桃]
   servings: { medium: 150, cup: 154 }
   measurements:
     - [nhc-2024, 桃, 14]
@@ -201,11 +201,11 @@
   frequency: common
   names:
     en: [Plum, greengage, damson]
-    fr: [Prune, mirabelle, quetsche, reine-claude]
-    es: [Ciruela]
-    de: [Pflaume, Zwetschge, Zwetschke, Mirabelle]
-    zh-Hans: [李子, 黑布林, 西梅]
-    zh-Hant: [李子, 布冧, 加州李]
+    fr: [Prune, mirabelle, quetsche, reine-claude, prune rouge, prune jaune]
+    es: [Ciruela, ciruela claudia, ciruela roja, ciruela amarilla]
+    de: [Pflaume, Zwetschge, Zwetschke, Mirabelle, Reneklode, Ringlotte]
+    zh-Hans: [李子, 黑布林, 西梅, 青梅, 脆李, 蜂糖李, 三华李, 青李, 布林]
+    zh-Hant: [李子, 布冧, 加州李, 紅肉李, 黑布冧, 西梅, 青梅]
   servings: { medium: 66, cup: 165 }
   measurements:
     - [nhc-2024, 李子, 5]
@@ -221,7 +221,7 @@
     es: [Albaricoque, chabacano, damasco]
     de: [Aprikose, Marille]
     zh-Hans: [杏, 杏子]
-    zh-Hant: [杏桃, 杏子]
+    zh-Hant: [杏桃, 杏子, 黃梅, 杏]
   servings: { portion: 105, piece: 35 }
   measurements:
     - [nhc-2024, 杏, 5]
@@ -237,7 +237,7 @@
     es: [Piña, ananá]
     de: [Ananas]
     zh-Hans: [菠萝, 凤梨]
-    zh-Hant: [鳳梨, 菠蘿]
+    zh-Hant: [鳳梨, 菠蘿, 金鑽鳳梨, 土鳳梨]
   servings: { cup: 165, slice: 84 }
   measurements:
     - [nhc-2024, 菠萝, 11]
@@ -250,10 +250,10 @@
   names:
     en: [Mango]
     fr: [Mangue]
-    es: [Mango]
+    es: [Mango, mango ataúlfo, mango manila]
     de: [Mango]
     zh-Hans: [芒果]
-    zh-Hant: [芒果, 愛文芒果]
+    zh-Hant: [芒果, 愛文芒果, 金煌芒果, 土芒果, 呂宋芒, 青芒果]
   servings: { cup: 165, medium: 336 }
   measurements:
     - [nhc-2024, 大芒果, 12]
@@ -266,8 +266,8 @@
   frequency: common
   names:
     en: [Avocado]
-    fr: [Avocat]
-    es: [Aguacate, palta]
+    fr: [Avocat, salade d’avocat, avocat vinaigrette]
+    es: [Aguacate, palta, aguacate hass, palta hass]
     de: [Avocado]
     zh-Hans: [牛油果, 鳄梨]
     zh-Hant: [酪梨, 牛油果]
@@ -281,12 +281,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Melon, cantaloupe, honeydew melon, muskmelon, galia]
-    fr: [Melon, melon charentais, cantaloup]
-    es: [Melón, melón cantalupo, melón piel de sapo]
+    en: [Melon, cantaloupe, honeydew melon, muskmelon, galia, melon balls]
+    fr: [Melon, melon charentais, cantaloup, melon jaune, melon vert]
+    es: [Melón, melón cantalupo, melón piel de sapo, melón galia, melón verde, melón amarillo, melón chino]
     de: [Melone, Honigmelone, Zuckermelone, Galiamelone, Netzmelone]
-    zh-Hans: [甜瓜, 香瓜, 哈密瓜, 伊丽莎白瓜, 羊角蜜, 网纹瓜, 白兰瓜]
-    zh-Hant: [香瓜, 哈密瓜, 洋香瓜, 美濃瓜, 蜜瓜]
+    zh-Hans: [甜瓜, 香瓜, 哈密瓜, 伊丽莎白瓜, 羊角蜜, 网纹瓜, 白兰瓜, 哈蜜瓜, 西州蜜]
+    zh-Hant: [香瓜, 哈密瓜, 洋香瓜, 美濃瓜, 蜜瓜, 甜瓜, 網紋瓜, 皺皮瓜, 哈蜜瓜]
   servings: { cup: 160, slice: 102 }
   measurements:
     - [nhc-2024, 香瓜, 7]
@@ -300,10 +300,10 @@
   names:
     en: [Kiwi, kiwifruit]
     fr: [Kiwi]
-    es: [Kiwi]
+    es: [Kiwi, kiwi amarillo]
     de: [Kiwi]
-    zh-Hans: [猕猴桃, 奇异果]
-    zh-Hant: [奇異果]
+    zh-Hans: [猕猴桃, 奇异果, 弥猴桃, 红心猕猴桃, 泥猴桃]
+    zh-Hant: [奇異果, 黃金奇異果, 金奇異果, 綠奇異果, 獼猴桃]
   servings: { medium: 69, cup: 180 }
   protectiveKind: vitaminC
   similarFoodId: dragon-fruit
@@ -314,12 +314,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Lemon, lemon juice, lemon zest]
-    fr: [Citron, jus de citron, zeste de citron, citron confit, citron jaune]
+    en: [Lemon, lemon juice, lemon zest, Meyer lemon]
+    fr: [Citron, jus de citron, zeste de citron, citron jaune]
     es: [Limón, limón amarillo, zumo de limón, jugo de limón, ralladura de limón]
     de: [Zitrone, Zitronensaft, Zitronenschale, Zitronenabrieb]
     zh-Hans: [柠檬]
-    zh-Hant: [檸檬]
+    zh-Hant: [檸檬, 檸檬汁, 黃檸檬, 檸檬皮, 檸檬皮屑, 檸檬片, 綠檸檬, 香水檸檬]
   servings: { half: 29, medium: 58, slice: 7 }
   protectiveKind: vitaminC
   similarFoodId: mandarin
@@ -330,12 +330,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Lime, lime juice, lime zest]
+    en: [Lime, lime juice, lime zest, key lime]
     fr: [Citron vert, lime, jus de citron vert]
     es: [Lima, limón verde]
     de: [Limette, Limettensaft]
     zh-Hans: [青柠, 酸橙]
-    zh-Hant: [萊姆, 青檸]
+    zh-Hant: [萊姆, 青檸, 萊姆汁, 青檸汁, 青檸檬, 萊姆皮]
   servings: { half: 34, medium: 67 }
   similarFoodId: mandarin
 
@@ -347,7 +347,7 @@
   names:
     en: [Grapefruit]
     fr: [Pamplemousse, pomelo]
-    es: [Pomelo, toronja]
+    es: [Pomelo, toronja, pomelo rosado]
     de: [Grapefruit]
     zh-Hans: [西柚, 葡萄柚]
     zh-Hant: [葡萄柚, 西柚]
@@ -364,7 +364,7 @@
     fr: [Pomelo chinois]
     es: [Pomelo chino, pamplemusa]
     de: [Pomelo, Pampelmuse]
-    zh-Hans: [柚子, 蜜柚, 沙田柚]
+    zh-Hans: [柚子, 蜜柚, 沙田柚, 红心柚, 红柚, 胡柚]
     zh-Hant: [柚子, 文旦, 碌柚, 白柚, 沙田柚]
   servings: { cup: 190, piece: 50 }
   similarFoodId: mandarin
@@ -380,7 +380,7 @@
     es: [Frambuesas]
     de: [Himbeeren]
     zh-Hans: [树莓, 覆盆子]
-    zh-Hant: [覆盆子, 覆盆莓, 紅桑子]
+    zh-Hant: [覆盆子, 覆盆莓, 紅桑子, 樹莓, 紅莓, 木莓]
   servings: { cup: 123, handful: 60 }
   similarFoodId: bayberry
 
@@ -390,7 +390,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Blackberries]
+    en: [Blackberries, boysenberries, loganberries]
     fr: [Mûres]
     es: [Moras, zarzamoras]
     de: [Brombeeren]
@@ -422,7 +422,7 @@
   names:
     en: [Redcurrants, red currants]
     fr: [Groseilles]
-    es: [Grosellas]
+    es: [Grosellas, grosellas rojas]
     de: [Johannisbeeren (rot), rote Johannisbeeren, Ribisel]
     zh-Hans: [红醋栗]
     zh-Hant: [紅醋栗]
@@ -439,8 +439,8 @@
     fr: [Nashi, poire asiatique]
     es: [Pera asiática, nashi]
     de: [Nashi-Birne]
-    zh-Hans: [梨, 香梨, 雪梨, 鸭梨, 梨子]
-    zh-Hant: [水梨, 梨子, 梨, 雪梨]
+    zh-Hans: [梨, 香梨, 雪梨, 鸭梨, 梨子, 皇冠梨, 冻梨, 库尔勒香梨, 秋月梨, 酥梨, 南果梨, 贡梨, 砀山梨]
+    zh-Hant: [水梨, 梨子, 梨, 雪梨, 高接梨, 新興梨, 豐水梨, 鴨梨, 水晶梨]
   servings: { small: 122, large: 275 }
   measurements:
     - [nhc-2024, 香梨, 5]
@@ -456,7 +456,7 @@
     es: [Papaya, lechosa, fruta bomba]
     de: [Papaya]
     zh-Hans: [木瓜]
-    zh-Hant: [木瓜]
+    zh-Hant: [木瓜, 青木瓜]
   servings: { cup: 145, small: 157 }
   protectiveKind: vitaminC
   measurements:
@@ -474,7 +474,7 @@
     es: [Pitahaya, fruta del dragón]
     de: [Drachenfrucht, Pitahaya]
     zh-Hans: [火龙果]
-    zh-Hant: [火龍果, 紅龍果]
+    zh-Hant: [火龍果, 紅龍果, 白肉火龍果, 紅肉火龍果]
   servings: { half: 150, cup: 180 }
   measurements:
     - [nhc-2024, '火龙果[仙蜜果、红龙果]', 13]
@@ -535,7 +535,7 @@
     es: [Guayaba]
     de: [Guave]
     zh-Hans: [番石榴, 芭乐]
-    zh-Hant: [芭樂, 番石榴]
+    zh-Hant: [芭樂, 番石榴, 紅心芭樂, 珍珠芭樂]
   servings: { cup: 165, small: 55 }
   protectiveKind: vitaminC
   similarFoodId: mango
@@ -548,7 +548,7 @@
   names:
     en: [Passion fruit]
     fr: [Fruit de la passion, maracuja]
-    es: [Maracuyá, fruta de la pasión, parchita, granadilla, curuba, chinola]
+    es: [Maracuyá, fruta de la pasión, parchita, granadilla, curuba, chinola, lulo, naranjilla]
     de: [Passionsfrucht, Maracuja]
     zh-Hans: [百香果]
     zh-Hant: [百香果, 熱情果]
@@ -595,7 +595,7 @@
     fr: [Jujube (frais)]
     es: [Azufaifa (fresca)]
     de: [Jujube (frisch)]
-    zh-Hans: [鲜枣, 枣, 冬枣, 青枣]
+    zh-Hans: [鲜枣, 枣, 冬枣, 青枣, 酸枣, 脆枣, 枣子]
     zh-Hant: [棗子, 蜜棗, 鮮棗]
   servings: { handful: 75, piece: 15 }
   # The table marks its dried fruit, and this row has no such mark.
@@ -612,7 +612,7 @@
     fr: [Jujubes séchés, dattes rouges]
     es: [Azufaifas secas, dátiles rojos]
     de: [Rote Datteln (getrocknet)]
-    zh-Hans: [红枣（干）, 大枣, 干枣]
+    zh-Hans: [红枣（干）, 大枣, 干枣, 灰枣, 和田枣, 黑枣, 骏枣, 金丝小枣, 枣干, 枣夹核桃]
     zh-Hant: [紅棗（乾）, 大棗]
   servings: { handful: 25, piece: 5 }
   waterContent: { foodId: jujube, fromPercent: 77.86, toPercent: 19.7, reference: sr26 09146 09147 }
@@ -627,7 +627,7 @@
     fr: [Baies de goji]
     es: [Bayas de goji]
     de: [Gojibeeren]
-    zh-Hans: [枸杞, 枸杞子]
+    zh-Hans: [枸杞, 枸杞子, 黑枸杞, 宁夏枸杞]
     zh-Hant: [枸杞, 杞子]
   servings: { tablespoon: 7, handful: 25 }
   # The table gives no state; goji berries are sold dried.
@@ -642,10 +642,10 @@
   names:
     en: [Raisins, sultanas, dried currants, golden raisins]
     fr: [Raisins secs, raisins de Corinthe]
-    es: [Pasas, uvas pasas, pasitas]
+    es: [Pasas, uvas pasas, pasitas, pasas de Corinto, pasas sultanas]
     de: [Rosinen, Sultaninen, Korinthen]
     zh-Hans: [葡萄干]
-    zh-Hant: [葡萄乾, 提子乾]
+    zh-Hant: [葡萄乾, 提子乾, 無籽葡萄乾, 黃金葡萄乾, 葡萄干]
   servings: { handful: 30, tablespoon: 9, packet: 43 }
   waterContent: { foodId: grapes, fromPercent: 80.54, toPercent: 15.43, reference: sr26 09132 09298 }
 
@@ -656,11 +656,11 @@
   frequency: common
   names:
     en: [Prunes, dried plums]
-    fr: [Pruneaux, pruneaux d'Agen]
-    es: [Ciruelas pasas, ciruelas secas]
+    fr: [Pruneaux, pruneaux d’Agen]
+    es: [Ciruelas pasas, ciruelas secas, ciruelas pasas sin hueso]
     de: [Trockenpflaumen, Backpflaumen, Dörrzwetschken, Dörrpflaumen, getrocknete Pflaumen]
     zh-Hans: [西梅干]
-    zh-Hant: [黑棗乾, 加州梅, 西梅乾]
+    zh-Hant: [黑棗乾, 加州梅, 西梅乾, 加州蜜棗, 李子乾]
   servings: { handful: 38, piece: 9.5 }
   waterContent: { foodId: plum, fromPercent: 87.23, toPercent: 30.92, reference: sr26 09279 09291 }
 
@@ -675,7 +675,7 @@
     es: [Orejones, albaricoques secos]
     de: [Getrocknete Aprikosen, Dörrmarillen]
     zh-Hans: [杏干]
-    zh-Hant: [杏桃乾]
+    zh-Hant: [杏桃乾, 杏脯, 杏脯乾]
   servings: { handful: 35, piece: 7 }
   waterContent: { foodId: apricot, fromPercent: 86.35, toPercent: 30.89, reference: sr26 09021 09032 }
 
@@ -688,7 +688,7 @@
     en: [Dried figs]
     fr: [Figues sèches]
     es: [Higos secos]
-    de: [Getrocknete Feigen]
+    de: [Getrocknete Feigen, Dörrfeigen]
     zh-Hans: [无花果干]
     zh-Hant: [無花果乾]
   servings: { handful: 34, piece: 8.4 }
@@ -702,7 +702,7 @@
   names:
     en: [Dates, Medjool dates]
     fr: [Dattes]
-    es: [Dátiles]
+    es: [Dátiles, dátiles medjool]
     de: [Datteln]
     zh-Hans: [椰枣]
     zh-Hant: [椰棗]
@@ -719,8 +719,8 @@
     fr: [Fruits séchés (mélange)]
     es: [Fruta deshidratada, frutas desecadas]
     de: [Trockenobst, Trockenfrüchte, Dörrobst]
-    zh-Hans: [果干, 水果干, 芒果干]
-    zh-Hant: [果乾, 水果乾, 芒果乾]
+    zh-Hans: [果干, 水果干, 芒果干, 桑葚干, 蓝莓干, 山楂干, 草莓干, 菠萝干, 猕猴桃干, 黄桃干]
+    zh-Hant: [果乾, 水果乾, 芒果乾, 鳳梨乾, 芭樂乾, 藍莓乾]
   servings: { handful: 35, halfCup: 70 }
   recipe: { origin: project, ingredients: { raisins: 30, apricot-dried: 25, prunes: 25, fig-dried: 20 } }
 
@@ -730,12 +730,12 @@
   preparation: dried
   frequency: common
   names:
-    en: [Dried cranberries (sweetened), craisins]
+    en: [Dried cranberries (sweetened), craisins, dried cherries, dried blueberries, dried pineapple]
     fr: [Canneberges séchées (sucrées), cranberries séchées]
-    es: [Arándanos rojos secos (azucarados)]
+    es: [Arándanos rojos secos (azucarados), arándanos deshidratados]
     de: [Getrocknete Cranberrys (gesüßt)]
     zh-Hans: [蔓越莓干]
-    zh-Hant: [蔓越莓乾]
+    zh-Hant: [蔓越莓乾, 小紅莓乾, 紅莓乾]
   servings: { handful: 30, tablespoon: 8 }
   fructoseFlag: true
   # Flagged for added sugar: the fruit supplies about 26 g of the 65 g per 100 g (sr26 09078 09079).
@@ -747,8 +747,8 @@
   preparation: ready
   frequency: common
   names:
-    en: [Applesauce, apple sauce, stewed apple, apple purée]
-    fr: [Compote de pommes, compote, compote de fruits, Pom'Potes]
+    en: [Applesauce, apple sauce, stewed apple, apple purée, unsweetened applesauce]
+    fr: [Compote de pommes, compote, compote de fruits, Pom’Potes, compote pomme poire, compote sans sucre ajouté, compote pomme banane, compote pomme fraise, compote de poires, compote d’abricots, compote de pêches, compote de rhubarbe, compote en gourde, purée de fruits]
     es: [Compota de manzana, puré de manzana, compota]
     de: [Apfelmus, Apfelkompott, Apfelmark, Kompott]
     zh-Hans: [苹果泥]
@@ -764,7 +764,7 @@
   names:
     en: [Fruit salad, mixed fruit, fruit platter]
     fr: [Salade de fruits]
-    es: [Macedonia de frutas, ensalada de frutas]
+    es: [Macedonia de frutas, ensalada de frutas, fruta picada]
     de: [Obstsalat, Fruchtsalat]
     zh-Hans: [水果沙拉, 果盘]
     zh-Hant: [水果沙拉, 水果拼盤]
@@ -808,7 +808,7 @@
   frequency: common
   names:
     en: [Fruit cocktail (canned), canned fruit, fruit cup]
-    fr: [Cocktail de fruits au sirop]
+    fr: [Cocktail de fruits au sirop, fruits au sirop, abricots au sirop, poire au vin]
     es: [Cóctel de frutas en almíbar]
     de: [Fruchtcocktail (Dose), Dosenobst]
     zh-Hans: [水果罐头]
@@ -827,7 +827,7 @@
     es: [Kumquat, quinoto]
     de: [Kumquat]
     zh-Hans: [金橘, 金桔]
-    zh-Hant: [金棗, 金桔]
+    zh-Hant: [金棗, 金桔, 金橘, 四季桔]
   servings: { handful: 76, piece: 19 }
   similarFoodId: mandarin
 
@@ -886,7 +886,7 @@
     en: [Cranberries (fresh), lingonberries]
     fr: [Canneberges (fraîches), airelles]
     es: [Arándanos rojos (frescos)]
-    de: [Cranberrys (frisch), Moosbeeren, Preiselbeeren]
+    de: [Cranberrys (frisch), Moosbeeren, frische Preiselbeeren]
     zh-Hans: [蔓越莓（鲜）]
     zh-Hant: [蔓越莓（鮮）, 小紅莓]
   servings: { halfCup: 50, cup: 100 }
@@ -918,7 +918,7 @@
     fr: [Longanes séchés]
     es: [Longan seco]
     de: [Getrocknete Longan]
-    zh-Hans: [桂圆, 龙眼干, 桂圆肉]
+    zh-Hans: [桂圆, 龙眼干, 桂圆肉, 桂圆干]
     zh-Hant: [桂圓, 龍眼乾, 圓肉]
   servings: { handful: 17, piece: 1.7 }
   measurements:
@@ -1101,7 +1101,7 @@
     fr: [Durian]
     es: [Durián]
     de: [Durian]
-    zh-Hans: [榴莲]
+    zh-Hans: [榴莲, 榴梿, 留莲, 猫山王, 金枕榴莲]
     zh-Hant: [榴槤, 榴蓮]
   servings: { piece: 80, cup: 243 }
   similarFoodId: avocado
@@ -1135,3 +1135,263 @@
     zh-Hant: [仙人掌果]
   servings: { medium: 103, cup: 149 }
   similarFoodId: dragon-fruit
+
+- id: tamarind
+  category: fruit
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Tamarind, tamarind paste, tamarind pulp, tamarind concentrate]
+    fr: [Tamarin, pâte de tamarin]
+    es: [Tamarindo, pulpa de tamarindo]
+    de: [Tamarinde, Tamarindenpaste]
+    zh-Hans: [酸角, 罗望子]
+    zh-Hant: [羅望子, 羅望子醬, 酸子]
+  servings: { tablespoon: 15, piece: 2 }
+  similarFoodId: physalis
+
+- id: elderberries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Elderberries]
+    fr: [Baies de sureau]
+    es: [Bayas de saúco]
+    de: [Holunderbeeren, Fliederbeeren]
+    zh-Hans: [接骨木莓]
+    zh-Hant: [接骨木莓]
+  servings: { halfCup: 73 }
+  similarFoodId: bayberry
+
+- id: rambutan
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Rambutan]
+    fr: [Ramboutan]
+    es: [Rambután]
+    de: [Rambutan]
+    zh-Hans: [红毛丹]
+    zh-Hant: [紅毛丹]
+  servings: { portion: 90, piece: 9 }
+  similarFoodId: mango
+
+- id: acai
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Açaí (unsweetened pulp), acai berries]
+    fr: [Açaï (pulpe non sucrée)]
+    es: [Açaí (pulpa sin azúcar), asaí]
+    de: [Açaí (ungesüßtes Püree)]
+    zh-Hans: [巴西莓]
+    zh-Hant: [巴西莓]
+  servings: { packet: 100 }
+  similarFoodId: avocado
+
+- id: yuzu
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Yuzu, yuzu juice]
+    fr: [Yuzu]
+    es: [Yuzu]
+    de: [Yuzu]
+    zh-Hans: [日本柚子]
+    zh-Hant: [日本柚子]
+  servings: { tablespoon: 15, medium: 50 }
+  similarFoodId: mandarin
+
+- id: acerola
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Acerola]
+    fr: [Acérola]
+    es: [Acerola]
+    de: [Acerola]
+    zh-Hans: [针叶樱桃]
+    zh-Hant: [西印度櫻桃]
+  servings: { halfCup: 49, piece: 5 }
+  similarFoodId: cherries
+
+- id: sapodilla
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Sapodilla, chikoo, sapote, mamey]
+    fr: [Sapotille]
+    es: [Zapote, chicozapote, mamey, lúcuma]
+    de: [Sapote, Breiapfel]
+    zh-Hans: [人心果, 蛋黄果]
+    zh-Hant: [人心果, 仙桃, 黃金果, 牛奶果]
+  servings: { medium: 170 }
+  similarFoodId: mango
+
+- id: feijoa
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Feijoa, pineapple guava]
+    fr: [Feijoa]
+    es: [Feijoa]
+    de: [Feijoa, Ananasguave]
+    zh-Hans: [斐济果]
+    zh-Hant: [斐濟果]
+  servings: { piece: 42 }
+  similarFoodId: mango
+
+- id: tamarillo
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Tamarillo, tree tomato]
+    fr: [Tamarillo]
+    es: [Tomate de árbol, tamarillo]
+    de: [Tamarillo, Baumtomate]
+    zh-Hans: [树番茄]
+    zh-Hant: [樹番茄]
+  servings: { piece: 60 }
+  similarFoodId: physalis
+
+- id: hawthorn-fruit
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Hawthorn berries]
+    fr: [Cenelles, azeroles]
+    es: [Tejocote, majuelas]
+    de: [Weißdornfrüchte]
+    zh-Hans: [山楂, 山里红, 红果, 鲜山楂]
+    zh-Hant: [山楂, 仙楂]
+  servings: { handful: 50, piece: 8 }
+  similarFoodId: jujube
+
+- id: pear-canned
+  category: fruit
+  mealRole: fruit
+  preparation: canned
+  frequency: rare
+  names:
+    en: [Canned pears, tinned pears, pears in syrup]
+    fr: [Poires au sirop]
+    es: [Peras en almíbar]
+    de: [Birnen aus der Dose, Dosenbirnen, Birnenkompott]
+    zh-Hans: [梨罐头]
+    zh-Hant: [西洋梨罐頭, 罐頭啤梨]
+  servings: { halfCup: 133, half: 76 }
+  recipe:
+    origin: project
+    ingredients: { pear: 60, water: 27, sugar: 13 }
+
+- id: salak
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Salak, snake fruit]
+    fr: [Salak]
+    es: [Salak]
+    de: [Salak, Schlangenfrucht]
+    zh-Hans: [蛇皮果]
+    zh-Hant: [蛇皮果]
+  servings: { piece: 50 }
+  similarFoodId: jujube
+
+- id: sea-buckthorn-berries
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Sea buckthorn berries]
+    fr: [Baies d’argousier]
+    es: [Bayas de espino amarillo]
+    de: [Sanddornbeeren, Sanddorn]
+    zh-Hans: [沙棘果]
+    zh-Hant: [沙棘果]
+  servings: { handful: 40 }
+  similarFoodId: bayberry
+
+- id: mandarin-canned
+  category: fruit
+  mealRole: fruit
+  preparation: canned
+  frequency: rare
+  names:
+    en: [Canned mandarins, tinned mandarins, canned mandarin oranges]
+    fr: [Mandarines au sirop]
+    es: [Mandarinas en almíbar]
+    de: [Mandarinen aus der Dose, Dosenmandarinen]
+    zh-Hans: [橘子罐头]
+    zh-Hant: [橘子罐頭]
+  servings: { halfCup: 126 }
+  recipe:
+    origin: project
+    ingredients: { mandarin: 60, water: 27, sugar: 13 }
+
+- id: sugarcane
+  category: fruit
+  mealRole: fruit
+  preparation: ready
+  frequency: common
+  names:
+    en: [Sugarcane]
+    fr: [Canne à sucre]
+    es: [Caña de azúcar]
+    de: [Zuckerrohr]
+    zh-Hans: [甘蔗, 果蔗]
+    zh-Hant: [甘蔗]
+  servings: { portion: 200 }
+  fructoseFlag: true
+  recipe: { origin: project, ingredients: { sugar-brown: 16, water: 84 } }
+
+- id: wampee
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Wampee]
+    fr: [Wampi]
+    es: [Wampi]
+    de: [Wampi]
+    zh-Hans: [黄皮, 黄皮果]
+    zh-Hant: [黃皮]
+  servings: { portion: 100 }
+  similarFoodId: mandarin
+
+- id: pepino-melon
+  category: fruit
+  mealRole: fruit
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Pepino melon]
+    fr: [Poire-melon]
+    es: [Pepino dulce]
+    de: [Melonenbirne]
+    zh-Hans: [人参果]
+    zh-Hant: [人參果, 香瓜茄]
+  servings: { medium: 120 }
+  similarFoodId: melon

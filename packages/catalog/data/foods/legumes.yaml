@@ -8,8 +8,8 @@
     fr: [Tofu, tofu ferme, tofu soyeux]
     es: [Tofu, tofu firme, tofu sedoso, queso de soya]
     de: [Tofu, Seidentofu, Naturtofu]
-    zh-Hans: [豆腐, 北豆腐, 南豆腐, 嫩豆腐, 老豆腐, 内酯豆腐, 水豆腐, 豆制品]
-    zh-Hant: [豆腐, 板豆腐, 嫩豆腐, 傳統豆腐, 滑豆腐, 豆製品]
+    zh-Hans: [豆腐, 北豆腐, 南豆腐, 嫩豆腐, 老豆腐, 内酯豆腐, 水豆腐, 豆制品, 卤水豆腐, 石膏豆腐, 白豆腐, 绢豆腐, 豆付, 内脂豆腐, 冻豆腐]
+    zh-Hant: [豆腐, 板豆腐, 嫩豆腐, 傳統豆腐, 滑豆腐, 豆製品, 凍豆腐, 絹豆腐, 木棉豆腐, 硬豆腐, 老豆腐, 布包豆腐, 盒裝豆腐, 火鍋豆腐, 冰豆腐]
   servings: { portion: 120, block: 350, halfCup: 126 }
   measurements:
     - [usda-2025, Tofu (Kinu), 20]
@@ -25,12 +25,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Lentils (cooked), green lentils, red lentils, brown lentils, canned lentils, pulses, legumes and pulses]
+    en: [Lentils (cooked), green lentils, red lentils, brown lentils, canned lentils, pulses, legumes and pulses, Puy lentils, split red lentils]
     fr: [Lentilles (cuites), lentilles corail, lentilles vertes, légumineuses, légumes secs, salade de lentilles, lentilles du Puy]
-    es: [Lentejas (cocidas), lentejas rojas, lentejas pardinas, legumbres, ensalada de lentejas]
+    es: [Lentejas (cocidas), lentejas rojas, lentejas pardinas, legumbres, ensalada de lentejas, lentejas en conserva, lentejas de bote, lentejas verdes]
     de: [Linsen (gekocht), rote Linsen, Tellerlinsen, Belugalinsen, Berglinsen, Hülsenfrüchte, Linsensalat]
     zh-Hans: [小扁豆（熟）, 兵豆]
-    zh-Hant: [小扁豆（熟）, 紅扁豆]
+    zh-Hant: [小扁豆（熟）, 紅扁豆, 扁豆, 綠扁豆, 蘭度豆]
   servings: { cup: 198, halfCup: 99 }
   waterContent: { foodId: lentils-dry, fromPercent: 10.4, toPercent: 69.64, reference: sr26 16069 16070 }
 
@@ -41,10 +41,10 @@
   frequency: everyday
   names:
     en: [Green peas, peas, garden peas, frozen peas, petits pois]
-    fr: [Petits pois, pois, petits pois surgelés]
+    fr: [Petits pois, pois, petits pois surgelés, petits poids]
     es: [Guisantes, arvejas, chícharos, alverjas, petit pois]
     de: [Erbsen, grüne Erbsen, Tiefkühlerbsen]
-    zh-Hans: [豌豆, 青豆, 豌豆粒]
+    zh-Hans: [豌豆, 青豆, 豌豆粒, 炒豌豆, 青豌豆]
     zh-Hant: [豌豆仁, 豌豆, 青豆, 青豆仁]
   servings: { halfCup: 73, cup: 145 }
   measurements:
@@ -58,9 +58,9 @@
   frequency: everyday
   names:
     en: [Chickpeas (cooked), garbanzo beans, canned chickpeas, chick peas, chana]
-    fr: [Pois chiches (cuits)]
-    es: [Garbanzos (cocidos), garbanzos de bote, ensalada de garbanzos]
-    de: [Kichererbsen (gekocht)]
+    fr: [Pois chiches (cuits), salade de pois chiches]
+    es: [Garbanzos (cocidos), garbanzos de bote, ensalada de garbanzos, garbanzos en conserva, garbanzos en lata]
+    de: [Kichererbsen (gekocht), Kichererbsensalat]
     zh-Hans: [鹰嘴豆（熟）]
     zh-Hant: [鷹嘴豆（熟）, 雪蓮子, 雞心豆]
   servings: { cup: 164, halfCup: 82 }
@@ -75,11 +75,11 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Soy milk, soya milk, soymilk, unsweetened soy milk]
+    en: [Soy milk, soya milk, soymilk, unsweetened soy milk, light soy milk]
     fr: [Lait de soja, boisson au soja, lait végétal]
     es: [Bebida de soja, leche de soja, leche de soya, leche vegetal, bebida vegetal]
-    de: [Sojadrink, Sojamilch]
-    zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆]
+    de: [Sojadrink, Sojamilch, Sojasahne, Sojacuisine]
+    zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆, 五谷豆浆, 现磨豆浆, 红枣豆浆, 淡豆浆]
     zh-Hant: [豆漿, 無糖豆漿, 豆奶, 黑豆漿]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   measurements:
@@ -96,12 +96,12 @@
   preparation: ready
   frequency: common
   names:
-    en: [Soy milk (sweetened), sweet soy milk]
+    en: [Soy milk (sweetened), sweet soy milk, vanilla soy milk, chocolate soy milk]
     fr: [Lait de soja sucré, boisson au soja sucrée]
     es: [Bebida de soja azucarada]
     de: [Gesüßter Sojadrink]
-    zh-Hans: [甜豆浆, 维他奶]
-    zh-Hant: [甜豆漿, 含糖豆漿, 維他奶]
+    zh-Hans: [甜豆浆, 维他奶, 豆本豆, 维维豆奶, 唯怡]
+    zh-Hant: [甜豆漿, 含糖豆漿, 維他奶, 豆漿紅茶, 紅茶豆漿, 豆米漿, 冰豆漿]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   fructoseFlag: true
   measurements:
@@ -116,9 +116,9 @@
     en: [Kidney beans (canned), beans, red kidney beans, red beans]
     fr: [Haricots rouges (en conserve)]
     es: [Alubias rojas (en conserva), frijoles rojos, judías rojas, porotos, habichuelas, habichuelas rojas]
-    de: [Kidneybohnen (Dose), rote Bohnen, Bohnen]
+    de: [Kidneybohnen (Dose), rote Bohnen, Bohnen, Dosenbohnen]
     zh-Hans: [红腰豆（罐头）]
-    zh-Hant: [紅腰豆（罐頭）, 大紅豆]
+    zh-Hant: [紅腰豆（罐頭）, 大紅豆, 腰豆, 紅芸豆]
   servings: { halfCup: 89, cup: 177 }
   measurements:
     - [usda-2025, 'Beans, kidney, dark red, canned', 23.4]
@@ -131,7 +131,7 @@
   names:
     en: [Black beans (canned), turtle beans]
     fr: [Haricots noirs (en conserve)]
-    es: [Frijoles negros (en conserva), alubias negras, caraotas, porotos negros, habichuelas negras]
+    es: [Frijoles negros (en conserva), alubias negras, caraotas, porotos negros, habichuelas negras, judías negras]
     de: [Schwarze Bohnen (Dose)]
     zh-Hans: [黑芸豆（罐头）]
     zh-Hant: [黑龜豆（罐頭）]
@@ -147,7 +147,7 @@
   names:
     en: [Pinto beans (cooked)]
     fr: [Haricots pinto (cuits)]
-    es: [Frijoles pintos (cocidos), frijoles, alubias pintas, frijoles de la olla, frejoles, frijoles bayos, porotos granados]
+    es: [Frijoles pintos (cocidos), frijoles, alubias pintas, frijoles de la olla, frejoles, frijoles bayos, porotos granados, frijol peruano, frijol flor de mayo, judías pintas, habichuelas guisadas, frijoles caldosos, frijol canario]
     de: [Pintobohnen (gekocht), Wachtelbohnen]
     zh-Hans: [斑豆（熟）]
     zh-Hant: [斑豆（熟）]
@@ -161,11 +161,11 @@
   frequency: common
   names:
     en: [White beans (cooked), cannellini beans, great northern beans, haricot beans]
-    fr: [Haricots blancs (cuits), flageolets, mogettes, lingots, cocos de Paimpol, haricots tarbais]
-    es: [Alubias blancas (cocidas), alubias, judías blancas, fabes, frijoles blancos, pochas, mongetes]
-    de: [Weiße Bohnen (gekocht), Cannellini-Bohnen, Käferbohnen, Riesenbohnen]
+    fr: [Haricots blancs (cuits), mogettes, lingots, cocos de Paimpol, haricots tarbais]
+    es: [Alubias blancas (cocidas), alubias, judías blancas, fabes, frijoles blancos, mongetes, porotos blancos, porotos alubia, judiones de la Granja]
+    de: [Weiße Bohnen (gekocht), Cannellini-Bohnen, Käferbohnen, Riesenbohnen, Tavče gravče]
     zh-Hans: [白芸豆（熟）]
-    zh-Hant: [白腰豆（熟）, 白芸豆]
+    zh-Hant: [白腰豆（熟）, 白芸豆, 白豆, 白扁豆, 海軍豆]
   servings: { cup: 179, halfCup: 90 }
   waterContent: { foodId: white-beans-dry, fromPercent: 11.32, toPercent: 63.08, reference: sr26 16049 16050 }
 
@@ -175,7 +175,7 @@
   preparation: canned
   frequency: common
   names:
-    en: [Baked beans, beans in tomato sauce, pork and beans]
+    en: [Baked beans, beans in tomato sauce, pork and beans, barbecue baked beans]
     fr: [Haricots blancs à la tomate, fèves au lard]
     es: [Alubias con tomate]
     de: [Baked Beans, Bohnen in Tomatensoße]
@@ -194,7 +194,7 @@
     fr: [Edamame, fèves de soja vertes]
     es: [Edamame]
     de: [Edamame]
-    zh-Hans: [毛豆, 毛豆仁, 盐水毛豆]
+    zh-Hans: [毛豆, 毛豆仁, 盐水毛豆, 雪菜毛豆, 水煮毛豆, 五香毛豆, 糟毛豆, 炒毛豆, 丝瓜毛豆]
     zh-Hant: [毛豆, 枝豆, 毛豆仁]
   servings: { halfCup: 78, cup: 155 }
   measurements:
@@ -243,7 +243,7 @@
     fr: [Fèves (fraîches)]
     es: [Habas (frescas), habitas]
     de: [Dicke Bohnen (frisch), Saubohnen, Ackerbohnen]
-    zh-Hans: [蚕豆（鲜）, 胡豆]
+    zh-Hans: [蚕豆（鲜）, 胡豆, 炒蚕豆, 葱油蚕豆]
     zh-Hant: [蠶豆（鮮）]
   servings: { halfCup: 63, cup: 126 }
   measurements:
@@ -274,7 +274,7 @@
     fr: [Graines de soja (cuites), soja]
     es: [Soja (cocida), soya, frijol de soya]
     de: [Sojabohnen (gekocht), Soja]
-    zh-Hans: [黄豆（熟）, 大豆]
+    zh-Hans: [黄豆（熟）, 大豆, 豆类, 豆子, 煮黄豆, 卤黄豆]
     zh-Hant: [黃豆（熟）, 大豆]
   servings: { halfCup: 86, cup: 172 }
   waterContent: { foodId: soybeans-dry, fromPercent: 8.54, toPercent: 62.55, reference: sr26 16108 16109 }
@@ -285,7 +285,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Mung beans (cooked), moong, green gram]
+    en: [Mung beans (cooked), moong, green gram, mung dal]
     fr: [Haricots mungo (cuits)]
     es: [Judías mungo (cocidas), soja verde]
     de: [Mungobohnen (gekocht), Mungbohnen]
@@ -335,8 +335,8 @@
     fr: [Tofu frit]
     es: [Tofu frito]
     de: [Frittierter Tofu]
-    zh-Hans: [油豆腐, 豆泡, 炸豆腐, 豆腐泡]
-    zh-Hant: [油豆腐, 豆卜, 炸豆腐, 豆腐卜, 豆腐泡]
+    zh-Hans: [油豆腐, 豆泡, 炸豆腐, 豆腐泡, 豆腐果, 豆腐串, 包浆豆腐, 豆腐丸子]
+    zh-Hant: [油豆腐, 豆卜, 炸豆腐, 豆腐卜, 豆腐泡, 飛龍頭, 油揚, 厚揚]
   servings: { portion: 60, piece: 13 }
   measurements:
     - [usda-2025, 'Tofu, deep-fried', 54.4]
@@ -351,8 +351,8 @@
     fr: [Tofu pressé, tofu fumé]
     es: [Tofu prensado, tofu ahumado]
     de: [Gepresster Tofu, Räuchertofu]
-    zh-Hans: [豆腐干, 干豆腐, 豆干, 香干, 千张, 豆腐丝, 百叶, 素鸡, 卤豆干]
-    zh-Hant: [豆乾, 豆干, 干絲, 千張, 五香豆乾, 滷豆干, 滷豆乾, 豆腐乾, 黑豆干, 素雞]
+    zh-Hans: [豆腐干, 干豆腐, 豆干, 香干, 千张, 豆腐丝, 百叶, 素鸡, 卤豆干, 五香豆干, 茶干, 熏干, 白干, 干丝, 百叶结, 兰花干, 红烧素鸡]
+    zh-Hant: [豆乾, 豆干, 干絲, 千張, 五香豆乾, 滷豆干, 滷豆乾, 豆腐乾, 黑豆干, 素雞, 小豆干, 大黑豆乾, 豆干絲, 白豆干]
   servings: { portion: 80, piece: 35 }
   measurements:
     - [nhc-2024, 干豆腐(南豆腐), 94]
@@ -367,8 +367,8 @@
     fr: [Peau de tofu, yuba]
     es: [Piel de tofu, yuba]
     de: [Tofuhaut, Yuba]
-    zh-Hans: [豆皮, 豆腐皮, 油豆皮]
-    zh-Hant: [豆皮, 豆包, 腐皮]
+    zh-Hans: [豆皮, 豆腐皮, 油豆皮, 腐皮, 响铃卷, 素鸭, 素鹅, 卤豆皮]
+    zh-Hant: [豆皮, 豆包, 腐皮, 炸豆皮, 滷豆皮, 湯葉, 鮮腐竹, 生豆包, 響鈴]
   servings: { portion: 50, sheet: 30 }
   measurements:
     - [cfct-2019, 豆皮, 157]
@@ -430,7 +430,7 @@
     en: [Veggie burger patty, soy burger, tofu burger, vegetarian meatloaf]
     fr: [Galette végétale, steak végétal]
     es: [Hamburguesa vegetal, hamburguesa de soja]
-    de: [Veggie-Bratling, Bratling, vegetarische Frikadelle]
+    de: [Veggie-Bratling, Bratling, vegetarische Frikadelle, Gemüsebratling, Gemüsefrikadelle, Gemüselaibchen, Linsenbratling, Gemüseschnitzel]
     zh-Hans: [素肉饼, 素汉堡排]
     zh-Hant: [素漢堡排, 素肉排]
   servings: { piece: 70 }
@@ -528,8 +528,8 @@
   names:
     en: [Soy steak, plant-based meat, meat substitute]
     fr: [Steak de soja]
-    es: [Filete de soja, carne vegetal]
-    de: [Sojasteak, Sojaschnitzel, Fleischersatz]
+    es: [Filete de soja, carne vegetal, milanesa de soja]
+    de: [Sojasteak, Sojaschnitzel, Fleischersatz, veganes Hack, Veggie-Hack, veganes Schnitzel]
     zh-Hans: [大豆素肉, 素肉, 植物肉]
     zh-Hant: [大豆素肉, 素肉, 植物肉]
   servings: { piece: 90 }
@@ -544,7 +544,7 @@
   names:
     en: [Soy chunks (dry), textured vegetable protein, TVP, soy mince]
     fr: [Protéines de soja texturées (sèches)]
-    es: [Soja texturizada (seca)]
+    es: [Soja texturizada (seca), carne de soya, soya texturizada]
     de: [Sojaschnetzel (trocken), Sojagranulat]
     zh-Hans: [大豆组织蛋白（干）, 蛋白肉]
     zh-Hant: [素肉塊（乾）, 素肉絲]
@@ -593,7 +593,7 @@
   frequency: rare
   names:
     en: [Vegetarian schnitzel (egg white)]
-    fr: [Escalope végétarienne (blanc d'œuf)]
+    fr: [Escalope végétarienne (blanc d’œuf)]
     es: [Escalope vegetariano (clara de huevo)]
     de: [Vegetarisches Schnitzel (Eiklar)]
     zh-Hans: [蛋清素排]
@@ -626,7 +626,7 @@
   names:
     en: [Navy beans (canned), canned white beans]
     fr: [Haricots blancs (en conserve)]
-    es: [Alubias blancas (en conserva)]
+    es: [Alubias blancas (en conserva), alubias de bote]
     de: [Weiße Bohnen (Dose)]
     zh-Hans: [白芸豆（罐头）]
     zh-Hant: [白腰豆（罐頭）]
@@ -776,7 +776,7 @@
     fr: [Haricots blancs (secs)]
     es: [Alubias blancas (secas)]
     de: [Weiße Bohnen (trocken)]
-    zh-Hans: [白芸豆（干）]
+    zh-Hans: [白芸豆（干）, 白扁豆]
     zh-Hant: [白腰豆（乾）]
   servings: { portion: 50, cup: 202 }
   measurements:
@@ -961,3 +961,174 @@
   servings: { piece: 17 }
   measurements:
     - [usda-2025, 'Tofu, dried-frozen (koyadofu)', 292.3]
+
+- id: pasta-lentil-cooked
+  category: legumes
+  mealRole: staple
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Lentil pasta (cooked), red lentil pasta]
+    fr: [Pâtes de lentilles (cuites)]
+    es: [Pasta de lentejas (cocida)]
+    de: [Linsennudeln (gekocht)]
+    zh-Hans: [扁豆意面（熟）]
+    zh-Hant: [扁豆義大利麵（熟）]
+  servings: { cup: 140, plate: 250 }
+  recipe:
+    origin: project
+    ingredients: { lentils-dry: 100, water: 120 }
+
+- id: pasta-chickpea-cooked
+  category: legumes
+  mealRole: staple
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Chickpea pasta (cooked), Banza]
+    fr: [Pâtes de pois chiches (cuites)]
+    es: [Pasta de garbanzos (cocida)]
+    de: [Kichererbsennudeln (gekocht)]
+    zh-Hans: [鹰嘴豆意面（熟）]
+    zh-Hant: [鷹嘴豆義大利麵（熟）]
+  servings: { cup: 140, plate: 250 }
+  recipe:
+    origin: project
+    ingredients: { chickpeas-dry: 100, water: 120 }
+
+- id: pigeon-peas-cooked
+  category: legumes
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pigeon peas (cooked), toor dal, gungo peas]
+    fr: [Pois d’Angole (cuits)]
+    es: [Gandules (cocidos), guandú]
+    de: [Straucherbsen (gekocht)]
+    zh-Hans: [木豆（熟）]
+    zh-Hant: [樹豆（熟）]
+  servings: { cup: 168, halfCup: 84 }
+  waterContent: { foodId: split-peas-dry, fromPercent: 10.59, toPercent: 68.55, reference: sr26 16101 16102 }
+
+- id: black-gram-dry
+  category: legumes
+  mealRole: protein
+  preparation: dry
+  frequency: rare
+  names:
+    en: [Urad dal (dry), black gram]
+    fr: [Haricots urd (secs)]
+    es: [Frijol urd (seco)]
+    de: [Urdbohnen (trocken)]
+    zh-Hans: [黑吉豆（干）]
+    zh-Hant: [黑吉豆（乾）]
+  servings: { portion: 50, cup: 207 }
+  similarFoodId: mung-beans-dry
+
+- id: flageolet-beans-cooked
+  category: legumes
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Flageolet beans (cooked)]
+    fr: [Flageolets (cuits)]
+    es: [Alubias verdinas (cocidas), pochas]
+    de: [Flageolets (gekocht)]
+    zh-Hans: [法国青芸豆（熟）]
+    zh-Hant: [笛豆（熟）]
+  servings: { cup: 179, halfCup: 90 }
+  waterContent: { foodId: white-beans-dry, fromPercent: 11.32, toPercent: 63.08, reference: sr26 16049 16050 }
+
+- id: cranberry-beans-cooked
+  category: legumes
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Borlotti beans (cooked)]
+    fr: [Haricots borlotti (cuits)]
+    es: [Alubias borlotti (cocidas)]
+    de: [Borlottibohnen (gekocht)]
+    zh-Hans: [花芸豆（熟）]
+    zh-Hant: [花豆（熟）]
+  servings: { cup: 177, halfCup: 89 }
+  waterContent: { foodId: cranberry-beans-dry, fromPercent: 12.39, toPercent: 64.65, reference: sr26 16019 16020 }
+
+- id: black-beans-dry
+  category: legumes
+  mealRole: protein
+  preparation: dry
+  frequency: rare
+  names:
+    en: [Black beans (dry), dried black beans]
+    fr: [Haricots noirs (secs)]
+    es: [Frijoles negros (secos)]
+    de: [Schwarze Bohnen (trocken)]
+    zh-Hans: [黑芸豆（干）]
+    zh-Hant: [黑龜豆（乾）]
+  servings: { portion: 50, cup: 194 }
+  similarFoodId: pinto-beans-dry
+
+- id: lupini-beans
+  category: legumes
+  mealRole: snack
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Lupini beans, lupin beans]
+    fr: [Lupins, graines de lupin]
+    es: [Altramuces, chochos, tarwi]
+    de: [Lupinen, Lupinenkerne]
+    zh-Hans: [羽扇豆]
+    zh-Hant: [羽扇豆, 魯冰豆]
+  servings: { halfCup: 83, handful: 30 }
+  waterContent: { foodId: soybeans-dry, fromPercent: 10.44, toPercent: 71.08, reference: sr26 16076 16077 }
+
+- id: tofu-egg
+  category: legumes
+  mealRole: protein
+  preparation: ready
+  frequency: common
+  names:
+    en: [Egg tofu]
+    fr: [Tofu aux œufs]
+    es: [Tofu de huevo]
+    de: [Eiertofu]
+    zh-Hans: [日本豆腐, 鸡蛋豆腐, 玉子豆腐, 红烧日本豆腐]
+    zh-Hant: [雞蛋豆腐, 玉子豆腐, 芙蓉豆腐, 蛋豆腐]
+  servings: { portion: 100, block: 300 }
+  recipe:
+    origin: project
+    ingredients: { egg: 45, soy-milk: 54, salt: 1 }
+
+- id: tofu-baiye
+  category: legumes
+  mealRole: protein
+  preparation: ready
+  frequency: common
+  names:
+    en: [Baiye tofu, Q tofu]
+    fr: [Tofu baiye]
+    es: [Tofu baiye]
+    de: [Baiye-Tofu]
+    zh-Hans: [千页豆腐, 千叶豆腐, 干锅千页豆腐, 干锅千叶豆腐]
+    zh-Hant: [百頁豆腐, 百葉豆腐, 千頁豆腐]
+  servings: { portion: 100, slice: 20 }
+  similarFoodId: tofu-fried
+
+- id: soy-yogurt
+  category: legumes
+  mealRole: breakfast
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Soy yogurt (plain), soya yoghurt, vegan yogurt, dairy-free yogurt]
+    fr: [Yaourt au soja (nature), yaourt végétal, Sojasun]
+    es: [Yogur de soja (natural), yogur vegetal]
+    de: [Sojajoghurt (natur), veganer Joghurt]
+    zh-Hans: [大豆酸奶（原味）, 植物酸奶]
+    zh-Hant: [豆漿優格（原味）, 豆乳優格, 植物優格]
+  servings: { container: 150, cup: 245 }
+  similarFoodId: soy-milk

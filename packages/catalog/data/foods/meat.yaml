@@ -5,12 +5,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek, stew meat, chuck roast, braising steak, stewing steak]
+    en: [Beef (cooked), meat, red meat, stewing beef, braised beef, brisket, beef shank, beef shin, chuck, beef cheek, stew meat, chuck roast, braising steak, stewing steak, beef chuck, top round, eye of round]
     fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte, basse côte, jarret de bœuf]
-    es: [Carne de res (cocinada), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res, aguja de ternera, añojo, carne para guisar, posta de res, sobrebarriga, chambarete, diezmillo, aguayón, matambre, carrilleras de ternera]
-    de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe, Tafelspitz, Siedfleisch, Ochsenbäckchen, Ochsenfleisch, Rinderbäckchen]
-    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条]
-    zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛]
+    es: [Carne de res (cocinada), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res, aguja de ternera, añojo, carne para guisar, posta de res, sobrebarriga, chambarete, diezmillo, aguayón, matambre, carrilleras de ternera, carnaza, posta negra, posta rosada, plateada, huachalomo, pulpa de res, carne para deshebrar, carne para estofar, carne para guiso, jarrete, roast beef de aguja, paleta de res, pecho de res, suadero, maciza de res, cachete de res, osobuco de res, tapapecho, marucha, tortuguita, lagarto de res, carne de ternera, carne de vacuno]
+    de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe, Tafelspitz, Siedfleisch, Ochsenbäckchen, Ochsenfleisch, Rinderbäckchen, Kochfleisch, Schulterscherzel, Rinderwade, Wadschinken, Tellerfleisch, Rinderschulter, Ochsenbrust, Rindsfleisch, Rouladenfleisch, Rindergeschnetzeltes, Ochsenbacke, falsches Filet, Bürgermeisterstück, Kruspelspitz, Rinderbeinscheibe]
+    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条, 牦牛肉, 雪花牛肉, 吊龙, 牛上脑, 黄牛肉, 牛柳, 和牛, 牛肉卷, 牛肉粒]
+    zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛, 牛頰, 牛頰肉, 牛面頰, 牛腱心, 牛肩肉, 牛胸肉, 牛腿肉, 牛肉絲, 牛肉塊, 雪花牛, 牛梅花, 和牛, 坑腩, 金錢展, 牛火鍋片, 牛胸腹, 牛後腿肉, 牛腱肉, 牛五花肉片, 牛腱子]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
   measurements:
@@ -27,12 +27,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak, New York strip, strip steak, porterhouse, skirt steak, round steak, sirloin steak, ribeye steak, fillet steak, tri-tip, London broil]
-    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, brochette de bœuf]
-    es: [Filete o bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera, bistec, vacío de res, entraña, bife de chorizo, lomo de res, lomo fino, lomo vetado, picaña, cuadril, nalga, bola de lomo, rib eye, sirloin, bistec encebollado, filete de res, bisté]
-    de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried, Filetsteak, Rib-Eye-Steak, Lungenbraten, Rostbraten, Zwiebelrostbraten, Rindsfilet, Beefsteak, Rinderhüfte]
-    zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊]
-    zh-Hant: [牛排（熟）, 牛扒, 沙朗, 菲力, 肋眼, 牛柳]
+    en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak, New York strip, strip steak, porterhouse, skirt steak, round steak, sirloin steak, ribeye steak, fillet steak, tri-tip, London broil, cube steak, steak tips, flat iron steak, hanger steak, picanha]
+    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, brochette de bœuf, tende de tranche, bavette à l’échalote, bavette d’aloyau, aloyau, contre-filet, pièce du boucher, beefsteak, steack, romsteck]
+    es: [Filete o bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera, bistec, vacío de res, entraña, bife de chorizo, lomo de res, lomo fino, lomo vetado, picaña, cuadril, nalga, bola de lomo, rib eye, sirloin, bistec encebollado, filete de res, bisté, colita de cuadril, tapa de asado, tapa de nalga, babilla, cadera de ternera, carne para asar, lomo alto, lomo bajo, lomo liso, ojo de bife, bife angosto, bife ancho, punta de anca, punta trasera, bistec de res, T-bone, chuleta de ternera, txuleta, cecina de res asada, costeleta, cuadrada, entrecot de ternera, chuletón de buey, bistec de ternera, solomillo de res]
+    de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried, Filetsteak, Rib-Eye-Steak, Lungenbraten, Rostbraten, Zwiebelrostbraten, Rindsfilet, Beefsteak, Rinderhüfte, Rindssteak, Rinderlende, Rindermedaillons, Vanillerostbraten, Rindsschnitzel, Huft]
+    zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊, 黑椒牛排, 煎牛排, 西冷牛排, 菲力牛排, 战斧牛排]
+    zh-Hant: [牛排（熟）, 牛扒, 沙朗, 菲力, 肋眼, 牛柳, 西冷, 西冷牛扒, 肉眼, 肉眼扒, 紐約客, 紐約客牛排, 丁骨, 丁骨牛排, T骨, 翼板, 翼板牛排, 嫩肩牛排, 板腱牛排, 沙朗牛排, 菲力牛排, 肋眼牛排, 戰斧牛排, 紅屋牛排, 側腹牛排, 牛里肌, 牛菲力, 安格斯牛排, 封門柳, 肋眼心, 老饕牛排, 肉眼牛扒]
   servings: { steak: 160, small: 120, large: 240 }
   similarFoodId: beef-cooked
 
@@ -43,11 +43,11 @@
   frequency: everyday
   names:
     en: [Ground beef (cooked), mince, minced beef, beef mince, ground meat, beef patty, burger patty, hamburger meat, minced meat, lean ground beef, ground chuck, hamburger patty, steak mince]
-    fr: [Bœuf haché (cuit), steak haché, viande hachée]
-    es: [Carne picada de res (cocinada), carne picada, carne molida]
-    de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch, Hackfleisch halb und halb, Rindergehacktes, Rinderfaschiertes]
+    fr: [Bœuf haché (cuit), steak haché, viande hachée, steak à cheval, steak haché 5%, steak haché 15%, steak haché de bœuf, steack haché]
+    es: [Carne picada de res (cocinada), carne picada, carne molida, carne molida de res, carne picada de ternera, carne para hamburguesa]
+    de: [Rinderhackfleisch (gebraten), Hackfleisch, Rinderhack, Hack, Gehacktes, Faschiertes, gemischtes Hackfleisch, Hackfleisch halb und halb, Rindergehacktes, Rinderfaschiertes, Ghackets]
     zh-Hans: [牛肉末（熟）, 牛肉饼, 牛肉糜, 牛肉碎]
-    zh-Hant: [牛絞肉（熟）, 免治牛肉, 漢堡肉]
+    zh-Hant: [牛絞肉（熟）, 免治牛肉, 漢堡肉, 碎牛肉, 牛肉末, 牛肉碎, 牛碎肉, 絞牛肉]
   servings: { portion: 100, cup: 135 }
   similarFoodId: beef-cooked
 
@@ -58,12 +58,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pork (cooked), roast pork, pork roast, pork shoulder, pork butt, pork leg, pork neck]
-    fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon, rouelle de porc, sauté de porc, palette de porc, joue de porc, rôti de porc froid]
-    es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo, secreto ibérico, presa ibérica, pluma ibérica, carrilleras, lechón, cabeza de lomo, pierna de cerdo, carne de puerco, marrano]
-    de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel, Schweinekamm, Schopfbraten, Rollbraten, Schweinegeschnetzeltes, Nackenbraten, Schweinebäckchen]
-    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 猪头肉]
-    zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉]
+    en: [Pork (cooked), roast pork, pork roast, pork shoulder, pork butt, pork leg, pork neck, pork loin roast, Boston butt]
+    fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon, rouelle de porc, sauté de porc, palette de porc, rôti de porc froid, paupiette de porc, carré de porc, émincé de porc, cochon de lait, porcelet]
+    es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo, secreto ibérico, presa ibérica, pluma ibérica, carrilleras, lechón, cabeza de lomo, pierna de cerdo, carne de puerco, marrano, lagarto ibérico, abanico ibérico, espinazo, aguja de cerdo, paleta de cerdo, maciza de cerdo, matambrito de cerdo, bondiola de cerdo, raxo, zorza, carne al pastor, carne adobada, cecina enchilada, poc chuc, cochifrito, hornado]
+    de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel, Schweinekamm, Schopfbraten, Rollbraten, Schweinegeschnetzeltes, Nackenbraten, Bratenaufschnitt, kalter Braten, Mutzbraten, Schopf, Schweinehals, Kümmelbraten, Flæskesteg, Schweinskopf, Schnitzelfleisch, Oberschale, Schweinsschulter, Schweinerollbraten]
+    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 肉类, 荤菜, 白肉, 大肉, 夹心肉, 腱子肉, 黑猪肉, 卤猪头肉, 炖肉, 猪腿肉, 护心肉]
+    zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉, 梅頭, 梅頭肉, 豬梅花, 豬肩肉, 前腿肉, 豬腱, 豬展, 老鼠肉, 二層肉, 豬肉片, 豬肉絲, 黑豬肉, 伊比利豬, 豬肩胛肉, 霜降豬, 松阪肉, 松坂豬, 豬後腿肉, 豬前腿肉, 梅花肉片, 豬梅花肉, 豬瘦肉, 瘦豬肉, 豬腱肉, 豬腿肉]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
   measurements:
@@ -77,12 +77,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Pork chop (cooked), pork steak, loin chop, pork cutlet]
-    fr: [Côte de porc (cuite), côtelette de porc, côtelette, escalope de porc]
-    es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo, chuleta de puerco, chuleta de chancho]
-    de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak, Grillfleisch, Naturschnitzel, Holzfällersteak, Karbonade]
+    en: [Pork chop (cooked), pork steak, loin chop, pork cutlet, fried pork chop, smothered pork chop]
+    fr: [Côte de porc (cuite), côtelette de porc, côtelette, escalope de porc, grillade de porc, araignée de porc, côte échine]
+    es: [Chuleta de cerdo (cocinada), chuleta, filete de cerdo, chuleta de puerco, chuleta de chancho, bistec de cerdo, costeleta de cerdo, carré de cerdo, chuleta de aguja]
+    de: [Schweinekotelett (gebraten), Kotelett, Nackensteak, Schweinesteak, Minutensteak, Grillfleisch, Naturschnitzel, Holzfällersteak, Karbonade, Rostbrätel, Schwenkbraten, Schwenker, Kammsteak, Schweinenackensteak, Rückensteak, Schweinskotelett, Stielkotelett, Nackenkotelett, Karree, Grillsteak, Schweinsplätzli, Kotlett, Halssteak, Schweinskarree]
     zh-Hans: [猪排（熟）, 大排, 猪扒]
-    zh-Hant: [豬排（熟）, 豬扒]
+    zh-Hant: [豬排（熟）, 豬扒, 帶骨豬排, 戰斧豬排, 里肌豬排, 大排, 梅花豬排, 梅頭扒]
   servings: { chop: 120, small: 90, large: 180 }
   similarFoodId: pork-cooked
 
@@ -94,10 +94,10 @@
   names:
     en: [Pork tenderloin (cooked), pork loin, pork fillet, pork medallions]
     fr: [Filet mignon de porc (cuit), filet mignon, filet de porc, longe de porc]
-    es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo, lomo adobado, lomo a la plancha]
-    de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken, Schweinelachs, Schweinelendchen]
+    es: [Solomillo de cerdo (cocinado), lomo de cerdo, lomo, cinta de lomo, lomo adobado, lomo a la plancha, solomillo al whisky, solomillo ibérico, lomo de cerdo adobado, lomo relleno]
+    de: [Schweinefilet (gegart), Schweinelende, Schweinemedaillons, Schweinerücken, Schweinelachs, Schweinelendchen, Schweinsfilet, Schweinslungenbraten, Lendchen, Lende, Lummer, Schweinsmedaillons, Jungfernbraten]
     zh-Hans: [猪里脊（熟）, 里脊肉, 里脊]
-    zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳, 里肌, 小里肌, 大里肌, 里脊, 裡脊]
+    zh-Hant: [豬里肌（熟）, 里肌肉, 腰內肉, 豬柳, 里肌, 小里肌, 大里肌, 里脊, 裡脊, 豬菲力, 柳梅, 豬腰內肉, 豬里肌肉, 豬里脊]
   servings: { portion: 120, slice: 30 }
   similarFoodId: pork-cooked
 
@@ -107,12 +107,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Pork ribs (cooked), ribs, spare ribs, baby back ribs]
+    en: [Pork ribs (cooked), ribs, spare ribs, baby back ribs, country-style ribs]
     fr: [Travers de porc (cuits), côtes levées]
-    es: [Costillas de cerdo (cocinadas), costillas, costillar, costillas de puerco]
-    de: [Schweinerippchen (gegart), Rippchen, Spareribs, Schälrippchen]
-    zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排, 脊骨, 猪软骨]
-    zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排, 子排, 豬軟骨]
+    es: [Costillas de cerdo (cocinadas), costillas, costillar, costillas de puerco, pechito de cerdo, costillas adobadas, costillitas]
+    de: [Schweinerippchen (gegart), Rippchen, Spareribs, Schälrippchen, Ripperl, Leiterchen, dicke Rippe, Brustspitz]
+    zh-Hans: [排骨（熟）, 猪排骨, 肋排, 小排, 脊骨, 猪软骨, 烤排骨, 猪龙骨, 扇骨, 猪肋排, 猪脊骨, 猪小排, 仔排, 猪脆骨, 大骨头, 猪骨]
+    zh-Hant: [排骨（熟）, 豬肋排, 小排, 腩排, 子排, 豬軟骨, 豬小排, 肋排, 軟骨排, 一字排, 豬仔骨, 金沙骨, 唐排, 豬大骨, 豬龍骨, 豬骨, 西施骨]
   servings: { portion: 140, piece: 35 }
   similarFoodId: pork-cooked
 
@@ -124,10 +124,10 @@
   names:
     en: [Pork belly (cooked), belly pork, side pork]
     fr: [Poitrine de porc (cuite), lard frais]
-    es: [Panceta de cerdo (cocinada), panceta, torreznos, chicharrón]
-    de: [Schweinebauch (gegart), Bauchfleisch, Wammerl]
-    zh-Hans: [五花肉（熟）, 猪五花, 三层肉]
-    zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉]
+    es: [Panceta de cerdo (cocinada), panceta, torreznos, chicharrón, chicharrón prensado]
+    de: [Schweinebauch (gegart), Bauchfleisch, Wammerl, Wellfleisch, Kesselfleisch, Grillfackeln, Bauchscheiben, Krustenbauch, Grieben, Grammeln]
+    zh-Hans: [五花肉（熟）, 猪五花, 三层肉, 肥肉, 烤五花肉, 煎五花肉]
+    zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉, 五花腩, 腩肉, 帶皮五花肉, 五花肉片]
   servings: { portion: 90, slice: 30 }
   similarFoodId: pork-cooked
 
@@ -139,10 +139,10 @@
   names:
     en: [Ground pork (cooked), pork mince, minced pork]
     fr: [Porc haché (cuit)]
-    es: [Carne picada de cerdo (cocinada), cerdo molido]
+    es: [Carne picada de cerdo (cocinada), cerdo molido, carne molida de cerdo]
     de: [Schweinehackfleisch (gebraten), Schweinehack]
     zh-Hans: [猪肉末（熟）, 肉末, 肉糜, 肉沫, 猪肉糜]
-    zh-Hant: [豬絞肉（熟）, 絞肉, 免治豬肉, 肉末, 肉碎]
+    zh-Hant: [豬絞肉（熟）, 絞肉, 免治豬肉, 肉末, 肉碎, 豬肉末, 碎豬肉, 豬肉碎, 碎肉, 絞豬肉, 細絞肉, 粗絞肉, 豬碎肉]
   servings: { portion: 100, cup: 135 }
   similarFoodId: pork-cooked
 
@@ -152,10 +152,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Roast beef, beef joint, prime rib, topside, silverside]
+    en: [Roast beef, beef joint, prime rib, topside, silverside, deli roast beef]
     fr: [Rôti de bœuf, rosbif]
-    es: [Rosbif, asado de res, redondo de ternera, peceto]
-    de: [Rinderbraten, Roastbeef, Hochrippe, Rindsbraten]
+    es: [Rosbif, asado de res, redondo de ternera, peceto, muchacho redondo, cuete de res, carne al horno]
+    de: [Rinderbraten, Roastbeef, Hochrippe, Rindsbraten, Ochsenbraten, Rinderschmorbraten, Burgunderbraten, Böfflamott, Lendenbraten]
     zh-Hans: [烤牛肉]
     zh-Hant: [烤牛肉, 燒牛肉]
   servings: { portion: 120, slice: 60 }
@@ -169,10 +169,10 @@
   names:
     en: [Beef short ribs (cooked), beef ribs, short ribs]
     fr: [Plat de côtes (cuit)]
-    es: [Costillas de res (cocinadas), asado de tira, costillas de ternera]
+    es: [Costillas de res (cocinadas), asado de tira, costillas de ternera, tira de asado, agujas norteñas, costilla cargada]
     de: [Rinderrippen (gegart), Querrippe]
-    zh-Hans: [牛小排（熟）, 牛仔骨, 牛肋排]
-    zh-Hant: [牛小排（熟）, 牛仔骨]
+    zh-Hans: [牛小排（熟）, 牛仔骨, 牛肋排, 黑椒牛仔骨, 牛骨, 牛排骨]
+    zh-Hant: [牛小排（熟）, 牛仔骨, 牛肋排, 牛肋骨, 無骨牛小排]
   servings: { portion: 140, piece: 70 }
   similarFoodId: beef-cooked
 
@@ -183,12 +183,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb, minced lamb]
-    fr: [Agneau (cuit), mouton, gigot, gigot d'agneau, épaule d'agneau, souris d'agneau, collier d'agneau, méchoui, agneau haché, selle d'agneau]
-    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido]
-    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack, Lammlachse, Lammhaxe, Lammrücken, Hammelfleisch, Lammhackfleisch]
-    zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿]
-    zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩]
+    en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb, minced lamb, lamb neck, lamb loin]
+    fr: [Agneau (cuit), mouton, gigot, gigot d’agneau, épaule d’agneau, souris d’agneau, collier d’agneau, méchoui, agneau haché, selle d’agneau]
+    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido, mixiote de carnero, cordero lechal, cordero al palo]
+    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack, Lammlachse, Lammhaxe, Lammrücken, Hammelfleisch, Lammhackfleisch, Lammschulter, Lammsteak, Lammstelze, Schaffleisch, Heidschnucke, Schöpsernes, Hammelbraten, Lammhüfte, Pinnekjøtt, Kavurma]
+    zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿, 手把肉, 羊头肉, 羊蹄, 白切羊肉, 羊腩, 羊羔肉, 肥羊卷, 烤羊肉]
+    zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩, 羊膝, 羊肩, 羊腱, 羔羊肉, 小羔羊, 羊腿肉, 羊絞肉, 羊小腿]
   servings: { portion: 120, slice: 30, cup: 135 }
   waterContent: { foodId: lamb-raw, fromPercent: 73.42, toPercent: 61.96, reference: sr26 17003 17004 }
 
@@ -199,11 +199,11 @@
   frequency: common
   names:
     en: [Lamb chop (cooked), rack of lamb, lamb cutlet]
-    fr: [Côtelette d'agneau (cuite), côte d'agneau, carré d'agneau]
+    fr: [Côtelette d’agneau (cuite), côte d’agneau, carré d’agneau]
     es: [Chuleta de cordero (cocinada), chuletillas, costillas de cordero]
-    de: [Lammkotelett (gebraten), Lammkarree]
+    de: [Lammkotelett (gebraten), Lammkarree, Lammrippchen]
     zh-Hans: [羊排（熟）, 烤羊排]
-    zh-Hant: [羊排（熟）, 羊小排, 羊扒, 羊架]
+    zh-Hant: [羊排（熟）, 羊小排, 羊扒, 羊架, 羊肋排, 羊肩排, 小羊排, 羊鞍]
   servings: { chop: 90, portion: 120 }
   waterContent: { foodId: lamb-raw, fromPercent: 73.42, toPercent: 61.96, reference: sr26 17003 17004 }
 
@@ -213,12 +213,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Veal (cooked), veal cutlet, veal chop, veal escalope, roast veal]
-    fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau, paupiette de veau, paupiette, tendron, quasi de veau, grenadin de veau, veau haché]
+    en: [Veal (cooked), veal cutlet, veal chop, veal escalope, roast veal, veal shank, ground veal]
+    fr: [Veau (cuit), escalope de veau, rôti de veau, côte de veau, jarret de veau, paupiette de veau, paupiette, tendron, quasi de veau, grenadin de veau, veau haché, noix de veau, steak de veau, épaule de veau, filet mignon de veau, poitrine de veau, viande de veau, rôti Orloff, steak haché de veau]
     es: [Ternera blanca (cocinada), ternera lechal, escalope de ternera]
-    de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe, Kalbsrücken, Kalbssteak, Kalbsmedaillons]
+    de: [Kalbfleisch (gegart), Kalb, Kalbsbraten, Kalbskotelett, Kalbsfilet, Kalbshaxe, Kalbsrücken, Kalbssteak, Kalbsmedaillons, Kalbsbrust, Kalbsbäckchen, Kalbstafelspitz, Kalbsrahmbraten, Kalbsplätzli, Kalbsstelze, Kalbsvögerl, Kalbshackfleisch, Kalbsschulter]
     zh-Hans: [小牛肉（熟）, 犊牛肉]
-    zh-Hant: [小牛肉（熟）, 牛仔肉]
+    zh-Hant: [小牛肉（熟）, 牛仔肉, 小牛排, 牛仔扒, 小牛膝]
   servings: { portion: 120, chop: 90, slice: 30 }
   isRedMeat: true
   measurements:
@@ -248,10 +248,10 @@
   frequency: common
   names:
     en: [Lamb skewers, lamb kebab, yang rou chuan, shish kebab]
-    fr: [Brochettes d'agneau]
+    fr: [Brochettes d’agneau]
     es: [Brochetas de cordero, pinchos de cordero]
-    de: [Lammspieße]
-    zh-Hans: [羊肉串, 烤羊肉串, 烤串]
+    de: [Lammspieße, Şiş Kebap, Lammschaschlik]
+    zh-Hans: [羊肉串, 烤羊肉串, 烤串, 红柳烤肉, 新疆烤串]
     zh-Hant: [羊肉串, 烤羊肉串]
   servings: { portion: 100, skewer: 25 }
   isRedMeat: true
@@ -265,11 +265,11 @@
   frequency: common
   names:
     en: [Pork hock (cooked), ham hock, pork knuckle, pork shank]
-    fr: [Jarret de porc (cuit), jambonneau]
+    fr: [Jarret de porc (cuit), jambonneau, ragoût de pattes]
     es: [Codillo de cerdo (cocido), codillo, chamorro]
-    de: [Eisbein (gegart), Haxe, Stelze, Wädli]
-    zh-Hans: [猪肘（熟）, 肘子, 蹄髈]
-    zh-Hant: [蹄膀（熟）, 腿庫, 元蹄]
+    de: [Eisbein (gegart), Haxe, Stelze, Wädli, Hämmche, Haspel, Knöchle, Gnagi, Surhaxe, Golonka]
+    zh-Hans: [猪肘（熟）, 肘子, 蹄髈, 水晶肴肉, 肴肉, 蹄膀, 猪肘子]
+    zh-Hant: [蹄膀（熟）, 腿庫, 元蹄, 豬肘, 肘子, 豬腿庫]
   servings: { portion: 170, piece: 85 }
   similarFoodId: pork-cooked
 
@@ -279,9 +279,9 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Pig's trotters (cooked), pig's feet, pork feet]
+    en: [Pig’s trotters (cooked), pig’s feet, pork feet]
     fr: [Pieds de porc (cuits), pied de cochon]
-    es: [Manitas de cerdo (cocidas), patas de cerdo]
+    es: [Manitas de cerdo (cocidas), patas de cerdo, pies de cerdo, patitas de cerdo, manitas de puerco]
     de: [Schweinefüße (gekocht), Spitzbein]
     zh-Hans: [猪蹄（熟）, 猪手, 猪脚, 猪爪]
     zh-Hant: [豬腳（熟）, 豬手, 豬蹄]
@@ -297,9 +297,9 @@
   frequency: common
   names:
     en: [Rabbit (cooked), hare]
-    fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin, lapin à la moutarde, civet, civet de lapin, gibelotte]
-    es: [Conejo (cocinado), liebre]
-    de: [Kaninchen (gegart), Hase, Kaninchenkeule, Kaninchenbraten, Hasenbraten, Kaninchenfleisch]
+    fr: [Lapin (cuit), lièvre, râble de lapin, cuisse de lapin, lapin à la moutarde, civet, civet de lapin, gibelotte, lapin aux pruneaux, lapin chasseur, lapin en sauce]
+    es: [Conejo (cocinado), liebre, conejo al ajillo, conejo guisado]
+    de: [Kaninchen (gegart), Hase, Kaninchenkeule, Kaninchenbraten, Hasenbraten, Kaninchenfleisch, Hasenkeule, Hasenrücken, Wildhase, Kaninchenrücken, Wildkaninchen, Chüngel]
     zh-Hans: [兔肉（熟）, 兔子]
     zh-Hant: [兔肉（熟）]
   servings: { portion: 120, cup: 135 }
@@ -317,7 +317,7 @@
     en: [Venison (cooked), game, game meat, deer, elk, moose]
     fr: [Chevreuil (cuit), gibier, cerf, biche, venaison, orignal]
     es: [Venado (cocinado), ciervo, corzo, carne de caza]
-    de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten, Rehbraten, Rehkeule, Rehragout, Rehgulasch, Hirschgulasch, Hirschsteak, Hirschfleisch, Wildgulasch, Wildbret]
+    de: [Wildfleisch (gegart), Wild, Reh, Hirsch, Rehrücken, Hirschbraten, Rehbraten, Rehkeule, Rehragout, Rehgulasch, Hirschgulasch, Hirschsteak, Hirschfleisch, Wildgulasch, Wildbret, Rehfleisch, Rehfilet, Rehmedaillons, Rehschnitzel, Rehschlegel, Hirschrücken, Hirschkeule, Hirschfilet, Hirschmedaillons, Damwild, Rotwild, Gams, Gämse, Gamsbraten, Wildbraten, Elch, Elchfleisch, Rentier, Mufflon, Rehschulter]
     zh-Hans: [鹿肉（熟）, 野味]
     zh-Hant: [鹿肉（熟）, 野味]
   servings: { portion: 120, steak: 160, slice: 30 }
@@ -413,7 +413,7 @@
     en: [Ground pork (raw), raw minced pork, raw pork mince]
     fr: [Porc haché (cru)]
     es: [Carne picada de cerdo (cruda)]
-    de: [Schweinehackfleisch (roh), Mett, Hackepeter, Schweinemett, Zwiebelmett, Thüringer Mett, Mettbrötchen]
+    de: [Schweinehackfleisch (roh), Mett, Hackepeter, Schweinemett, Zwiebelmett, Thüringer Mett, Mettbrötchen, Mettigel]
     zh-Hans: [猪肉末（生）, 肉馅, 猪肉馅, 绞肉]
     zh-Hant: [豬絞肉（生）, 絞肉, 免治豬肉, 肉餡]
   servings: { portion: 125, cup: 225 }
@@ -464,7 +464,7 @@
   names:
     en: [Goat meat (cooked), goat, kid goat]
     fr: [Chevreau (cuit), cabri, viande de chèvre]
-    es: [Cabrito (cocinado), chivo, carne de cabra]
+    es: [Cabrito (cocinado), chivo, carne de cabra, chivito asado, choto, seco de chivo]
     de: [Ziegenfleisch (gegart), Zicklein, Gitzi]
     zh-Hans: [山羊肉（熟）]
     zh-Hant: [山羊肉（熟）]
@@ -479,10 +479,10 @@
   names:
     en: [Oxtail (cooked)]
     fr: [Queue de bœuf (cuite)]
-    es: [Rabo de res (cocido), rabo de toro, cola de res]
+    es: [Rabo de res (cocido), rabo de toro, cola de res, rabo de toro estofado]
     de: [Ochsenschwanz (gegart), Ochsenschlepp]
-    zh-Hans: [牛尾（熟）]
-    zh-Hant: [牛尾（熟）]
+    zh-Hans: [牛尾（熟）, 红烧牛尾]
+    zh-Hant: [牛尾（熟）, 紅燒牛尾, 燴牛尾]
   servings: { portion: 120, piece: 30 }
   similarFoodId: beef-cooked
 
@@ -495,7 +495,7 @@
     en: [Wild boar (cooked), boar]
     fr: [Sanglier (cuit), marcassin]
     es: [Jabalí (cocinado)]
-    de: [Wildschwein (gegart), Wildschweinbraten]
+    de: [Wildschwein (gegart), Wildschweinbraten, Wildschweinkeule, Wildschweinrücken, Frischling, Schwarzwild, Wildsau, Wildschweinfleisch]
     zh-Hans: [野猪肉（熟）]
     zh-Hant: [山豬肉（熟）, 野豬肉]
   servings: { portion: 120, slice: 30 }
@@ -537,12 +537,12 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Pig's ear (cooked), pork ear]
+    en: [Pig’s ear (cooked), pork ear]
     fr: [Oreille de porc (cuite)]
-    es: [Oreja de cerdo (cocida), oreja]
+    es: [Oreja de cerdo (cocida), oreja, careta de cerdo, morro de cerdo, morro]
     de: [Ohr vom Schwein (gekocht), Schweineohren]
-    zh-Hans: [猪耳朵（熟）, 猪耳, 卤猪耳]
-    zh-Hant: [豬耳朵（熟）, 豬耳, 滷豬耳]
+    zh-Hans: [猪耳朵（熟）, 猪耳, 卤猪耳, 红油耳丝, 猪耳丝, 红油猪耳, 卤猪耳朵, 青椒炒猪耳, 酱猪耳]
+    zh-Hant: [豬耳朵（熟）, 豬耳, 滷豬耳, 大薄片, 雲南大薄片, 涼拌豬耳朵]
   servings: { portion: 60, plate: 110 }
   isRedMeat: true
   measurements:
@@ -558,7 +558,7 @@
     fr: [Tendon de bœuf]
     es: [Tendón de res]
     de: [Rindersehne]
-    zh-Hans: [牛蹄筋, 牛筋, 蹄筋, 板筋]
+    zh-Hans: [牛蹄筋, 牛筋, 蹄筋, 板筋, 红烧蹄筋, 红烧牛筋, 牛板筋]
     zh-Hant: [牛筋, 牛蹄筋, 牛孖筋]
   servings: { portion: 100, piece: 20 }
   isRedMeat: true
@@ -588,7 +588,7 @@
   frequency: rare
   names:
     en: [Donkey meat (cooked)]
-    fr: [Viande d'âne (cuite)]
+    fr: [Viande d’âne (cuite)]
     es: [Carne de burro (cocida)]
     de: [Eselfleisch (gegart)]
     zh-Hans: [驴肉（熟）, 酱驴肉]
@@ -649,3 +649,117 @@
   isRedMeat: true
   measurements:
     - [cfct-2019, 狗肉（熟）, 146]
+
+- id: pork-skin-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork skin (cooked)]
+    fr: [Couenne (cuite)]
+    es: [Cueritos, piel de cerdo]
+    de: [Schweineschwarte (gekocht), Schwarte]
+    zh-Hans: [猪皮（熟）, 肉皮, 炒猪皮, 卤猪皮]
+    zh-Hant: [豬皮（熟）, 滷豬皮]
+  servings: { portion: 50 }
+  isRedMeat: true
+  similarFoodId: pork-trotter-cooked
+
+- id: pork-cheek-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pork cheek (cooked), pork jowl, pig’s cheeks]
+    fr: [Joue de porc (cuite)]
+    es: [Carrillada de cerdo (cocida)]
+    de: [Schweinebäckchen (gegart), Schweinebacke]
+    zh-Hans: [猪脸肉（熟）, 猪头肉]
+    zh-Hant: [豬頰肉（熟）, 菊花肉, 豬面肉, 豬頭皮, 豬頭肉]
+  servings: { portion: 120 }
+  isRedMeat: true
+  similarFoodId: pork-cooked
+
+- id: pork-tail-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Pig’s tail (cooked), pork tail]
+    fr: [Queue de porc (cuite)]
+    es: [Rabo de cerdo (cocido)]
+    de: [Schweineschwanz (gekocht)]
+    zh-Hans: [猪尾巴（熟）, 猪尾, 猪尾（熟）, 卤猪尾, 红烧猪尾]
+    zh-Hant: [豬尾巴（熟）, 豬尾]
+  servings: { portion: 85 }
+  isRedMeat: true
+  similarFoodId: pork-trotter-cooked
+
+- id: mixed-ground-meat-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Ground beef and pork (raw), mixed mince, meatloaf mix]
+    fr: [Haché porc et bœuf (cru)]
+    es: [Carne picada mixta (cruda)]
+    de: [Gemischtes Hackfleisch (roh), Hack halb und halb]
+    zh-Hans: [猪牛混合肉馅（生）]
+    zh-Hant: [牛豬絞肉（生）, 豬牛絞肉, 混合絞肉]
+  servings: { portion: 125, cup: 225 }
+  isRedMeat: true
+  recipe:
+    origin: project
+    ingredients: { beef-ground-raw: 50, pork-ground-raw: 50 }
+
+- id: lamb-ground-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ground lamb (raw), raw lamb mince]
+    fr: [Agneau haché (cru)]
+    es: [Carne picada de cordero (cruda)]
+    de: [Lammhackfleisch (roh)]
+    zh-Hans: [羊肉馅（生）]
+    zh-Hant: [羊絞肉（生）, 免治羊肉]
+  servings: { portion: 125, cup: 225 }
+  isRedMeat: true
+  similarFoodId: lamb-raw
+
+- id: kangaroo-cooked
+  category: meat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Kangaroo (cooked)]
+    fr: [Kangourou (cuit)]
+    es: [Canguro (cocinado)]
+    de: [Kängurufleisch (gegart)]
+    zh-Hans: [袋鼠肉（熟）]
+    zh-Hant: [袋鼠肉（熟）]
+  servings: { portion: 120, steak: 150 }
+  isRedMeat: true
+  similarFoodId: beef-cooked
+
+- id: pork-tendon-raw
+  category: meat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Pork tendon]
+    fr: [Tendon de porc]
+    es: [Tendón de cerdo]
+    de: [Schweinesehne]
+    zh-Hans: [猪蹄筋]
+    zh-Hant: [豬腳筋, 豬蹄筋]
+  servings: { portion: 80 }
+  isRedMeat: true
+  similarFoodId: beef-tendon

@@ -4,12 +4,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Mushrooms (fresh), button mushrooms, white mushrooms, cremini, chestnut mushrooms, portobello]
+    en: [Mushrooms (fresh), button mushrooms, white mushrooms, cremini, chestnut mushrooms, portobello, baby bella]
     fr: [Champignons de Paris, champignons]
-    es: [Champiñones, hongos, setas, portobello, champis]
-    de: [Champignons, Pilze, Egerlinge, Schwammerl]
-    zh-Hans: [口蘑, 蘑菇, 双孢菇, 白蘑菇, 菌菇, 菇, 菌类]
-    zh-Hant: [洋菇, 蘑菇, 白蘑菇, 菇類, 菇]
+    es: [Champiñones, hongos, setas, portobello, champis, champiñones laminados, mezcla de setas, setas variadas, champiñón portobello]
+    de: [Champignons, Pilze, Egerlinge, Schwammerl, braune Champignons, weiße Champignons, Steinchampignons, Champions]
+    zh-Hans: [口蘑, 蘑菇, 双孢菇, 白蘑菇, 菌菇, 菇, 菌类, 菌子, 食用菌, 菇类, 磨菇, 蘑菇类]
+    zh-Hant: [洋菇, 蘑菇, 白蘑菇, 菇類, 菇, 波特菇, 波特貝勒菇, 大啡菇, 啡菇, 褐色蘑菇, 白菌, 鈕扣菇, 棕色洋菇, 蘑菇片, 洋菇片]
   servings: { cup: 70, medium: 18, smallBowl: 100 }
   measurements:
     - [usda-2025, 'Mushrooms (not further specified), raw', 46.9]
@@ -22,9 +22,9 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Mushrooms (cooked), sautéed mushrooms, grilled mushrooms]
-    fr: [Champignons cuits, champignons poêlés]
-    es: [Champiñones cocinados, champiñones salteados]
+    en: [Mushrooms (cooked), sautéed mushrooms, grilled mushrooms, fried mushrooms, garlic mushrooms]
+    fr: [Champignons cuits, champignons poêlés, poêlée de champignons, champignons à la crème, champignons sautés]
+    es: [Champiñones cocinados, champiñones salteados, champiñones al ajillo, setas al ajillo]
     de: [Champignons (gegart), gebratene Pilze, Rahmchampignons, Pilzpfanne, Champignonpfanne]
     zh-Hans: [口蘑（熟）, 炒蘑菇]
     zh-Hant: [洋菇（熟）]
@@ -55,10 +55,10 @@
   names:
     en: [Shiitake (fresh), shiitake mushrooms]
     fr: [Shiitakés (frais), lentin du chêne]
-    es: [Shiitake (fresco)]
+    es: [Shiitake (fresco), setas shiitake]
     de: [Shiitake (frisch), Shiitakepilze]
     zh-Hans: [香菇（鲜）, 鲜香菇]
-    zh-Hant: [香菇（鮮）, 鮮香菇, 鮮冬菇]
+    zh-Hant: [香菇（鮮）, 鮮香菇, 鮮冬菇, 生香菇]
   servings: { portion: 76, piece: 19 }
   measurements:
     - [usda-2025, 'Mushrooms, shiitake, raw', 23.1]
@@ -75,7 +75,7 @@
     es: [Setas de ostra, gírgolas, orellanas]
     de: [Austernpilze, Austernseitlinge]
     zh-Hans: [平菇, 秀珍菇]
-    zh-Hant: [秀珍菇, 蠔菇, 平菇, 鮑魚菇]
+    zh-Hant: [秀珍菇, 蠔菇, 平菇, 鮑魚菇, 黑蠔菇, 袖珍菇]
   servings: { cup: 86, smallBowl: 100 }
   measurements:
     - [usda-2025, 'Mushroom, usu-hiratake, raw', 37.9]
@@ -92,7 +92,7 @@
     en: [King oyster mushrooms, eryngii, king trumpet]
     fr: [Pleurotes du panicaut, eryngii]
     es: [Setas de cardo]
-    de: [Kräuterseitlinge]
+    de: [Kräuterseitlinge, Kräutersaitlinge]
     zh-Hans: [杏鲍菇]
     zh-Hant: [杏鮑菇, 雞髀菇]
   servings: { medium: 90, smallBowl: 100 }
@@ -128,7 +128,7 @@
     es: [Setas shimeji]
     de: [Buchenpilze, Shimeji]
     zh-Hans: [蟹味菇, 白玉菇, 海鲜菇, 真姬菇]
-    zh-Hant: [鴻喜菇, 雪白菇, 美白菇, 本菇]
+    zh-Hant: [鴻喜菇, 雪白菇, 美白菇, 本菇, 靈芝菇, 白玉菇, 海鮮菇, 白精靈菇, 鴻禧菇]
   servings: { portion: 75, packet: 150 }
   measurements:
     - [usda-2025, 'Mushroom, bunapii, raw', 30.7]
@@ -145,9 +145,9 @@
     en: [Porcini (fresh), ceps, wild mushrooms, morels]
     fr: [Cèpes (frais), bolets, champignons des bois, morilles]
     es: [Boletus (frescos), setas silvestres, níscalos, robellones, colmenillas]
-    de: [Steinpilze (frisch), Waldpilze, Herrenpilze, Morcheln]
-    zh-Hans: [牛肝菌（鲜）]
-    zh-Hant: [牛肝菌（鮮）]
+    de: [Steinpilze (frisch), Waldpilze, Herrenpilze, Morcheln, Maronenröhrling, Parasol, Mischpilze, Butterpilz, Birkenpilz, Rotkappe]
+    zh-Hans: [牛肝菌（鲜）, 野生菌, 见手青, 青头菌, 干巴菌, 红菇, 松蘑, 松树菌]
+    zh-Hant: [牛肝菌（鮮）, 牛肝菌菇, 野菇]
   servings: { portion: 100, cup: 70 }
   similarFoodId: maitake
 
@@ -161,8 +161,8 @@
     fr: [Champignons noirs (réhydratés), oreilles de Judas]
     es: [Oreja de Judas (remojada), hongo negro]
     de: [Mu-Err-Pilze (eingeweicht), Judasohr]
-    zh-Hans: [木耳（泡发）, 黑木耳]
-    zh-Hant: [黑木耳（泡發）, 木耳, 雲耳]
+    zh-Hans: [木耳（泡发）, 黑木耳, 云耳, 秋木耳]
+    zh-Hant: [黑木耳（泡發）, 木耳, 雲耳, 川耳]
   servings: { halfCup: 50, smallBowl: 100 }
   measurements:
     - [nhc-2024, 木耳(发后), 38]
@@ -178,7 +178,7 @@
     es: [Alga nori (seca), algas]
     de: [Nori (getrocknet), Algen, Noriblätter]
     zh-Hans: [紫菜（干）]
-    zh-Hant: [紫菜（乾）]
+    zh-Hant: [紫菜（乾）, 壽司海苔, 海苔粉, 海苔絲]
   servings: { sheet: 2.6, portion: 5 }
   measurements:
     - [usda-2025, 'Seaweed, nori, dried', 591.5]
@@ -210,7 +210,7 @@
     fr: [Wakamé (réhydraté)]
     es: [Wakame (remojado)]
     de: [Wakame (eingeweicht)]
-    zh-Hans: [裙带菜（泡发）]
+    zh-Hans: [裙带菜（泡发）, 海白菜, 海藻, 海带苗, 海草]
     zh-Hant: [海帶芽（泡發）, 裙帶菜]
   servings: { portion: 50, tablespoon: 5 }
   recipe: { origin: project, ingredients: { wakame-dried: 10, water: 90 } }
@@ -225,8 +225,8 @@
     fr: [Laminaire (fraîche ou réhydratée)]
     es: [Alga kelp (fresca o remojada)]
     de: [Seetang (frisch oder eingeweicht)]
-    zh-Hans: [海带, 海带根, 海带结, 海带丝]
-    zh-Hant: [海帶, 海帶根, 海帶結, 海帶絲]
+    zh-Hans: [海带, 海带根, 海带结, 海带丝, 卤海带]
+    zh-Hant: [海帶, 海帶根, 海帶結, 海帶絲, 滷海帶, 昆布卷]
   servings: { portion: 50, smallBowl: 100 }
   measurements:
     - [nhc-2024, 海带根, 17]
@@ -242,7 +242,7 @@
     es: [Shiitake (seco), setas deshidratadas]
     de: [Shiitake (getrocknet), getrocknete Pilze]
     zh-Hans: [香菇（干）, 干香菇, 花菇, 冬菇, 金钱菇]
-    zh-Hant: [香菇（乾）, 乾香菇, 冬菇, 花菇]
+    zh-Hant: [香菇（乾）, 乾香菇, 冬菇, 花菇, 鈕扣香菇]
   servings: { portion: 15, piece: 3.6 }
   measurements:
     - [usda-2025, 'Mushrooms, shiitake, dried', 311.55]
@@ -259,7 +259,7 @@
     fr: [Maïtaké]
     es: [Maitake]
     de: [Maitake, Klapperschwamm]
-    zh-Hans: [舞茸, 灰树花]
+    zh-Hans: [舞茸, 灰树花, 鹿茸菇, 赤松茸, 绣球菌]
     zh-Hant: [舞菇]
   servings: { cup: 70, packet: 100 }
   measurements:
@@ -276,7 +276,7 @@
     es: [Rebozuelos]
     de: [Pfifferlinge, Eierschwammerl]
     zh-Hans: [鸡油菌]
-    zh-Hant: [雞油菌]
+    zh-Hant: [雞油菌, 黃菇, 酒杯蘑菇]
   servings: { portion: 100, cup: 54 }
   similarFoodId: mushrooms
 
@@ -399,7 +399,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Lion's mane mushroom (fresh)]
+    en: [Lion’s mane mushroom (fresh)]
     fr: [Hydne hérisson (frais), crinière de lion]
     es: [Melena de león (fresca)]
     de: [Igelstachelbart (frisch)]
@@ -416,7 +416,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Lion's mane mushroom (cooked)]
+    en: [Lion’s mane mushroom (cooked)]
     fr: [Hydne hérisson (cuit)]
     es: [Melena de león (cocida)]
     de: [Igelstachelbart (gekocht)]
@@ -432,7 +432,7 @@
   preparation: dried
   frequency: rare
   names:
-    en: [Lion's mane mushroom (dried)]
+    en: [Lion’s mane mushroom (dried)]
     fr: [Hydne hérisson (séché)]
     es: [Melena de león (seca)]
     de: [Igelstachelbart (getrocknet)]
@@ -700,3 +700,153 @@
   servings: { portion: 5 }
   measurements:
     - [nhc-2024, 海木耳(干), 90]
+
+- id: huitlacoche
+  category: mushroomsAndSeaweed
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Huitlacoche (corn smut)]
+    fr: [Huitlacoche]
+    es: [Huitlacoche, cuitlacoche]
+    de: [Huitlacoche (Maisbeulenbrand)]
+    zh-Hans: [玉米黑粉菌]
+    zh-Hant: [玉米黑穗菌]
+  servings: { portion: 70 }
+  similarFoodId: maitake
+
+- id: truffle
+  category: mushroomsAndSeaweed
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Truffle (fungus), black truffle, white truffle]
+    fr: [Truffe (champignon), truffe noire, truffe blanche]
+    es: [Trufa (hongo), trufa negra, trufa blanca]
+    de: [Trüffel (Pilz), schwarzer Trüffel, weißer Trüffel]
+    zh-Hans: [松露, 黑松露]
+    zh-Hant: [松露, 黑松露, 白松露]
+  servings: { portion: 5 }
+  similarFoodId: maitake
+
+- id: matsutake
+  category: mushroomsAndSeaweed
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Matsutake (fresh), pine mushroom]
+    fr: [Matsutake (frais)]
+    es: [Matsutake (fresco)]
+    de: [Matsutake (frisch)]
+    zh-Hans: [松茸（鲜）]
+    zh-Hant: [松茸（鮮）]
+  servings: { portion: 50, piece: 30 }
+  similarFoodId: maitake
+
+- id: porcini-dried
+  category: mushroomsAndSeaweed
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Porcini (dried), dried ceps, dried wild mushrooms]
+    fr: [Cèpes (séchés)]
+    es: [Boletus (secos), boletus deshidratados]
+    de: [Steinpilze (getrocknet)]
+    zh-Hans: [牛肝菌（干）]
+    zh-Hant: [牛肝菌（乾）, 乾燥牛肝菌]
+  servings: { handful: 10 }
+  similarFoodId: abalone-mushrooms-dried
+
+- id: morels-dried
+  category: mushroomsAndSeaweed
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Morels (dried)]
+    fr: [Morilles (séchées)]
+    es: [Colmenillas (secas)]
+    de: [Morcheln (getrocknet)]
+    zh-Hans: [羊肚菌（干）]
+    zh-Hant: [羊肚菌（乾）, 羊肚菇]
+  servings: { handful: 10 }
+  similarFoodId: abalone-mushrooms-dried
+
+- id: bamboo-fungus-dried
+  category: mushroomsAndSeaweed
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Bamboo fungus (dried), bamboo pith]
+    fr: [Champignon du bambou (séché)]
+    es: [Hongo de bambú (seco)]
+    de: [Bambuspilz (getrocknet)]
+    zh-Hans: [竹荪（干）, 竹笙]
+    zh-Hant: [竹笙（乾）, 竹蓀]
+  servings: { portion: 5 }
+  similarFoodId: tea-tree-mushrooms-dried
+
+- id: almond-mushrooms-dried
+  category: mushroomsAndSeaweed
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Almond mushrooms (dried), Agaricus blazei]
+    fr: [Agaric blazei (séché)]
+    es: [Champiñón del sol (seco)]
+    de: [Mandelpilz (getrocknet)]
+    zh-Hans: [姬松茸（干）]
+    zh-Hant: [巴西蘑菇（乾）, 姬松茸]
+  servings: { portion: 10 }
+  similarFoodId: late-oyster-mushrooms-dried
+
+- id: dulse-dried
+  category: mushroomsAndSeaweed
+  mealRole: seasoning
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dulse (dried), sea lettuce]
+    fr: [Dulse (séchée)]
+    es: [Alga dulse (seca)]
+    de: [Dulse (getrocknet), Lappentang]
+    zh-Hans: [掌状红皮藻（干）]
+    zh-Hant: [紅皮藻（乾）]
+  servings: { tablespoon: 3 }
+  similarFoodId: nori
+
+- id: cordyceps-flower
+  category: mushroomsAndSeaweed
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Cordyceps flower (fresh)]
+    fr: [Cordyceps militaire (frais)]
+    es: [Cordyceps militaris (fresco)]
+    de: [Puppenkernkeule (frisch)]
+    zh-Hans: [虫草花（鲜）, 蛹虫草]
+    zh-Hant: [蟲草花（鮮）]
+  servings: { portion: 40 }
+  similarFoodId: maitake
+
+- id: termite-mushrooms
+  category: mushroomsAndSeaweed
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Termite mushrooms]
+    fr: [Champignons des termitières]
+    es: [Setas de termitero]
+    de: [Termitenpilze]
+    zh-Hans: [鸡枞, 鸡枞菌, 黑皮鸡枞]
+    zh-Hant: [雞樅菌, 雞肉絲菇]
+  servings: { portion: 80 }
+  similarFoodId: maitake

@@ -4,10 +4,10 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Beef liver (cooked), liver, calf's liver, veal liver, ox liver, offal, organ meat]
+    en: [Beef liver (cooked), liver, calf’s liver, veal liver, ox liver, offal, organ meat]
     fr: [Foie de bœuf (cuit), foie, foie de veau, foie de génisse, abats]
     es: [Hígado de res (cocinado), hígado, hígado de ternera, vísceras, casquería, asadura, achuras]
-    de: [Rinderleber (gebraten), Leber, Kalbsleber, Innereien]
+    de: [Rinderleber (gebraten), Leber, Kalbsleber, Innereien, Rindsleber, Leberli, saure Leber, gebackene Leber, Rehleber]
     zh-Hans: [牛肝（熟）]
     zh-Hant: [牛肝（熟）, 牛膶]
   servings: { slice: 85, portion: 120 }
@@ -21,9 +21,9 @@
   names:
     en: [Chicken liver (cooked), giblets]
     fr: [Foie de volaille (cuit), foie de poulet]
-    es: [Hígado de pollo (cocinado), higaditos, menudencias]
+    es: [Hígado de pollo (cocinado), higaditos, menudencias, menudillos, menudos de pollo]
     de: [Hühnerleber (gegart), Hähnchenleber, Geflügelleber, Putenleber]
-    zh-Hans: [鸡肝（熟）, 鸡杂]
+    zh-Hans: [鸡肝（熟）, 鸡杂, 卤鸡肝, 炒鸡肝]
     zh-Hant: [雞肝（熟）, 雞膶, 雞雜]
   servings: { portion: 85, piece: 30 }
   waterContent: { foodId: chicken-liver-raw, fromPercent: 76.46, toPercent: 66.81, reference: sr26 05027 05028 }
@@ -34,11 +34,11 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Pork liver (cooked), pig's liver]
+    en: [Pork liver (cooked), pig’s liver]
     fr: [Foie de porc (cuit)]
     es: [Hígado de cerdo (cocinado)]
     de: [Schweineleber (gegart)]
-    zh-Hans: [猪肝（熟）, 肝, 内脏, 动物内脏, 下水, 肝脏, 动物肝脏]
+    zh-Hans: [猪肝（熟）, 肝, 内脏, 动物内脏, 下水, 肝脏, 动物肝脏, 卤猪肝, 盐水猪肝, 酱猪肝]
     zh-Hant: [豬肝（熟）, 肝, 內臟, 豬膶, 粉肝]
   servings: { portion: 85, slice: 15 }
   waterContent: { foodId: pork-liver-raw, fromPercent: 71.06, toPercent: 64.32, reference: sr26 10110 10111 }
@@ -51,10 +51,10 @@
   names:
     en: [Pork intestines (cooked), chitterlings, chitlins]
     fr: [Intestins de porc (cuits), chaudins]
-    es: [Tripas de cerdo (cocidas), chinchulines, chunchullo, zarajos, machitos]
+    es: [Tripas de cerdo (cocidas), chinchulines, chunchullo, zarajos, machitos, gallinejas, entresijos, tripa gorda, tripa mishqui, madejas]
     de: [Schweinedarm (gegart)]
-    zh-Hans: [猪大肠（熟）, 肥肠, 大肠, 猪小肠, 小肠, 粉肠, 猪肠]
-    zh-Hant: [豬大腸（熟）, 肥腸, 大腸, 小腸, 粉腸, 大腸頭, 滷大腸, 豬腸]
+    zh-Hans: [猪大肠（熟）, 肥肠, 大肠, 猪小肠, 小肠, 粉肠, 猪肠, 卤肥肠, 卤大肠]
+    zh-Hant: [豬大腸（熟）, 肥腸, 大腸, 小腸, 粉腸, 大腸頭, 滷大腸, 豬腸, 豬小腸]
   servings: { portion: 85, skewer: 30 }
   isRedMeat: true
   measurements:
@@ -70,7 +70,7 @@
     fr: [Estomac de porc (cuit), panse de porc]
     es: [Estómago de cerdo (cocido), buche]
     de: [Schweinemagen (gegart)]
-    zh-Hans: [猪肚（熟）, 肚丝]
+    zh-Hans: [猪肚（熟）, 肚丝, 猪肚子, 卤猪肚]
     zh-Hant: [豬肚（熟）]
   servings: { portion: 85, slice: 10 }
   isRedMeat: true
@@ -85,11 +85,11 @@
   frequency: common
   names:
     en: [Tripe (cooked), beef tripe]
-    fr: [Tripes (cuites), gras-double, tablier de sapeur, pieds paquets]
+    fr: [Tripes (cuites), gras-double, tablier de sapeur, pieds paquets, osban, douara]
     es: [Callos de res (cocidos), mondongo, pancita, guatitas, callos]
     de: [Kutteln (gegart), Pansen, Kaldaunen]
-    zh-Hans: [牛肚（熟）, 毛肚, 牛百叶, 金钱肚, 百叶, 千层肚]
-    zh-Hant: [牛肚（熟）, 毛肚, 牛柏葉, 金錢肚, 牛百葉]
+    zh-Hans: [牛肚（熟）, 毛肚, 牛百叶, 金钱肚, 百叶, 千层肚, 卤牛肚]
+    zh-Hant: [牛肚（熟）, 毛肚, 牛柏葉, 金錢肚, 牛百葉, 沙嗲金錢肚, 滷牛肚, 薑蔥牛柏葉]
   servings: { portion: 85, slice: 10 }
   similarFoodId: pork-stomach-cooked
 
@@ -100,11 +100,11 @@
   frequency: common
   names:
     en: [Beef tongue (cooked), tongue, ox tongue]
-    fr: [Langue de bœuf (cuite)]
-    es: [Lengua de res (cocida), lengua]
-    de: [Rinderzunge (gegart), Zunge]
+    fr: [Langue de bœuf (cuite), langue sauce piquante, langue de veau, langue de bœuf sauce piquante]
+    es: [Lengua de res (cocida), lengua, lengua a la vinagreta, lengua en salsa, lengua de ternera]
+    de: [Rinderzunge (gegart), Zunge, Kalbszunge, Ochsenzunge, Pökelzunge, Zungenragout]
     zh-Hans: [牛舌（熟）]
-    zh-Hant: [牛舌（熟）, 牛脷]
+    zh-Hant: [牛舌（熟）, 牛脷, 烤牛舌, 鹽烤牛舌, 仙台牛舌]
   servings: { portion: 85, slice: 20 }
   waterContent: { foodId: beef-tongue-raw, fromPercent: 64.53, toPercent: 57.87, reference: sr26 13339 13340 }
 
@@ -115,7 +115,7 @@
   frequency: common
   names:
     en: [Beef kidney (cooked), kidney, veal kidney]
-    fr: [Rognons de bœuf (cuits), rognons, rognons de veau, rognons d'agneau]
+    fr: [Rognons de bœuf (cuits), rognons, rognons de veau]
     es: [Riñones de res (cocinados), riñones]
     de: [Rinderniere (gegart), Nieren, Kalbsniere]
     zh-Hans: [牛腰（熟）, 牛肾]
@@ -134,7 +134,7 @@
     en: [Pork kidney (cooked)]
     fr: [Rognons de porc (cuits)]
     es: [Riñones de cerdo (cocinados)]
-    de: [Schweineniere (gegart), saure Nierchen, saure Nieren]
+    de: [Schweineniere (gegart), saure Nierchen, saure Nieren, Nierchen, Nierndln, Nierenspieß]
     zh-Hans: [猪腰（熟）, 腰花, 腰子, 猪肾]
     zh-Hant: [豬腰（熟）, 腰花, 腰子]
   servings: { portion: 85 }
@@ -147,10 +147,10 @@
   frequency: common
   names:
     en: [Chicken hearts (cooked)]
-    fr: [Cœurs de poulet (cuits), cœurs de canard, cœurs de volaille]
+    fr: [Cœurs de poulet (cuits), cœurs de volaille]
     es: [Corazones de pollo (cocinados)]
-    de: [Hühnerherzen (gegart)]
-    zh-Hans: [鸡心（熟）]
+    de: [Hühnerherzen (gegart), Hähnchenherzen]
+    zh-Hans: [鸡心（熟）, 卤鸡心, 烤鸡心]
     zh-Hant: [雞心（熟）]
   servings: { portion: 85, skewer: 30 }
   waterContent: { foodId: chicken-heart-raw, fromPercent: 73.56, toPercent: 64.85, reference: sr26 05025 05026 }
@@ -164,8 +164,8 @@
     en: [Chicken gizzards (cooked), gizzards, chicken stomach]
     fr: [Gésiers de poulet (cuits), gésiers, gésiers de volaille]
     es: [Mollejas de pollo (cocidas)]
-    de: [Hühnermägen (gegart)]
-    zh-Hans: [鸡胗（熟）, 鸡肫]
+    de: [Hühnermägen (gegart), Hähnchenmägen, Hühnerklein, Geflügelklein]
+    zh-Hans: [鸡胗（熟）, 鸡肫, 卤鸡胗, 烤鸡胗]
     zh-Hant: [雞胗（熟）, 雞肫, 雞腎]
   servings: { portion: 85, skewer: 30 }
   measurements:
@@ -177,12 +177,12 @@
   preparation: ready
   frequency: common
   names:
-    en: [Pork blood curd, pig's blood, blood tofu]
+    en: [Pork blood curd, pig’s blood, blood tofu]
     fr: [Sang de porc coagulé]
-    es: [Sangre de cerdo cuajada, sangrecilla]
+    es: [Sangre de cerdo cuajada, sangrecilla, sangre encebollada]
     de: [Schweineblut (gestockt)]
-    zh-Hans: [猪血, 血豆腐, 猪红]
-    zh-Hant: [豬血, 豬紅]
+    zh-Hans: [猪血, 血豆腐, 猪红, 韭菜炒猪血, 血旺, 炒猪血, 羊血]
+    zh-Hant: [豬血, 豬紅, 雞血]
   servings: { portion: 100, piece: 25 }
   isRedMeat: true
   measurements:
@@ -198,7 +198,7 @@
     fr: [Sang de canard coagulé]
     es: [Sangre de pato cuajada]
     de: [Entenblut (gestockt)]
-    zh-Hans: [鸭血]
+    zh-Hans: [鸭血, 鸡血, 韭菜炒鸭血]
     zh-Hant: [鴨血]
   servings: { portion: 100, piece: 25 }
   similarFoodId: pork-blood
@@ -210,11 +210,11 @@
   frequency: common
   names:
     en: [Foie gras, raw goose liver]
-    fr: [Foie gras, foie gras de canard, foie gras d'oie]
+    fr: [Foie gras, foie gras de canard, foie gras d’oie, bloc de foie gras, foie gras mi-cuit, terrine de foie gras, toast au foie gras]
     es: [Foie gras, foie]
     de: [Stopfleber, Foie gras, Gänsestopfleber]
     zh-Hans: [鹅肝（生）, 肥肝, 法式鹅肝]
-    zh-Hant: [鵝肝（生）, 肥肝, 法式鵝肝]
+    zh-Hant: [鵝肝（生）, 肥肝, 法式鵝肝, 鴨肥肝]
   servings: { slice: 50, portion: 80 }
   measurements:
     - [usda-2025, Foie gras, 81.9]
@@ -228,7 +228,7 @@
   frequency: rare
   names:
     en: [Sweetbreads (cooked)]
-    fr: [Ris de veau (cuit), ris d'agneau]
+    fr: [Ris de veau (cuit), ris d’agneau]
     es: [Mollejas de ternera (cocinadas), mollejas, lechecillas]
     de: [Kalbsbries (gegart), Bries, Milken]
     zh-Hans: [小牛胸腺（熟）]
@@ -242,8 +242,8 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Lamb's liver (cooked)]
-    fr: [Foie d'agneau (cuit)]
+    en: [Lamb’s liver (cooked)]
+    fr: [Foie d’agneau (cuit)]
     es: [Hígado de cordero (cocinado)]
     de: [Lammleber (gegart)]
     zh-Hans: [羊肝（熟）]
@@ -280,7 +280,7 @@
     fr: [Foie de canard (cuit)]
     es: [Hígado de pato (cocinado)]
     de: [Entenleber (gegart)]
-    zh-Hans: [鸭肝（熟）]
+    zh-Hans: [鸭肝（熟）, 盐水鸭肝, 卤鸭肝]
     zh-Hant: [鴨肝（熟）]
   servings: { portion: 85, piece: 35 }
   measurements:
@@ -296,7 +296,7 @@
     fr: [Gésiers de canard (cuits), gésiers confits]
     es: [Mollejas de pato (cocidas)]
     de: [Entenmägen (gegart)]
-    zh-Hans: [鸭胗（熟）, 鸭肫]
+    zh-Hans: [鸭胗（熟）, 鸭肫, 卤鸭胗, 爆炒鸭胗]
     zh-Hant: [鴨胗（熟）, 鴨腎]
   servings: { portion: 60, piece: 20 }
   measurements:
@@ -312,7 +312,7 @@
     fr: [Intestins de canard (cuits)]
     es: [Tripas de pato (cocidas)]
     de: [Entendarm (gegart)]
-    zh-Hans: [鸭肠（熟）, 鹅肠]
+    zh-Hans: [鸭肠（熟）, 鹅肠, 鸡肠, 爆炒鸭肠, 鸭杂]
     zh-Hant: [鴨腸（熟）, 鵝腸]
   servings: { portion: 60, skewer: 20 }
   measurements:
@@ -341,7 +341,7 @@
   frequency: rare
   names:
     en: [Goose liver (cooked)]
-    fr: [Foie d'oie (cuit)]
+    fr: [Foie d’oie (cuit)]
     es: [Hígado de ganso (cocinado)]
     de: [Gänseleber (gegart)]
     zh-Hans: [鹅肝（熟）]
@@ -357,9 +357,9 @@
   frequency: rare
   names:
     en: [Goose heart (cooked)]
-    fr: [Cœur d'oie (cuit)]
+    fr: [Cœur d’oie (cuit)]
     es: [Corazón de ganso (cocido)]
-    de: [Gänseherz (gegart)]
+    de: [Gänseherz (gegart), Gänseklein]
     zh-Hans: [鹅心（熟）]
     zh-Hant: [鵝心（熟）]
   servings: { portion: 60, piece: 20 }
@@ -373,7 +373,7 @@
   frequency: rare
   names:
     en: [Goose gizzards (cooked)]
-    fr: [Gésiers d'oie (cuits)]
+    fr: [Gésiers d’oie (cuits)]
     es: [Mollejas de ganso (cocidas)]
     de: [Gänsemägen (gegart)]
     zh-Hans: [鹅胗（熟）]
@@ -389,7 +389,7 @@
   frequency: rare
   names:
     en: [Goose brain (cooked)]
-    fr: [Cervelle d'oie (cuite)]
+    fr: [Cervelle d’oie (cuite)]
     es: [Sesos de ganso (cocidos)]
     de: [Gänsehirn (gegart)]
     zh-Hans: [鹅脑（熟）]
@@ -461,8 +461,8 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Lamb's liver (raw)]
-    fr: [Foie d'agneau (cru)]
+    en: [Lamb’s liver (raw)]
+    fr: [Foie d’agneau (cru)]
     es: [Hígado de cordero (crudo)]
     de: [Lammleber (roh)]
     zh-Hans: [羊肝（生）]
@@ -518,7 +518,7 @@
     en: [Beef heart (raw), heart, ox heart]
     fr: [Cœur de bœuf (abat cru)]
     es: [Corazón de res (crudo), corazón]
-    de: [Rinderherz (roh), Herz]
+    de: [Rinderherz (roh), Herz, Kalbsherz]
     zh-Hans: [牛心（生）]
     zh-Hant: [牛心（生）]
   servings: { portion: 120 }
@@ -551,8 +551,8 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Lamb's heart (raw)]
-    fr: [Cœur d'agneau (cru)]
+    en: [Lamb’s heart (raw)]
+    fr: [Cœur d’agneau (cru)]
     es: [Corazón de cordero (crudo)]
     de: [Lammherz (roh)]
     zh-Hans: [羊心（生）]
@@ -606,7 +606,7 @@
   frequency: rare
   names:
     en: [Goose gizzards (raw)]
-    fr: [Gésiers d'oie (crus)]
+    fr: [Gésiers d’oie (crus)]
     es: [Mollejas de ganso (crudas)]
     de: [Gänsemägen (roh)]
     zh-Hans: [鹅胗（生）]
@@ -690,9 +690,9 @@
   frequency: rare
   names:
     en: [Beef brain (raw), brains]
-    fr: [Cervelle de bœuf (crue), cervelle]
+    fr: [Cervelle de bœuf (crue), cervelle, cervelle d’agneau, cervelle de veau]
     es: [Sesos de res (crudos), sesos]
-    de: [Rinderhirn (roh), Hirn]
+    de: [Rinderhirn (roh), Hirn, Kalbshirn, Bregen, Hirn mit Ei]
     zh-Hans: [牛脑（生）]
     zh-Hant: [牛腦（生）]
   servings: { portion: 120 }
@@ -709,7 +709,7 @@
     en: [Pork lung (raw)]
     fr: [Poumon de porc (cru)]
     es: [Pulmón de cerdo (crudo), bofe]
-    de: [Schweinelunge (roh), Lunge, Beuschel, saures Lüngerl]
+    de: [Schweinelunge (roh), Lunge, Beuschel, saures Lüngerl, Lüngerl, Salonbeuschel, Kalbslunge, Lungenhaschee]
     zh-Hans: [猪肺（生）]
     zh-Hant: [豬肺（生）]
   servings: { portion: 120 }
@@ -733,3 +733,111 @@
   isRedMeat: true
   measurements:
     - [nhc-2024, 猪胰, 234]
+
+- id: lamb-kidney-raw
+  category: organMeat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Lamb kidney (raw)]
+    fr: [Rognons d’agneau (crus)]
+    es: [Riñones de cordero (crudos)]
+    de: [Lammnieren (roh)]
+    zh-Hans: [羊腰（生）, 羊腰子]
+    zh-Hant: [羊腰（生）]
+  servings: { portion: 100, piece: 45 }
+  isRedMeat: true
+  similarFoodId: pork-kidney-raw
+
+- id: pork-brain-raw
+  category: organMeat
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Pork brain (raw)]
+    fr: [Cervelle de porc (crue)]
+    es: [Sesos de cerdo (crudos)]
+    de: [Schweinehirn (roh)]
+    zh-Hans: [猪脑（生）, 脑花, 猪脑花, 烤脑花]
+    zh-Hant: [豬腦（生）, 腦花]
+  servings: { portion: 100 }
+  isRedMeat: true
+  similarFoodId: beef-brain-raw
+
+- id: lamb-tripe-cooked
+  category: organMeat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Lamb tripe (cooked)]
+    fr: [Tripes d’agneau (cuites)]
+    es: [Callos de cordero (cocidos)]
+    de: [Lammkutteln (gekocht)]
+    zh-Hans: [羊肚（熟）]
+    zh-Hant: [羊肚（熟）]
+  servings: { portion: 100 }
+  isRedMeat: true
+  similarFoodId: pork-stomach-cooked
+
+- id: duck-heart-cooked
+  category: organMeat
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Duck hearts (cooked)]
+    fr: [Cœurs de canard (cuits)]
+    es: [Corazones de pato (cocidos)]
+    de: [Entenherzen (gegart)]
+    zh-Hans: [鸭心（熟）]
+    zh-Hant: [鴨心（熟）]
+  servings: { portion: 60, piece: 12 }
+  similarFoodId: goose-heart-cooked
+
+- id: pork-aorta-raw
+  category: organMeat
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Pork aorta (raw)]
+    fr: [Aorte de porc (crue)]
+    es: [Aorta de cerdo (cruda)]
+    de: [Schweineaorta (roh)]
+    zh-Hans: [黄喉（生）, 猪黄喉, 牛黄喉, 心管]
+    zh-Hant: [黃喉（生）]
+  servings: { portion: 80 }
+  similarFoodId: beef-heart-raw
+
+- id: pork-heart-cooked
+  category: organMeat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Pork heart (cooked)]
+    fr: [Cœur de porc (cuit)]
+    es: [Corazón de cerdo (cocido)]
+    de: [Schweineherz (gegart)]
+    zh-Hans: [猪心（熟）, 卤猪心, 炒猪心, 爆炒猪心]
+    zh-Hant: [豬心（熟）]
+  servings: { portion: 80 }
+  recipe: { origin: project, ingredients: { pork-heart-raw: 100 }, yieldGrams: 70 }
+
+- id: lamb-kidney-cooked
+  category: organMeat
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Lamb kidney (cooked)]
+    fr: [Rognon d’agneau (cuit)]
+    es: [Riñón de cordero (cocido)]
+    de: [Lammniere (gegart)]
+    zh-Hans: [羊腰（熟）, 烤羊腰, 羊肾]
+    zh-Hant: [羊腰（熟）]
+  servings: { portion: 80 }
+  similarFoodId: beef-kidney-cooked

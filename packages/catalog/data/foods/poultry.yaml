@@ -4,12 +4,12 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken, whole chicken, baked chicken, roasted chicken, Cornish hen, jerk chicken, peri-peri chicken, canned chicken]
+    en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken, whole chicken, baked chicken, roasted chicken, Cornish hen, jerk chicken, peri-peri chicken, canned chicken, capon, poussin]
     fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet, viande blanche, poularde, poule au pot, poulet frites, poulet fermier]
-    es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave, carne blanca, pollo a la brasa, pollo al horno, pollo hervido, pollo deshebrado, pollo guisado, tinga de pollo]
-    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Grillhähnchen, halbes Hähnchen, Suppenhuhn, Poularde, Geflügelfleisch, Broiler, Brathendl, Hähnchenspieß, Hähnchenpfanne]
-    zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡]
-    zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞]
+    es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave, carne blanca, pollo a la brasa, pollo al horno, pollo hervido, pollo deshebrado, pollo guisado, tinga de pollo, picantón, pollo de corral, pollo campero, pollo al spiedo, pollo a l’ast, pollo en salsa, pollo desmenuzado, pollo al limón, pollo al disco, pollo a la cerveza, pollo sudado, capón, pollo relleno, pollo pibil, seco de pollo, pollo entero]
+    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Grillhähnchen, halbes Hähnchen, Suppenhuhn, Poularde, Geflügelfleisch, Broiler, Brathendl, Hähnchenspieß, Hähnchenpfanne, Stubenküken, Maishähnchen, Grillhendl, Mistkratzerli, Güggeli, Brathuhn, Hühnchenfleisch, Pouletfleisch, Ofenhähnchen, Kapaun]
+    zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡, 家禽, 禽肉, 公鸡, 母鸡, 走地鸡, 童子鸡, 清远鸡, 窑鸡, 蒸鸡, 水煮鸡, 奥尔良烤鸡]
+    zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞, 全雞, 春雞, 仿土雞, 肉雞, 走地雞, 三黃雞, 雞丁, 雞肉丁, 光雞, 閹雞, 玉米雞, 土雞肉, 雞肉絲, 雞肉塊]
   servings: { portion: 120, cup: 135, slice: 30 }
   measurements:
     - [usda-2025, 'Chicken breast, boneless, skinless, cooked', 368.6]
@@ -26,10 +26,10 @@
   names:
     en: [Chicken breast (cooked), chicken fillet, grilled chicken breast, chicken cutlet, chicken tenderloin, boneless skinless chicken breast]
     fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet, poitrine de poulet, émincé de poulet, suprême de volaille, brochette de poulet, escalope]
-    es: [Pechuga de pollo (cocinada), pechuga, filete de pollo, pechuga a la plancha, solomillo de pollo, suprema de pollo]
-    de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust, Hühnchenbrust, Hühnerbrustfilet, Hühnerfilet, Hähncheninnenfilet, Hähnchenschnitzel]
-    zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉]
-    zh-Hant: [雞胸肉（熟）, 雞胸, 雞里肌, 舒肥雞胸]
+    es: [Pechuga de pollo (cocinada), pechuga, filete de pollo, pechuga a la plancha, solomillo de pollo, suprema de pollo, bistec de pollo, pechuga rellena]
+    de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust, Hühnchenbrust, Hühnerbrustfilet, Hühnerfilet, Hähncheninnenfilet, Hähnchenschnitzel, Hähnchensteak, Hähnchenstreifen, Hendlbrust, Hendlfilet, Pouletgeschnetzeltes]
+    zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉, 煎鸡胸肉, 水煮鸡胸肉, 即食鸡胸肉, 鸡里脊, 鸡小胸, 鸡大胸, 烤鸡胸, 烤鸡胸肉, 黑椒鸡胸肉]
+    zh-Hant: [雞胸肉（熟）, 雞胸, 雞里肌, 舒肥雞胸, 去皮雞胸肉, 清雞胸, 雞里肌肉, 雞胸肉片, 雞胸肉絲]
   servings: { piece: 120, cup: 135, slice: 30 }
   similarFoodId: chicken-cooked
 
@@ -40,11 +40,11 @@
   frequency: everyday
   names:
     en: [Chicken thigh (cooked), chicken leg, dark meat]
-    fr: [Cuisse de poulet (cuite), haut de cuisse, sot-l'y-laisse]
-    es: [Muslo de pollo (cocinado), contramuslo, trutro]
-    de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel, Hühnerschenkel]
-    zh-Hans: [鸡腿（熟）, 鸡腿肉]
-    zh-Hant: [雞腿（熟）, 雞腿排, 雞髀, 雞扒]
+    fr: [Cuisse de poulet (cuite), haut de cuisse, sot-l’y-laisse, haut de cuisse de poulet]
+    es: [Muslo de pollo (cocinado), contramuslo, trutro, pata muslo, cuartos traseros de pollo, pierna y muslo, pernil de pollo, tuto de pollo, contramuslo de pollo]
+    de: [Hähnchenschenkel (gegart), Hähnchenkeule, Hühnerkeule, Pouletschenkel, Hühnerschenkel, Hähnchenschlegel, Hühnerbein, Hendlhaxerl, Hähnchenoberkeule]
+    zh-Hans: [鸡腿（熟）, 鸡腿肉, 卤鸡腿, 烤鸡腿, 手枪腿, 酱鸡腿, 鸡脆骨, 掌中宝, 骨肉相连, 煎鸡腿]
+    zh-Hant: [雞腿（熟）, 雞腿排, 雞髀, 雞扒, 去骨雞腿, 去骨雞腿排, 雞腿肉, 去骨雞腿肉, 雞上髀, 雞髀肉, 骨腿, 土雞腿, 仿土雞腿, 大雞腿]
   servings: { piece: 80, portion: 120, cup: 135 }
   similarFoodId: chicken-cooked
 
@@ -59,7 +59,7 @@
     es: [Jamoncito de pollo (cocinado), pierna de pollo]
     de: [Hähnchenunterkeule (gegart), Drumstick]
     zh-Hans: [琵琶腿（熟）, 小鸡腿]
-    zh-Hant: [棒棒腿（熟）, 小雞腿]
+    zh-Hant: [棒棒腿（熟）, 小雞腿, 雞下髀, 雞小腿]
   servings: { portion: 120, piece: 60 }
   similarFoodId: chicken-cooked
 
@@ -71,10 +71,10 @@
   names:
     en: [Chicken wings (cooked), wings, drumette]
     fr: [Ailes de poulet (cuites), manchons de poulet]
-    es: [Alitas de pollo (cocinadas), alitas, alas de pollo]
-    de: [Hähnchenflügel (gegart), Chicken Wings]
-    zh-Hans: [鸡翅（熟）, 鸡翅膀, 翅中, 翅根, 烤鸡翅, 鸡中翅, 鸡翅中, 鸡翅根, 奥尔良烤翅, 烤翅]
-    zh-Hant: [雞翅（熟）, 雞翼, 烤雞翅, 二節翅, 雞中翼, 三節翅]
+    es: [Alitas de pollo (cocinadas), alitas, alas de pollo, alitas adobadas]
+    de: [Hähnchenflügel (gegart), Chicken Wings, Hühnerflügel, Pouletflügeli]
+    zh-Hans: [鸡翅（熟）, 鸡翅膀, 翅中, 翅根, 烤鸡翅, 鸡中翅, 鸡翅中, 鸡翅根, 奥尔良烤翅, 烤翅, 蜜汁鸡翅, 奥尔良鸡翅, 盐焗鸡翅, 卤鸡翅, 鸡翅尖, 煎鸡翅, 蒜香鸡翅, 椒盐鸡翅, 鸡全翅, 翅尖, 孜然鸡翅]
+    zh-Hant: [雞翅（熟）, 雞翼, 烤雞翅, 二節翅, 雞中翼, 三節翅, 翅小腿, 雞槌, 雞全翼, 雞翅膀, 雞翼尖]
   servings: { portion: 105, piece: 35 }
   similarFoodId: chicken-cooked
 
@@ -84,12 +84,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak, turkey wings]
-    fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde, cuisse de dinde, sauté de dinde, émincé de dinde]
-    es: [Pavo (cocinado), pechuga de pavo, pavo asado, guajolote]
-    de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule, Putenschnitzel, Putengeschnetzeltes, Putenbrustfilet, Putenfilet, Putenbraten, Putengulasch, Trutenbrust]
+    en: [Turkey (cooked), roast turkey, turkey breast, turkey leg, turkey steak, turkey wings, smoked turkey leg, turkey thigh]
+    fr: [Dinde (cuite), escalope de dinde, rôti de dinde, filet de dinde, cuisse de dinde, sauté de dinde, émincé de dinde, paupiette de dinde, brochette de dinde, aiguillettes de dinde, dinde aux marrons, dindonneau]
+    es: [Pavo (cocinado), pechuga de pavo, pavo asado, guajolote, solomillo de pavo, muslo de pavo]
+    de: [Putenfleisch (gegart), Pute, Truthahn, Putenbrust, Putensteak, Putenkeule, Putenschnitzel, Putengeschnetzeltes, Putenbrustfilet, Putenfilet, Putenbraten, Putengulasch, Trutenbrust, Putenoberkeule, Putenunterkeule, Putenrollbraten, Putenspieß, Putenmedaillons, Puter, Putenstreifen, Truthahnbrust]
     zh-Hans: [火鸡肉（熟）, 火鸡, 火鸡胸]
-    zh-Hant: [火雞肉（熟）, 火雞, 火雞胸]
+    zh-Hant: [火雞肉（熟）, 火雞, 火雞胸, 火雞腿, 火雞胸肉]
   servings: { portion: 120, slice: 60, cup: 135 }
   similarFoodId: chicken-cooked
 
@@ -116,11 +116,11 @@
   frequency: common
   names:
     en: [Duck (cooked), duck breast, duck leg, roast duck]
-    fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette, aiguillettes de canard, magret fumé, canard à l'orange, filet de canard]
+    fr: [Canard (cuit), magret de canard, magret, cuisse de canard, canette, aiguillettes de canard, canard à l’orange, filet de canard, magret au miel, manchons de canard]
     es: [Pato (cocinado), pechuga de pato, magret de pato]
-    de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten, Entenbrustfilet, Entenfleisch, knusprige Ente]
-    zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子]
-    zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸, 鴨賞]
+    de: [Ente (gegart), Entenbrust, Entenkeule, Entenbraten, Entenbrustfilet, Entenfleisch, knusprige Ente, Wildente, Flugente, Barbarie-Ente, Bauernente]
+    zh-Hans: [鸭肉（熟）, 鸭, 鸭腿, 鸭胸, 鸭子, 烤鸭腿, 老鸭, 鸭边腿, 鸭胸肉]
+    zh-Hant: [鴨肉（熟）, 鴨, 鴨腿, 鴨胸, 鴨賞, 鴨胸肉, 櫻桃鴨, 鴨髀, 鴨翅, 米鴨, 番鴨]
   servings: { portion: 120, piece: 90, cup: 140 }
   similarFoodId: chicken-cooked
 
@@ -134,7 +134,7 @@
     fr: [Oie (cuite), oie rôtie]
     es: [Ganso (cocinado), oca]
     de: [Gans (gegart), Gänsebraten, Gänsekeule, Gänsebrust, Martinsgans, Weihnachtsgans, Gänsefleisch]
-    zh-Hans: [鹅肉（熟）, 鹅, 大鹅, 卤鹅, 铁锅炖大鹅]
+    zh-Hans: [鹅肉（熟）, 鹅, 大鹅, 卤鹅, 铁锅炖大鹅, 红烧鹅, 盐水鹅, 炖大鹅, 狮头鹅, 老鹅]
     zh-Hant: [鵝肉（熟）, 鵝, 滷水鵝]
   servings: { portion: 120, cup: 140 }
   similarFoodId: chicken-cooked
@@ -182,8 +182,8 @@
     fr: [Poulet entier braisé à la chinoise]
     es: [Pollo entero estofado chino]
     de: [Chinesisches Schmorhähnchen]
-    zh-Hans: [烧鸡, 扒鸡, 道口烧鸡]
-    zh-Hant: [燒雞, 扒雞]
+    zh-Hans: [烧鸡, 扒鸡, 道口烧鸡, 德州扒鸡, 沟帮子熏鸡, 熏鸡, 卤鸡, 符离集烧鸡, 腊鸡, 风干鸡]
+    zh-Hant: [燒雞, 扒雞, 道口燒雞, 德州扒雞, 山東燒雞]
   servings: { portion: 120, piece: 30 }
   measurements:
     - [nhc-2024, 烧鸡(熟), 188]
@@ -225,8 +225,8 @@
     fr: [Pattes de poulet (cuites)]
     es: [Patas de pollo (cocidas)]
     de: [Hühnerfüße (gegart)]
-    zh-Hans: [鸡爪（熟）, 凤爪, 鸡脚]
-    zh-Hant: [雞腳（熟）, 鳳爪, 雞爪]
+    zh-Hans: [鸡爪（熟）, 凤爪, 鸡脚, 卤鸡爪, 烤鸡爪, 盐焗鸡爪, 酱鸡爪]
+    zh-Hant: [雞腳（熟）, 鳳爪, 雞爪, 滷雞腳, 雞腳凍, 滷雞爪, 白雲鳳爪]
   servings: { portion: 70, piece: 35 }
   similarFoodId: chicken-cooked
 
@@ -256,7 +256,7 @@
     es: [Pichón (cocinado)]
     de: [Taube (gegart)]
     zh-Hans: [鸽肉（熟）, 乳鸽, 鸽子]
-    zh-Hant: [鴿肉（熟）, 乳鴿]
+    zh-Hant: [鴿肉（熟）, 乳鴿, 紅燒乳鴿, 燒乳鴿, 炸乳鴿]
   servings: { piece: 110, half: 55 }
   similarFoodId: chicken-cooked
 
@@ -425,7 +425,7 @@
   preparation: raw
   frequency: rare
   names:
-    en: [Chicken tail (raw), parson's nose, bonjiri]
+    en: [Chicken tail (raw), parson’s nose, bonjiri]
     fr: [Croupion de poulet (cru)]
     es: [Rabadilla de pollo (cruda)]
     de: [Hühnerbürzel (roh)]
@@ -468,3 +468,109 @@
   servings: { portion: 100 }
   measurements:
     - [usda-2025, 'Turkey, mechanically deboned, from turkey frames, raw', 79.08]
+
+- id: chicken-ground-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Ground chicken (cooked), chicken mince, minced chicken]
+    fr: [Poulet haché (cuit)]
+    es: [Carne picada de pollo (cocida)]
+    de: [Hähnchenhackfleisch (gegart)]
+    zh-Hans: [鸡肉末（熟）]
+    zh-Hant: [雞絞肉（熟）, 雞肉末, 雞肉碎]
+  servings: { portion: 100 }
+  similarFoodId: chicken-cooked
+
+- id: turkey-raw
+  category: poultry
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Turkey (raw), raw turkey breast]
+    fr: [Dinde (crue)]
+    es: [Pavo (crudo)]
+    de: [Putenfleisch (roh)]
+    zh-Hans: [火鸡肉（生）]
+    zh-Hant: [火雞肉（生）]
+  servings: { portion: 150 }
+  similarFoodId: chicken-raw
+
+- id: ostrich-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Ostrich (cooked), emu]
+    fr: [Autruche (cuite)]
+    es: [Avestruz (cocinada)]
+    de: [Straußenfleisch (gegart), Straußensteak]
+    zh-Hans: [鸵鸟肉（熟）]
+    zh-Hant: [鴕鳥肉（熟）]
+  servings: { portion: 120, steak: 150 }
+  isRedMeat: false
+  similarFoodId: beef-cooked
+
+- id: chicken-frame
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Chicken frame (cooked)]
+    fr: [Carcasse de poulet (cuite)]
+    es: [Carcasa de pollo (cocida)]
+    de: [Hühnerkarkasse (gegart)]
+    zh-Hans: [鸡架（熟）, 炸鸡架, 烤鸡架, 熏鸡架, 鸡叉骨, 鸡锁骨, 卤鸡脖]
+    zh-Hant: [雞架（熟）, 雞骨架]
+  servings: { portion: 80 }
+  similarFoodId: chicken-braised-chinese
+
+- id: duck-head-spiced
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Spiced duck head]
+    fr: [Tête de canard aux épices]
+    es: [Cabeza de pato especiada]
+    de: [Gewürzter Entenkopf]
+    zh-Hans: [鸭头, 卤鸭头, 麻辣鸭头, 干锅鸭头]
+    zh-Hant: [滷鴨頭, 鴨頭, 東山鴨頭]
+  servings: { piece: 50 }
+  recipe: { origin: project, ingredients: { duck-cooked: 80, duck-brain-cooked: 20 } }
+
+- id: duck-feet-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Duck feet (cooked)]
+    fr: [Pattes de canard (cuites)]
+    es: [Patas de pato (cocidas)]
+    de: [Entenfüße (gegart)]
+    zh-Hans: [鸭掌（熟）, 鸭脚, 鸭爪, 卤鸭掌, 鸭脚煲, 鹅掌]
+    zh-Hant: [鴨掌（熟）, 鴨腳, 鵝掌, 鮑汁鵝掌]
+  servings: { portion: 60, piece: 15 }
+  similarFoodId: chicken-cooked
+
+- id: duck-tongue-cooked
+  category: poultry
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Duck tongue (cooked)]
+    fr: [Langue de canard (cuite)]
+    es: [Lengua de pato (cocida)]
+    de: [Entenzunge (gegart)]
+    zh-Hans: [鸭舌（熟）, 酱鸭舌, 卤鸭舌]
+    zh-Hant: [鴨舌（熟）, 滷鴨舌]
+  servings: { portion: 40, piece: 6 }
+  similarFoodId: chicken-braised-chinese

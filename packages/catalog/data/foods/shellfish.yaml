@@ -5,11 +5,11 @@
   frequency: everyday
   names:
     en: [Shrimp (cooked), prawns, king prawns, grilled shrimp, seafood, shellfish]
-    fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer, crevettes grises, crustacés]
-    es: [Gambas (cocinadas), camarones, langostinos, mariscos, gambas a la plancha, carabineros, quisquillas, gambones, mariscada]
-    de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte, Nordseekrabben, Gambas, Krustentiere, Schalentiere, Krebstiere]
-    zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜, 海虾, 罗氏虾, 黑虎虾]
-    zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮, 泰國蝦, 胡椒蝦]
+    fr: [Crevettes (cuites), gambas, crevettes roses, fruits de mer, crevettes grises, crustacés, crevettes mayonnaise, crevettes décortiquées]
+    es: [Gambas (cocinadas), camarones, langostinos, mariscos, gambas a la plancha, carabineros, quisquillas, gambones, mariscada, gamba roja, gamba blanca, colas de langostino, camarones a la diabla, frutos del mar, brocheta de gambas]
+    de: [Garnelen (gegart), Shrimps, Krabben, Crevetten, Meeresfrüchte, Nordseekrabben, Gambas, Krustentiere, Schalentiere, Krebstiere, Krabbenfleisch, Büsumer Krabben]
+    zh-Hans: [虾（熟）, 基围虾, 虾仁, 大虾, 海鲜, 海虾, 罗氏虾, 黑虎虾, 海产品, 水产, 虾类, 虾肉, 虾子, 白虾, 九节虾, 竹节虾, 草虾, 南美白对虾, 阿根廷红虾, 烤虾, 蒸虾, 斑节虾, 蒜蓉开背虾, 开背虾]
+    zh-Hant: [蝦（熟）, 蝦子, 蝦仁, 白蝦, 海鮮, 泰國蝦, 胡椒蝦, 鮮蝦, 大蝦, 蝦肉, 熟蝦, 白蝦仁, 草蝦仁]
   servings: { portion: 85, piece: 6, skewer: 40 }
   measurements:
     - [nhc-2024, 基围虾(熟), 174]
@@ -25,7 +25,7 @@
     es: [Gambas (crudas), camarones crudos, langostinos crudos]
     de: [Garnelen (roh), Riesengarnelen]
     zh-Hans: [虾（生）, 对虾, 明虾, 基围虾, 虾仁]
-    zh-Hant: [蝦（生）, 草蝦, 明蝦, 蝦仁]
+    zh-Hant: [蝦（生）, 草蝦, 明蝦, 蝦仁, 虎蝦, 基圍蝦, 斑節蝦, 天使紅蝦, 劍蝦, 火燒蝦, 九節蝦, 藍鑽蝦]
   servings: { portion: 100, piece: 7 }
   measurements:
     - [usda-2025, 'Shrimp, mixed species, farmed, raw', 182.4]
@@ -46,7 +46,7 @@
     es: [Mejillones (crudos), choritos, choros, cholgas]
     de: [Miesmuscheln (roh), Muscheln]
     zh-Hans: [贻贝（生）, 青口, 海虹, 淡菜]
-    zh-Hant: [淡菜（生）, 孔雀蛤, 青口]
+    zh-Hant: [淡菜（生）, 孔雀蛤, 青口, 貽貝, 藍青口]
   servings: { portion: 100, piece: 16, cup: 150 }
   measurements:
     - [nhc-2024, 贻贝, 414]
@@ -58,7 +58,7 @@
   frequency: common
   names:
     en: [Oysters (raw)]
-    fr: [Huîtres (crues)]
+    fr: [Huîtres (crues), fines de claire, huîtres creuses, douzaine d’huîtres, belon]
     es: [Ostras (crudas), ostiones]
     de: [Austern (roh)]
     zh-Hans: [生蚝, 牡蛎, 海蛎子]
@@ -109,10 +109,10 @@
   names:
     en: [Clams (cooked), steamed clams]
     fr: [Palourdes (cuites), praires, coquillages, tellines, clovisses]
-    es: [Almejas (cocinadas), chirlas, coquinas, machas, almejas a la marinera]
+    es: [Almejas (cocinadas), chirlas, coquinas, machas, almejas a la marinera, machas a la parmesana, tellinas, almeja chocolata, almejas en salsa verde]
     de: [Venusmuscheln (gegart), Vongole]
-    zh-Hans: [蛤蜊（熟）, 蚬子, 花蛤, 花甲, 贝类, 白贝, 文蛤, 蛤蜊肉]
-    zh-Hant: [蛤蜊（熟）, 文蛤, 蛤仔, 蜆, 海瓜子, 貝類, 蛤蠣, 蜆仔]
+    zh-Hans: [蛤蜊（熟）, 蚬子, 花蛤, 花甲, 贝类, 白贝, 文蛤, 蛤蜊肉, 贝壳类, 贝壳]
+    zh-Hant: [蛤蜊（熟）, 文蛤, 蛤仔, 蜆, 海瓜子, 貝類, 蛤蠣, 蜆仔, 花蛤, 花甲, 赤嘴蛤, 北寄貝, 山瓜子]
   servings: { portion: 60, piece: 5 }
   measurements:
     - [nhc-2024, 蚬子(熟), 206]
@@ -127,7 +127,7 @@
     fr: [Palourdes (crues)]
     es: [Almejas (crudas)]
     de: [Venusmuscheln (roh)]
-    zh-Hans: [蛤蜊（生）, 蚬子, 花蛤]
+    zh-Hans: [蛤蜊（生）, 蚬子, 花蛤, 河蚌, 蚌肉]
     zh-Hant: [蛤蜊（生）, 文蛤, 蜆]
   servings: { portion: 85, piece: 9 }
   measurements:
@@ -163,7 +163,7 @@
     es: [Vieiras (crudas), zamburiñas, callos de hacha, conchas de abanico]
     de: [Jakobsmuscheln (roh)]
     zh-Hans: [扇贝（生）, 鲜贝, 带子]
-    zh-Hant: [扇貝（生）, 生干貝, 帆立貝, 帶子, 干貝, 元貝]
+    zh-Hant: [扇貝（生）, 生干貝, 帆立貝, 帶子, 干貝, 元貝, 北海道干貝, 鮮干貝]
   servings: { portion: 90, piece: 15 }
   measurements:
     - [usda-2025, 'Scallops, raw', 76.5]
@@ -196,8 +196,8 @@
     fr: [Calamars (cuits), encornets, calmar]
     es: [Calamares (cocinados), chipirones, calamar a la plancha, calamares en su tinta]
     de: [Tintenfisch (gegart), Calamari]
-    zh-Hans: [鱿鱼（熟）, 烤鱿鱼]
-    zh-Hant: [魷魚（熟）, 透抽, 小卷, 烤魷魚, 鮮魷]
+    zh-Hans: [鱿鱼（熟）, 烤鱿鱼, 鱿鱼须, 鱿鱼圈]
+    zh-Hant: [魷魚（熟）, 透抽, 小卷, 烤魷魚, 鮮魷, 五味中卷, 五味魷魚, 燙小卷, 烤中卷, 燙魷魚, 咖喱魷魚, 滷水墨魚]
   servings: { portion: 100, skewer: 60 }
   waterContent: { foodId: squid-raw, fromPercent: 78.55, toPercent: 68.25, reference: sr26 15175 fndds 26213120 }
 
@@ -209,7 +209,7 @@
   names:
     en: [Squid (raw)]
     fr: [Calamars (crus), calmar cru, encornets crus]
-    es: [Calamares (crudos), pota]
+    es: [Calamares (crudos), pota, anillas de calamar, tubo de calamar]
     de: [Tintenfisch (roh), Kalmar]
     zh-Hans: [鱿鱼（生）]
     zh-Hant: [魷魚（生）, 透抽, 中卷, 軟絲]
@@ -245,7 +245,7 @@
     es: [Pulpo (crudo)]
     de: [Oktopus (roh), Krake, Pulpo]
     zh-Hans: [章鱼（生）, 八爪鱼]
-    zh-Hant: [章魚（生）, 八爪魚]
+    zh-Hant: [章魚（生）, 八爪魚, 活章魚, 生章魚, 小章魚, 章魚腳]
   servings: { portion: 120 }
   measurements:
     - [usda-2025, 'Octopus, raw', 137.2]
@@ -273,12 +273,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Crab (cooked), crab meat, blue crab, Dungeness crab]
+    en: [Crab (cooked), crab meat, blue crab, Dungeness crab, soft shell crab, canned crab]
     fr: [Crabe (cuit), tourteau, chair de crabe, araignée de mer, étrille]
-    es: [Cangrejo (cocinado), jaiba, buey de mar, nécora, centollo]
+    es: [Cangrejo (cocinado), jaiba, buey de mar, nécora, centollo, txangurro, carne de cangrejo]
     de: [Krebsfleisch (gegart), Taschenkrebs, Krabbe]
     zh-Hans: [螃蟹（熟）, 蟹肉, 梭子蟹, 海蟹, 蟹, 青蟹, 面包蟹, 花蟹]
-    zh-Hant: [螃蟹（熟）, 蟹肉, 花蟹, 紅蟳, 蟹, 三點蟹, 沙公, 肉蟹]
+    zh-Hant: [螃蟹（熟）, 蟹肉, 花蟹, 紅蟳, 蟹, 三點蟹, 沙公, 肉蟹, 蟹腿肉, 蟹管肉, 處女蟳, 梭子蟹, 青蟹, 膏蟹, 旭蟹, 麵包蟹, 軟殼蟹]
   servings: { portion: 85, cup: 135 }
   measurements:
     - [usda-2025, 'Crab, blue, lump, pasteurized', 147.7]
@@ -295,7 +295,7 @@
     es: [Bogavante (cocinado), langosta]
     de: [Hummer (gegart)]
     zh-Hans: [龙虾（熟）, 波士顿龙虾]
-    zh-Hant: [龍蝦（熟）, 波士頓龍蝦]
+    zh-Hant: [龍蝦（熟）, 波士頓龍蝦, 薑蔥龍蝦, 上湯焗龍蝦, 龍蝦沙拉]
   servings: { portion: 85, piece: 130 }
   waterContent: { foodId: lobster-raw, fromPercent: 80.95, toPercent: 78.11, reference: sr26 15147 15148 }
 
@@ -369,7 +369,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [King crab (cooked), crab legs]
+    en: [King crab (cooked), crab legs, snow crab legs]
     fr: [Crabe royal (cuit)]
     es: [Cangrejo real (cocinado), centolla]
     de: [Königskrabbe (gegart)]
@@ -472,7 +472,7 @@
     es: [Camarón boreal (crudo)]
     de: [Tiefseegarnelen (roh), Eismeergarnelen]
     zh-Hans: [北极虾（生）, 甜虾]
-    zh-Hant: [甜蝦（生）]
+    zh-Hant: [甜蝦（生）, 甜蝦刺身, 牡丹蝦刺身]
   servings: { portion: 60, piece: 6 }
   measurements:
     - [usda-2025, 'Shrimp, deep-water', 221.6]
@@ -487,7 +487,7 @@
     fr: [Crevettes d’eau douce (cuites)]
     es: [Camarones de río (cocinados)]
     de: [Süßwassergarnelen (gegart)]
-    zh-Hans: [河虾（熟）, 江虾]
+    zh-Hans: [河虾（熟）, 江虾, 小河虾, 油爆河虾, 盐水河虾, 炸河虾]
     zh-Hant: [溪蝦（熟）, 河蝦]
   servings: { portion: 85 }
   measurements:
@@ -601,8 +601,8 @@
     fr: [Squilles (cuites)]
     es: [Galeras (cocinadas)]
     de: [Fangschreckenkrebs (gegart)]
-    zh-Hans: [皮皮虾（熟）, 虾蛄]
-    zh-Hant: [蝦蛄（熟）, 瀨尿蝦]
+    zh-Hans: [皮皮虾（熟）, 虾蛄, 椒盐皮皮虾, 濑尿虾, 虾爬子, 琵琶虾, 富贵虾]
+    zh-Hant: [蝦蛄（熟）, 瀨尿蝦, 椒鹽瀨尿蝦]
   servings: { portion: 85, piece: 15 }
   measurements:
     - [nhc-2024, 皮皮虾(熟), 200]
@@ -633,7 +633,7 @@
     fr: [Couteaux (cuits)]
     es: [Navajas (cocinadas)]
     de: [Schwertmuscheln (gegart)]
-    zh-Hans: [蛏子（熟）]
+    zh-Hans: [蛏子（熟）, 葱油蛏子, 爆炒蛏子, 炒蛏子, 竹蛏, 盐焗蛏子]
     zh-Hant: [竹蟶（熟）, 蟶子]
   servings: { portion: 70, piece: 8 }
   measurements:
@@ -664,9 +664,9 @@
   names:
     en: [Cockles (cooked)]
     fr: [Coques (cuites)]
-    es: [Berberechos (cocinados)]
+    es: [Berberechos (cocinados), berberechos en lata]
     de: [Herzmuscheln (gegart)]
-    zh-Hans: [鸟蛤（熟）, 鸟贝]
+    zh-Hans: [鸟蛤（熟）, 鸟贝, 北极贝]
     zh-Hant: [鳥蛤（熟）]
   servings: { portion: 60 }
   similarFoodId: clams-cooked
@@ -697,7 +697,7 @@
     fr: [Ormeau (cuit)]
     es: [Abulón (cocinado), oreja de mar, locos]
     de: [Abalone (gegart), Seeohr]
-    zh-Hans: [鲍鱼（熟）]
+    zh-Hans: [鲍鱼（熟）, 红烧鲍鱼, 蒜蓉粉丝蒸鲍鱼, 小鲍鱼]
     zh-Hant: [鮑魚（熟）, 九孔]
   servings: { portion: 60, piece: 20 }
   measurements:
@@ -774,7 +774,7 @@
   frequency: common
   names:
     en: [Whelks (raw), sea snails, conch, winkles]
-    fr: [Bulots (crus), bigorneaux, lambi]
+    fr: [Bulots (crus), bigorneaux, lambi, bulots mayonnaise]
     es: [Caracoles de mar (crudos), bígaros, cañaíllas]
     de: [Meeresschnecken (roh), Wellhornschnecken]
     zh-Hans: [海螺（生）, 螺肉, 花螺, 响螺]
@@ -794,7 +794,7 @@
     fr: [Escargots (crus)]
     es: [Caracoles (crudos)]
     de: [Schnecken (roh), Weinbergschnecken]
-    zh-Hans: [田螺（生）, 螺蛳, 蜗牛]
+    zh-Hans: [田螺（生）, 螺蛳, 蜗牛, 泥螺, 钉螺, 石螺]
     zh-Hant: [田螺（生）, 蝸牛]
   servings: { portion: 60, piece: 5 }
   measurements:
@@ -964,3 +964,158 @@
   servings: { smallBowl: 70 }
   measurements:
     - [nhc-2024, 燕窝, 10]
+
+- id: mussels-cooked
+  category: shellfish
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Mussels (cooked), steamed mussels]
+    fr: [Moules (cuites)]
+    es: [Mejillones (cocidos)]
+    de: [Miesmuscheln (gekocht), Muschelfleisch]
+    zh-Hans: [贻贝（熟）, 青口]
+    zh-Hant: [淡菜（熟）, 青口, 孔雀蛤]
+  servings: { portion: 85, piece: 8 }
+  waterContent: { foodId: mussels-raw, fromPercent: 80.58, toPercent: 61.15, reference: sr26 15164 15165 }
+
+- id: scallops-cooked
+  category: shellfish
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Scallops (cooked), seared scallops]
+    fr: [Noix de Saint-Jacques (cuites), Saint-Jacques poêlées]
+    es: [Vieiras (cocinadas)]
+    de: [Jakobsmuscheln (gebraten)]
+    zh-Hans: [扇贝（熟）]
+    zh-Hant: [扇貝（熟）, 煎干貝, 煎帶子]
+  servings: { portion: 85, piece: 16 }
+  waterContent: { foodId: scallops-raw, fromPercent: 82.53, toPercent: 70.25, reference: sr26 15172 90240 }
+
+- id: octopus-cooked
+  category: shellfish
+  mealRole: protein
+  preparation: cooked
+  frequency: common
+  names:
+    en: [Octopus (cooked), grilled octopus]
+    fr: [Poulpe (cuit)]
+    es: [Pulpo (cocido)]
+    de: [Oktopus (gekocht)]
+    zh-Hans: [章鱼（熟）]
+    zh-Hant: [章魚（熟）]
+  servings: { portion: 85 }
+  waterContent: { foodId: octopus-raw, fromPercent: 80.25, toPercent: 60.5, reference: sr26 15166 15230 }
+
+- id: seafood-mix-raw
+  category: shellfish
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Seafood mix (raw), mixed seafood, frutti di mare]
+    fr: [Cocktail de fruits de mer (cru)]
+    es: [Mezcla de mariscos (cruda), preparado de marisco]
+    de: [Meeresfrüchtemischung (roh), Frutti di Mare]
+    zh-Hans: [什锦海鲜（生）]
+    zh-Hant: [綜合海鮮（生）, 雜錦海鮮]
+  servings: { portion: 125 }
+  recipe:
+    origin: project
+    ingredients: { shrimp-raw: 35, squid-raw: 35, mussels-raw: 30 }
+
+- id: mussels-dried
+  category: shellfish
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried mussels]
+    fr: [Moules séchées]
+    es: [Mejillones secos]
+    de: [Getrocknete Miesmuscheln]
+    zh-Hans: [淡菜干, 贻贝干]
+    zh-Hant: [淡菜乾]
+  servings: { portion: 20 }
+  recipe:
+    origin: project
+    ingredients: { mussels-raw: 400 }
+    yieldGrams: 100
+
+- id: shrimp-paste-balls
+  category: shellfish
+  mealRole: protein
+  preparation: raw
+  frequency: common
+  names:
+    en: [Minced shrimp balls]
+    fr: [Boulettes de crevette]
+    es: [Albóndigas de gamba]
+    de: [Garnelenbällchen]
+    zh-Hans: [虾滑, 虾丸, 虾饼]
+    zh-Hant: [蝦滑, 蝦丸, 蝦漿]
+  servings: { portion: 100, piece: 15 }
+  recipe: { origin: project, ingredients: { shrimp-raw: 250, egg-white: 20, cornstarch: 15, lard: 10 } }
+
+- id: crab-drunken
+  category: shellfish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Drunken crab (raw)]
+    fr: [Crabe ivre (cru)]
+    es: [Cangrejo borracho (crudo)]
+    de: [Betrunkene Krabbe (roh)]
+    zh-Hans: [醉蟹（生）, 生腌蟹, 呛蟹, 生腌]
+    zh-Hant: [醉蟹（生）, 嗆蟹]
+  servings: { portion: 100 }
+  recipe: { origin: project, ingredients: { mitten-crab-raw: 200, rice-wine: 15, soy-sauce: 15, sugar: 5 } }
+
+- id: squid-dried
+  category: shellfish
+  mealRole: protein
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried squid or cuttlefish]
+    fr: [Calmar ou seiche séchés]
+    es: [Calamar o sepia secos]
+    de: [Getrockneter Kalmar oder Sepia]
+    zh-Hans: [鱿鱼干, 墨鱼干, 干鱿鱼, 干墨鱼]
+    zh-Hant: [乾魷魚, 魷魚乾, 墨魚乾]
+  servings: { portion: 25 }
+  recipe: { origin: project, ingredients: { squid-raw: 370 }, yieldGrams: 100 }
+
+- id: oysters-dried
+  category: shellfish
+  mealRole: protein
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried oysters]
+    fr: [Huîtres séchées]
+    es: [Ostras secas]
+    de: [Getrocknete Austern]
+    zh-Hans: [蚝豉, 生蚝干, 牡蛎干, 海蛎干]
+    zh-Hant: [蠔豉, 蚵乾]
+  servings: { portion: 25 }
+  recipe: { origin: project, ingredients: { oysters-raw: 390 }, yieldGrams: 100 }
+
+- id: geoduck-raw
+  category: shellfish
+  mealRole: protein
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Geoduck (raw)]
+    fr: [Panope (crue)]
+    es: [Almeja generosa (cruda)]
+    de: [Elefantenrüsselmuschel (roh)]
+    zh-Hans: [象拔蚌（生）]
+    zh-Hant: [象拔蚌（生）]
+  servings: { portion: 100 }
+  similarFoodId: clams-raw

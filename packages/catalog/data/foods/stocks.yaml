@@ -5,12 +5,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken broth, chicken stock, broth, stock]
+    en: [Chicken broth, chicken stock, broth, stock, low sodium chicken broth]
     fr: [Bouillon de volaille, bouillon de poulet, bouillon, fond de volaille]
     es: [Caldo de pollo, caldo, consomé de pollo, consomé]
     de: [Hühnerbrühe, Geflügelfond, Brühe, Bouillon, Hühnerbouillon, Hühnerfond]
     zh-Hans: [鸡高汤, 高汤, 清鸡汤]
-    zh-Hant: [雞高湯, 高湯, 清雞湯, 上湯]
+    zh-Hant: [雞高湯, 高湯, 清雞湯, 上湯, 雞骨高湯, 雞肉高湯, 雞上湯]
   servings: { cup: 240, bowl: 300 }
   similarFoodId: ramen-broth
 
@@ -22,9 +22,9 @@
   names:
     en: [Beef broth, beef stock, meat broth]
     fr: [Bouillon de bœuf, fond de veau]
-    es: [Caldo de carne, fondo de carne, caldo de res, caldo de ternera]
-    de: [Rinderbrühe, Fleischbrühe, Rinderfond, Rindsuppe, Kalbsfond, Kraftbrühe, Rinderbouillon, Rindfleischsuppe, Fond]
-    zh-Hans: [牛肉汤, 牛肉高汤, 肉汤]
+    es: [Caldo de carne, fondo de carne, caldo de res, caldo de ternera, consomé de res]
+    de: [Rinderbrühe, Fleischbrühe, Rinderfond, Rindsuppe, Kalbsfond, Kraftbrühe, Rinderbouillon, Rindfleischsuppe, Fond, Rindersuppe, Fleischsuppe, klare Suppe]
+    zh-Hans: [牛肉汤, 牛肉高汤, 肉汤, 牛骨汤, 浓肉汤]
     zh-Hant: [牛肉高湯, 牛肉清湯, 肉湯]
   servings: { cup: 240, bowl: 300 }
   measurements:
@@ -38,7 +38,7 @@
   names:
     en: [Vegetable broth, vegetable stock]
     fr: [Bouillon de légumes, court-bouillon]
-    es: [Caldo de verduras]
+    es: [Caldo de verduras, caldo vegetal]
     de: [Gemüsebrühe, Gemüsefond, Gemüsebouillon]
     zh-Hans: [蔬菜高汤, 素高汤]
     zh-Hant: [蔬菜高湯, 素高湯]
@@ -52,8 +52,8 @@
   frequency: common
   names:
     en: [Pork broth, pork stock, bone broth]
-    fr: [Bouillon de porc, bouillon d'os]
-    es: [Caldo de cerdo, caldo de huesos]
+    fr: [Bouillon de porc, bouillon d’os]
+    es: [Caldo de cerdo, caldo de huesos, caldo de jamón, caldo de cocido]
     de: [Schweinebrühe, Knochenbrühe]
     zh-Hans: [猪骨汤, 骨头汤, 大骨汤, 筒骨汤, 棒骨汤, 筒骨, 棒骨]
     zh-Hant: [豬骨高湯, 大骨湯, 豬骨湯]
@@ -69,10 +69,10 @@
   names:
     en: [Fish broth, fish stock, seafood stock]
     fr: [Fumet de poisson, bouillon de poisson]
-    es: [Caldo de pescado, fumet]
+    es: [Caldo de pescado, fumet, caldo para paella]
     de: [Fischfond, Fischbrühe]
     zh-Hans: [鱼高汤]
-    zh-Hant: [魚高湯]
+    zh-Hant: [魚高湯, 海鮮高湯, 蝦高湯]
   servings: { cup: 233, bowl: 300 }
   similarFoodId: beef-broth
 
@@ -87,7 +87,7 @@
     es: [Dashi]
     de: [Dashi]
     zh-Hans: [日式高汤, 出汁]
-    zh-Hant: [日式高湯, 柴魚高湯]
+    zh-Hant: [日式高湯, 柴魚高湯, 昆布高湯, 鰹魚高湯, 出汁]
   servings: { cup: 240, bowl: 200 }
   recipe: { origin: project, ingredients: { dashi-powder: 1, water: 99 } }
 

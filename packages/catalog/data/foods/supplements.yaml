@@ -4,7 +4,7 @@
   preparation: dried
   frequency: common
   names:
-    en: [Brewer's yeast, yeast tablets]
+    en: [Brewer’s yeast, yeast tablets]
     fr: [Levure de bière]
     es: [Levadura de cerveza]
     de: [Bierhefe]

@@ -5,11 +5,11 @@
   frequency: everyday
   names:
     en: [Tomato, cherry tomatoes, plum tomato, Roma tomato, beefsteak tomato, vine tomatoes, grilled tomato, grape tomatoes, heirloom tomato, baby plum tomatoes]
-    fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue, tomates cerises, tomates cocktail, tomate roma]
-    es: [Tomate, jitomate, tomate pera, tomate rojo, tomate cherry, jitomate cherry, tomatitos, tomate cereza, tomate en rama, tomate raf]
+    fr: [Tomate, tomate grappe, tomate cœur de bœuf, tomate crue, tomates cerises, tomates cocktail, tomate roma, tomate ronde, tomates provençales]
+    es: [Tomate, jitomate, tomate pera, tomate rojo, tomate cherry, jitomate cherry, tomatitos, tomate cereza, tomate en rama, tomate raf, tomate perita, tomate redondo, jitomate saladet, jitomate bola, tomate para ensalada, tomate kumato, tomate rosa, tomate chonto]
     de: [Tomate, Paradeiser, Rispentomaten, Strauchtomaten, Fleischtomate, Kirschtomaten, Cherrytomaten, Cocktailtomaten, Datteltomaten, Romatomaten, Eiertomaten, Minitomaten, Snacktomaten]
     zh-Hans: [番茄, 西红柿, 圣女果, 小番茄, 小西红柿, 樱桃番茄, 千禧果, 蕃茄, 洋柿子]
-    zh-Hant: [番茄, 牛番茄, 蕃茄, 小番茄, 聖女番茄, 玉女番茄, 小蕃茄, 大番茄, 車厘茄]
+    zh-Hant: [番茄, 牛番茄, 蕃茄, 小番茄, 聖女番茄, 玉女番茄, 小蕃茄, 大番茄, 車厘茄, 櫻桃番茄, 羅馬番茄, 黑柿番茄, 桃太郎番茄, 牛蕃茄, 聖女小番茄, 李子番茄, 黃番茄, 番茄仔, 番茄丁, 紅番茄]
   servings: { medium: 123, cup: 180, slice: 20 }
   measurements:
     - [usda-2025, 'Tomatoes, cherry type, raw', 3.1]
@@ -22,12 +22,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Potato, russet potato, red potato, new potatoes, baby potatoes, spud, Yukon Gold, fingerling potatoes, Maris Piper]
-    fr: [Pomme de terre, patate, pommes de terre grenaille, ratte, bintje]
-    es: [Patata, papa, papa criolla]
-    de: [Kartoffel, Erdäpfel, Frühkartoffeln, Drillinge, festkochende Kartoffeln, mehligkochende Kartoffeln]
+    en: [Potato, russet potato, red potato, new potatoes, baby potatoes, spud, Yukon Gold, fingerling potatoes, Maris Piper, red skin potatoes]
+    fr: [Pomme de terre, patate, pommes de terre grenaille, ratte, bintje, pdt]
+    es: [Patata, papa, papa criolla, papa negra, papa blanca, papa amarilla, patata nueva, papa cambray, patatas para freír, patatas para cocer, papines, olluco]
+    de: [Kartoffel, Erdäpfel, Frühkartoffeln, Drillinge, festkochende Kartoffeln, mehligkochende Kartoffeln, Speisekartoffeln, Grumbeere, Härdöpfel, Heurige, Kipfler, neue Kartoffeln]
     zh-Hans: [土豆, 马铃薯, 洋芋]
-    zh-Hant: [馬鈴薯, 薯仔, 洋芋]
+    zh-Hant: [馬鈴薯, 薯仔, 洋芋, 小馬鈴薯, 新薯, 紅皮馬鈴薯, 褐皮馬鈴薯, 白玉馬鈴薯, 小洋芋, 馬鈴薯丁]
   servings: { medium: 213, small: 170, cup: 150 }
   measurements:
     - [usda-2025, 'Potato, raw', 6.5]
@@ -40,8 +40,8 @@
   frequency: everyday
   names:
     en: [Boiled potatoes, steamed potatoes, cooked potatoes]
-    fr: [Pommes de terre à l'eau, pommes vapeur, pommes de terre cuites]
-    es: [Patatas cocidas, papas hervidas, papas cocidas, patatas al vapor, papas arrugadas]
+    fr: [Pommes de terre à l’eau, pommes vapeur, pommes de terre cuites, pommes de terre vapeur, pommes de terre à l’anglaise]
+    es: [Patatas cocidas, papas hervidas, papas cocidas, patatas al vapor, papas arrugadas, cachelos, papa sancochada, papas aliñás, papas saladas]
     de: [Salzkartoffeln, Pellkartoffeln, gekochte Kartoffeln, Gschwellti, Petersilienkartoffeln, Schwenkkartoffeln, Petersilerdäpfel, Dampfkartoffeln]
     zh-Hans: [煮土豆, 蒸土豆]
     zh-Hant: [水煮馬鈴薯, 烚薯仔]
@@ -54,12 +54,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Onion, red onion, yellow onion, white onion, sweet onion, cooked onions]
+    en: [Onion, red onion, yellow onion, white onion, sweet onion, cooked onions, grilled onions, pearl onions, Vidalia onion]
     fr: [Oignon, oignon rouge, oignon jaune, oignon blanc]
-    es: [Cebolla, cebolla morada, cebolla blanca, cebolla roja]
-    de: [Zwiebel, rote Zwiebel, Gemüsezwiebel, Silberzwiebeln, Speisezwiebeln]
-    zh-Hans: [洋葱, 圆葱, 紫洋葱]
-    zh-Hant: [洋蔥, 紫洋蔥]
+    es: [Cebolla, cebolla morada, cebolla blanca, cebolla roja, cebolla dulce, cebolla cabezona, cebolla amarilla, cebolla colorada]
+    de: [Zwiebel, rote Zwiebel, Gemüsezwiebel, Speisezwiebeln]
+    zh-Hans: [洋葱, 圆葱, 紫洋葱, 葱头, 皮牙子]
+    zh-Hant: [洋蔥, 紫洋蔥, 紅洋蔥, 黃洋蔥, 白洋蔥, 洋蔥丁, 洋蔥絲, 洋蔥末, 洋葱, 珍珠洋蔥]
   servings: { half: 55, medium: 110, tablespoon: 10 }
   measurements:
     - [usda-2025, 'Onions, raw', 2.2]
@@ -72,10 +72,10 @@
   names:
     en: [Carrot, baby carrots, cooked carrots, carrot sticks]
     fr: [Carotte, carottes cuites, carotte crue, purée de carottes, carottes Vichy]
-    es: [Zanahoria]
-    de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe, Bundmöhren, Babykarotten]
-    zh-Hans: [胡萝卜, 红萝卜]
-    zh-Hant: [紅蘿蔔, 胡蘿蔔, 甘筍]
+    es: [Zanahoria, zanaoria, puré de zanahoria]
+    de: [Karotte, Möhre, Mohrrübe, Rüebli, gelbe Rübe, Bundmöhren, Babykarotten, Möhrengemüse, Karottengemüse, Wurzeln, Möhrchen]
+    zh-Hans: [胡萝卜, 红萝卜, 胡罗卜]
+    zh-Hant: [紅蘿蔔, 胡蘿蔔, 甘筍, 迷你胡蘿蔔, 紅蘿蔔絲, 紅蘿蔔丁, 小胡蘿蔔]
   servings: { medium: 61, cup: 128, halfCup: 64 }
   measurements:
     - [usda-2025, 'Carrots, raw', 2.1]
@@ -88,11 +88,11 @@
   frequency: everyday
   names:
     en: [Lettuce, iceberg lettuce, romaine lettuce, cos lettuce, butter lettuce, little gem, salad leaves, mixed greens, spring mix, salad greens]
-    fr: [Laitue, batavia, sucrine, romaine, iceberg, feuille de chêne, mesclun, jeunes pousses]
-    es: [Lechuga, lechuga romana, lechuga iceberg, cogollos]
-    de: [Blattsalat, Kopfsalat, Eisbergsalat, Römersalat, Salatherzen, Häuptelsalat, Lollo rosso, Eissalat, Eichblattsalat, Romanasalat, Pflücksalat, Salatmischung, grüner Salat, Bataviasalat]
+    fr: [Laitue, batavia, sucrine, romaine, iceberg, feuille de chêne, mesclun, jeunes pousses, salade batavia, salade laitue, salade iceberg, salade en sachet, feuille de salade, salade romaine]
+    es: [Lechuga, lechuga romana, lechuga iceberg, cogollos, lechuga criolla, lechuga hoja de roble, lechuga mantecosa, lechuga orejona, lechuga francesa, lechuga morada, mezcla de lechugas, ensalada de bolsa, brotes tiernos, mézclum]
+    de: [Blattsalat, Kopfsalat, Eisbergsalat, Römersalat, Salatherzen, Häuptelsalat, Lollo rosso, Eissalat, Eichblattsalat, Romanasalat, Pflücksalat, Salatmischung, grüner Salat, Bataviasalat, Wildkräutersalat]
     zh-Hans: [生菜, 球生菜, 罗马生菜]
-    zh-Hant: [萵苣, 美生菜, 生菜, 蘿蔓, 大陸妹, 福山萵苣, 西生菜, 唐生菜]
+    zh-Hant: [萵苣, 美生菜, 生菜, 蘿蔓, 大陸妹, 福山萵苣, 西生菜, 唐生菜, 蘿蔓生菜, 蘿蔓萵苣, 蘿美生菜, 羅馬生菜, 奶油萵苣, 結球萵苣, 冰山萵苣, 牛油生菜, 紅葉萵苣, 皺葉萵苣, 綜合生菜, 沙律菜, 蘿蔓心, 生菜葉, 萵苣葉]
   servings: { portion: 85, cup: 47 }
   measurements:
     - [usda-2025, Lettuce, 4.7]
@@ -104,12 +104,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Cucumber, English cucumber]
+    en: [Cucumber, English cucumber, Persian cucumber]
     fr: [Concombre]
     es: [Pepino, pepino cohombro]
     de: [Gurke, Salatgurke, Schlangengurke, Minigurken, Snackgurken]
     zh-Hans: [黄瓜, 青瓜]
-    zh-Hant: [小黃瓜, 黃瓜, 大黃瓜, 胡瓜, 青瓜]
+    zh-Hant: [小黃瓜, 黃瓜, 大黃瓜, 胡瓜, 青瓜, 溫室青瓜, 小青瓜, 刺瓜]
   servings: { cup: 104, medium: 201, slice: 7 }
   measurements:
     - [usda-2025, 'Cucumber, raw', 9.4]
@@ -122,11 +122,11 @@
   frequency: everyday
   names:
     en: [Garlic, garlic clove, minced garlic]
-    fr: [Ail, gousse d'ail, ail en poudre]
-    es: [Ajo, diente de ajo]
-    de: [Knoblauch, Knoblauchzehe, Knoblauchpulver, Knofel]
-    zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉, 蒜末, 蒜片, 蒜泥]
-    zh-Hant: [蒜頭, 大蒜, 蒜, 蒜蓉, 蒜末, 蒜片, 蒜泥]
+    fr: [Ail, gousse d’ail]
+    es: [Ajo, diente de ajo, cabeza de ajo, ajo picado]
+    de: [Knoblauch, Knoblauchzehe, Knofel]
+    zh-Hans: [大蒜, 蒜, 蒜头, 蒜瓣, 蒜蓉, 蒜末, 蒜片, 蒜泥, 腊八蒜, 黑蒜, 独头蒜]
+    zh-Hant: [蒜頭, 大蒜, 蒜, 蒜蓉, 蒜末, 蒜片, 蒜泥, 蒜瓣, 蒜仁, 蒜粒, 蒜茸, 獨子蒜]
   servings: { clove: 3, teaspoon: 2.8 }
   measurements:
     - [usda-2025, 'Garlic, raw', 17]
@@ -138,10 +138,10 @@
   frequency: everyday
   names:
     en: [Broccoli, broccolini, tenderstem, broccoli florets]
-    fr: [Brocoli]
+    fr: [Brocoli, brocolli]
     es: [Brócoli, brécol, bimi]
     de: [Brokkoli, Broccoli]
-    zh-Hans: [西兰花, 绿菜花, 西蓝花]
+    zh-Hans: [西兰花, 绿菜花, 西蓝花, 西兰苔, 青花菜]
     zh-Hant: [青花菜, 綠花椰菜, 西蘭花, 青花椰, 青花椰菜, 青花筍, 花椰菜]
   servings: { cup: 91, portion: 148 }
   protectiveKind: vitaminC
@@ -156,11 +156,11 @@
   frequency: everyday
   names:
     en: [Spinach, baby spinach, spinach leaves]
-    fr: [Épinards, pousses d'épinard]
-    es: [Espinacas, espinaca baby]
+    fr: [Épinards, pousses d’épinard]
+    es: [Espinacas, espinaca baby, hojas de espinaca]
     de: [Spinat, Blattspinat, Babyspinat]
     zh-Hans: [菠菜]
-    zh-Hant: [菠菜, 菠薐菜]
+    zh-Hant: [菠菜, 菠薐菜, 嫩菠菜, 嫩葉菠菜, 菠菜苗, 菠菜葉]
   servings: { portion: 85, cup: 30 }
   measurements:
     - [usda-2025, 'Spinach, mature, raw', 51.3]
@@ -175,10 +175,10 @@
   names:
     en: [Red bell pepper, bell pepper, red pepper, yellow pepper, orange pepper, sweet pepper, capsicum, peppers, roasted red peppers]
     fr: [Poivron rouge, poivron, poivron jaune]
-    es: [Pimiento rojo, pimiento, morrón, pimiento amarillo, chile morrón, pimientos del piquillo, pimiento morrón, pimentón rojo, chile dulce]
-    de: [Paprika (rot), Paprikaschote, rote Paprika, gelbe Paprika, Spitzpaprika, Gemüsepaprika]
+    es: [Pimiento rojo, pimiento, morrón, pimiento amarillo, chile morrón, pimientos del piquillo, pimiento morrón, pimentón rojo, chile dulce, pimiento naranja, pimiento dulce, morrón rojo]
+    de: [Paprika (rot), Paprikaschote, rote Paprika, gelbe Paprika, Spitzpaprika, Gemüsepaprika, Paprikasalat, Paprikagemüse, Snackpaprika]
     zh-Hans: [彩椒, 甜椒, 红椒, 黄椒]
-    zh-Hant: [甜椒, 彩椒, 紅椒, 黃椒]
+    zh-Hant: [甜椒, 彩椒, 紅椒, 黃椒, 紅甜椒, 黃甜椒, 三色椒, 紅燈籠椒, 彩色甜椒, 紅黃椒, 水果甜椒]
   servings: { medium: 119, cup: 149 }
   protectiveKind: vitaminC
   measurements:
@@ -191,12 +191,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Cabbage, green cabbage, white cabbage, savoy cabbage, pointed cabbage, cooked cabbage]
-    fr: [Chou, chou blanc, chou vert, chou de Milan, chou pommé]
-    es: [Repollo, col, col blanca]
-    de: [Weißkohl, Kohl, Weißkraut, Spitzkohl, Wirsing, Kabis, Wirz, Wirsingkohl, Spitzkraut, Rahmwirsing]
-    zh-Hans: [卷心菜, 包菜, 圆白菜, 甘蓝, 洋白菜, 莲花白, 包心菜, 牛心菜]
-    zh-Hant: [高麗菜, 甘藍, 椰菜]
+    en: [Cabbage, green cabbage, white cabbage, savoy cabbage, pointed cabbage, cooked cabbage, spring cabbage]
+    fr: [Chou, chou blanc, chou vert, chou de Milan, chou pommé, chou braisé]
+    es: [Repollo, col, col blanca, repollo blanco, repollo verde, col de Milán]
+    de: [Weißkohl, Kohl, Weißkraut, Spitzkohl, Wirsing, Kabis, Wirz, Wirsingkohl, Spitzkraut, Rahmwirsing, Kraut, Filderkraut, Weißkabis, Wirsinggemüse, Jaromakohl, Kappes]
+    zh-Hans: [卷心菜, 包菜, 圆白菜, 甘蓝, 洋白菜, 莲花白, 包心菜, 牛心菜, 茴子白, 卷白菜, 莲白, 圆包菜]
+    zh-Hant: [高麗菜, 甘藍, 椰菜, 捲心菜, 包心菜, 皺葉甘藍, 高山高麗菜, 高麗菜絲, 高麗菜嬰]
   servings: { cup: 89, smallBowl: 100 }
   measurements:
     - [usda-2025, 'Cabbage, raw', 3.2]
@@ -208,11 +208,11 @@
   frequency: everyday
   names:
     en: [Sweet corn, corn, sweetcorn, corn on the cob, corn kernels, baby corn]
-    fr: [Maïs doux, maïs, épi de maïs, blé d'Inde]
-    es: [Maíz dulce, maíz, elote, choclo, mazorca, jojoto, mote de maíz]
+    fr: [Maïs doux, maïs, épi de maïs, blé d’Inde]
+    es: [Maíz dulce, maíz, elote, choclo, mazorca, jojoto, mote de maíz, granos de elote, maíz tierno, maíz pozolero, choclo con queso]
     de: [Mais, Zuckermais, Maiskolben, Kukuruz]
-    zh-Hans: [玉米, 甜玉米, 玉米棒, 玉米粒, 苞米, 玉米笋, 煮玉米, 糯玉米, 水果玉米]
-    zh-Hant: [玉米, 甜玉米, 粟米, 玉米粒, 玉米筍, 水煮玉米, 糯米玉米]
+    zh-Hans: [玉米, 甜玉米, 玉米棒, 玉米粒, 苞米, 玉米笋, 煮玉米, 糯玉米, 水果玉米, 烤玉米, 蒸玉米, 水煮玉米, 苞谷, 包谷, 棒子, 粘玉米]
+    zh-Hant: [玉米, 甜玉米, 粟米, 玉米粒, 玉米筍, 水煮玉米, 糯米玉米, 水果玉米, 粟米粒, 粟米芯, 珍珠筍, 白玉米]
   servings: { medium: 102, halfCup: 73, cup: 145 }
   measurements:
     - [usda-2025, 'Corn, raw', 11.8]
@@ -223,12 +223,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Green beans, string beans, French beans, runner beans, snap beans, wax beans]
-    fr: [Haricots verts, haricots beurre, haricots plats]
-    es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes, habichuelas verdes]
-    de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen, Bohnensalat]
-    zh-Hans: [四季豆, 豆角, 菜豆, 芸豆, 扁豆, 刀豆, 架豆]
-    zh-Hant: [四季豆, 敏豆, 玉豆]
+    en: [Green beans, string beans, French beans, runner beans, snap beans, wax beans, canned green beans, French cut green beans]
+    fr: [Haricots verts, haricots beurre, haricots plats, salade de haricots verts, haricots verts en conserve, haricots verts extra-fins, haricots verts persillés, haricots verts au beurre, duo de haricots]
+    es: [Judías verdes, ejotes, vainitas, chauchas, porotos verdes, habichuelas verdes, judías planas, bajocas, judías verdes con patatas, habichuelas tiernas]
+    de: [Grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Buschbohnen, Fisolen, Bohnensalat, Schnittbohnen, Wachsbohnen, Keniabohnen, Fisolensalat, Bohnengemüse, Strauchbohnen]
+    zh-Hans: [四季豆, 豆角, 菜豆, 芸豆, 扁豆, 刀豆, 架豆, 豆角丝, 青豆角, 油豆角]
+    zh-Hant: [四季豆, 敏豆, 玉豆, 法國四季豆, 法邊豆, 醜豆, 邊豆]
   servings: { cup: 100, halfCup: 50 }
   measurements:
     - [usda-2025, Green beans, 7.5]
@@ -241,12 +241,12 @@
   preparation: raw
   frequency: everyday
   names:
-    en: [Zucchini, courgette, summer squash, yellow squash, vegetable marrow]
+    en: [Zucchini, courgette, summer squash, yellow squash, vegetable marrow, zucchini noodles, zoodles, pattypan squash]
     fr: [Courgette, pâtisson]
-    es: [Calabacín, calabacita, zapallito, zucchini]
-    de: [Zucchini, Zucchetti]
-    zh-Hans: [西葫芦, 角瓜]
-    zh-Hant: [櫛瓜, 翠玉瓜, 夏南瓜]
+    es: [Calabacín, calabacita, zapallito, zucchini, zapallo italiano, zapallito verde, zapallito redondo]
+    de: [Zucchini, Zucchetti, Zucchinigemüse, Zucchinipfanne, Zuchini]
+    zh-Hans: [西葫芦, 角瓜, 小瓜, 云南小瓜, 茭瓜, 西胡芦]
+    zh-Hant: [櫛瓜, 翠玉瓜, 夏南瓜, 綠櫛瓜, 黃櫛瓜, 西葫蘆, 意大利青瓜]
   servings: { cup: 124, medium: 196 }
   measurements:
     - [usda-2025, 'Squash, zucchini, raw', 13.1]
@@ -259,11 +259,11 @@
   frequency: everyday
   names:
     en: [Sweet potato, purple sweet potato, kumara]
-    fr: [Patate douce]
+    fr: [Patate douce, purée de patate douce]
     es: [Batata, boniato, camote]
     de: [Süßkartoffel, Batate]
-    zh-Hans: [红薯, 地瓜, 番薯, 甘薯, 紫薯, 山芋, 白薯, 蒸红薯, 红苕, 蜜薯]
-    zh-Hant: [地瓜, 番薯, 甘藷, 紫薯, 蕃薯, 蒸地瓜]
+    zh-Hans: [红薯, 地瓜, 番薯, 甘薯, 紫薯, 山芋, 白薯, 蒸红薯, 红苕, 蜜薯, 紫薯泥, 红薯泥, 煮红薯, 烟薯, 薯类]
+    zh-Hant: [地瓜, 番薯, 甘藷, 紫薯, 蕃薯, 蒸地瓜, 紅心地瓜, 黃地瓜, 紫地瓜, 紫心番薯, 栗子地瓜, 紅薯, 紅肉地瓜, 黃肉地瓜]
   servings: { medium: 130, cup: 133 }
   measurements:
     - [usda-2025, 'Sweet potato, raw', 17]
@@ -283,7 +283,7 @@
     es: [Col china, repollo chino]
     de: [Chinakohl]
     zh-Hans: [大白菜, 白菜, 娃娃菜, 黄芽白]
-    zh-Hant: [大白菜, 白菜, 娃娃菜, 紹菜, 黃芽白]
+    zh-Hant: [大白菜, 白菜, 娃娃菜, 紹菜, 黃芽白, 包心白菜, 山東白菜, 旺菜, 天津白菜]
   servings: { smallBowl: 100, cup: 76 }
   # USDA relabels this Kaneko row as pak choi.
   measurements:
@@ -300,8 +300,8 @@
     fr: [Pak-choï, bok choy]
     es: [Pak choi, bok choy]
     de: [Pak Choi, Senfkohl]
-    zh-Hans: [小白菜, 青菜, 上海青, 油菜, 小油菜, 鸡毛菜, 绿叶菜, 奶白菜]
-    zh-Hant: [青江菜, 小白菜, 青菜, 小棠菜, 白菜仔, 油菜, 蚵白菜, 奶油白菜, 葉菜]
+    zh-Hans: [小白菜, 青菜, 上海青, 油菜, 小油菜, 鸡毛菜, 绿叶菜, 奶白菜, 塌菜, 乌塌菜, 小青菜, 杭白菜, 快菜, 瓢儿白, 绿叶蔬菜]
+    zh-Hant: [青江菜, 小白菜, 青菜, 小棠菜, 白菜仔, 油菜, 蚵白菜, 奶油白菜, 葉菜, 上海青, 青江白菜, 塔菇菜, 白菜苗, 黑葉白菜, 青江菜苗, 鵝白菜, 青松菜]
   servings: { smallBowl: 100, cup: 70 }
   measurements:
     - [usda-2025, 'Cabbage, bok choy, raw', 10]
@@ -319,7 +319,7 @@
     es: [Berenjena, berenjenas fritas]
     de: [Aubergine, Melanzani]
     zh-Hans: [茄子]
-    zh-Hant: [茄子, 矮瓜]
+    zh-Hant: [茄子, 矮瓜, 圓茄, 長茄, 麻糬茄, 紫茄]
   servings: { portion: 125, cup: 82 }
   measurements:
     - [usda-2025, 'Eggplant, raw', 50.8]
@@ -331,12 +331,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Cauliflower, cauliflower rice, romanesco]
+    en: [Cauliflower, cauliflower rice, romanesco, cauliflower mash, mashed cauliflower]
     fr: [Chou-fleur, chou romanesco]
     es: [Coliflor, romanesco]
-    de: [Blumenkohl, Karfiol, Romanesco]
+    de: [Blumenkohl, Karfiol, Romanesco, Blumenkohlsalat, Blumenkohlröschen]
     zh-Hans: [菜花, 花菜, 花椰菜]
-    zh-Hant: [白花椰菜, 花椰菜, 椰菜花]
+    zh-Hant: [白花椰菜, 花椰菜, 椰菜花, 白花菜, 花菜, 花椰菜米, 白花椰, 寶塔花菜]
   servings: { cup: 107, portion: 150 }
   measurements:
     - [usda-2025, 'Cauliflower, raw', 33]
@@ -351,10 +351,10 @@
   names:
     en: [Green bell pepper, green pepper]
     fr: [Poivron vert]
-    es: [Pimiento verde, morrón verde, pimientos de Padrón, pimentón verde, pimiento italiano]
+    es: [Pimiento verde, morrón verde, pimientos de Padrón, pimentón verde, pimiento italiano, pimientos fritos]
     de: [Paprika (grün), grüne Paprika]
-    zh-Hans: [青椒, 柿子椒, 菜椒]
-    zh-Hant: [青椒, 燈籠椒]
+    zh-Hans: [青椒, 柿子椒, 菜椒, 灯笼椒, 圆椒]
+    zh-Hant: [青椒, 燈籠椒, 綠甜椒, 青甜椒]
   servings: { medium: 119, cup: 149 }
   protectiveKind: vitaminC
   measurements:
@@ -369,7 +369,7 @@
   frequency: common
   names:
     en: [Broccoli (boiled), cooked broccoli, steamed broccoli]
-    fr: [Brocoli (cuit)]
+    fr: [Brocoli (cuit), purée de brocolis]
     es: [Brócoli (cocido)]
     de: [Brokkoli (gekocht)]
     zh-Hans: [西兰花（熟）, 水煮西兰花]
@@ -403,10 +403,10 @@
   names:
     en: [Asparagus, white asparagus, green asparagus]
     fr: [Asperges, asperges blanches, asperges vertes]
-    es: [Espárragos, espárragos trigueros, espárragos blancos]
+    es: [Espárragos, espárragos trigueros, espárragos blancos, espárragos verdes]
     de: [Spargel, grüner Spargel, weißer Spargel, Stangenspargel, Spargelspitzen, Spargelsalat]
-    zh-Hans: [芦笋]
-    zh-Hant: [蘆筍, 露筍]
+    zh-Hans: [芦笋, 炒芦笋, 蚝油芦笋]
+    zh-Hant: [蘆筍, 露筍, 白蘆筍, 綠蘆筍, 蘆筍花]
   servings: { cup: 134, piece: 16 }
   # USDA publishes only the mean of these two rows.
   measurements:
@@ -421,10 +421,10 @@
   names:
     en: [Celery, celery stalk, celery sticks]
     fr: [Céleri branche, céleri]
-    es: [Apio]
+    es: [Apio, rama de apio, tallo de apio]
     de: [Staudensellerie, Sellerie, Stangensellerie]
     zh-Hans: [芹菜, 西芹]
-    zh-Hant: [芹菜, 西洋芹, 西芹]
+    zh-Hant: [芹菜, 西洋芹, 西芹, 西芹莖, 香芹, 唐芹, 芹菜末, 芹菜葉, 西洋芹菜, 芹菜珠]
   servings: { medium: 40, cup: 101 }
   measurements:
     - [nhc-2024, 芹菜(茎), 5]
@@ -435,12 +435,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Pumpkin, kabocha, Japanese pumpkin]
-    fr: [Potiron, citrouille, potimarron, courge]
-    es: [Calabaza, zapallo, auyama, ayote]
-    de: [Kürbis, Hokkaido, Hokkaidokürbis]
-    zh-Hans: [南瓜, 倭瓜, 贝贝南瓜]
-    zh-Hant: [南瓜, 金瓜, 栗子南瓜]
+    en: [Pumpkin, kabocha, Japanese pumpkin, pumpkin purée, canned pumpkin]
+    fr: [Potiron, citrouille, potimarron, courge, purée de potiron, purée de potimarron]
+    es: [Calabaza, zapallo, auyama, ayote, zapallo cabutia, calabaza de Castilla, ahuyama, puré de calabaza, puré de zapallo]
+    de: [Kürbis, Hokkaido, Hokkaidokürbis, Kürbisgemüse, Ofenkürbis, Muskatkürbis]
+    zh-Hans: [南瓜, 倭瓜, 贝贝南瓜, 南瓜蒸百合, 百合蒸南瓜, 板栗南瓜, 老南瓜, 烤南瓜]
+    zh-Hant: [南瓜, 金瓜, 栗子南瓜, 南瓜泥, 東昇南瓜, 南瓜蓉]
   servings: { cup: 116, portion: 150 }
   measurements:
     - [usda-2025, 'Pumpkin, raw', 56.7]
@@ -453,9 +453,9 @@
   preparation: raw
   frequency: common
   names:
-    en: [Butternut squash, squash, winter squash, acorn squash, spaghetti squash]
+    en: [Butternut squash, squash, winter squash, acorn squash, spaghetti squash, delicata squash]
     fr: [Courge butternut, doubeurre]
-    es: [Calabaza cacahuete, zapallo anco, calabaza butternut]
+    es: [Calabaza cacahuete, zapallo anco, calabaza butternut, calabaza moscada, calabaza violín]
     de: [Butternutkürbis, Butternusskürbis]
     zh-Hans: [奶油南瓜]
     zh-Hant: [奶油南瓜, 胡桃南瓜]
@@ -474,7 +474,7 @@
     es: [Coles de Bruselas, repollitos de Bruselas]
     de: [Rosenkohl, Kohlsprossen]
     zh-Hans: [抱子甘蓝]
-    zh-Hant: [球芽甘藍, 抱子甘藍, 椰菜仔]
+    zh-Hant: [球芽甘藍, 抱子甘藍, 椰菜仔, 孢子甘藍, 迷你高麗菜]
   servings: { cup: 88, piece: 19 }
   protectiveKind: vitaminC
   measurements:
@@ -491,7 +491,7 @@
     es: [Cebolleta, cebolla de verdeo, cebollín, cebolla cambray, cebolla china, cebollitas, calçots]
     de: [Frühlingszwiebel, Lauchzwiebel, Jungzwiebel]
     zh-Hans: [小葱, 葱, 香葱, 葱花, 葱段]
-    zh-Hant: [青蔥, 蔥, 蔥花, 蔥段, 葱]
+    zh-Hant: [青蔥, 蔥, 蔥花, 蔥段, 葱, 三星蔥, 珠蔥, 蔥白, 蔥末, 蔥絲, 葱花, 青蔥末]
   servings: { medium: 15, tablespoon: 6 }
   measurements:
     - [cfct-2019, 香葱, 25]
@@ -522,9 +522,9 @@
     en: [Leek]
     fr: [Poireau, blanc de poireau, fondue de poireaux, poireaux vinaigrette]
     es: [Puerro, poro, ajo porro]
-    de: [Lauch, Porree]
+    de: [Lauch, Porree, Lauchgemüse, Porreegemüse, Rahmlauch]
     zh-Hans: [韭葱]
-    zh-Hant: [韭蔥]
+    zh-Hant: [韭蔥, 西洋蒜苗, 大蒜苗, 西洋大蔥]
   servings: { medium: 89, cup: 89 }
   similarFoodId: welsh-onion
 
@@ -535,11 +535,11 @@
   frequency: common
   names:
     en: [Shallot]
-    fr: [Échalote, échalote française]
+    fr: [Échalote, échalote française, échalotte]
     es: [Chalota, echalote]
     de: [Schalotte]
     zh-Hans: [红葱头, 干葱]
-    zh-Hant: [紅蔥頭, 乾蔥]
+    zh-Hant: [紅蔥頭, 乾蔥, 乾蔥頭, 火蔥, 紅葱頭]
   servings: { medium: 25, tablespoon: 10 }
   similarFoodId: onion
 
@@ -551,10 +551,10 @@
   names:
     en: [Ginger, ginger root, fresh ginger]
     fr: [Gingembre]
-    es: [Jengibre, kion]
+    es: [Jengibre, kion, raíz de jengibre]
     de: [Ingwer]
-    zh-Hans: [生姜, 姜, 老姜, 姜片, 姜丝, 姜末]
-    zh-Hant: [薑, 生薑, 老薑, 嫩薑, 薑絲, 薑片, 薑末]
+    zh-Hans: [生姜, 姜, 老姜, 姜片, 姜丝, 姜末, 仔姜, 子姜, 嫩姜]
+    zh-Hant: [薑, 生薑, 老薑, 嫩薑, 薑絲, 薑片, 薑末, 薑泥, 薑蓉, 薑汁, 子薑]
   servings: { teaspoon: 2, slice: 2.2 }
   measurements:
     - [usda-2025, 'Ginger root, raw', 2.3]
@@ -565,12 +565,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Chili pepper, chilli, green chili, red chili, hot pepper, jalapeño, serrano pepper, habanero, poblano, chili, chilies, chillies, chile, Scotch bonnet, chipotle]
+    en: [Chili pepper, chilli, green chili, red chili, hot pepper, jalapeño, serrano pepper, habanero, poblano, chili, chilies, chillies, chile, Scotch bonnet, chipotle, bird’s eye chili, Anaheim pepper, Fresno chili, banana pepper, shishito, Padrón peppers]
     fr: [Piment, piment vert, piment rouge, jalapeño]
-    es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto, chipotle, ají amarillo, rajas, chile de árbol]
+    es: [Chile, guindilla, ají, jalapeño, chile serrano, chile poblano, habanero, rocoto, chipotle, ají amarillo, rajas, chile de árbol, chile verde, chile jalapeño, chile habanero, chile güero, chile manzano, ají picante, ají verde, ají dulce, chiltepín, chile chipotle, chipotles adobados]
     de: [Chilischote, Chili, Peperoncini, Pfefferoni, Jalapeño, Peperoni]
-    zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒, 小米辣, 螺丝椒, 杭椒, 二荆条]
-    zh-Hant: [辣椒, 青辣椒, 朝天椒, 糯米椒, 指天椒]
+    zh-Hans: [辣椒, 尖椒, 小米椒, 朝天椒, 线椒, 小米辣, 螺丝椒, 杭椒, 二荆条, 青尖椒, 美人椒, 青辣椒, 红辣椒, 海椒]
+    zh-Hant: [辣椒, 青辣椒, 朝天椒, 糯米椒, 指天椒, 紅辣椒, 墨西哥辣椒, 小辣椒, 青龍椒, 翡翠椒, 鳥眼辣椒, 尖椒, 哈瓦那辣椒, 雞心辣椒, 小米椒, 辣椒末, 大辣椒, 綠辣椒]
   servings: { small: 14, medium: 45 }
   measurements:
     - [nhc-2024, 尖椒, 6]
@@ -582,11 +582,11 @@
   frequency: common
   names:
     en: [Radish, red radish]
-    fr: [Radis, radis rose]
+    fr: [Radis, radis rose, radis beurre]
     es: [Rábano, rabanito]
     de: [Radieschen]
     zh-Hans: [水萝卜, 樱桃萝卜, 红皮萝卜]
-    zh-Hant: [櫻桃蘿蔔]
+    zh-Hant: [櫻桃蘿蔔, 紅皮小蘿蔔]
   servings: { halfCup: 58, medium: 4.5 }
   measurements:
     - [nhc-2024, 水萝卜, 14]
@@ -601,9 +601,9 @@
     en: [Daikon, white radish, mooli]
     fr: [Radis blanc, daïkon, radis noir]
     es: [Rábano blanco, daikon]
-    de: [Rettich, Daikon, Radi]
-    zh-Hans: [白萝卜, 萝卜, 青萝卜]
-    zh-Hant: [白蘿蔔, 蘿蔔, 菜頭]
+    de: [Rettich, Daikon, Radi, Rettichsalat, Bierrettich]
+    zh-Hans: [白萝卜, 萝卜, 青萝卜, 罗卜, 白罗卜, 萝卜丝, 心里美]
+    zh-Hant: [白蘿蔔, 蘿蔔, 菜頭, 白玉蘿蔔, 蘿蔔泥, 青蘿蔔]
   servings: { cup: 116, smallBowl: 120 }
   measurements:
     - [usda-2025, 'Radish root, Japanese', 1.7]
@@ -619,9 +619,9 @@
     en: [Beetroot, beets, red beet, cooked beets]
     fr: [Betterave, betterave rouge, betteraves cuites]
     es: [Remolacha, betabel, betarraga]
-    de: [Rote Bete, Rote Beete, Rote Rübe, Randen]
+    de: [Rote Bete, Rote Beete, Rote Rübe, Randen, Rahnen, Rohnen]
     zh-Hans: [甜菜根, 红菜头]
-    zh-Hant: [甜菜根, 紅菜頭]
+    zh-Hant: [甜菜根, 紅菜頭, 甜菜]
   servings: { medium: 82, cup: 136 }
   similarFoodId: carrot
 
@@ -634,7 +634,7 @@
     en: [Turnip]
     fr: [Navet]
     es: [Nabo]
-    de: [Speiserübe, Mairübe, weiße Rübe]
+    de: [Speiserübe, Mairübe, weiße Rübe, Rüben, Teltower Rübchen, Navetten, Räbe, Mairübchen]
     zh-Hans: [芜菁]
     zh-Hant: [蕪菁]
   servings: { medium: 122, cup: 130 }
@@ -647,7 +647,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Rutabaga, swede, neeps]
+    en: [Rutabaga, swede, neeps, mashed swede]
     fr: [Rutabaga, chou-navet]
     es: [Nabo sueco, rutabaga]
     de: [Steckrübe, Kohlrübe]
@@ -662,12 +662,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Parsnip]
+    en: [Parsnip, roast parsnips]
     fr: [Panais]
     es: [Chirivía, pastinaca]
-    de: [Pastinake, Petersilienwurzel]
+    de: [Pastinake]
     zh-Hans: [欧防风]
-    zh-Hant: [歐防風, 歐洲蘿蔔]
+    zh-Hant: [歐防風, 歐洲蘿蔔, 防風草根, 歐洲防風草]
   servings: { halfCup: 67, cup: 133 }
   similarFoodId: carrot
 
@@ -678,11 +678,11 @@
   frequency: common
   names:
     en: [Celeriac, celery root]
-    fr: [Céleri-rave, céleri rémoulade]
+    fr: [Céleri-rave, céleri rémoulade, purée de céleri]
     es: [Apionabo]
     de: [Knollensellerie, Sellerieknolle, Selleriesalat]
     zh-Hans: [根芹]
-    zh-Hant: [根芹菜]
+    zh-Hant: [根芹菜, 芹菜根, 西芹頭, 塊根芹]
   servings: { halfCup: 78, cup: 156 }
   similarFoodId: carrot
 
@@ -708,7 +708,7 @@
   preparation: raw
   frequency: common
   names:
-    en: [Collard greens, collards, spring greens, greens]
+    en: [Collard greens, collards, spring greens, greens, cooked greens]
     fr: [Chou cavalier]
     es: [Berza, col berza]
     de: [Blattkohl]
@@ -724,10 +724,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Kale, curly kale, cavolo nero]
+    en: [Kale, curly kale, cavolo nero, sautéed kale, lacinato kale]
     fr: [Chou kale, chou frisé]
     es: [Col rizada, kale]
-    de: [Grünkohl, Federkohl, Palmkohl]
+    de: [Grünkohl, Federkohl, Palmkohl, Braunkohl]
     zh-Hans: [羽衣甘蓝]
     zh-Hant: [羽衣甘藍]
   servings: { cup: 67, portion: 100 }
@@ -745,7 +745,7 @@
     es: [Lombarda, col morada, repollo morado]
     de: [Rotkohl, Blaukraut, Rotkraut, Rotkabis]
     zh-Hans: [紫甘蓝, 紫包菜]
-    zh-Hant: [紫高麗菜, 紫甘藍, 紫椰菜]
+    zh-Hant: [紫高麗菜, 紫甘藍, 紫椰菜, 紫色高麗菜, 紅高麗菜, 紅椰菜]
   servings: { cup: 89, portion: 150 }
   protectiveKind: vitaminC
   similarFoodId: cabbage
@@ -758,10 +758,10 @@
   names:
     en: [Swiss chard, chard, silverbeet, beet greens]
     fr: [Blettes, bettes, bette à carde]
-    es: [Acelgas]
+    es: [Acelgas, acelgas rehogadas, pencas, borraja]
     de: [Mangold, Krautstiel]
     zh-Hans: [牛皮菜, 莙荙菜]
-    zh-Hant: [莙薘菜, 牛皮菜]
+    zh-Hant: [莙薘菜, 牛皮菜, 瑞士甜菜, 甜菜葉, 君達菜, 茄茉菜]
   servings: { portion: 100, cup: 36 }
   similarFoodId: spinach
 
@@ -774,9 +774,9 @@
     en: [Arugula, rocket]
     fr: [Roquette]
     es: [Rúcula, arúgula]
-    de: [Rucola, Rauke]
+    de: [Rucola, Rauke, Rucolasalat, Ruccola]
     zh-Hans: [芝麻菜]
-    zh-Hant: [芝麻葉, 火箭菜]
+    zh-Hant: [芝麻葉, 火箭菜, 芝麻菜, 箭生菜]
   servings: { cup: 20, portion: 40 }
   similarFoodId: mizuna
 
@@ -786,10 +786,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Lamb's lettuce, mache]
-    fr: [Mâche, doucette]
+    en: [Lamb’s lettuce, mache]
+    fr: [Mâche, doucette, salade de mâche]
     es: [Canónigos]
-    de: [Feldsalat, Vogerlsalat, Nüsslisalat, Ackersalat]
+    de: [Feldsalat, Vogerlsalat, Nüsslisalat, Ackersalat, Rapunzel, Nüssler]
     zh-Hans: [野苣]
     zh-Hant: [羊萵苣]
   servings: { cup: 56, handful: 25 }
@@ -802,9 +802,9 @@
   frequency: common
   names:
     en: [Belgian endive, chicory, witloof]
-    fr: [Endive, chicon, salade d'endives, endives braisées]
+    fr: [Endive, chicon, salade d’endives, endives braisées, salade d’endives aux noix]
     es: [Endibia, endivia]
-    de: [Chicorée]
+    de: [Chicorée, Chicoréesalat]
     zh-Hans: [菊苣]
     zh-Hant: [菊苣, 吉康菜]
   servings: { cup: 90, medium: 53 }
@@ -817,11 +817,11 @@
   frequency: common
   names:
     en: [Curly endive, escarole, frisée, radicchio]
-    fr: [Chicorée frisée, scarole, frisée, trévise]
+    fr: [Chicorée frisée, scarole, frisée, trévise, salade frisée]
     es: [Escarola, achicoria, radicchio]
-    de: [Endiviensalat, Endivie, Frisée, Radicchio]
-    zh-Hans: [苦菊, 苦苣]
-    zh-Hant: [苦苣]
+    de: [Endiviensalat, Endivie, Frisée, Radicchio, Zuckerhut]
+    zh-Hans: [苦菊, 苦苣, 苦苣菜, 苦菜]
+    zh-Hant: [苦苣, 紫菊苣, 紅菊苣, 捲葉苦苣, 九芽菜, 綠捲鬚]
   servings: { cup: 50, portion: 85 }
   similarFoodId: lettuce
 
@@ -849,9 +849,9 @@
     en: [Fennel, fennel bulb]
     fr: [Fenouil]
     es: [Hinojo]
-    de: [Fenchel, Fenchelknolle]
+    de: [Fenchel, Fenchelknolle, Fenchelsalat, Fenchelgemüse]
     zh-Hans: [球茎茴香]
-    zh-Hant: [球莖茴香]
+    zh-Hant: [球莖茴香, 茴香頭, 茴香球莖, 甜茴香]
   servings: { cup: 87, medium: 234 }
   similarFoodId: fennel-fronds
 
@@ -862,11 +862,11 @@
   frequency: common
   names:
     en: [Artichoke, artichoke hearts]
-    fr: [Artichaut, cœur d'artichaut, fond d'artichaut]
-    es: [Alcachofa, alcaucil]
+    fr: [Artichaut, cœur d’artichaut, fond d’artichaut, artichaud]
+    es: [Alcachofa, alcaucil, corazones de alcachofa]
     de: [Artischocke, Artischockenherzen]
     zh-Hans: [洋蓟, 朝鲜蓟]
-    zh-Hant: [朝鮮薊, 雅枝竹]
+    zh-Hant: [朝鮮薊, 雅枝竹, 洋薊, 朝鮮薊心, 亞枝竹]
   servings: { medium: 128, halfCup: 84 }
   similarFoodId: asparagus
 
@@ -880,8 +880,8 @@
     fr: [Gombo, okra]
     es: [Okra, quimbombó, molondrón]
     de: [Okra, Okraschoten]
-    zh-Hans: [秋葵]
-    zh-Hant: [秋葵, 羊角豆]
+    zh-Hans: [秋葵, 炒秋葵, 黄秋葵]
+    zh-Hant: [秋葵, 羊角豆, 黃秋葵]
   servings: { cup: 100, piece: 12 }
   # Kaneko's "Gumbo (okura)" is the same measurement.
   measurements:
@@ -898,7 +898,7 @@
     es: [Tirabeques, arveja china]
     de: [Zuckerschoten, Kaiserschoten, Zuckererbsen, Kefen]
     zh-Hans: [荷兰豆, 甜豆]
-    zh-Hant: [豌豆莢, 荷蘭豆, 甜豆, 蜜糖豆]
+    zh-Hant: [豌豆莢, 荷蘭豆, 甜豆, 蜜糖豆, 甜豌豆, 甜豆莢]
   servings: { cup: 63, piece: 3.4 }
   protectiveKind: vitaminC
   measurements:
@@ -914,7 +914,7 @@
     fr: [Haricots kilomètre]
     es: [Judías de metro, habichuela larga]
     de: [Spargelbohnen, Schlangenbohnen]
-    zh-Hans: [豇豆角, 豇豆, 长豆角]
+    zh-Hans: [豇豆角, 豇豆, 长豆角, 炒豇豆, 姜汁豇豆, 麻酱豇豆]
     zh-Hant: [長豆, 菜豆, 豇豆, 豆角]
   servings: { cup: 91, smallBowl: 100 }
   measurements:
@@ -947,7 +947,7 @@
     fr: [Pousses de soja jaune]
     es: [Brotes de soja amarilla]
     de: [Sojabohnenkeimlinge]
-    zh-Hans: [黄豆芽]
+    zh-Hans: [黄豆芽, 黑豆芽, 炒黄豆芽]
     zh-Hant: [黃豆芽, 大豆芽]
   servings: { cup: 70, smallBowl: 100 }
   measurements:
@@ -964,8 +964,8 @@
     fr: [Pousses de bambou]
     es: [Brotes de bambú]
     de: [Bambussprossen]
-    zh-Hans: [竹笋, 笋, 春笋, 冬笋]
-    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍, 麻竹筍, 箭筍]
+    zh-Hans: [竹笋, 笋, 春笋, 冬笋, 雷笋, 毛笋, 笋尖, 罗汉笋, 鲜笋]
+    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍, 麻竹筍, 箭筍, 筍絲, 烏殼綠, 春筍, 沙拉筍, 脆筍, 筍片, 娃娃筍, 劍筍, 玉筍]
   servings: { halfCup: 76, smallBowl: 100 }
   # USDA publishes only the mean of the two Kaneko rows.
   measurements:
@@ -984,7 +984,7 @@
     es: [Melón amargo, cundeamor]
     de: [Bittermelone, Bittergurke]
     zh-Hans: [苦瓜, 凉瓜]
-    zh-Hant: [苦瓜, 涼瓜, 山苦瓜]
+    zh-Hant: [苦瓜, 涼瓜, 山苦瓜, 白玉苦瓜, 白苦瓜, 綠苦瓜]
   servings: { cup: 93, medium: 124 }
   protectiveKind: vitaminC
   measurements:
@@ -998,11 +998,11 @@
   frequency: common
   names:
     en: [Winter melon, wax gourd, ash gourd]
-    fr: [Courge cireuse, melon d'hiver]
+    fr: [Courge cireuse, melon d’hiver]
     es: [Calabaza china, melón de invierno]
     de: [Wachskürbis, Wintermelone]
-    zh-Hans: [冬瓜]
-    zh-Hant: [冬瓜, 節瓜]
+    zh-Hans: [冬瓜, 节瓜, 毛瓜, 瓜类]
+    zh-Hant: [冬瓜, 節瓜, 毛瓜]
   servings: { cup: 132, smallBowl: 150 }
   measurements:
     - [nhc-2024, 冬瓜, 1]
@@ -1018,7 +1018,7 @@
     es: [Lufa]
     de: [Schwammkürbis, Luffa, Schwammgurke]
     zh-Hans: [丝瓜]
-    zh-Hant: [絲瓜, 菜瓜, 勝瓜]
+    zh-Hant: [絲瓜, 菜瓜, 勝瓜, 角瓜, 澎湖絲瓜, 水瓜]
   servings: { smallBowl: 120, cup: 95, medium: 178 }
   measurements:
     - [nhc-2024, 丝瓜, 14]
@@ -1048,8 +1048,8 @@
     fr: [Ciboule de Chine]
     es: [Cebollino chino]
     de: [Schnittknoblauch]
-    zh-Hans: [韭菜, 韭黄, 韭菜花, 蒜黄]
-    zh-Hant: [韭菜, 韭黃, 韭菜花]
+    zh-Hans: [韭菜, 韭黄, 韭菜花, 蒜黄, 烤韭菜, 炒韭菜, 韭苔]
+    zh-Hant: [韭菜, 韭黃, 韭菜花, 韭菜黃, 韭王]
   servings: { portion: 50, smallBowl: 100 }
   measurements:
     - [usda-2025, 'Garlic chives (nira), raw', 19.4]
@@ -1061,10 +1061,10 @@
   frequency: common
   names:
     en: [Garlic scapes, garlic shoots, green garlic]
-    fr: [Tiges d'ail, aillet]
+    fr: [Tiges d’ail, aillet]
     es: [Ajos tiernos, ajetes]
     de: [Knoblauchstängel]
-    zh-Hans: [蒜薹, 蒜苔, 蒜苗, 青蒜]
+    zh-Hans: [蒜薹, 蒜苔, 蒜苗, 青蒜, 炒蒜苔, 蒜台, 蒜毫]
     zh-Hant: [蒜苗, 蒜苔, 青蒜, 蒜心]
   servings: { smallBowl: 100, portion: 50 }
   similarFoodId: welsh-onion
@@ -1076,7 +1076,7 @@
   frequency: common
   names:
     en: [Water spinach, kangkong, ong choy, morning glory]
-    fr: [Liseron d'eau]
+    fr: [Liseron d’eau]
     es: [Espinaca de agua]
     de: [Wasserspinat]
     zh-Hans: [空心菜, 蕹菜, 通菜]
@@ -1096,7 +1096,7 @@
     es: [Brócoli chino, kai lan]
     de: [Chinesischer Brokkoli, Kai-lan]
     zh-Hans: [芥蓝, 芥兰]
-    zh-Hant: [芥藍, 芥蘭]
+    zh-Hant: [芥藍, 芥蘭, 格藍菜, 芥藍菜, 芥蘭菜, 芥蘭苗]
   servings: { smallBowl: 100, plate: 200 }
   measurements:
     - [nhc-2024, 芥蓝, 19]
@@ -1111,7 +1111,7 @@
     fr: [Choy sum]
     es: [Choy sum]
     de: [Choi Sum]
-    zh-Hans: [菜心, 菜薹, 菜苔]
+    zh-Hans: [菜心, 菜薹, 菜苔, 红菜苔, 红菜薹, 白菜苔]
     zh-Hant: [菜心, 油菜心]
   servings: { smallBowl: 100, plate: 200 }
   measurements:
@@ -1127,7 +1127,7 @@
     fr: [Feuilles de moutarde]
     es: [Hojas de mostaza]
     de: [Blattsenf]
-    zh-Hans: [芥菜, 盖菜, 雪里蕻]
+    zh-Hans: [芥菜, 盖菜, 雪里蕻, 雪里红]
     zh-Hant: [芥菜, 刈菜, 長年菜, 小芥菜]
   servings: { smallBowl: 100, cup: 56 }
   protectiveKind: vitaminC
@@ -1158,8 +1158,8 @@
     fr: [Chrysanthème comestible]
     es: [Crisantemo comestible]
     de: [Speisechrysantheme]
-    zh-Hans: [茼蒿, 蒿子秆]
-    zh-Hant: [茼蒿, 山茼蒿]
+    zh-Hans: [茼蒿, 蒿子秆, 茼蒿菜, 皇帝菜]
+    zh-Hant: [茼蒿, 山茼蒿, 皇帝菜, 唐蒿, 春菊]
   servings: { smallBowl: 100, cup: 25 }
   measurements:
     - [usda-2025, Garland chrysanthemum, 47.1]
@@ -1175,7 +1175,7 @@
     fr: [Laitue de Taïwan]
     es: [Lechuga de Taiwán]
     de: [Taiwan-Salat]
-    zh-Hans: [油麦菜]
+    zh-Hans: [油麦菜, 莴笋叶, 莜麦菜]
     zh-Hant: [A菜, 油麥菜]
   servings: { smallBowl: 100, plate: 200 }
   measurements:
@@ -1208,7 +1208,7 @@
     es: [Tallo de arroz silvestre]
     de: [Wasserbambus]
     zh-Hans: [茭白, 茭笋]
-    zh-Hant: [筊白筍, 茭白筍]
+    zh-Hant: [筊白筍, 茭白筍, 茭白, 美人腿]
   servings: { smallBowl: 100, piece: 50 }
   measurements:
     - [nhc-2024, 茭白, 23]
@@ -1223,8 +1223,8 @@
     fr: [Racine de lotus]
     es: [Raíz de loto]
     de: [Lotuswurzel]
-    zh-Hans: [莲藕, 藕, 藕片]
-    zh-Hant: [蓮藕, 藕片]
+    zh-Hans: [莲藕, 藕, 藕片, 藕带, 藕尖, 莲菜]
+    zh-Hant: [蓮藕, 藕片, 蓮藕片]
   servings: { smallBowl: 100, slice: 8 }
   measurements:
     - [usda-2025, Lotus root, 0.3]
@@ -1242,7 +1242,7 @@
     es: [Taro, malanga, ocumo chino, yautía]
     de: [Taro]
     zh-Hans: [芋头, 香芋, 芋艿]
-    zh-Hant: [芋頭, 芋仔]
+    zh-Hant: [芋頭, 芋仔, 大甲芋頭, 荔浦芋, 里芋, 小芋頭]
   servings: { cup: 104, small: 60 }
   measurements:
     - [usda-2025, Taro, 1.8]
@@ -1260,7 +1260,7 @@
     es: [Ñame chino]
     de: [Chinesische Yamswurzel]
     zh-Hans: [山药, 淮山, 铁棍山药]
-    zh-Hant: [山藥, 淮山]
+    zh-Hant: [山藥, 淮山, 山藥泥, 紫山藥, 白山藥, 鮮淮山]
   servings: { smallBowl: 100, cup: 136 }
   measurements:
     - [usda-2025, 'Yam, Japanese', 4]
@@ -1289,7 +1289,7 @@
   names:
     en: [Cassava, yuca, manioc]
     fr: [Manioc, attiéké]
-    es: [Yuca, mandioca, yuca frita, yuca cocida]
+    es: [Yuca, mandioca, yuca frita, yuca cocida, yuca con mojo]
     de: [Maniok]
     zh-Hans: [木薯]
     zh-Hant: [樹薯, 木薯]
@@ -1323,7 +1323,7 @@
     es: [Perejil (fresco)]
     de: [Petersilie (frisch), Peterli]
     zh-Hans: [欧芹, 法香]
-    zh-Hant: [巴西里, 洋香菜, 歐芹, 番茜]
+    zh-Hant: [巴西里, 洋香菜, 歐芹, 番茜, 荷蘭芹, 巴西利, 平葉巴西里, 洋芫荽, 洋芫茜, 意大利番茜, 歐芹碎, 巴西里碎, 巴西里末]
   servings: { tablespoon: 3.8, handful: 15 }
   measurements:
     - [usda-2025, 'Parsley, fresh', 289.3]
@@ -1334,12 +1334,12 @@
   preparation: raw
   frequency: common
   names:
-    en: [Cilantro, fresh coriander, coriander leaves]
+    en: [Cilantro, fresh coriander, coriander leaves, coriander]
     fr: [Coriandre (fraîche)]
-    es: [Cilantro, culantro]
+    es: [Cilantro, culantro, hojas de cilantro]
     de: [Koriander (frisch), Koriandergrün]
     zh-Hans: [香菜, 芫荽]
-    zh-Hant: [香菜, 芫荽, 芫茜]
+    zh-Hant: [香菜, 芫荽, 芫茜, 香菜末, 香菜葉, 香菜根]
   servings: { portion: 4, cup: 16 }
   measurements:
     - [usda-2025, Coriander, 39.4]
@@ -1353,10 +1353,10 @@
   names:
     en: [Basil (fresh), Thai basil]
     fr: [Basilic (frais)]
-    es: [Albahaca (fresca)]
+    es: [Albahaca (fresca), hojas de albahaca]
     de: [Basilikum (frisch)]
     zh-Hans: [罗勒, 九层塔]
-    zh-Hant: [九層塔, 羅勒, 金不換]
+    zh-Hant: [九層塔, 羅勒, 金不換, 甜羅勒, 羅勒葉, 打拋葉]
   servings: { tablespoon: 2.7, handful: 10 }
   similarFoodId: shiso
 
@@ -1368,7 +1368,7 @@
   names:
     en: [Mint (fresh), mint leaves, spearmint]
     fr: [Menthe (fraîche)]
-    es: [Menta (fresca), hierbabuena]
+    es: [Menta (fresca), hierbabuena, hojas de menta, yerbabuena]
     de: [Minze (frisch), Pfefferminze]
     zh-Hans: [薄荷, 薄荷叶]
     zh-Hant: [薄荷, 薄荷葉]
@@ -1386,7 +1386,7 @@
     es: [Eneldo (fresco)]
     de: [Dill (frisch), Dille]
     zh-Hans: [莳萝]
-    zh-Hant: [蒔蘿, 刁草]
+    zh-Hant: [蒔蘿, 刁草, 蒔蘿葉]
   servings: { tablespoon: 1, handful: 9 }
   similarFoodId: fennel-fronds
 
@@ -1397,7 +1397,7 @@
   frequency: common
   names:
     en: [Chives]
-    fr: [Ciboulette, fines herbes]
+    fr: [Ciboulette]
     es: [Cebollino, ciboulette]
     de: [Schnittlauch]
     zh-Hans: [细香葱]
@@ -1416,7 +1416,7 @@
     es: [Tomillo (fresco)]
     de: [Thymian (frisch)]
     zh-Hans: [百里香]
-    zh-Hant: [百里香]
+    zh-Hant: [百里香, 百里香葉, 麝香草]
   servings: { teaspoon: 0.8, tablespoon: 2.4 }
   similarFoodId: shiso
 
@@ -1428,7 +1428,7 @@
   names:
     en: [Rosemary (fresh)]
     fr: [Romarin (frais)]
-    es: [Romero (fresco)]
+    es: [Romero (fresco), ramita de romero]
     de: [Rosmarin (frisch)]
     zh-Hans: [迷迭香]
     zh-Hant: [迷迭香]
@@ -1441,10 +1441,10 @@
   preparation: raw
   frequency: common
   names:
-    en: [Mixed vegetables, vegetables, veggies, frozen vegetables, veg, steamed vegetables, stir-fry vegetables, peas and carrots]
+    en: [Mixed vegetables, vegetables, veggies, frozen vegetables, veg, steamed vegetables, stir-fry vegetables, peas and carrots, mixed veg, vegetable blend, stir-fry blend, Asian vegetable blend, canned mixed vegetables, peas and corn, Italian blend vegetables, peas and onions]
     fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés, macédoine, macédoine de légumes, légumes vapeur, julienne de légumes, printanière de légumes, purée de légumes, légumes verts]
-    es: [Verduras mixtas, verduras, vegetales, hortalizas, menestra, menestra de verduras, verduras al vapor, verduras hervidas]
-    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse, Suppengrün, Suppengemüse, Wurzelgemüse, Leipziger Allerlei, Buttergemüse, Wokgemüse, Pfannengemüse, Gemüsemischung, Erbsen und Möhren]
+    es: [Verduras mixtas, verduras, vegetales, hortalizas, menestra, menestra de verduras, verduras al vapor, verduras hervidas, verduras para sopa, mezcla de verduras, jardinera, panaché de verduras, macedonia de verduras, hervido valenciano]
+    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse, Wurzelgemüse, Leipziger Allerlei, Buttergemüse, Wokgemüse, Pfannengemüse, Gemüsemischung, Erbsen und Möhren]
     zh-Hans: [什锦蔬菜, 蔬菜, 素菜]
     zh-Hant: [綜合蔬菜, 蔬菜, 雜菜, 三色豆]
   servings: { portion: 120, halfCup: 65 }
@@ -1456,12 +1456,12 @@
   preparation: canned
   frequency: common
   names:
-    en: [Canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes]
+    en: [Canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes, San Marzano tomatoes, tinned plum tomatoes]
     fr: [Tomates en conserve, tomates pelées, tomates concassées, pulpe de tomate]
-    es: [Tomate en lata, tomate triturado, tomate pelado]
+    es: [Tomate en lata, tomate triturado, tomate pelado, puré de tomate, pulpa de tomate, tomate en conserva, tomate enlatado, passata]
     de: [Dosentomaten, gehackte Tomaten, stückige Tomaten, geschälte Tomaten, Pizzatomaten, Pelati, Tomaten aus der Dose]
     zh-Hans: [番茄罐头]
-    zh-Hant: [番茄罐頭]
+    zh-Hant: [番茄罐頭, 罐頭番茄, 切丁番茄, 去皮番茄, 整粒番茄, 碎番茄]
   servings: { halfCup: 120, can: 400 }
   waterContent: { foodId: tomato, fromPercent: 94.52, toPercent: 94.28, reference: sr26 11529 11531 }
 
@@ -1472,11 +1472,11 @@
   frequency: common
   names:
     en: [Canned corn, tinned sweetcorn]
-    fr: [Maïs en conserve, maïs en boîte]
+    fr: [Maïs en conserve, maïs en boîte, salade de maïs]
     es: [Maíz en lata, elote en lata]
-    de: [Dosenmais]
+    de: [Dosenmais, Maissalat]
     zh-Hans: [玉米罐头]
-    zh-Hant: [玉米罐頭, 罐頭粟米]
+    zh-Hant: [玉米罐頭, 罐頭粟米, 玉米粒罐頭, 罐頭玉米]
   servings: { halfCup: 82, can: 298 }
   waterContent: { foodId: sweet-corn, fromPercent: 76.05, toPercent: 77.8, reference: sr26 11167 11172 }
 
@@ -1486,12 +1486,12 @@
   preparation: cured
   frequency: common
   names:
-    en: [Pickles, gherkins, dill pickle, pickled cucumber, cornichons, relish, pickle relish]
+    en: [Pickles, gherkins, dill pickle, pickled cucumber, cornichons, relish, pickle relish, pickle spear]
     fr: [Cornichons]
-    es: [Pepinillos, encurtidos]
-    de: [Gewürzgurken, Essiggurken, saure Gurken, Cornichons, Essiggurkerl, Senfgurken, Salzgurken, Spreewaldgurken]
-    zh-Hans: [酸黄瓜, 腌黄瓜]
-    zh-Hant: [酸黃瓜, 醃黃瓜, 脆瓜, 花瓜]
+    es: [Pepinillos, encurtidos, pepinillos en vinagre]
+    de: [Gewürzgurken, Essiggurken, saure Gurken, Cornichons, Essiggurkerl, Senfgurken, Salzgurken, Spreewaldgurken, Dillgurken, eingelegte Gurken, Honiggurken, Gurkensticks, Turşu]
+    zh-Hans: [酸黄瓜, 腌黄瓜, 酱黄瓜, 酱瓜]
+    zh-Hant: [酸黃瓜, 醃黃瓜, 脆瓜, 花瓜, 酸青瓜, 醃小黃瓜, 蔭瓜, 醬瓜]
   servings: { small: 37, medium: 65, slice: 7 }
   waterContent: { foodId: cucumber, fromPercent: 95.23, toPercent: 94.33, reference: sr26 11205 11937 }
 
@@ -1520,7 +1520,7 @@
     en: [Sauerkraut]
     fr: [Choucroute nature, choucroute crue, chou à choucroute]
     es: [Chucrut, col fermentada]
-    de: [Sauerkraut, Weinsauerkraut]
+    de: [Sauerkraut, Weinsauerkraut, Sauerkohl, Weinkraut, Fasskraut, Sauerkrautsalat]
     zh-Hans: [德国酸菜]
     zh-Hant: [德國酸菜]
   servings: { halfCup: 71, cup: 142 }
@@ -1537,7 +1537,7 @@
     es: [Kimchi]
     de: [Kimchi]
     zh-Hans: [韩式泡菜, 泡菜, 辣白菜]
-    zh-Hant: [韓式泡菜, 泡菜, 辛奇]
+    zh-Hant: [韓式泡菜, 泡菜, 辛奇, 蘿蔔泡菜, 白菜泡菜, 水泡菜, 辣蘿蔔塊, 黃金泡菜, 台式泡菜]
   servings: { portion: 50, cup: 150 }
   similarFoodId: suan-cai
 
@@ -1551,8 +1551,8 @@
     fr: [Moutarde chinoise marinée, zha cai]
     es: [Hojas de mostaza encurtidas, zha cai]
     de: [Eingelegtes Senfgemüse, Zha Cai]
-    zh-Hans: [榨菜, 雪菜, 咸菜, 腌菜]
-    zh-Hant: [榨菜, 酸菜, 雪菜, 鹹菜, 雪裡紅, 福菜]
+    zh-Hans: [榨菜, 雪菜, 咸菜, 腌菜, 酱菜, 橄榄菜, 乌江榨菜, 涪陵榨菜, 咸菜疙瘩, 芥菜丝, 四川泡菜, 小咸菜, 腌制蔬菜]
+    zh-Hant: [榨菜, 酸菜, 雪菜, 鹹菜, 雪裡紅, 福菜, 冬菜, 鹹酸菜, 雪裡蕻]
   servings: { portion: 25, tablespoon: 10 }
   similarFoodId: suan-cai
 
@@ -1564,10 +1564,10 @@
   names:
     en: [Olives, green olives, black olives, Kalamata olives]
     fr: [Olives, olives vertes, olives noires]
-    es: [Aceitunas, olivas, aceitunas verdes, aceitunas negras]
+    es: [Aceitunas, olivas, aceitunas verdes, aceitunas negras, aceitunas de mesa, aceitunas sin hueso, aceitunas aliñadas, aceitunas rellenas de pimiento, aceitunas descarozadas, aceitunas manzanilla]
     de: [Oliven, grüne Oliven, schwarze Oliven]
     zh-Hans: [橄榄, 黑橄榄, 油橄榄]
-    zh-Hant: [橄欖, 黑橄欖, 水欖]
+    zh-Hant: [橄欖, 黑橄欖, 水欖, 綠橄欖, 青橄欖, 去籽黑橄欖, 卡拉馬塔橄欖]
   servings: { handful: 30, piece: 3 }
   # No table has a cured fruit. Avocado is the only measured fruit with a similar fat and water content.
   similarFoodId: avocado
@@ -1645,7 +1645,7 @@
     fr: [Pousses de luzerne, alfalfa, graines germées]
     es: [Brotes de alfalfa, germinado de alfalfa]
     de: [Alfalfasprossen]
-    zh-Hans: [苜蓿芽]
+    zh-Hans: [苜蓿芽, 苜蓿, 草头]
     zh-Hant: [苜蓿芽]
   servings: { cup: 33, tablespoon: 3 }
   similarFoodId: soybean-sprouts
@@ -1692,7 +1692,7 @@
     es: [Calabaza de peregrino]
     de: [Flaschenkürbis]
     zh-Hans: [瓠瓜, 瓠子, 葫芦瓜]
-    zh-Hant: [蒲瓜, 瓠瓜, 扁蒲]
+    zh-Hant: [蒲瓜, 瓠瓜, 扁蒲, 蒲仔, 葫蘆瓜]
   servings: { cup: 116, smallBowl: 120 }
   similarFoodId: zucchini
 
@@ -1734,11 +1734,11 @@
   frequency: rare
   names:
     en: [Amaranth greens, callaloo]
-    fr: [Feuilles d'amarante]
-    es: [Hojas de amaranto, quelites, quintoniles]
+    fr: [Feuilles d’amarante]
+    es: [Hojas de amaranto, quelites, quintoniles, huauzontle]
     de: [Amarantblätter]
     zh-Hans: [苋菜]
-    zh-Hant: [莧菜, 紅莧菜]
+    zh-Hant: [莧菜, 紅莧菜, 白莧菜, 杏菜]
   servings: { smallBowl: 100, cup: 28 }
   similarFoodId: spinach
 
@@ -1764,7 +1764,7 @@
   frequency: rare
   names:
     en: [Water chestnuts]
-    fr: [Châtaignes d'eau]
+    fr: [Châtaignes d’eau]
     es: [Castañas de agua]
     de: [Wasserkastanien]
     zh-Hans: [荸荠, 马蹄]
@@ -1782,7 +1782,7 @@
     fr: [Taro (cuit)]
     es: [Taro (cocido)]
     de: [Taro (gekocht)]
-    zh-Hans: [芋头（熟）, 蒸芋头]
+    zh-Hans: [芋头（熟）, 蒸芋头, 红烧芋头, 葱油芋艿, 毛芋头, 荔浦芋头, 葱油芋头, 剁椒芋头]
     zh-Hant: [芋頭（熟）, 蒸芋頭]
   servings: { cup: 132, small: 60 }
   measurements:
@@ -1936,7 +1936,7 @@
   frequency: rare
   names:
     en: [Daylily buds (fresh)]
-    fr: [Boutons d'hémérocalle (frais)]
+    fr: [Boutons d’hémérocalle (frais)]
     es: [Capullos de hemerocalis (frescos)]
     de: [Taglilienknospen (frisch)]
     zh-Hans: [黄花菜（鲜）]
@@ -1952,7 +1952,7 @@
   frequency: rare
   names:
     en: [Daylily buds (dried), golden needles]
-    fr: [Boutons d'hémérocalle (séchés)]
+    fr: [Boutons d’hémérocalle (séchés)]
     es: [Capullos de hemerocalis (secos)]
     de: [Taglilienknospen (getrocknet)]
     zh-Hans: [黄花菜（干）, 金针菜]
@@ -1968,7 +1968,7 @@
   frequency: rare
   names:
     en: [Water celery, seri, minari]
-    fr: [Céleri d'eau, minari]
+    fr: [Céleri d’eau, minari]
     es: [Apio de agua, minari]
     de: [Javanischer Wasserfenchel, Minari]
     zh-Hans: [水芹, 水芹菜]
@@ -2051,7 +2051,7 @@
     es: [Tomates secos, tomate deshidratado]
     de: [Getrocknete Tomaten]
     zh-Hans: [番茄干]
-    zh-Hant: [番茄乾, 風乾番茄]
+    zh-Hant: [番茄乾, 風乾番茄, 油漬番茄, 日曬番茄乾]
   servings: { handful: 15, piece: 2 }
   waterContent: { foodId: tomato, fromPercent: 94.52, toPercent: 14.56, reference: sr26 11529 11955 }
 
@@ -2061,9 +2061,9 @@
   preparation: cured
   frequency: rare
   names:
-    en: [Pickled peppers, pickled jalapeños, pepperoncini]
+    en: [Pickled peppers, pickled jalapeños, pepperoncini, banana peppers]
     fr: [Piments au vinaigre]
-    es: [Chiles en vinagre, guindillas en vinagre, piparras]
+    es: [Chiles en vinagre, guindillas en vinagre, piparras, jalapeños en escabeche, ajíes en vinagre]
     de: [Eingelegte Peperoni]
     zh-Hans: [泡椒]
     zh-Hant: [醃辣椒, 剝皮辣椒, 泡椒]
@@ -2081,8 +2081,8 @@
     fr: [Radis mariné]
     es: [Rábano encurtido]
     de: [Eingelegter Rettich]
-    zh-Hans: [腌萝卜, 酸萝卜]
-    zh-Hant: [醃蘿蔔, 黃蘿蔔]
+    zh-Hans: [腌萝卜, 酸萝卜, 酱萝卜, 泡萝卜, 糖醋萝卜]
+    zh-Hant: [醃蘿蔔, 黃蘿蔔, 澤庵, 澤庵漬, 福神漬, 淺漬, 米糠漬]
   servings: { portion: 30, slice: 8 }
   recipe: { origin: project, ingredients: { daikon: 92, sugar: 6, salt: 2 } }
 
@@ -2092,12 +2092,926 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Konjac, konnyaku]
+    en: [Konjac, konnyaku, shirataki]
     fr: [Konjac]
     es: [Konjac]
     de: [Konjak]
     zh-Hans: [魔芋, 魔芋豆腐]
-    zh-Hant: [蒟蒻, 魔芋]
+    zh-Hant: [蒟蒻, 魔芋, 蒟蒻麵, 蒟蒻絲, 芋絲, 蒟蒻米]
   servings: { portion: 100, block: 250 }
   measurements:
     - [usda-2025, Konnyaku, 0.4]
+
+- id: olives-anchovy
+  category: vegetables
+  mealRole: snack
+  preparation: ready
+  frequency: common
+  names:
+    en: [Anchovy-stuffed olives]
+    fr: [Olives farcies aux anchois]
+    es: [Aceitunas rellenas de anchoa, aceitunas rellenas]
+    de: [Oliven mit Sardellenfüllung]
+    zh-Hans: [鳀鱼酿橄榄]
+    zh-Hant: [鯷魚鑲橄欖]
+  servings: { portion: 30, piece: 3 }
+  recipe: { origin: project, ingredients: { olives: 94, anchovy-canned: 6 } }
+
+- id: mixed-herbs-fresh
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: common
+  names:
+    en: [Herbs (fresh), fresh oregano, lemon balm, lovage, epazote]
+    fr: [Herbes aromatiques (fraîches), fines herbes, mélisse, livèche]
+    es: [Hierbas aromáticas (frescas), finas hierbas, epazote, huacatay, hoja santa]
+    de: [Kräuter (frisch), Gartenkräuter, Zitronenmelisse, Liebstöckel]
+    zh-Hans: [香草叶（鲜）, 香蜂草, 荆芥, 藿香]
+    zh-Hant: [香草葉（鮮）, 新鮮香草, 香蜂草, 刺蔥]
+  servings: { tablespoon: 3, handful: 10 }
+  similarFoodId: shiso
+
+- id: tarragon
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Tarragon (fresh)]
+    fr: [Estragon (frais)]
+    es: [Estragón (fresco)]
+    de: [Estragon (frisch)]
+    zh-Hans: [龙蒿]
+    zh-Hant: [龍蒿, 茵陳蒿, 他拉根]
+  servings: { tablespoon: 3, teaspoon: 1 }
+  similarFoodId: shiso
+
+- id: chervil
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chervil (fresh)]
+    fr: [Cerfeuil (frais)]
+    es: [Perifollo (fresco)]
+    de: [Kerbel (frisch)]
+    zh-Hans: [细叶芹]
+    zh-Hant: [細葉香芹, 山蘿蔔葉]
+  servings: { tablespoon: 3, teaspoon: 1 }
+  similarFoodId: parsley
+
+- id: lemongrass
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: common
+  names:
+    en: [Lemongrass, lemon grass]
+    fr: [Citronnelle]
+    es: [Hierba limón, citronela, limoncillo, zacate limón]
+    de: [Zitronengras]
+    zh-Hans: [香茅, 柠檬草]
+    zh-Hant: [香茅, 檸檬草, 檸檬香茅]
+  servings: { piece: 15, tablespoon: 5 }
+  similarFoodId: welsh-onion
+
+- id: lime-leaves
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Makrut lime leaves, kaffir lime leaves, lime leaf]
+    fr: [Feuilles de combava]
+    es: [Hojas de lima kaffir]
+    de: [Kaffirlimettenblätter, Limettenblätter]
+    zh-Hans: [青柠叶, 柠檬叶]
+    zh-Hant: [泰國檸檬葉, 檸檬葉, 青檸葉, 卡菲爾萊姆葉]
+  servings: { piece: 0.5 }
+  similarFoodId: shiso
+
+- id: curry-leaves
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Curry leaves, curry leaf, kadi patta]
+    fr: [Feuilles de curry, caloupilé]
+    es: [Hojas de curry]
+    de: [Curryblätter]
+    zh-Hans: [咖喱叶]
+    zh-Hant: [咖哩葉, 咖喱葉]
+  servings: { tablespoon: 2 }
+  similarFoodId: shiso
+
+- id: galangal
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Galangal]
+    fr: [Galanga]
+    es: [Galanga]
+    de: [Galgant]
+    zh-Hans: [南姜, 高良姜, 沙姜]
+    zh-Hant: [南薑, 高良薑, 沙薑]
+  servings: { slice: 3, tablespoon: 6 }
+  similarFoodId: ginger
+
+- id: horseradish
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: common
+  names:
+    en: [Horseradish, horseradish root, prepared horseradish, horseradish sauce]
+    fr: [Raifort]
+    es: [Rábano picante]
+    de: [Meerrettich, Kren, Sahnemeerrettich, Apfelkren, Tafelmeerrettich, Oberskren]
+    zh-Hans: [辣根]
+    zh-Hant: [辣根, 辣根醬]
+  servings: { teaspoon: 5, tablespoon: 15 }
+  similarFoodId: radish
+
+- id: sorrel
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Sorrel]
+    fr: [Oseille]
+    es: [Acedera]
+    de: [Sauerampfer]
+    zh-Hans: [酸模]
+    zh-Hant: [酸模]
+  servings: { handful: 30, cup: 133 }
+  similarFoodId: spinach
+
+- id: wild-garlic
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Wild garlic, ramsons, ramps]
+    fr: [Ail des ours]
+    es: [Ajo de oso, ajo silvestre]
+    de: [Bärlauch]
+    zh-Hans: [熊葱]
+    zh-Hant: [熊蔥, 野韭菜]
+  servings: { handful: 20 }
+  similarFoodId: welsh-onion
+
+- id: nettles
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Nettles, stinging nettles]
+    fr: [Orties]
+    es: [Ortigas]
+    de: [Brennnesseln]
+    zh-Hans: [荨麻]
+    zh-Hant: [蕁麻]
+  servings: { cup: 89, handful: 20 }
+  similarFoodId: spinach
+
+- id: dandelion-greens
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Dandelion greens]
+    fr: [Pissenlit]
+    es: [Diente de león]
+    de: [Löwenzahn]
+    zh-Hans: [蒲公英, 婆婆丁]
+    zh-Hant: [蒲公英葉]
+  servings: { cup: 55, handful: 20 }
+  similarFoodId: garland-chrysanthemum
+
+- id: purslane
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Purslane]
+    fr: [Pourpier]
+    es: [Verdolagas]
+    de: [Portulak, Postelein]
+    zh-Hans: [马齿苋, 马齿菜]
+    zh-Hant: [馬齒莧, 豬母乳]
+  servings: { cup: 43, portion: 100 }
+  similarFoodId: spinach
+
+- id: samphire
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Samphire, sea beans, sea asparagus]
+    fr: [Salicorne]
+    es: [Salicornia]
+    de: [Queller, Meeresspargel]
+    zh-Hans: [海蓬子, 海芦笋]
+    zh-Hant: [海蘆筍, 海蓬子]
+  servings: { portion: 50 }
+  similarFoodId: spinach
+
+- id: fiddlehead-ferns
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: common
+  names:
+    en: [Fiddlehead ferns, fiddleheads, bracken]
+    fr: [Crosses de fougère, têtes de violon]
+    es: [Brotes de helecho]
+    de: [Farnspitzen]
+    zh-Hans: [蕨菜, 蕨苔]
+    zh-Hant: [過貓, 過溝菜蕨, 蕨菜]
+  servings: { portion: 100 }
+  similarFoodId: asparagus
+
+- id: birds-nest-fern
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Bird’s-nest fern]
+    fr: [Fougère nid d’oiseau]
+    es: [Helecho nido de ave]
+    de: [Nestfarn]
+    zh-Hans: [山苏]
+    zh-Hant: [山蘇]
+  servings: { portion: 100 }
+  similarFoodId: asparagus
+
+- id: chayote-shoots
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Chayote shoots, pumpkin shoots]
+    fr: [Brèdes chouchou, pousses de chayote]
+    es: [Guías de chayote]
+    de: [Chayote-Triebe]
+    zh-Hans: [佛手瓜苗, 南瓜尖, 南瓜藤]
+    zh-Hant: [龍鬚菜, 佛手瓜苗, 南瓜苗]
+  servings: { portion: 100 }
+  similarFoodId: asparagus
+
+- id: water-snowflake
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Water snowflake stems]
+    fr: [Tiges de nymphoïde]
+    es: [Tallos de ninfoides]
+    de: [Seekannenstängel]
+    zh-Hans: [水莲菜]
+    zh-Hant: [水蓮, 野蓮, 水蓮菜]
+  servings: { portion: 100 }
+  similarFoodId: water-spinach
+
+- id: gynura
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Okinawa spinach, gynura]
+    fr: [Épinard d’Okinawa]
+    es: [Espinaca de Okinawa]
+    de: [Okinawa-Spinat]
+    zh-Hans: [紫背天葵, 红凤菜, 血皮菜]
+    zh-Hant: [紅鳳菜, 白鳳菜]
+  servings: { portion: 100 }
+  similarFoodId: garland-chrysanthemum
+
+- id: madeira-vine
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Madeira vine leaves]
+    fr: [Feuilles de boussingaultie]
+    es: [Hojas de parra de Madeira]
+    de: [Madeirawein-Blätter]
+    zh-Hans: [藤三七]
+    zh-Hant: [川七, 川七葉, 藤三七]
+  servings: { portion: 100 }
+  similarFoodId: spinach
+
+- id: jute-leaves
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Jute leaves, molokhia leaves, saluyot]
+    fr: [Corète potagère]
+    es: [Hojas de yute]
+    de: [Muskraut]
+    zh-Hans: [麻叶, 帝王菜]
+    zh-Hant: [麻薏, 埃及國王菜, 黃麻嬰]
+  servings: { portion: 100, cup: 28 }
+  similarFoodId: spinach
+
+- id: shepherds-purse
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Shepherd’s purse]
+    fr: [Bourse-à-pasteur]
+    es: [Bolsa de pastor]
+    de: [Hirtentäschel]
+    zh-Hans: [荠菜, 地菜, 野菜]
+    zh-Hant: [薺菜]
+  servings: { portion: 100 }
+  similarFoodId: komatsuna
+
+- id: ice-plant
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ice plant]
+    fr: [Ficoïde glaciale]
+    es: [Ficoide glacial]
+    de: [Eiskraut]
+    zh-Hans: [冰草, 冰菜]
+    zh-Hant: [冰花, 冰菜, 水晶冰菜]
+  servings: { portion: 80 }
+  similarFoodId: spinach
+
+- id: squash-blossoms
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Squash blossoms, zucchini flowers, courgette flowers]
+    fr: [Fleurs de courgette]
+    es: [Flor de calabaza, flores de calabacín]
+    de: [Zucchiniblüten]
+    zh-Hans: [南瓜花, 西葫芦花]
+    zh-Hant: [櫛瓜花, 南瓜花]
+  servings: { cup: 33, piece: 2 }
+  similarFoodId: pumpkin
+
+- id: hearts-of-palm
+  category: vegetables
+  mealRole: vegetable
+  preparation: ready
+  frequency: rare
+  names:
+    en: [Hearts of palm, palm hearts]
+    fr: [Cœurs de palmier]
+    es: [Palmitos]
+    de: [Palmherzen]
+    zh-Hans: [棕榈心]
+    zh-Hant: [棕櫚心, 半天筍, 檳榔心]
+  servings: { halfCup: 73, piece: 33 }
+  similarFoodId: bamboo-shoots
+
+- id: cardoon
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Cardoon]
+    fr: [Cardon]
+    es: [Cardo]
+    de: [Kardy, Karde]
+    zh-Hans: [刺菜蓟]
+    zh-Hant: [刺菜薊]
+  servings: { cup: 178 }
+  similarFoodId: asparagus
+
+- id: nopales
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Nopales, cactus pads]
+    fr: [Nopal, raquettes de cactus]
+    es: [Nopales, nopalitos, ensalada de nopales]
+    de: [Kaktusblätter, Nopales]
+    zh-Hans: [食用仙人掌]
+    zh-Hant: [食用仙人掌]
+  servings: { cup: 86, piece: 80 }
+  similarFoodId: okra
+
+- id: lily-bulb
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Lily bulb (fresh)]
+    fr: [Bulbe de lys (frais)]
+    es: [Bulbo de lirio (fresco)]
+    de: [Lilienzwiebel (frisch)]
+    zh-Hans: [百合（鲜）, 鲜百合, 兰州百合]
+    zh-Hant: [百合（鮮）, 鮮百合]
+  servings: { portion: 50 }
+  similarFoodId: garlic
+
+- id: parsley-root
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Parsley root]
+    fr: [Persil tubéreux]
+    es: [Raíz de perejil]
+    de: [Petersilienwurzel, Wurzelpetersilie]
+    zh-Hans: [欧芹根]
+    zh-Hant: [歐芹根]
+  servings: { medium: 80 }
+  similarFoodId: carrot
+
+- id: mirepoix
+  category: vegetables
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Soup vegetables, mirepoix, soffritto]
+    fr: [Légumes pour soupe, mirepoix, garniture aromatique]
+    es: [Verduras para caldo]
+    de: [Suppengrün, Suppengemüse, Wurzelwerk]
+    zh-Hans: [煮汤用蔬菜]
+    zh-Hant: [調味蔬菜, 煮湯用蔬菜]
+  servings: { cup: 140, portion: 80 }
+  recipe:
+    origin: project
+    ingredients: { carrot: 35, onion: 25, celery: 20, leek: 20 }
+
+- id: onions-pickled
+  category: vegetables
+  mealRole: vegetable
+  preparation: cured
+  frequency: rare
+  names:
+    en: [Pickled onions, cocktail onions, pickled red onions]
+    fr: [Oignons au vinaigre, pickles d’oignon]
+    es: [Cebollitas en vinagre, cebolla encurtida]
+    de: [Eingelegte Zwiebeln, Silberzwiebeln]
+    zh-Hans: [腌洋葱, 藠头]
+    zh-Hant: [醃洋蔥, 蕗蕎, 蕎頭]
+  servings: { portion: 30, piece: 15 }
+  recipe:
+    origin: project
+    ingredients: { onion: 80, vinegar: 16, sugar: 3, salt: 1 }
+
+- id: beetroot-pickled
+  category: vegetables
+  mealRole: vegetable
+  preparation: cured
+  frequency: rare
+  names:
+    en: [Pickled beets, pickled beetroot]
+    fr: [Betteraves au vinaigre]
+    es: [Remolacha encurtida]
+    de: [Eingelegte Rote Bete]
+    zh-Hans: [腌甜菜根]
+    zh-Hant: [醃甜菜根]
+  servings: { halfCup: 114, slice: 10 }
+  recipe:
+    origin: project
+    ingredients: { beetroot: 75, vinegar: 16, sugar: 8, salt: 1 }
+
+- id: vegetables-pickled
+  category: vegetables
+  mealRole: vegetable
+  preparation: cured
+  frequency: rare
+  names:
+    en: [Pickled vegetables, giardiniera, mixed pickles, piccalilli]
+    fr: [Légumes au vinaigre, achards]
+    es: [Verduras encurtidas, verduras en escabeche]
+    de: [Mixed Pickles, eingelegtes Gemüse]
+    zh-Hans: [什锦泡菜]
+    zh-Hant: [醃漬蔬菜, 醬菜, 漬物, 醃菜]
+  servings: { portion: 50 }
+  recipe:
+    origin: project
+    ingredients: { cauliflower: 25, carrot: 25, cabbage: 20, bell-pepper-red: 10, vinegar: 15, sugar: 3, salt: 2 }
+
+- id: onions-caramelized
+  category: vegetables
+  mealRole: vegetable
+  preparation: cooked
+  frequency: rare
+  names:
+    en: [Caramelized onions, caramelised onions, fried onions, sautéed onions]
+    fr: [Oignons caramélisés, fondue d’oignons]
+    es: [Cebolla caramelizada, cebolla pochada]
+    de: [Schmorzwiebeln, karamellisierte Zwiebeln]
+    zh-Hans: [焦糖洋葱]
+    zh-Hant: [焦糖洋蔥, 炒洋蔥]
+  servings: { portion: 40, tablespoon: 15 }
+  recipe:
+    origin: project
+    ingredients: { onion: 300, butter: 15 }
+    yieldGrams: 120
+
+- id: radish-dried
+  category: vegetables
+  mealRole: seasoning
+  preparation: dried
+  frequency: common
+  names:
+    en: [Dried radish, preserved radish, chai poh]
+    fr: [Radis séché]
+    es: [Rábano seco]
+    de: [Getrockneter Rettich]
+    zh-Hans: [萝卜干, 菜脯, 萧山萝卜干]
+    zh-Hant: [菜脯, 蘿蔔乾, 老菜脯, 蘿蔔絲乾]
+  servings: { tablespoon: 10, portion: 20 }
+  waterContent: { foodId: daikon, fromPercent: 94.62, toPercent: 19.68, reference: sr26 11430 11432 }
+
+- id: mustard-greens-dried
+  category: vegetables
+  mealRole: seasoning
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Dried mustard greens, meigan cai, mui choy]
+    fr: [Feuilles de moutarde séchées]
+    es: [Hojas de mostaza secas]
+    de: [Getrockneter Senfkohl]
+    zh-Hans: [梅干菜, 梅菜, 霉干菜, 芽菜, 冬菜]
+    zh-Hant: [梅乾菜, 梅干菜, 梅菜]
+  servings: { portion: 15 }
+  recipe:
+    origin: project
+    ingredients: { mustard-greens: 350, salt: 20 }
+    yieldGrams: 100
+
+- id: microgreens
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Microgreens]
+    fr: [Micropousses]
+    es: [Microbrotes]
+    de: [Microgreens]
+    zh-Hans: [微型菜苗, 芽苗菜]
+    zh-Hant: [微型菜苗, 芽苗菜]
+  servings: { handful: 15 }
+  similarFoodId: broccoli-sprouts
+
+- id: fenugreek-leaves
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Fenugreek leaves, methi]
+    fr: [Feuilles de fenugrec]
+    es: [Hojas de fenogreco]
+    de: [Bockshornkleeblätter]
+    zh-Hans: [胡芦巴叶]
+    zh-Hant: [葫蘆巴葉]
+  servings: { handful: 30 }
+  similarFoodId: spinach
+
+- id: moringa-leaves
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Moringa leaves, malunggay]
+    fr: [Feuilles de moringa]
+    es: [Hojas de moringa]
+    de: [Moringablätter]
+    zh-Hans: [辣木叶]
+    zh-Hant: [辣木葉]
+  servings: { cup: 21 }
+  similarFoodId: spinach
+
+- id: vine-leaves
+  category: vegetables
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Vine leaves, grape leaves]
+    fr: [Feuilles de vigne (nature)]
+    es: [Hojas de parra]
+    de: [Weinblätter]
+    zh-Hans: [葡萄叶]
+    zh-Hant: [葡萄葉]
+  servings: { piece: 3, cup: 14 }
+  similarFoodId: spinach
+
+- id: pandan-leaves
+  category: vegetables
+  mealRole: seasoning
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Pandan leaves]
+    fr: [Feuilles de pandan]
+    es: [Hojas de pandano]
+    de: [Pandanblätter]
+    zh-Hans: [斑斓叶, 香兰叶]
+    zh-Hant: [斑蘭葉, 香蘭葉, 七葉蘭]
+  servings: { piece: 3 }
+  similarFoodId: shiso
+
+- id: goji-leaves
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Goji leaves, wolfberry leaves]
+    fr: [Feuilles de goji]
+    es: [Hojas de goji]
+    de: [Gojiblätter]
+    zh-Hans: [枸杞叶, 枸杞芽]
+    zh-Hant: [枸杞葉, 枸杞菜]
+  servings: { portion: 100 }
+  similarFoodId: spinach
+
+- id: black-nightshade-greens
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Black nightshade greens, managu]
+    fr: [Brèdes morelle]
+    es: [Hierba mora]
+    de: [Nachtschatten-Blattgemüse]
+    zh-Hans: [龙葵菜]
+    zh-Hant: [龍葵, 黑甜菜, 烏甜仔菜]
+  servings: { portion: 100 }
+  similarFoodId: spinach
+
+- id: winged-beans
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Winged beans]
+    fr: [Haricots ailés]
+    es: [Frijol alado]
+    de: [Flügelbohnen]
+    zh-Hans: [四棱豆]
+    zh-Hant: [翼豆, 楊桃豆, 四角豆]
+  servings: { portion: 80 }
+  similarFoodId: yardlong-beans
+
+- id: ivy-gourd
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Ivy gourd, tindora]
+    fr: [Tindola]
+    es: [Tindora]
+    de: [Tindola]
+    zh-Hans: [红瓜]
+    zh-Hant: [紅瓜]
+  servings: { portion: 100 }
+  similarFoodId: snake-gourd
+
+- id: banana-blossom
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Banana blossom, banana flower]
+    fr: [Fleur de bananier]
+    es: [Flor de plátano]
+    de: [Bananenblüte]
+    zh-Hans: [芭蕉花]
+    zh-Hant: [香蕉花]
+  servings: { portion: 100 }
+  similarFoodId: bamboo-shoots
+
+- id: breadfruit
+  category: vegetables
+  mealRole: staple
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Breadfruit]
+    fr: [Fruit à pain]
+    es: [Fruta de pan, panapén]
+    de: [Brotfrucht]
+    zh-Hans: [面包果]
+    zh-Hant: [麵包果]
+  servings: { cup: 220 }
+  similarFoodId: sweet-potato
+
+- id: kudzu-root
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Kudzu root]
+    fr: [Racine de kudzu]
+    es: [Raíz de kudzu]
+    de: [Kudzuwurzel]
+    zh-Hans: [粉葛, 葛根]
+    zh-Hant: [粉葛, 葛根]
+  servings: { portion: 100 }
+  similarFoodId: sweet-potato
+
+- id: arrowhead
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Arrowhead (tuber)]
+    fr: [Sagittaire (tubercule)]
+    es: [Sagitaria (tubérculo)]
+    de: [Pfeilkrautknolle]
+    zh-Hans: [慈姑, 茨菰]
+    zh-Hant: [慈菇, 慈姑]
+  servings: { portion: 80, piece: 12 }
+  similarFoodId: taro
+
+- id: aloe-vera
+  category: vegetables
+  mealRole: cookingIngredient
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Aloe vera (unsweetened flesh)]
+    fr: [Aloe vera (pulpe non sucrée)]
+    es: [Aloe vera (pulpa sin azúcar), sábila]
+    de: [Aloe vera (ungesüßtes Mark)]
+    zh-Hans: [芦荟]
+    zh-Hant: [蘆薈]
+  servings: { portion: 50 }
+  similarFoodId: cucumber
+
+- id: potato-flakes
+  category: vegetables
+  mealRole: cookingIngredient
+  preparation: dried
+  frequency: rare
+  names:
+    en: [Potato flakes, instant mashed potato powder]
+    fr: [Flocons de pommes de terre]
+    es: [Copos de patata]
+    de: [Kartoffelflocken, Püreepulver]
+    zh-Hans: [马铃薯雪花粉]
+    zh-Hant: [馬鈴薯泥粉, 薯蓉粉]
+  servings: { portion: 25, cup: 60 }
+  waterContent: { foodId: potato, fromPercent: 79.34, toPercent: 6.58, reference: sr26 11352 11378 }
+
+- id: fish-mint
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Fish mint, houttuynia]
+    fr: [Houttuynie]
+    es: [Houttuynia]
+    de: [Molchschwanz]
+    zh-Hans: [折耳根, 鱼腥草]
+    zh-Hant: [魚腥草, 折耳根]
+  servings: { portion: 60 }
+  similarFoodId: shiso
+
+- id: artemisia-shoots
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Artemisia shoots, luhao]
+    fr: [Pousses d’armoise]
+    es: [Brotes de artemisa]
+    de: [Beifußsprossen]
+    zh-Hans: [芦蒿, 藜蒿, 蒌蒿]
+    zh-Hant: [蘆蒿]
+  servings: { portion: 100 }
+  similarFoodId: garland-chrysanthemum
+
+- id: kalimeris
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Indian aster greens, malantou]
+    fr: [Pousses de kalimeris]
+    es: [Brotes de kalimeris]
+    de: [Schönasterblätter]
+    zh-Hans: [马兰头, 菊花脑]
+    zh-Hant: [馬蘭頭]
+  servings: { portion: 100 }
+  similarFoodId: garland-chrysanthemum
+
+- id: mustard-stem
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Stem mustard, ercai]
+    fr: [Moutarde à tige]
+    es: [Mostaza de tallo]
+    de: [Stängelsenf]
+    zh-Hans: [儿菜, 棒菜, 青菜头, 抱子芥]
+    zh-Hant: [抱子芥菜, 兒菜]
+  servings: { portion: 100 }
+  similarFoodId: komatsuna
+
+- id: yacon
+  category: vegetables
+  mealRole: vegetable
+  preparation: raw
+  frequency: rare
+  names:
+    en: [Yacon]
+    fr: [Poire de terre]
+    es: [Yacón]
+    de: [Yacón]
+    zh-Hans: [雪莲果]
+    zh-Hant: [雪蓮果]
+  servings: { portion: 100 }
+  similarFoodId: sweet-potato
+
+- id: bamboo-shoots-pickled
+  category: vegetables
+  mealRole: vegetable
+  preparation: ready
+  frequency: common
+  names:
+    en: [Pickled bamboo shoots]
+    fr: [Pousses de bambou fermentées]
+    es: [Brotes de bambú encurtidos]
+    de: [Eingelegte Bambussprossen]
+    zh-Hans: [酸笋, 泡椒笋, 泡椒竹笋]
+    zh-Hant: [酸筍]
+  servings: { portion: 40 }
+  recipe: { origin: project, ingredients: { bamboo-shoots: 100, salt: 3 }, yieldGrams: 90 }
+
+- id: bamboo-shoots-dried-soaked
+  category: vegetables
+  mealRole: vegetable
+  preparation: soaked
+  frequency: common
+  names:
+    en: [Dried bamboo shoots (soaked)]
+    fr: [Pousses de bambou séchées (réhydratées)]
+    es: [Brotes de bambú secos (remojados)]
+    de: [Getrocknete Bambussprossen (eingeweicht)]
+    zh-Hans: [笋干（泡发）, 干笋, 烟笋, 玉兰片]
+    zh-Hant: [筍乾（泡發）]
+  servings: { portion: 80 }
+  recipe: { origin: project, ingredients: { bamboo-shoots: 130 }, yieldGrams: 100 }
+
+- id: long-beans-pickled
+  category: vegetables
+  mealRole: vegetable
+  preparation: ready
+  frequency: common
+  names:
+    en: [Pickled long beans]
+    fr: [Haricots kilomètre marinés]
+    es: [Judías largas encurtidas]
+    de: [Sauer eingelegte Spargelbohnen]
+    zh-Hans: [酸豆角, 酸豇豆, 泡豇豆]
+    zh-Hant: [酸豇豆]
+  servings: { portion: 40 }
+  recipe: { origin: project, ingredients: { yardlong-beans: 100, salt: 4 }, yieldGrams: 100 }
