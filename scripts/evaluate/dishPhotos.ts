@@ -6,6 +6,7 @@ import { createModelRecognizer } from '../../apps/server/src/scan/createModelRec
 import labelsByFoodId from '../../apps/server/src/scan/data/labelsByFoodId.json';
 import { matchFoods } from '../../apps/server/src/scan/matchFoods';
 import { formatPercent, reportTarget } from '../reportTarget';
+import varietyFoodIdsByClass from './varietyFoodIdsByClass.json';
 
 const PHOTO_DIRECTORY = path.join(process.argv[2] ?? '', 'photos');
 const MIN_MAPPED_LABEL_COUNT = 400;
@@ -16,6 +17,7 @@ const MIN_MAPPED_LABEL_COUNT = 400;
  */
 const EXPECTED_FOOD_IDS_BY_CLASS: Record<string, string> = {
   'beef curry': 'curry-rice-japanese',
+  'beet salad': 'beetroot-salad',
   beignets: 'doughnut',
   'boiled fish': 'braised-fish',
   'chicken n egg on rice': 'oyakodon',
@@ -29,7 +31,8 @@ const EXPECTED_FOOD_IDS_BY_CLASS: Record<string, string> = {
   'fish shaped pancake with bean jam': 'wheel-cake',
   'fried noodle': 'yakisoba',
   'ginger pork saute': 'pork-shogayaki',
-  'goya chanpuru': 'bitter-melon-egg-stir-fry',
+  'goya chanpuru': 'goya-champuru',
+  gratin: 'potato-gratin',
   'hambarg steak': 'hambagu',
   'Japanese style pancake': 'okonomiyaki',
   'omelet with fried rice': 'omurice',
@@ -49,6 +52,12 @@ const EXPECTED_FOOD_IDS_BY_CLASS: Record<string, string> = {
   香辣小龙虾: 'crayfish-spicy',
 };
 
+/** The other catalog foods that are the dish of a class, or a variety of it. */
+const VARIETY_FOOD_IDS_BY_CLASS: Record<string, string[]> = varietyFoodIdsByClass;
+
+/** No label of the model names these dishes. Their foods have labels only for other dishes. */
+const CLASSES_WITHOUT_LABEL = ['baby back ribs', 'raisin bread', 'toast'];
+
 interface Photo {
   file: string;
   /** The class name, or null for a photo without food. */
@@ -58,6 +67,7 @@ interface Photo {
 
 interface PhotoResult extends Photo {
   expectedFoodId: string | undefined;
+  varietyFoodIds: string[];
   matchedFoodIds: string[];
 }
 
@@ -66,6 +76,11 @@ function findExpectedFoodId({ dish, language }: Photo): string | undefined {
   const foodId = EXPECTED_FOOD_IDS_BY_CLASS[dish];
   if (foodId !== undefined) return getFood(foodId).id;
   return searchFoods(dish, language).find(({ isApproximate }) => !isApproximate)?.food.id;
+}
+
+function listVarietyFoodIds({ dish }: Photo): string[] {
+  if (dish === null) return [];
+  return (VARIETY_FOOD_IDS_BY_CLASS[dish] ?? []).map((foodId) => getFood(foodId).id);
 }
 
 async function scanPhotos(): Promise<PhotoResult[]> {
@@ -77,16 +92,27 @@ async function scanPhotos(): Promise<PhotoResult[]> {
     const jpeg = readFileSync(path.join(PHOTO_DIRECTORY, photo.file));
     const { candidates } = await recognizer.recognizePlate(jpeg, new AbortController().signal);
     const matchedFoodIds = matchFoods(candidates).map(({ foodId }) => foodId);
-    results.push({ ...photo, expectedFoodId: findExpectedFoodId(photo), matchedFoodIds });
+    results.push({
+      ...photo,
+      expectedFoodId: findExpectedFoodId(photo),
+      varietyFoodIds: listVarietyFoodIds(photo),
+      matchedFoodIds,
+    });
   }
   await recognizer.close();
   return results;
 }
 
+function hasExpectedMatch({ expectedFoodId, matchedFoodIds }: PhotoResult): boolean {
+  return matchedFoodIds.some((foodId) => foodId === expectedFoodId);
+}
+
+function hasVarietyMatch({ varietyFoodIds, matchedFoodIds }: PhotoResult): boolean {
+  return matchedFoodIds.some((foodId) => varietyFoodIds.includes(foodId));
+}
+
 function countCorrect(results: PhotoResult[]): number {
-  return results.filter(({ expectedFoodId, matchedFoodIds }) =>
-    matchedFoodIds.some((foodId) => foodId === expectedFoodId),
-  ).length;
+  return results.filter((result) => hasExpectedMatch(result) || hasVarietyMatch(result)).length;
 }
 
 function countMatched(results: PhotoResult[]): number {
@@ -97,8 +123,15 @@ function countClasses(results: PhotoResult[]): number {
   return new Set(results.map(({ dish }) => dish)).size;
 }
 
-function hasMappedLabel({ expectedFoodId }: PhotoResult): boolean {
+function isExpectedFoodMapped({ expectedFoodId }: PhotoResult): boolean {
   return expectedFoodId !== undefined && expectedFoodId in labelsByFoodId;
+}
+
+function hasMappedLabel(result: PhotoResult): boolean {
+  if (CLASSES_WITHOUT_LABEL.some((dish) => dish === result.dish)) return false;
+  return (
+    isExpectedFoodMapped(result) || result.varietyFoodIds.some((foodId) => foodId in labelsByFoodId)
+  );
 }
 
 function reportRate(name: string, count: number, totalCount: number, minPercent: number): void {
@@ -119,6 +152,7 @@ function reportResults(results: PhotoResult[]): void {
   const nonFood = results.filter(({ dish }) => dish === null);
   const mapped = dishes.filter(hasMappedLabel);
   const unmapped = dishes.filter((result) => !hasMappedLabel(result));
+  const strictlyMapped = dishes.filter(isExpectedFoodMapped);
   reportRate(
     `top-3 on ${countClasses(mapped)} classes with a mapped label`,
     countCorrect(mapped),
@@ -130,6 +164,9 @@ function reportResults(results: PhotoResult[]): void {
     nonFood.length - countMatched(nonFood),
     nonFood.length,
     95,
+  );
+  console.log(
+    `top-3 with strict scoring on ${countClasses(strictlyMapped)} classes: ${formatPercent(strictlyMapped.filter(hasExpectedMatch).length, strictlyMapped.length)}`,
   );
   console.log(
     `top-3 on all ${countClasses(dishes)} classes: ${formatPercent(countCorrect(dishes), dishes.length)}`,

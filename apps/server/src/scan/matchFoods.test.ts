@@ -29,16 +29,21 @@ it('does not redistribute the score of an unmapped label', () => {
   expect(matchScores({ Chaudin: 0.4, Ramen: 0.6 })).toEqual([{ foodId: 'ramen', confidence: 0.6 }]);
 });
 
-it('returns no match when an unmapped label has over half of the score', () => {
-  expect(matchScores({ Chaudin: 0.51, Ramen: 0.49 })).toEqual([]);
+it('returns no match when an unmapped label outscores the total of the best foods', () => {
+  expect(matchScores({ Chaudin: 0.41, Ramen: 0.3, Udon: 0.1 })).toEqual([]);
 });
 
 it('matches similar dishes that share the score', () => {
-  expect(matchScores({ Ramen: 0.2, Udon: 0.2, Pho: 0.2 })).toHaveLength(3);
+  expect(matchScores({ Ramen: 0.15, Udon: 0.15, Pho: 0.15, Champon: 0.2 })).toHaveLength(3);
 });
 
-it('returns no match when the three best foods total less than 0.5', () => {
-  expect(matchScores({ Ramen: 0.16, Udon: 0.16, Pho: 0.16, 'Neapolitan pizza': 0.15 })).toEqual([]);
+it('returns no match when the three best foods total less than 0.3', () => {
+  expect(matchScores({ Ramen: 0.29, Champon: 0.25, Thukpa: 0.25 })).toEqual([]);
+});
+
+it('returns no match when the ten best labels total less than 0.64', () => {
+  const minorScores = Array.from({ length: 50 }, (_, index) => [`Label ${index}`, 0.01]);
+  expect(matchScores({ ...Object.fromEntries(minorScores), Ramen: 0.5 })).toEqual([]);
 });
 
 it('omits a food below 1% confidence', () => {
