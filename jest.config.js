@@ -1,25 +1,25 @@
 /** Dependencies that ship only ES modules, which Jest must compile to CommonJS. */
-const NODE_ESM_PACKAGES = ['jose'];
-const MOBILE_ESM_PACKAGES = [
+const ESM_PACKAGES = ['jose', 'd3-', 'internmap', 'tinybase', 'lucide-react-native'];
+const REACT_NATIVE_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
   '@legendapp',
-  'lucide-react-native',
   'standard-navigation',
-  'tinybase',
-  'd3-',
-  'internmap',
-  ...NODE_ESM_PACKAGES,
 ];
 
-function createMobileProject(displayName, platform, testMatch) {
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
+function createMobileProject(platform, testPattern) {
   return {
-    displayName,
-    testMatch,
+    displayName: platform,
+    testMatch: [testPattern],
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
+      // SWC is much faster than Babel, which only React Native code requires.
+      [`/(packages/[^/]+/(src|test)/|node_modules/(${ESM_PACKAGES.join('|')})).*\\.m?[jt]s$`]:
+        SWC_TRANSFORM,
       '\\.m?[jt]sx?$': [
         'babel-jest',
         {
@@ -28,7 +28,9 @@ function createMobileProject(displayName, platform, testMatch) {
         },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${MOBILE_ESM_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')})`,
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/setup.ts'],
   };
@@ -36,15 +38,15 @@ function createMobileProject(displayName, platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/{packages,apps/server,scripts,test}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES.join('|')})`],
+      testMatch: ['<rootDir>/{packages,apps/server,scripts}/**/*.test.ts'],
+      transform: { '\\.m?[jt]s$': SWC_TRANSFORM },
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
     },
-    createMobileProject('ios', 'ios', ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}']),
-    createMobileProject('android', 'android', ['<rootDir>/apps/mobile/test/acceptance/*.test.tsx']),
-    createMobileProject('integration', 'ios', ['<rootDir>/test/**/*.test.tsx']),
+    createMobileProject('ios', '<rootDir>/{apps/mobile,test}/**/*.test.{ts,tsx}'),
+    createMobileProject('android', '<rootDir>/apps/mobile/test/acceptance/*.test.tsx'),
   ],
 };

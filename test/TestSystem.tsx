@@ -1,6 +1,6 @@
 import { createTestServices, TODAY } from '@gout/mobile/test/createTestServices';
 import { DevApp } from '@gout/mobile/dev/DevApp';
-import { resumeApp } from '@gout/mobile/test/renderApp';
+import { resumeApp } from '@gout/mobile/test/userActions';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -8,11 +8,6 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { TestServer } from '../apps/server/test/TestServer';
 import { fetchOverHttp } from './fetchOverHttp';
-
-// Metro bundles this source entry. Jest resolves a build whose callbacks are not worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const MemoizedApp = memo(DevApp);

@@ -1,5 +1,4 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DevApp } from '../dev/DevApp';
 import { createTestServices } from './createTestServices';
@@ -9,8 +8,8 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-// Jest has no layout engine, and LegendList ignores touches until it has measured its rows.
-View.prototype.measure = (callback) => callback(0, 0, 390, 80, 0, 0);
+// Navigators and lists set state on timers, which must not fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
 
 /** Launches the real App on the phone that `services` simulates. */
 export function launchApp(services) {
@@ -32,8 +31,4 @@ export async function renderApp(options = {}) {
 export async function restartApp(services) {
   await screen.unmountAsync();
   await launchApp(services);
-}
-
-export function resumeApp(services) {
-  return act(async () => services.device.foreground.emitEvent(true));
 }

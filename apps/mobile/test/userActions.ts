@@ -1,8 +1,12 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 
-// fireEvent is used because userEvent holds each press for 130 ms of real time.
+/** Does not await the handler, which stays pending for as long as a dialog is open. */
+function pressElement(element) {
+  return act(async () => void fireEvent.press(element));
+}
+
 export function pressControl(role, name) {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
+  return pressElement(screen.getByRole(role, { name }));
 }
 
 export function pressButton(name) {
@@ -10,7 +14,7 @@ export function pressButton(name) {
 }
 
 export function pressDialogButton(name) {
-  return fireEventAsync.press(within(screen.getByTestId('dialog')).getByRole('button', { name }));
+  return pressElement(within(screen.getByTestId('dialog')).getByRole('button', { name }));
 }
 
 export function openTab(name) {
@@ -45,5 +49,9 @@ export async function searchFood(query) {
 /** Searches for `query` and opens the first result. */
 export async function openFood(query) {
   await searchFood(query);
-  await fireEventAsync.press(within(screen.getByTestId('foodList')).getAllByRole('button')[0]);
+  await pressElement(within(screen.getByTestId('foodList')).getAllByRole('button')[0]);
+}
+
+export function resumeApp(services) {
+  return act(async () => services.device.foreground.emitEvent(true));
 }

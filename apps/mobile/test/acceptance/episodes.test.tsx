@@ -2,10 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { openLog, selectCalendarDay } from '../logActions';
 import { pressControl } from '../userActions';
 
-// The tab navigator sets state on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function logFlares(daysOfMonth) {
   await openLog();
   for (const day of daysOfMonth) {

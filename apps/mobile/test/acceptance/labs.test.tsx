@@ -16,12 +16,6 @@ import {
   pressDialogButton,
 } from '../userActions';
 
-// Jest resolves the precompiled build, whose gesture callbacks Babel cannot turn into worklets.
-// This selects the source entry that Metro bundles.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 async function openLabs({ isPremium = false, ...diary } = {}) {
   const services = await renderApp({ isPremium, diary, settings: { labUnit: 'mg/dL' } });
   await openTab('Labs');
@@ -33,10 +27,7 @@ async function addResult(text, { unit = 'mg/dL', date = undefined } = {}) {
   await enterText('Uric acid value', text);
   await pressControl('radio', unit);
   if (date) await pickValue(/^Date of the test/, date);
-  // pressButton would await the handler, which stays pending while the unit dialog is open.
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  });
+  await pressButton('Save');
 }
 
 function listStoredResults({ databases }) {

@@ -5,10 +5,6 @@ import { openLog } from '../../../test/logActions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { enterText, openFood, openTab, pressButton } from '../../../test/userActions';
 
-// The tab navigator sets state on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** The snapshot differs from the catalog in name, weight and purines. */
 const CHERRY_ENTRY = buildFoodEntry(TODAY, {
   foodId: 'cherries',

@@ -5,10 +5,6 @@ import { openLog } from '../../../test/logActions';
 import { restartApp } from '../../../test/renderApp';
 import { layOutList, openTab, pressButton, pressControl } from '../../../test/userActions';
 
-// The history loads on timers, so fake timers hold the diary in `loadingHistory`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function finishHistoryLoad() {
   return act(() => jest.advanceTimersByTimeAsync(100));
 }

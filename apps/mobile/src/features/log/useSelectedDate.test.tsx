@@ -1,10 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { openLog } from '../../../test/logActions';
-import { restartApp, resumeApp } from '../../../test/renderApp';
-import { openTab, pressButton, pressControl } from '../../../test/userActions';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+import { restartApp } from '../../../test/renderApp';
+import { openTab, pressButton, pressControl, resumeApp } from '../../../test/userActions';
 
 function advanceOneMinute() {
   return act(() => jest.advanceTimersByTimeAsync(60_000));

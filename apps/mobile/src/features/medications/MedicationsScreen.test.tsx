@@ -3,18 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { truncateSync } from 'node:fs';
 import path from 'node:path';
 import { openLog, selectCalendarDay } from '../../../test/logActions';
-import { launchApp, renderApp, restartApp, resumeApp } from '../../../test/renderApp';
+import { launchApp, renderApp, restartApp } from '../../../test/renderApp';
 import {
   enterText,
   openTab,
   pickValue,
   pressButton,
   pressControl,
+  resumeApp,
 } from '../../../test/userActions';
-
-// The tab navigator sets state on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const DOSE_HISTORY = [{ date: '2026-03-01', dailyDoseMg: 50 }];
 const LOSARTAN = buildMedication('custom-1', {

@@ -1,8 +1,8 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@gout/protocol';
 import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
-import { launchApp, resumeApp } from '../../../test/renderApp';
-import { openTab, pressButton, pressControl } from '../../../test/userActions';
+import { launchApp } from '../../../test/renderApp';
+import { openTab, pressButton, pressControl, resumeApp } from '../../../test/userActions';
 
 const KNOWN_BARCODE = '3017620422003';
 const UNKNOWN_BARCODE = '9999999999994';
@@ -74,9 +74,6 @@ async function scanLabel(ingredientsText) {
 function emitBarcode(camera, code) {
   return act(async () => camera.session.onBarcode(code));
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('plate', () => {
   it('uploads the captured photo', async () => {
