@@ -159,6 +159,7 @@ function filterByServingPurines(candidates: Food[], food: Food): Food[] {
 
 /** Returns up to three distinct foods with a milder verdict that can replace `food` in a meal. */
 export function findAlternatives(food: Food): Food[] {
+  if (food.verdict === 'safe') return [];
   const rankedCandidates = filterByServingPurines(listCandidates(food), food)
     .map((candidate) => ({ candidate, score: scoreCandidate(candidate, food) }))
     .sort((left, right) => right.score - left.score);

@@ -1,21 +1,19 @@
 import type { FoodCategory } from '@gout/domain';
-import { createLazyValue } from './createLazyValue';
 import type { Food } from './food';
 import { compareByFrequency } from './frequency';
-import { parseFoods } from './generated/foods';
+import { FOOD_JSON_BY_ID } from './generated/foods';
 
-/** The search index refers to indexes into this array. */
-export const getFoods = createLazyValue<readonly Food[]>(parseFoods);
+/** Each food is parsed on first use, which keeps the catalog's size out of the launch time. */
+const parsedFoodsById = new Map<string, Food>();
 
-const getFoodsById = createLazyValue(() => new Map(getFoods().map((food) => [food.id, food])));
-
-/** Returns a copy that the caller may sort. */
 export function listFoods(): Food[] {
-  return getFoods().slice();
+  return Object.keys(FOOD_JSON_BY_ID).map(getFood);
 }
 
 export function findFood(id: string): Food | undefined {
-  return getFoodsById().get(id);
+  const json = Object.hasOwn(FOOD_JSON_BY_ID, id) && FOOD_JSON_BY_ID[id];
+  if (json && !parsedFoodsById.has(id)) parsedFoodsById.set(id, JSON.parse(json));
+  return parsedFoodsById.get(id);
 }
 
 export function getFood(id: string): Food {
@@ -26,14 +24,14 @@ export function getFood(id: string): Food {
 
 /** Lists the most often eaten foods first. */
 export function listFoodsInCategory(category: FoodCategory): Food[] {
-  return getFoods()
+  return listFoods()
     .filter((food) => food.category === category)
     .sort(compareByFrequency);
 }
 
 /** Lists the most often eaten foods first. */
 export function listProtectiveFoods(): Food[] {
-  return getFoods()
+  return listFoods()
     .filter((food) => food.protective)
     .sort(compareByFrequency);
 }

@@ -1,6 +1,6 @@
 import type { AlcoholType, FoodCategory } from '@gout/domain';
 import { normalizeText } from '../normalizeText';
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from './createLazyValue';
 import {
   ALCOHOL_FREE_PATTERN,
   HOPS_PATTERN,

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from './createLazyValue';
 import { ADDITIVE_WORD_PATTERNS } from './data/additiveTerms';
 import { CORRECTABLE_WORDS } from './data/correctableWords';
 import { getTermIndex, splitTokens, stemWord, type Term } from './termIndex';

@@ -1,5 +1,5 @@
 import type { AlcoholType } from '@gout/domain';
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from './createLazyValue';
 import { ALCOHOL_PATTERNS, FALSE_FLAG_PATTERNS, FLAG_PATTERNS } from './data/flagPatterns';
 
 export const INGREDIENT_FLAGS = [

@@ -1,4 +1,4 @@
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from './createLazyValue';
 import {
   INGREDIENT_HEADINGS,
   INGREDIENT_NOTES,

@@ -1,7 +1,7 @@
 import { getFood, listFoods } from '../catalog';
 import type { Food } from '../food';
 import { normalizeText } from '../normalizeText';
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from './createLazyValue';
 import { ADDITIVE_TERMS } from './data/additiveTerms';
 import {
   CONNECTOR_TERMS,

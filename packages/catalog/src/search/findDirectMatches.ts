@@ -2,8 +2,8 @@ import { LANGUAGES, type Language } from '@gout/domain';
 import type { Food, Frequency } from '../food';
 import { matchTerm, type MatchType } from './matchTerm';
 import { parseQuery, type Query } from './parseQuery';
-import { parseDocument, type SearchDocument } from './searchDocument';
-import type { IndexedCatalog } from './searchIndex';
+import type { SearchDocument } from './searchDocument';
+import { findDocuments, type IndexedCatalog } from './searchIndex';
 import { containsHan } from './words';
 
 /** Results are ordered by ascending sum of penalties. A match type without a penalty is rejected. */
@@ -59,19 +59,17 @@ function getDocumentPenalty(
 }
 
 function rankFoods(
-  { foods, index }: IndexedCatalog,
+  { getFood, index }: IndexedCatalog,
   searches: { query: Query; matchPenalties: MatchPenalties }[],
 ): Food[] {
   const matches: { food: Food; penalty: number }[] = [];
   for (const { query, matchPenalties } of searches) {
-    index[query.language].documentTexts.forEach((documentText, foodIndex) => {
-      if (!documentText.includes(query.requiredText)) return;
-      const food = foods[foodIndex];
-      const penalty = getDocumentPenalty(parseDocument(documentText), query, matchPenalties);
-      if (food && penalty < Infinity) {
-        matches.push({ food, penalty: penalty + FREQUENCY_PENALTIES[food.frequency] });
-      }
-    });
+    for (const document of findDocuments(index, query.language, [query.requiredText])) {
+      const penalty = getDocumentPenalty(document, query, matchPenalties);
+      if (penalty === Infinity) continue;
+      const food = getFood(document.foodId);
+      matches.push({ food, penalty: penalty + FREQUENCY_PENALTIES[food.frequency] });
+    }
   }
   matches.sort((left, right) => left.penalty - right.penalty);
   return [...new Set(matches.map(({ food }) => food))];

@@ -3,8 +3,7 @@ import { compareByFrequency } from '../frequency';
 import { isTermCovered } from './matchTerm';
 import { containsNegation } from './negation';
 import { getCommonPrefix, type Query } from './parseQuery';
-import { parseDocument } from './searchDocument';
-import type { IndexedCatalog } from './searchIndex';
+import { findDocuments, type IndexedCatalog } from './searchIndex';
 import { containsHan, includesAny, removeSpaces } from './words';
 
 /** Locates a food's term within a longer phrase. */
@@ -44,23 +43,21 @@ function createCharacterMatcher(phrase: string): PhraseMatcher {
 }
 
 /** Finds the foods that `query` names among other words, longest name first. */
-export function findPhraseMatches({ foods, index }: IndexedCatalog, query: Query): Food[] {
+export function findPhraseMatches({ getFood, index }: IndexedCatalog, query: Query): Food[] {
   const { filterTexts, locateTerm } = containsHan(query.unspacedText)
     ? createCharacterMatcher(query.unspacedText)
     : createWordMatcher(query);
 
   const matches: { food: Food; indexes: number[] }[] = [];
-  index[query.language].documentTexts.forEach((documentText, foodIndex) => {
-    const food = foods[foodIndex];
-    if (!food || !includesAny(documentText, filterTexts)) return;
-    const { terms, qualifier } = parseDocument(documentText);
+  for (const { foodId, terms, qualifier } of findDocuments(index, query.language, filterTexts)) {
     for (const term of terms) {
       const indexes = locateTerm(term, qualifier);
       if (indexes.length === 0) continue;
       // `alcohol free cider` does not name cider.
-      if (!query.hasNegation || containsNegation(term + qualifier)) matches.push({ food, indexes });
+      if (query.hasNegation && !containsNegation(term + qualifier)) continue;
+      matches.push({ food: getFood(foodId), indexes });
     }
-  });
+  }
 
   // `peanut butter toast` names peanut butter, not peanuts and butter.
   const isPartOfLongerMatch = (indexes: number[]): boolean =>

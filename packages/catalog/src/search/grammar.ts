@@ -3,9 +3,9 @@ import type { Language } from '@gout/domain';
 /** Normalized articles and prepositions. Negations such as `sans` change the food and are absent. */
 const FILLER_WORDS: Record<Language, ReadonlySet<string>> = {
   en: new Set('a an and in n of on s the with'.split(' ')),
-  fr: new Set('a au aux avec d de des du en et l la le les un une'.split(' ')),
-  es: new Set('a al con de del el en la las los un una y'.split(' ')),
-  de: new Set('auf aus das der die ein eine im in mit und vom von'.split(' ')),
+  fr: new Set('a au aux avec d de des du en et l la le les pour un une'.split(' ')),
+  es: new Set('a al con de del el en la las los para un una y'.split(' ')),
+  de: new Set('auf aus das der die ein eine fur im in mit und vom von'.split(' ')),
   'zh-Hans': new Set(),
   'zh-Hant': new Set(),
 };

@@ -62,6 +62,8 @@ function getMatchType(term: string, qualifier: string, query: Query): MatchType 
 
 /** `term` and `qualifier` come from one `SearchDocument`. */
 export function matchTerm(term: string, qualifier: string, query: Query): MatchType | undefined {
+  // Most terms fail this test, which is much cheaper than the full comparison.
+  if (query.isShort && !term.includes(query.requiredText)) return undefined;
   const matchType = getMatchType(term, qualifier, query);
   return matchType && !negatesWord(term, query.unspacedText) ? matchType : undefined;
 }

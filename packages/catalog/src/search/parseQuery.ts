@@ -22,6 +22,8 @@ export interface Query {
   /** The query without spaces. */
   unspacedText: string;
   unspacedForms: string[];
+  /** A Latin query this short occurs in most terms, but can match only at the start of a word. */
+  isShort: boolean;
   /** Occurs in the serialized text of every matching document. */
   requiredText: string;
 }
@@ -69,13 +71,10 @@ function parseWord(text: string, language: Language, isPrimaryLanguage: boolean)
   return { ...word, substringPattern: createCompoundPattern(text, language) };
 }
 
-function getRequiredText(words: QueryWord[], unspacedText: string): string {
-  const longestStem = words
+function getLongestStem(words: QueryWord[]): string {
+  return words
     .map(({ forms }) => getCommonPrefix(forms).trim())
     .reduce((longest, stem) => (stem.length > longest.length ? stem : longest), '');
-  // A Latin query this short occurs in most documents, but can match only at the start of a word.
-  const isShort = unspacedText.length < MIN_SUFFIX_LENGTH && !containsHan(unspacedText);
-  return isShort ? ` ${longestStem}` : longestStem;
 }
 
 /** Only the primary language matches inside Latin words; in the others that gives chance matches. */
@@ -85,12 +84,14 @@ export function parseQuery(texts: string[], language: Language, isPrimaryLanguag
     parseWord(text, language, isPrimaryLanguage),
   );
   const unspacedText = texts.join('');
+  const isShort = unspacedText.length < MIN_SUFFIX_LENGTH && !containsHan(unspacedText);
   return {
     language,
     words,
     hasNegation: containsNegation(padText(texts.join(' '))),
     unspacedText,
     unspacedForms: listWordForms(unspacedText, language),
-    requiredText: getRequiredText(words, unspacedText),
+    isShort,
+    requiredText: (isShort ? ' ' : '') + getLongestStem(words),
   };
 }

@@ -1,10 +1,11 @@
 import type { Language } from '@gout/domain';
 import type { Food } from '../food';
 import { correctTypo } from './correctTypo';
+import { findClassifiedFoods } from './classNouns';
 import { findCompoundMatches } from './findCompoundMatches';
 import { findDirectMatches, findFullNameMatches, findWholeWordMatches } from './findDirectMatches';
 import { findPhraseMatches } from './findPhraseMatches';
-import { removeNeutralWords } from './neutralWords';
+import { listQueryVariants } from './queryVariants';
 import { parseQuery, splitQuery } from './parseQuery';
 import { removeQualifier } from './searchDocument';
 import { isKnownWord, type IndexedCatalog } from './searchIndex';
@@ -45,13 +46,15 @@ function promoteLiteralMatch(foods: Food[], query: string, language: Language): 
   return literalMatch ? [...new Set([literalMatch, ...foods])] : foods;
 }
 
-/** `fresh organic kale` names kale, but a name that has such a word takes precedence. */
+/** The query as typed takes precedence over its variants, which must equal a complete name. */
 function findNamedFoods(catalog: IndexedCatalog, words: string[], language: Language): Food[] {
   const directMatches = findDirectMatches(catalog, words, language);
   if (directMatches.length > 0) return directMatches;
-  const nameWords = removeNeutralWords(words, language);
-  const isShortened = nameWords.length > 0 && nameWords.join('') !== words.join('');
-  return isShortened ? findFullNameMatches(catalog, nameWords, language) : [];
+  for (const variant of listQueryVariants(words, language)) {
+    const variantMatches = findFullNameMatches(catalog, variant, language);
+    if (variantMatches.length > 0) return variantMatches;
+  }
+  return findClassifiedFoods(catalog, words, language);
 }
 
 function findApproximateMatches(

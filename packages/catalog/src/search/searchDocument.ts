@@ -3,6 +3,7 @@ import { containsHan, padText, removeSpaces, splitWords } from './words';
 
 /** The names of one food in one language. All text is normalized and padded with `padText`. */
 export interface SearchDocument {
+  foodId: string;
   /** The names without their qualifiers, starting with the display name. */
   terms: string[];
   /** The words in parentheses, such as `cooked`. They apply to every term. */
@@ -36,21 +37,22 @@ function listTerms(name: string): string[] {
 }
 
 /** `names` starts with the display name. */
-export function createSearchDocument(names: string[]): SearchDocument {
+export function createSearchDocument(foodId: string, names: string[]): SearchDocument {
   const qualifierWords = names.map(getQualifier).flatMap(listSpellings).flatMap(splitWords);
   return {
+    foodId,
     terms: [...new Set(names.flatMap(listTerms))].map(padText),
     qualifier: padText([...new Set(qualifierWords)].join(' ')),
   };
 }
 
 /** Appends the terms without their spaces, so that a substring test for `hotdog` finds `hot dog`. */
-export function serializeDocument({ terms, qualifier }: SearchDocument): string {
+export function serializeDocument({ foodId, terms, qualifier }: SearchDocument): string {
   const unspacedTerms = terms.filter((term) => splitWords(term).length > 1).map(removeSpaces);
-  return [qualifier, ...terms, unspacedTerms.join(' ')].join(FIELD_SEPARATOR);
+  return [foodId, qualifier, ...terms, unspacedTerms.join(' ')].join(FIELD_SEPARATOR);
 }
 
 export function parseDocument(text: string): SearchDocument {
   const fields = text.split(FIELD_SEPARATOR);
-  return { qualifier: fields[0] ?? '', terms: fields.slice(1, -1) };
+  return { foodId: fields[0] ?? '', qualifier: fields[1] ?? '', terms: fields.slice(2, -1) };
 }

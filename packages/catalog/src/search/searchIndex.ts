@@ -2,12 +2,17 @@ import type { Language } from '@gout/domain';
 import type { Food } from '../food';
 import { mapLanguages } from '../mapLanguages';
 import { listWordForms } from './grammar';
-import { createSearchDocument, serializeDocument, type SearchDocument } from './searchDocument';
+import {
+  createSearchDocument,
+  parseDocument,
+  serializeDocument,
+  type SearchDocument,
+} from './searchDocument';
 import { containsHan, includesAny, padText, splitWords } from './words';
 
 interface LanguageIndex {
-  /** Serialized documents in catalog order. A substring test rules out most without parsing. */
-  documentTexts: string[];
+  /** One serialized document per line, in catalog order. */
+  documentLines: string;
   /** The padded vocabulary for typo correction, keyed by first letter. */
   wordsByInitial: Record<string, string>;
 }
@@ -15,7 +20,7 @@ interface LanguageIndex {
 export type SearchIndex = Record<Language, LanguageIndex>;
 
 export interface IndexedCatalog {
-  foods: readonly Food[];
+  getFood(id: string): Food;
   index: SearchIndex;
 }
 
@@ -37,13 +42,32 @@ export function isKnownWord(index: SearchIndex, word: string, language: Language
   return includesAny(vocabulary, listWordForms(word, language).map(padText));
 }
 
-export function buildSearchIndex(foods: Pick<Food, 'names' | 'aliases'>[]): SearchIndex {
+/** Parses only the documents that contain one of `filterTexts`, none of which may be empty. */
+export function findDocuments(
+  index: SearchIndex,
+  language: Language,
+  filterTexts: string[],
+): SearchDocument[] {
+  const { documentLines } = index[language];
+  const lines = new Set<string>();
+  for (const filterText of filterTexts) {
+    let offset = documentLines.indexOf(filterText);
+    while (offset >= 0) {
+      const endOffset = documentLines.indexOf('\n', offset);
+      lines.add(documentLines.slice(documentLines.lastIndexOf('\n', offset) + 1, endOffset));
+      offset = documentLines.indexOf(filterText, endOffset);
+    }
+  }
+  return Array.from(lines, parseDocument);
+}
+
+export function buildSearchIndex(foods: Pick<Food, 'id' | 'names' | 'aliases'>[]): SearchIndex {
   return mapLanguages((language) => {
-    const documents = foods.map(({ names, aliases }) =>
-      createSearchDocument([names[language], ...aliases[language]]),
+    const documents = foods.map(({ id, names, aliases }) =>
+      createSearchDocument(id, [names[language], ...aliases[language]]),
     );
     return {
-      documentTexts: documents.map(serializeDocument),
+      documentLines: documents.map((document) => `${serializeDocument(document)}\n`).join(''),
       wordsByInitial: groupWordsByInitial(documents),
     };
   });
