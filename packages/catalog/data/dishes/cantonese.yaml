@@ -745,7 +745,7 @@
   cuisine: cantonese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Cart noodles]
     fr: [Nouilles de rue de Hong Kong]
@@ -802,7 +802,7 @@
     zh-Hans: [煎酿三宝]
     zh-Hant: [煎釀三寶, 釀茄子]
   servings: { portion: 150 }
-  recipe: { origin: project, ingredients: { grass-carp-raw: 55, eggplant: 35, bell-pepper-green: 30, tofu: 40, vegetable-oil: 10, soy-sauce: 5 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { mud-carp-raw: 55, tofu: 40, eggplant: 35, bell-pepper-green: 30, vegetable-oil: 10, soy-sauce: 5 }, yieldGrams: 150 }
 
 - id: fish-ball-noodles
   category: dishes
@@ -857,7 +857,7 @@
   cuisine: cantonese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Satay beef noodles]
     fr: [Nouilles au bœuf satay]
@@ -866,14 +866,14 @@
     zh-Hans: [沙嗲牛肉面]
     zh-Hant: [沙嗲牛肉麵, 沙爹牛肉麵, 沙牛麵]
   servings: { bowl: 550 }
-  recipe: { origin: project, ingredients: { instant-noodles-dry: 90, water: 365, beef-cooked: 70, peanut-butter: 15, soy-sauce: 5, chinese-soup-powder: 5 } }
+  recipe: { origin: project, ingredients: { water: 365, instant-noodles-dry: 90, beef-cooked: 70, shacha-sauce: 10, peanut-butter: 5, soy-sauce: 5, chinese-soup-powder: 5 } }
 
 - id: pork-chop-bun
   category: dishes
   cuisine: cantonese
   mealRole: handheld
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork chop bun]
     fr: [Petit pain à la côte de porc]
@@ -914,7 +914,6 @@
     zh-Hans: [钵仔糕]
     zh-Hant: [砵仔糕, 缽仔糕, 紅豆糕]
   servings: { piece: 90 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { rice-flour: 18, sugar-brown: 14, adzuki-beans-cooked: 12, water: 46 } }
 
 - id: water-chestnut-cake
@@ -931,7 +930,6 @@
     zh-Hans: [马蹄糕]
     zh-Hant: [馬蹄糕, 荸薺糕, 芝麻卷, 芝麻糕]
   servings: { slice: 70 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { water-chestnut: 20, tapioca-dry: 15, sugar: 18, water: 47 } }
 
 - id: coconut-pudding
@@ -948,7 +946,6 @@
     zh-Hans: [椰汁糕]
     zh-Hant: [椰汁糕, 椰奶糕, 椰奶凍, 雪花糕]
   servings: { piece: 60 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { coconut-milk: 35, milk-whole: 45, sugar: 12, cornstarch: 8 } }
 
 - id: ham-sui-gok
@@ -1029,7 +1026,7 @@
     zh-Hans: [莲蓉包, 寿桃]
     zh-Hant: [蓮蓉包, 壽桃, 壽包, 芝麻包, 芋泥包, 麻蓉包]
   servings: { piece: 60 }
-  recipe: { origin: project, ingredients: { mantou: 38, adzuki-beans-cooked: 13, sugar: 7, vegetable-oil: 2 } }
+  recipe: { origin: project, ingredients: { mantou: 38, water: 8, sugar: 7, lotus-seeds-dried: 5, vegetable-oil: 2 } }
 
 - id: almond-cookie-chinese
   category: sweets
@@ -1096,7 +1093,6 @@
     zh-Hans: [芒果班戟]
     zh-Hant: [芒果班戟, 榴槤班戟, 千層蛋糕]
   servings: { piece: 100 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { crepe: 30, mango: 38, cream: 25, sugar: 7 } }
 
 - id: poon-choi
@@ -1225,7 +1221,6 @@
     zh-Hans: [木糠布丁]
     zh-Hant: [木糠布甸, 木糠布丁]
   servings: { portion: 110 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { cream: 65, condensed-milk: 20, biscuit-plain: 25 } }
 
 - id: corned-beef-egg-sandwich
@@ -1265,7 +1260,7 @@
   cuisine: cantonese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Cantonese chicken pot]
     fr: [Poulet en cocotte cantonais]
@@ -1322,4 +1317,4 @@
     zh-Hans: [海鲜焗饭]
     zh-Hant: [海鮮焗飯, 焗海鮮飯, 海鮮焗烤飯, 焗烤海鮮飯]
   servings: { portion: 430 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 210, white-sauce: 100, shrimp-cooked: 40, squid-cooked: 35, mussels-raw: 20, cheese-grated: 25 } }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 210, white-sauce: 100, shrimp-cooked: 40, mussels-raw: 40, squid-cooked: 35, cheese-grated: 25 }, yieldGrams: 430 }

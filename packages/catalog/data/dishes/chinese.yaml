@@ -3848,7 +3848,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork and water bamboo stir-fry]
     fr: [Porc sauté au bambou d’eau]
@@ -3969,7 +3969,7 @@
     zh-Hans: [酸豆角炒肉末, 酸豆角炒肉, 肉末酸豆角, 酸豆角肉末, 酸豇豆炒肉, 烂肉豇豆, 豇豆炒肉, 肉末豇豆, 酸豆角炒肉沫, 肉沫酸豆角, 肉末炒酸豆角, 肉炒豇豆]
     zh-Hant: [酸豆炒肉末, 酸豇豆炒肉末]
   servings: { portion: 180, plate: 350 }
-  recipe: { origin: project, ingredients: { yardlong-beans: 200, pork-ground-cooked: 100, chili-pepper: 15, vegetable-oil: 15, soy-sauce: 5 }, yieldGrams: 310 }
+  recipe: { origin: project, ingredients: { long-beans-pickled: 200, pork-ground-cooked: 100, chili-pepper: 15, vegetable-oil: 15, soy-sauce: 5 }, yieldGrams: 310 }
 
 - id: lotus-root-pork
   category: dishes
@@ -4056,7 +4056,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Shanxi oil-blanched pork, guo you rou]
     fr: [Porc sauté du Shanxi]
@@ -4104,7 +4104,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Braised pork with chestnuts]
     fr: [Porc braisé aux châtaignes]
@@ -4136,7 +4136,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Braised pork with tofu puffs]
     fr: [Porc braisé au tofu frit]
@@ -4152,7 +4152,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork-stuffed green peppers]
     fr: [Piments verts farcis au porc]
@@ -4168,7 +4168,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Hunan pork and egg stir-fry]
     fr: [Porc et œufs sautés du Hunan]
@@ -4216,7 +4216,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork skin aspic]
     fr: [Gelée de couenne de porc]
@@ -4280,7 +4280,7 @@
   cuisine: chinese
   mealRole: soup
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork stomach and chicken soup]
     fr: [Soupe de poulet à l’estomac de porc]
@@ -4289,7 +4289,7 @@
     zh-Hans: [猪肚鸡, 胡椒猪肚鸡, 猪肚鸡汤, 猪肚包鸡]
     zh-Hant: [胡椒豬肚雞, 豬肚雞]
   servings: { bowl: 300, smallBowl: 200 }
-  recipe: { origin: project, ingredients: { pork-stomach-cooked: 250, chicken-cooked: 300, chicken-broth: 1000 } }
+  recipe: { origin: project, ingredients: { chicken-broth: 1400, chicken-cooked: 550, pork-stomach-cooked: 400 } }
 
 - id: egg-custard-pork
   category: dishes
@@ -4344,7 +4344,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Scrambled eggs with Chinese toon]
     fr: [Œufs sautés aux pousses de cédrèle]
@@ -4440,7 +4440,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Fried boiled eggs with chili, golden coin eggs]
     fr: [Œufs durs sautés au piment]
@@ -4456,7 +4456,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Egg dumplings with pork, dan jiao]
     fr: [Raviolis d’omelette au porc]
@@ -4472,7 +4472,7 @@
   cuisine: chinese
   mealRole: soup
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Coconut water chicken hot pot]
     fr: [Fondue de poulet à l’eau de coco]
@@ -4520,7 +4520,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Braised chicken with taro]
     fr: [Poulet braisé au taro]
@@ -4577,6 +4577,7 @@
     zh-Hans: [血鸭, 永州血鸭, 莲花血鸭, 血浆鸭]
     zh-Hant: [血鴨]
   servings: { portion: 130, plate: 300 }
+  isRedMeat: false
   recipe: { origin: project, ingredients: { duck-cooked: 400, duck-blood: 100, chili-pepper: 80, vegetable-oil: 30, soy-sauce: 15 }, yieldGrams: 590 }
 
 - id: duck-konjac-braised
@@ -4584,7 +4585,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Braised duck with konjac]
     fr: [Canard braisé au konjac]
@@ -4600,7 +4601,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Sichuan spicy rabbit]
     fr: [Lapin pimenté du Sichuan]
@@ -4712,7 +4713,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Huainan beef and vermicelli soup]
     fr: [Soupe de bœuf aux vermicelles de Huainan]
@@ -4744,7 +4745,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Shanghai smoked fish]
     fr: [Poisson frit mariné de Shanghai]
@@ -4760,7 +4761,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Stir-fried fish slices]
     fr: [Émincé de poisson sauté]
@@ -4897,7 +4898,7 @@
     zh-Hans: [蒜蓉粉丝虾, 蒜蓉粉丝蒸虾, 粉丝虾煲, 鲜虾粉丝煲]
     zh-Hant: [蒜蓉粉絲蒸蝦, 鮮蝦粉絲煲, 粉絲蝦煲, 冬粉蝦煲, 蒜蓉蒸開邊蝦]
   servings: { portion: 180, plate: 350 }
-  recipe: { origin: project, ingredients: { shrimp-cooked: 180, glass-noodles-cooked: 120, garlic: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 350 }
+  recipe: { origin: project, ingredients: { shrimp-raw: 225, glass-noodles-cooked: 90, garlic: 30, soy-sauce: 15, vegetable-oil: 15 }, yieldGrams: 325 }
 
 - id: shrimp-corn-stir-fry
   category: dishes
@@ -4936,7 +4937,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [River shrimp with garlic chives]
     fr: [Crevettes de rivière à la ciboule de Chine]
@@ -5000,7 +5001,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Yangzhou tofu strips in broth]
     fr: [Lanières de tofu au bouillon]
@@ -5032,7 +5033,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Braised wheat gluten, kao fu]
     fr: [Gluten de blé braisé]
@@ -5368,7 +5369,7 @@
   cuisine: chinese
   mealRole: vegetable
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Hunan stir-fried preserved vegetables]
     fr: [Légumes marinés sautés du Hunan]
@@ -5384,7 +5385,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Century egg with roasted peppers]
     fr: [Œuf de cent ans aux piments grillés]
@@ -5400,7 +5401,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Crispy sweet corn pancake]
     fr: [Galette croustillante de maïs doux]
@@ -5416,7 +5417,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chinese yam with blueberry sauce]
     fr: [Igname de Chine au coulis de myrtille]
@@ -5425,7 +5426,6 @@
     zh-Hans: [蓝莓山药, 桂花山药, 蓝莓山药泥]
     zh-Hant: [藍莓山藥]
   servings: { portion: 100, plate: 200 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { chinese-yam: 250, jam: 45, milk-whole: 20 } }
 
 - id: winter-melon-soup
@@ -5529,7 +5529,7 @@
   cuisine: chinese
   mealRole: soup
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pigeon soup]
     fr: [Soupe de pigeon]
@@ -5545,7 +5545,7 @@
   cuisine: chinese
   mealRole: soup
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chinese oxtail soup]
     fr: [Soupe chinoise de queue de bœuf]
@@ -5577,7 +5577,7 @@
   cuisine: chinese
   mealRole: handheld
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Samsa, baked lamb bun]
     fr: [Samsa à l’agneau]
@@ -5609,7 +5609,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Spanish mackerel dumplings]
     fr: [Raviolis chinois au thazard]
@@ -5641,7 +5641,7 @@
   cuisine: chinese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Crab roe soup dumplings]
     fr: [Xiaolongbao au crabe]
@@ -5668,29 +5668,12 @@
   servings: { piece: 60 }
   recipe: { origin: project, ingredients: { rice-flour: 100, water: 70, sugar: 35, adzuki-beans-cooked: 50, sesame-seeds: 20, vegetable-oil: 25 }, yieldGrams: 275 }
 
-- id: fried-sugar-cake
-  category: sweets
-  cuisine: chinese
-  mealRole: dessert
-  preparation: ready
-  frequency: common
-  names:
-    en: [Fried sugar cake]
-    fr: [Beignet chinois au sucre]
-    es: [Buñuelo chino de azúcar]
-    de: [Frittierter Zuckerfladen]
-    zh-Hans: [糖糕, 炸糖糕, 糖油饼, 糖饼, 糖火烧, 糖油粑粑, 糖油果子, 蜜三刀, 江米条, 开口笑]
-    zh-Hant: [炸糖糕, 糖油粑粑, 豆沙鍋餅, 棗泥鍋餅, 高力豆沙]
-  servings: { piece: 60 }
-  fructoseFlag: true
-  recipe: { origin: project, ingredients: { wheat-flour: 100, water: 80, sugar: 50, vegetable-oil: 30 }, yieldGrams: 225 }
-
 - id: steamed-sugar-bun
   category: dishes
   cuisine: chinese
   mealRole: breakfast
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Steamed brown sugar bun]
     fr: [Brioche vapeur fourrée au sucre roux]
@@ -5755,7 +5738,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Sticky bean bun]
     fr: [Boulette gluante aux haricots rouges]
@@ -5805,7 +5788,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Guilinggao herbal jelly]
     fr: [Gelée guilinggao]
@@ -5822,7 +5805,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Lotus root starch pudding]
     fr: [Crème de fécule de lotus]
@@ -5872,7 +5855,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Osmanthus rice cake]
     fr: [Gâteau de riz à l’osmanthe]
@@ -5921,7 +5904,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Rose flower pastry]
     fr: [Feuilleté à la rose]
@@ -5955,7 +5938,7 @@
   cuisine: chinese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Snowflake nougat crisp]
     fr: [Nougat croustillant aux biscuits]
@@ -6040,7 +6023,7 @@
   cuisine: chinese
   mealRole: snack
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork mooncake]
     fr: [Gâteau de lune au porc]
@@ -6138,7 +6121,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork intestine noodle soup]
     fr: [Soupe de nouilles aux intestins de porc]
@@ -6170,7 +6153,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Noodle soup with fish or eel]
     fr: [Soupe de nouilles au poisson]
@@ -6202,7 +6185,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Anhui flat noodles with beef]
     fr: [Nouilles plates de l’Anhui au bœuf]
@@ -6218,7 +6201,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Lamb rice noodle soup]
     fr: [Soupe de nouilles de riz à l’agneau]
@@ -6234,7 +6217,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Laoyou rice noodles with pork]
     fr: [Nouilles de riz laoyou au porc]
@@ -6250,7 +6233,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Xinjiang spicy fried rice noodles]
     fr: [Nouilles de riz pimentées du Xinjiang]
@@ -6298,7 +6281,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Rice with cured pork and greens]
     fr: [Riz au porc salé et aux légumes verts]
@@ -6570,7 +6553,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Catfish and eggplant stew]
     fr: [Silure mijoté aux aubergines]
@@ -6698,7 +6681,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork liver and kidney noodle soup]
     fr: [Soupe de nouilles au foie et aux rognons]
@@ -6714,7 +6697,7 @@
   cuisine: chinese
   mealRole: soup
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Shrimp ball and tomato soup]
     fr: [Soupe de tomate aux boulettes de crevette]
@@ -6730,7 +6713,7 @@
   cuisine: chinese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Steamed tofu with minced pork]
     fr: [Tofu vapeur au porc haché]

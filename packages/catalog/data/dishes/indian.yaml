@@ -644,7 +644,7 @@
     zh-Hans: [印度炸豆饼]
     zh-Hant: [印度炸豆餅, 印度鹹甜甜圈]
   servings: { piece: 50 }
-  recipe: { origin: project, ingredients: { mung-beans-dry: 22, water: 24, onion: 4, vegetable-oil: 7 }, yieldGrams: 50 }
+  recipe: { origin: project, ingredients: { water: 24, black-gram-dry: 22, vegetable-oil: 7, onion: 4 }, yieldGrams: 50 }
 
 - id: vada-pav
   category: dishes

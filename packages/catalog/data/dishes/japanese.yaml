@@ -1214,7 +1214,7 @@
     zh-Hans: [明太子意面]
     zh-Hant: [明太子義大利麵, 明太子意粉, 明太子烏龍麵, 明太子烏冬]
   servings: { plate: 320 }
-  recipe: { origin: project, ingredients: { pasta-cooked: 240, fish-roe: 40, cream: 25, butter: 10, soy-sauce: 4, nori: 1 } }
+  recipe: { origin: project, ingredients: { pasta-cooked: 240, pollock-roe-salted: 40, cream: 25, butter: 10, soy-sauce: 4, nori: 1 } }
 
 - id: monjayaki
   category: dishes
@@ -1413,7 +1413,7 @@
   cuisine: japanese
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Rice gratin, doria]
     fr: [Gratin de riz japonais]
@@ -1555,7 +1555,7 @@
 - id: umeboshi
   category: vegetables
   cuisine: japanese
-  mealRole: vegetable
+  mealRole: smallDish
   preparation: ready
   frequency: rare
   names:
@@ -1701,7 +1701,7 @@
   cuisine: japanese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Yokan, red bean jelly]
     fr: [Yōkan]
@@ -1716,7 +1716,7 @@
 - id: red-bean-paste
   category: sweets
   cuisine: japanese
-  mealRole: dessert
+  mealRole: sweetSpread
   preparation: ready
   frequency: common
   names:
@@ -1778,7 +1778,6 @@
     zh-Hans: [蕨饼]
     zh-Hant: [蕨餅, 葛餅, 水信玄餅, 葛切, 葛粉條, 水饅頭, 涼圓, 涼糕]
   servings: { portion: 100 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { tapioca-dry: 16, water: 60, sugar: 14, sugar-brown: 5, soy-flour: 5 } }
 
 - id: dango
@@ -1795,7 +1794,6 @@
     zh-Hans: [日式团子]
     zh-Hant: [日式糰子, 糰子, 御手洗糰子, 醬油糰子, 三色糰子, 花見糰子, 月見糰子, 白玉糰子, 團子, 吉備糰子, 外郎糕, 外郎餅, 求肥]
   servings: { skewer: 60 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { rice-flour: 24, water: 25, sugar: 9, soy-sauce: 2 } }
 
 - id: konpeito
@@ -1854,7 +1852,7 @@
   cuisine: japanese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Soufflé pancakes]
     fr: [Pancakes soufflés]
@@ -1863,7 +1861,6 @@
     zh-Hans: [舒芙蕾松饼]
     zh-Hant: [舒芙蕾鬆餅, 梳乎厘班戟, 厚鬆餅]
   servings: { portion: 170 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { egg: 100, cake-flour: 30, milk-whole: 22, sugar: 25, butter: 6 }, yieldGrams: 170 }
 
 - id: matcha-ice-cream
@@ -1880,7 +1877,6 @@
     zh-Hans: [抹茶冰淇淋]
     zh-Hant: [抹茶冰淇淋, 抹茶雪糕, 綠茶雪糕, 抹茶霜淇淋]
   servings: { scoop: 70 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { ice-cream: 98.5, green-tea-leaves-dried: 1.5 } }
 
 - id: coffee-jelly
@@ -1897,7 +1893,6 @@
     zh-Hans: [咖啡冻]
     zh-Hant: [咖啡凍, 咖啡啫喱, 咖啡果凍, 茶凍]
   servings: { portion: 130 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { coffee: 105, sugar: 14, cream: 11 } }
 
 - id: matcha-latte

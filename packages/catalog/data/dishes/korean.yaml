@@ -572,7 +572,6 @@
     zh-Hans: [韩式糖饼]
     zh-Hant: [韓式糖餅, 糖餅, 黑糖餅, 黑糖煎餅]
   servings: { piece: 90 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { wheat-flour: 40, water: 27, sugar-brown: 16, peanuts: 4, vegetable-oil: 7, yeast-dry: 0.5 }, yieldGrams: 90 }
 
 - id: egg-bread-korean

@@ -348,7 +348,7 @@
     zh-Hans: [印尼炒饭, 马来炒饭]
     zh-Hant: [印尼炒飯, 馬來炒飯]
   servings: { plate: 360 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 230, chicken-cooked: 48, egg: 50, shallot: 20, soy-sauce: 14, shrimp-paste: 3, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 230, chicken-cooked: 48, egg: 50, shallot: 20, soy-sauce: 14, shrimp-paste-fermented: 3, sugar: 5, vegetable-oil: 15 }, yieldGrams: 360 }
 
 - id: mie-goreng
   category: dishes
@@ -531,7 +531,7 @@
   cuisine: southeastAsian
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Sisig]
     fr: [Sisig]
@@ -595,7 +595,7 @@
   cuisine: southeastAsian
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Lechon kawali, crispy pata, bagnet]
     fr: [Lechon kawali]
@@ -723,7 +723,7 @@
   cuisine: southeastAsian
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Thai-style spicy fried chicken]
     fr: [Poulet frit pimenté à la thaïe]
@@ -1023,7 +1023,7 @@
     zh-Hans: [罗惹]
     zh-Hant: [羅惹, 囉喏, 羅喏]
   servings: { plate: 230 }
-  recipe: { origin: project, ingredients: { pineapple: 55, cucumber: 50, jicama: 50, youtiao: 25, shrimp-paste: 15, peanuts: 15, sugar-brown: 20 } }
+  recipe: { origin: project, ingredients: { pineapple: 55, cucumber: 50, jicama: 50, youtiao: 25, sugar-brown: 20, peanuts: 15, shrimp-paste-fermented: 15 } }
 
 - id: asam-laksa
   category: dishes
@@ -1039,7 +1039,7 @@
     zh-Hans: [亚参叻沙]
     zh-Hant: [亞參叻沙, 檳城叻沙, 緬甸魚湯麵, 魚湯米線, 魚頭米粉, 魚片米粉]
   servings: { bowl: 580 }
-  recipe: { origin: project, ingredients: { rice-noodles-cooked: 190, fish-broth: 270, mackerel-cooked: 60, cucumber: 25, onion: 25, shrimp-paste: 10 } }
+  recipe: { origin: project, ingredients: { fish-broth: 270, rice-noodles-cooked: 190, mackerel-cooked: 60, cucumber: 25, onion: 25, shrimp-paste-fermented: 10 } }
 
 - id: pan-mee
   category: dishes
@@ -1055,7 +1055,7 @@
     zh-Hans: [马来板面]
     zh-Hant: [板麵, 麵粉粿, 辣椒板麵, 肉脞麵]
   servings: { bowl: 550 }
-  recipe: { origin: project, ingredients: { wheat-noodles-cooked: 200, pork-broth: 250, pork-cooked: 45, anchovy-dried: 8, sweet-potato-leaves: 35, shiitake: 12 } }
+  recipe: { origin: project, ingredients: { fish-broth: 250, wheat-noodles-cooked: 200, pork-cooked: 45, sweet-potato-leaves: 35, shiitake: 12, anchovy-dried: 8 } }
 
 - id: kuih
   category: sweets
@@ -1071,7 +1071,6 @@
     zh-Hans: [娘惹糕]
     zh-Hant: [娘惹糕, 娘惹糕點, 斑蘭糕, 九層糕, 椰汁千層糕, 椰香米糕]
   servings: { piece: 50 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { rice-flour: 16, tapioca-dry: 12, coconut-milk: 42, sugar: 20, water: 10 } }
 
 - id: banana-fritter
@@ -1104,7 +1103,6 @@
     zh-Hans: [曼煎粿]
     zh-Hant: [麵煎餅, 曼煎粿, 麥仔煎, 滿煎糕, 冷糕, 夾餅]
   servings: { piece: 100 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { wheat-flour: 35, water: 35, egg: 10, sugar: 17, peanuts: 11, butter: 4 }, yieldGrams: 100 }
 
 - id: bakso
@@ -1233,7 +1231,7 @@
     zh-Hans: [泰式牛肉沙拉]
     zh-Hant: [泰式涼拌牛肉, 泰式牛肉沙拉, 涼拌牛肉, 泰式牛肉沙律]
   servings: { portion: 200 }
-  recipe: { origin: project, ingredients: { beef-cooked: 95, onion: 25, tomato: 30, cucumber: 28, lime: 12, fish-sauce: 10 } }
+  recipe: { origin: project, ingredients: { beef-cooked: 115, tomato: 23, onion: 20, cucumber: 20, lime: 12, fish-sauce: 10 } }
 
 - id: curry-puff
   category: dishes

@@ -1502,7 +1502,7 @@
     zh-Hans: [五香卷, 闽南五香卷]
     zh-Hant: [雞捲, 雞卷, 五香捲, 五香肉捲]
   servings: { piece: 130 }
-  recipe: { origin: project, ingredients: { pork-cooked: 55, fish-balls: 25, onion: 25, tofu-skin: 10, tapioca-dry: 8, vegetable-oil: 10 }, yieldGrams: 130 }
+  recipe: { origin: project, ingredients: { pork-cooked: 62, fish-balls: 25, onion: 18, tofu-skin: 10, vegetable-oil: 10, tapioca-dry: 8 }, yieldGrams: 130 }
 
 - id: rice-sausage-taiwanese
   category: dishes
@@ -1518,6 +1518,7 @@
     zh-Hans: [糯米肠]
     zh-Hant: [糯米腸, 米腸, 大腸圈, 糯米大腸]
   servings: { piece: 130 }
+  isOrganMeat: false
   recipe: { origin: project, ingredients: { rice-glutinous-cooked: 110, pork-intestine-cooked: 8, peanuts: 6, lard: 4, soy-sauce: 2 } }
 
 - id: taro-cake-savory
@@ -1525,7 +1526,7 @@
   cuisine: taiwanese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Savory taro cake, wu tao gou]
     fr: [Gâteau salé au taro]
@@ -1550,7 +1551,7 @@
     zh-Hans: [草仔粿, 鼠曲粿]
     zh-Hant: [草仔粿, 鼠麴粿, 艾粄, 客家菜包, 豬籠粄, 菜包粿]
   servings: { piece: 100 }
-  recipe: { origin: project, ingredients: { rice-flour: 35, water: 25, daikon: 25, pork-cooked: 10, shrimp-dried: 1.5, sugar: 4, vegetable-oil: 4 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { water: 45, rice-flour: 35, pork-cooked: 10, radish-dried: 5, sugar: 4, vegetable-oil: 4, shrimp-dried: 1.5 }, yieldGrams: 100 }
 
 - id: ang-ku-kueh
   category: sweets
@@ -1582,7 +1583,6 @@
     zh-Hans: [大米发糕]
     zh-Hant: [發糕, 發粿, 發粄, 黑糖糕, 澎湖黑糖糕, 白糖糕, 倫教糕, 狀元糕, 茯苓糕]
   servings: { piece: 80 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { rice-flour: 30, wheat-flour: 6, sugar: 16, water: 32 }, yieldGrams: 80 }
 
 - id: nian-gao-sweet
@@ -1600,7 +1600,7 @@
     zh-Hant: [甜年糕, 甜粿, 紅豆年糕, 黑糖年糕, 椰汁年糕, 炸年糕, 甜粄, 雙糕潤, 九層粿]
   servings: { slice: 60 }
   fructoseFlag: true
-  recipe: { origin: project, ingredients: { rice-flour: 45, sugar-brown: 22, water: 33, adzuki-beans-cooked: 5 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { rice-flour: 42, water: 32, sugar-brown: 26, adzuki-beans-cooked: 5 }, yieldGrams: 100 }
 
 - id: ding-bian-cuo
   category: soups
@@ -1696,7 +1696,7 @@
     zh-Hans: [鱼羹]
     zh-Hant: [浮水魚羹, 魚羹, 虱目魚羹, 旗魚羹, 魚酥羹]
   servings: { bowl: 350 }
-  recipe: { origin: project, ingredients: { fish-balls: 60, milkfish-raw: 40, fish-broth: 235, tapioca-dry: 9, ginger: 6 } }
+  recipe: { origin: project, ingredients: { fish-broth: 235, fish-balls: 60, milkfish-raw: 50, tapioca-dry: 9, ginger: 6 }, yieldGrams: 350 }
 
 - id: zongzi-peanut
   category: dishes
@@ -1728,7 +1728,7 @@
     zh-Hans: [鱼皮汤]
     zh-Hant: [魚皮湯, 虱目魚皮湯]
   servings: { bowl: 330 }
-  recipe: { origin: project, ingredients: { sea-bass-skin-raw: 30, milkfish-raw: 55, fish-broth: 235, ginger: 10 } }
+  recipe: { origin: project, ingredients: { fish-broth: 235, fish-skin-raw: 45, milkfish-raw: 40, ginger: 10 } }
 
 - id: pork-heart-soup
   category: soups
@@ -1767,7 +1767,7 @@
   cuisine: taiwanese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Taro pastry]
     fr: [Feuilleté au taro]
@@ -1799,7 +1799,7 @@
   cuisine: taiwanese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Taiwanese flaky biscuit, ox tongue biscuit]
     fr: [Biscuit feuilleté taïwanais]
@@ -1825,7 +1825,6 @@
     zh-Hans: [花生卷冰淇淋]
     zh-Hant: [花生捲冰淇淋, 春捲冰淇淋]
   servings: { piece: 150 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { ice-cream: 95, wheat-flour: 15, water: 12, peanuts: 15, sugar: 13 } }
 
 - id: fish-crackers
@@ -1977,7 +1976,7 @@
   cuisine: taiwanese
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pork and scallion rolls]
     fr: [Roulés de porc à la ciboule]
@@ -2002,7 +2001,7 @@
     zh-Hans: [鸡杂汤]
     zh-Hant: [下水湯, 雞雜湯]
   servings: { bowl: 300 }
-  recipe: { origin: project, ingredients: { chicken-gizzard-cooked: 35, chicken-liver-cooked: 20, chicken-heart-cooked: 15, chicken-broth: 222, ginger: 8 } }
+  recipe: { origin: project, ingredients: { chicken-broth: 207, chicken-gizzard-cooked: 35, chicken-liver-cooked: 35, chicken-heart-cooked: 15, ginger: 8 } }
 
 - id: pork-stomach-soup
   category: soups
@@ -2034,7 +2033,7 @@
     zh-Hans: [猪肠汤, 粿汁]
     zh-Hant: [豬腸湯, 豬腸冬粉, 大腸湯, 粉腸湯, 大腸羹, 豬雜湯, 肝連湯, 粿汁]
   servings: { bowl: 380 }
-  recipe: { origin: project, ingredients: { pork-intestine-cooked: 70, glass-noodles-cooked: 60, pork-broth: 242, ginger: 8 } }
+  recipe: { origin: project, ingredients: { pork-intestine-cooked: 100, pork-broth: 272, ginger: 8 } }
 
 - id: congee-oyster
   category: dishes
@@ -2114,7 +2113,7 @@
     zh-Hans: [羊肉炒面]
     zh-Hant: [羊肉炒麵, 沙茶羊肉炒麵]
   servings: { plate: 380 }
-  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, lamb-cooked: 65, water-spinach: 60, soy-sauce: 12, vegetable-oil: 15 }, yieldGrams: 380 }
+  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, lamb-cooked: 65, water-spinach: 60, soy-sauce: 12, shacha-sauce: 12, vegetable-oil: 8 }, yieldGrams: 380 }
 
 - id: beef-chow-mein
   category: dishes
@@ -2130,7 +2129,7 @@
     zh-Hans: [牛肉炒面, 牛肉拌面, 炒面片]
     zh-Hant: [牛肉炒麵, 沙茶牛肉炒麵, 豉椒牛肉炒麵]
   servings: { plate: 380 }
-  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, beef-cooked: 65, water-spinach: 60, soy-sauce: 12, vegetable-oil: 15 }, yieldGrams: 380 }
+  recipe: { origin: project, ingredients: { ramen-noodles-cooked: 230, beef-cooked: 65, water-spinach: 60, soy-sauce: 12, shacha-sauce: 12, vegetable-oil: 8 }, yieldGrams: 380 }
 
 - id: seafood-chow-mein
   category: dishes
@@ -2201,7 +2200,7 @@
   cuisine: taiwanese
   mealRole: breakfast
   preparation: cooked
-  frequency: everyday
+  frequency: common
   names:
     en: [Egg crepe with ham or tuna]
     fr: [Crêpe taïwanaise au jambon]
@@ -2247,7 +2246,7 @@
 - id: shaobing-egg
   category: dishes
   cuisine: taiwanese
-  mealRole: handheld
+  mealRole: breakfast
   preparation: cooked
   frequency: common
   names:
@@ -2290,7 +2289,6 @@
     zh-Hans: [果酱吐司, 咖椰吐司]
     zh-Hant: [果醬吐司, 奶酥厚片, 巧克力吐司, 草莓吐司, 巧克力厚片, 奶酥吐司, 咖椰吐司, 咖央多士, 奶油多, 奶醬多, 蜜糖吐司, 煉奶多士]
   servings: { slice: 85 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { bread-white: 60, jam: 17, butter: 8 } }
 
 - id: eel-braised-soup
@@ -2346,7 +2344,7 @@
   cuisine: taiwanese
   mealRole: smallDish
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Cured mullet roe, karasumi, bottarga]
     fr: [Poutargue, boutargue]
@@ -2531,7 +2529,7 @@
     zh-Hans: [虾酱空心菜]
     zh-Hant: [蝦醬空心菜, 馬來風光, 蝦醬通菜, 馬拉盞通菜, 蝦醬高麗菜]
   servings: { portion: 150 }
-  recipe: { origin: project, ingredients: { water-spinach: 165, shrimp-paste: 5, shrimp-dried: 3, vegetable-oil: 8 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { water-spinach: 165, vegetable-oil: 8, shrimp-paste-fermented: 5, shrimp-dried: 3 }, yieldGrams: 150 }
 
 - id: tofu-soy-braised
   category: dishes
@@ -2579,7 +2577,7 @@
     zh-Hans: [鱿鱼螺肉蒜]
     zh-Hant: [魷魚螺肉蒜]
   servings: { bowl: 330 }
-  recipe: { origin: project, ingredients: { squid-cooked: 35, whelks-raw: 30, pork-ribs-cooked: 30, garlic-scapes: 25, pork-broth: 210 } }
+  recipe: { origin: project, ingredients: { pork-broth: 210, whelks-raw: 40, squid-cooked: 35, pork-ribs-cooked: 30, garlic-scapes: 25 }, yieldGrams: 330 }
 
 - id: hakka-tangyuan-savory
   category: dishes
@@ -2747,7 +2745,7 @@
   cuisine: taiwanese
   mealRole: dessert
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Mung bean pastry, hopia, bakpia]
     fr: [Feuilleté aux haricots mungo]
@@ -2805,7 +2803,6 @@
     zh-Hans: [芋泥]
     zh-Hant: [芋泥, 蜜芋頭, 芋泥球, 芋棗, 芋丸, 反沙芋, 八寶芋泥]
   servings: { portion: 100 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { taro-cooked: 76, sugar: 18, lard: 6 } }
 
 - id: papaya-milk
@@ -2974,7 +2971,7 @@
     zh-Hans: [夜市烤玉米]
     zh-Hant: [烤玉米, 炭烤玉米, 燒番麥, 燒粟米]
   servings: { piece: 150 }
-  recipe: { origin: project, ingredients: { sweet-corn: 150, soy-sauce: 10, sugar: 5, lard: 5 }, yieldGrams: 150 }
+  recipe: { origin: project, ingredients: { sweet-corn: 150, shacha-sauce: 8, soy-sauce: 6, sugar: 5, lard: 5 }, yieldGrams: 150 }
 
 - id: beef-roll-chinese
   category: dishes
