@@ -1554,9 +1554,9 @@
     ingredients: { pork-broth: 42, white-beans-cooked: 35, ham: 9, onion: 6, carrot: 4, celery: 4 }
 
 - id: chili-vegetarian
-  category: soups
+  category: dishes
   cuisine: american
-  mealRole: soup
+  mealRole: mainDish
   preparation: cooked
   frequency: common
   names:
@@ -1572,9 +1572,9 @@
     ingredients: { kidney-beans-canned: 25, pinto-beans-cooked: 20, tomato-canned: 35, onion: 8, bell-pepper-green: 6, sweet-corn: 5, chili-powder: 1 }
 
 - id: chili-white
-  category: soups
+  category: dishes
   cuisine: american
-  mealRole: soup
+  mealRole: mainDish
   preparation: cooked
   frequency: rare
   names:
@@ -1964,7 +1964,7 @@
   cuisine: american
   mealRole: vegetable
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Sweet potato casserole, candied yams, candied sweet potatoes]
     fr: [Gratin sucré de patates douces]
@@ -1973,7 +1973,6 @@
     zh-Hans: [美式焗红薯]
     zh-Hant: [美式焗地瓜]
   servings: { portion: 125, cup: 250 }
-  fructoseFlag: true
   recipe:
     origin: project
     ingredients: { sweet-potato-baked: 72, sugar-brown: 14, butter: 6, marshmallow: 5, pecans: 3 }
@@ -2165,7 +2164,7 @@
   recipe:
     origin: fndds
     reference: '58111200'
-    ingredients: { wheat-flour: 36, king-crab-cooked: 33, cream-cheese: 33, water: 17, egg: 7, spring-onion: 3, salt: 1, vegetable-oil: 1 }
+    ingredients: { wheat-flour: 36, crab-cooked: 33, cream-cheese: 33, water: 17, egg: 7, spring-onion: 3, salt: 1, vegetable-oil: 1 }
     yieldGrams: 100
 
 - id: oysters-rockefeller
@@ -2334,7 +2333,6 @@
     zh-Hans: [左宗棠鸡, 陈皮鸡]
     zh-Hant: [左宗棠雞, 左公雞, 陳皮雞, 橙汁雞, 檸檬雞, 西檸雞, 芝麻雞]
   servings: { portion: 250, cup: 146 }
-  fructoseFlag: true
   recipe:
     origin: project
     ingredients: { chicken-cooked: 55, cornstarch: 10, sugar: 12, vegetable-oil: 10, soy-sauce: 5, water: 5, vinegar-rice: 3 }
@@ -2708,7 +2706,7 @@
 - id: fajitas-beef
   category: dishes
   cuisine: american
-  mealRole: mainDish
+  mealRole: handheld
   preparation: cooked
   frequency: common
   names:
@@ -2726,7 +2724,7 @@
 - id: quesadilla-beef
   category: dishes
   cuisine: american
-  mealRole: mainDish
+  mealRole: handheld
   preparation: cooked
   frequency: rare
   names:
@@ -2881,9 +2879,7 @@
     zh-Hans: [卡真鸡肝饭]
     zh-Hant: [肯瓊雞肝飯]
   servings: { cup: 200 }
-  recipe:
-    origin: project
-    ingredients: { rice-white-cooked: 62, pork-ground-cooked: 12, chicken-liver-cooked: 10, chicken-broth: 6, onion: 6, bell-pepper-green: 4 }
+  recipe: { origin: project, ingredients: { rice-white-cooked: 56, pork-ground-cooked: 12, chicken-liver-cooked: 10, chicken-gizzard-cooked: 6, chicken-broth: 6, onion: 6, bell-pepper-green: 4 } }
 
 - id: loco-moco
   category: dishes

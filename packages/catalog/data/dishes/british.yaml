@@ -516,7 +516,7 @@
 - id: yeast-extract-toast
   category: dishes
   cuisine: british
-  mealRole: handheld
+  mealRole: breakfast
   preparation: ready
   frequency: rare
   names:

@@ -1193,7 +1193,7 @@
   cuisine: french
   mealRole: smallDish
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Salade lyonnaise, frisée salad with bacon]
     fr: [Salade lyonnaise, frisée aux lardons, salade aux lardons, salade de pissenlits aux lardons]
@@ -1209,7 +1209,7 @@
   cuisine: french
   mealRole: smallDish
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Duck gizzard salad, salade landaise]
     fr: [Salade landaise, salade de gésiers, salade périgourdine, salade gasconne]
@@ -1223,7 +1223,7 @@
 - id: salade-paysanne
   category: dishes
   cuisine: french
-  mealRole: smallDish
+  mealRole: mainDish
   preparation: ready
   frequency: common
   names:
@@ -1239,7 +1239,7 @@
 - id: salade-parisienne
   category: dishes
   cuisine: french
-  mealRole: smallDish
+  mealRole: mainDish
   preparation: ready
   frequency: common
   names:
@@ -1466,7 +1466,7 @@
   cuisine: french
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Duck parmentier]
     fr: [Parmentier de canard, hachis parmentier de canard]
@@ -1530,7 +1530,7 @@
   cuisine: french
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Potée (pork and cabbage stew)]
     fr: [Potée, potée auvergnate, potée au chou, potée lorraine, kig ha farz, hochepot]
@@ -1606,7 +1606,7 @@
   recipe: { origin: project, ingredients: { pork-sausage-cooked: 100, buckwheat-flour: 28, water: 42 } }
 
 - id: french-tacos
-  category: dishes
+  category: fastFood
   cuisine: french
   mealRole: handheld
   preparation: cooked
@@ -1622,7 +1622,7 @@
   recipe: { origin: project, ingredients: { tortilla-flour: 95, chicken-cooked: 60, beef-ground-cooked: 60, french-fries: 100, cheese-processed: 35, cream: 30, mayonnaise: 20 } }
 
 - id: mitraillette
-  category: dishes
+  category: fastFood
   cuisine: french
   mealRole: handheld
   preparation: cooked
@@ -1690,7 +1690,7 @@
   cuisine: french
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pizza savoyarde (bacon and potato)]
     fr: [Pizza savoyarde, pizza tartiflette, pizza aux lardons, pizza raclette]
@@ -1718,7 +1718,7 @@
   recipe: { origin: project, ingredients: { pizza-dough: 210, sour-cream: 60, mozzarella: 80, salmon-smoked: 80 }, yieldGrams: 380 }
 
 - id: frikandel
-  category: dishes
+  category: fastFood
   cuisine: french
   mealRole: handheld
   preparation: cooked
@@ -1780,22 +1780,6 @@
     zh-Hant: [蝦仁可樂餅]
   servings: { portion: 130, piece: 65 }
   recipe: { origin: project, ingredients: { shrimp-cooked: 35, white-sauce: 45, breadcrumbs: 10, egg: 5, vegetable-oil: 7 }, yieldGrams: 100 }
-
-- id: cheese-fritters
-  category: dishes
-  cuisine: french
-  mealRole: smallDish
-  preparation: cooked
-  frequency: rare
-  names:
-    en: [Malakoff (cheese fritter)]
-    fr: [Croquettes au fromage, malakoff, beignet au fromage, fondue parmesan, camembert pané]
-    es: [Malakoff (buñuelo de queso)]
-    de: [Käsekroketten, Malakoff]
-    zh-Hans: [炸奶酪球]
-    zh-Hant: [炸起司球]
-  servings: { portion: 130, piece: 65 }
-  recipe: { origin: project, ingredients: { gruyere: 55, egg: 15, wheat-flour: 8, breadcrumbs: 14, vegetable-oil: 8 } }
 
 - id: papet-vaudois
   category: dishes
@@ -1891,12 +1875,12 @@
     zh-Hans: [法式海鲜酸菜]
     zh-Hant: [法式海鮮酸菜]
   servings: { plate: 450 }
-  recipe: { origin: project, ingredients: { sauerkraut: 180, potato-boiled: 80, salmon-cooked: 55, haddock-smoked: 55, mussels-raw: 25, shrimp-cooked: 20, hollandaise: 35 } }
+  recipe: { origin: project, ingredients: { sauerkraut: 180, potato-boiled: 80, salmon-cooked: 55, haddock-smoked: 55, mussels-cooked: 25, shrimp-cooked: 20, hollandaise: 35 } }
 
 - id: seafood-platter
   category: dishes
   cuisine: french
-  mealRole: smallDish
+  mealRole: mainDish
   preparation: ready
   frequency: common
   names:
@@ -1923,7 +1907,7 @@
     zh-Hans: [法式焗扇贝]
     zh-Hant: [法式焗干貝]
   servings: { piece: 130 }
-  recipe: { origin: project, ingredients: { scallops-raw: 65, white-sauce: 55, mushrooms: 20, breadcrumbs: 5, emmental: 5 }, yieldGrams: 130 }
+  recipe: { origin: project, ingredients: { scallops-cooked: 45, white-sauce: 45, fish-broth: 15, mushrooms-cooked: 15, breadcrumbs: 5, emmental: 5 } }
 
 - id: squid-in-tomato-sauce
   category: dishes
@@ -2023,7 +2007,6 @@
     zh-Hans: [圣特罗佩挞]
     zh-Hant: [聖托佩塔]
   servings: { slice: 110 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { brioche: 50, custard: 35, butter: 7, sugar: 12 } }
 
 - id: chocolate-tart
@@ -2057,7 +2040,6 @@
     zh-Hans: [洋梨杏仁挞]
     zh-Hant: [洋梨杏仁塔]
   servings: { slice: 125 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { shortcrust-pastry: 250, pear: 400, almonds: 100, sugar: 140, butter: 100, egg: 100 }, yieldGrams: 980 }
 
 - id: sugar-pie
@@ -2294,7 +2276,6 @@
     zh-Hans: [水果慕斯]
     zh-Hant: [水果慕斯]
   servings: { container: 100 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { raspberries: 45, cream: 25, egg-white: 12, sugar: 18 } }
 
 - id: sausage-and-fries

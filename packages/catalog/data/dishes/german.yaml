@@ -992,22 +992,6 @@
   servings: { slice: 70 }
   recipe: { origin: project, ingredients: { bread-sourdough: 45, lard-with-cracklings: 20, onion: 5 } }
 
-- id: smoked-salmon-roll
-  category: dishes
-  cuisine: german
-  mealRole: handheld
-  preparation: ready
-  frequency: rare
-  names:
-    en: [Smoked salmon roll]
-    fr: [Petit pain au saumon fumé]
-    es: [Panecillo de salmón ahumado]
-    de: [Lachsbrötchen, Lachsbrot, Lachssemmel]
-    zh-Hans: [烟熏三文鱼小面包]
-    zh-Hant: [煙燻鮭魚小麵包]
-  servings: { piece: 115 }
-  recipe: { origin: project, ingredients: { bread-roll: 55, salmon-smoked: 45, butter: 8, onion: 7 } }
-
 - id: shrimp-roll-north-sea
   category: dishes
   cuisine: german
@@ -1021,8 +1005,8 @@
     de: [Krabbenbrötchen, Krabbenbrot]
     zh-Hans: [北海小虾面包]
     zh-Hant: [北海小蝦麵包]
-  servings: { piece: 150 }
-  recipe: { origin: project, ingredients: { bread-roll: 55, shrimp-cooked: 80, mayonnaise: 15 } }
+  servings: { piece: 170 }
+  recipe: { origin: project, ingredients: { bread-roll: 55, shrimp-cooked: 100, mayonnaise: 15 } }
 
 - id: schnitzel-roll
   category: fastFood
@@ -1246,7 +1230,7 @@
     zh-Hans: [梨豆角炖培根]
     zh-Hant: [西洋梨四季豆燉培根]
   servings: { plate: 480 }
-  recipe: { origin: project, ingredients: { green-beans: 180, pear: 120, bacon-raw: 110, potato: 100, water: 50 }, yieldGrams: 480 }
+  recipe: { origin: project, ingredients: { green-beans: 180, pear: 120, bacon-raw: 110, potato: 100, pork-broth: 50 }, yieldGrams: 480 }
 
 - id: green-beans-with-bacon
   category: dishes
@@ -2098,6 +2082,7 @@
     zh-Hant: [楚格櫻桃酒蛋糕]
   servings: { slice: 90 }
   fructoseFlag: true
+  alcoholType: spirits
   recipe: { origin: project, ingredients: { sponge-cake: 280, meringue: 150, almonds: 120, butter: 150, sugar: 170, schnapps: 100 } }
 
 - id: punschkrapfen
@@ -2314,7 +2299,6 @@
     zh-Hans: [李子酱甜饺]
     zh-Hant: [李子醬甜餃]
   servings: { portion: 220 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { potato-dumplings: 140, jam: 40, breadcrumbs: 18, butter: 14, sugar: 8 } }
 
 - id: quark-bake
@@ -2429,7 +2413,6 @@
     zh-Hans: [阿尔卑斯果干面包]
     zh-Hant: [阿爾卑斯果乾麵包]
   servings: { slice: 50 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { mixed-dried-fruit: 600, hazelnuts: 120, rye-flour: 250, water: 280, sugar: 50, yeast-fresh: 20 }, yieldGrams: 1200 }
 
 - id: chestnut-vermicelles
@@ -2531,7 +2514,6 @@
     zh-Hans: [柠檬奶油慕斯]
     zh-Hant: [檸檬鮮奶油慕斯]
   servings: { portion: 130 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { egg: 150, sugar: 120, lemon: 100, cream: 250, wine-white: 50 } }
 
 - id: fruit-soup-cold

@@ -237,7 +237,7 @@
     zh-Hans: [挪威羊肉炖卷心菜]
     zh-Hant: [挪威羊肉燉高麗菜]
   servings: { plate: 420 }
-  recipe: { origin: project, ingredients: { lamb-cooked: 170, cabbage: 250, water: 60, wheat-flour: 5 }, yieldGrams: 420 }
+  recipe: { origin: project, ingredients: { lamb-cooked: 170, cabbage: 250, beef-broth: 60, wheat-flour: 5 }, yieldGrams: 420 }
 
 - id: pyttipanna
   category: dishes
@@ -884,7 +884,6 @@
     zh-Hans: [犹太蜜炖胡萝卜]
     zh-Hant: [猶太蜜燉紅蘿蔔]
   servings: { portion: 170 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { carrot: 500, sweet-potato: 450, prunes: 130, orange-juice: 200, honey: 70 }, yieldGrams: 1200 }
 
 - id: gefilte-fish
@@ -1095,7 +1094,6 @@
     zh-Hans: [巴西莓果碗]
     zh-Hant: [巴西莓果碗]
   servings: { bowl: 340 }
-  fructoseFlag: true
   recipe:
     origin: project
     ingredients: { mixed-berries: 150, banana: 90, apple-juice: 55, muesli: 35, honey: 10 }
@@ -1132,9 +1130,7 @@
     zh-Hans: [冷切肉奶酪拼盘]
     zh-Hant: [冷肉起司拼盤]
   servings: { portion: 140 }
-  recipe:
-    origin: project
-    ingredients: { salami: 35, prosciutto: 30, cheddar: 40, crackers: 20, olives: 15 }
+  recipe: { origin: project, ingredients: { salami: 45, prosciutto: 30, cheddar: 40, crackers: 10, olives: 15 } }
 
 - id: prawn-toast
   category: dishes
@@ -1312,7 +1308,7 @@
     zh-Hans: [西非花生炖肉]
     zh-Hant: [西非花生燉肉]
   servings: { plate: 320 }
-  recipe: { origin: project, ingredients: { beef-cooked: 600, peanut-butter: 200, tomato-canned: 300, onion: 200, carrot: 200, water: 500 }, yieldGrams: 1700 }
+  recipe: { origin: project, ingredients: { beef-cooked: 600, peanut-butter: 200, tomato-canned: 300, onion: 200, carrot: 200, beef-broth: 500 }, yieldGrams: 1700 }
 
 - id: thieboudienne
   category: dishes
@@ -1328,4 +1324,4 @@
     zh-Hans: [塞内加尔鱼饭]
     zh-Hant: [塞內加爾魚飯]
   servings: { plate: 500 }
-  recipe: { origin: project, ingredients: { rice-white-cooked: 240, sea-bass-cooked: 110, cabbage: 40, carrot: 35, cassava: 35, tomato-paste: 15, vegetable-oil: 25 } }
+  recipe: { origin: project, ingredients: { rice-white-dry: 85, fish-broth: 155, sea-bass-cooked: 110, cabbage: 40, carrot: 35, cassava: 35, tomato-paste: 15, vegetable-oil: 25 } }

@@ -990,6 +990,7 @@
     zh-Hant: [沙巴雍]
   servings: { portion: 80 }
   fructoseFlag: true
+  alcoholType: wine
   recipe: { origin: project, ingredients: { egg-yolk: 36, sugar: 25, wine-fortified: 30 }, yieldGrams: 82 }
 
 - id: affogato

@@ -343,7 +343,7 @@
   cuisine: latinAmerican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Locro (corn and meat stew)]
     fr: [Locro]
@@ -352,7 +352,7 @@
     zh-Hans: [阿根廷玉米炖肉]
     zh-Hant: [阿根廷玉米燉肉]
   servings: { bowl: 450 }
-  recipe: { origin: project, ingredients: { corn-grits-dry: 40, white-beans-cooked: 60, pumpkin: 80, pork-cooked: 45, beef-cooked: 30, chorizo: 25, pork-intestine-cooked: 15, water: 220 }, yieldGrams: 450 }
+  recipe: { origin: project, ingredients: { corn-grits-dry: 40, white-beans-cooked: 60, pumpkin: 80, pork-cooked: 45, beef-cooked: 30, chorizo: 25, pork-intestine-cooked: 15, pork-broth: 220 }, yieldGrams: 450 }
 
 - id: locro-de-papa
   category: soups
@@ -375,7 +375,7 @@
   cuisine: latinAmerican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Pastel de choclo (corn and beef pie)]
     fr: [Pastel de choclo]
@@ -485,7 +485,7 @@
   recipe: { origin: project, ingredients: { cornmeal: 300, queso-fresco: 300, onion: 300, milk-whole: 400, egg: 220, lard: 70 }, yieldGrams: 1330 }
 
 - id: completo
-  category: dishes
+  category: fastFood
   cuisine: latinAmerican
   mealRole: handheld
   preparation: ready
@@ -505,7 +505,7 @@
   cuisine: latinAmerican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chorrillana (fries with beef and egg)]
     fr: [Chorrillana]
@@ -530,7 +530,7 @@
     zh-Hans: [智利海鲜焖肉]
     zh-Hant: [智利海鮮燜肉]
   servings: { plate: 500 }
-  recipe: { origin: project, ingredients: { mussels-raw: 90, clams-cooked: 50, chicken-cooked: 70, gammon-cooked: 50, smoked-sausage: 50, potato-boiled: 190 } }
+  recipe: { origin: project, ingredients: { mussels-cooked: 50, clams-cooked: 50, chicken-cooked: 80, gammon-cooked: 60, smoked-sausage: 50, potato-boiled: 210 } }
 
 - id: porotos-con-riendas
   category: dishes
@@ -617,7 +617,7 @@
   cuisine: latinAmerican
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Causa (Peruvian potato terrine)]
     fr: [Causa péruvienne]
@@ -633,7 +633,7 @@
   cuisine: latinAmerican
   mealRole: smallDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Papa a la huancaína]
     fr: [Papa a la huancaína]
@@ -649,7 +649,7 @@
   cuisine: latinAmerican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Anticuchos (beef heart skewers)]
     fr: [Anticuchos (brochettes de cœur)]
@@ -722,7 +722,7 @@
     zh-Hans: [土豆炖牛肚]
     zh-Hant: [馬鈴薯燉牛肚]
   servings: { plate: 350 }
-  recipe: { origin: fndds, reference: '27362000', ingredients: { water: 115.8, beef-tripe-cooked: 29.6, potato: 19.7, tomato: 14.3, pumpkin: 9.2, bell-pepper-green: 6.9, ham: 6.6, onion: 6.4, chickpeas-cooked: 4.4, bell-pepper-red: 4.3, vegetable-oil: 1.6, salt: 0.9 }, yieldGrams: 100 }
+  recipe: { origin: project, ingredients: { beef-tripe-cooked: 130, potato: 120, beef-broth: 70, onion: 30, tomato: 20, peas-green: 15, vegetable-oil: 8 }, yieldGrams: 350 }
 
 - id: picarones
   category: sweets
@@ -775,7 +775,7 @@
   recipe: { origin: project, ingredients: { dulce-de-leche: 85, egg: 18, sugar: 17 } }
 
 - id: salchipapa
-  category: dishes
+  category: fastFood
   cuisine: latinAmerican
   mealRole: mainDish
   preparation: cooked
@@ -1012,7 +1012,7 @@
     zh-Hans: [木豆饭]
     zh-Hant: [樹豆飯]
   servings: { plate: 280 }
-  recipe: { origin: project, ingredients: { rice-white-dry: 70, peas-canned: 50, ham: 20, tomato-sauce: 20, chicken-broth: 140, vegetable-oil: 8 }, yieldGrams: 280 }
+  recipe: { origin: project, ingredients: { rice-white-dry: 70, pigeon-peas-cooked: 50, ham: 20, tomato-sauce: 20, chicken-broth: 140, vegetable-oil: 8 }, yieldGrams: 280 }
 
 - id: sopaipilla
   category: bakery
@@ -1142,22 +1142,6 @@
     zh-Hant: [巴西炸豆餅夾蝦]
   servings: { piece: 180 }
   recipe: { origin: project, ingredients: { black-eyed-peas-dry: 50, water: 55, onion: 25, shrimp-dried: 15, vegetable-oil: 22, coconut-milk: 20, bread-white: 12 }, yieldGrams: 180 }
-
-- id: picada
-  category: dishes
-  cuisine: latinAmerican
-  mealRole: smallDish
-  preparation: cooked
-  frequency: common
-  names:
-    en: [Picada (cold cuts and cheese)]
-    fr: [Picada (charcuterie et fromage)]
-    es: [Picada (fiambres y quesos), entremeses]
-    de: [Picada (Wurst und Käse)]
-    zh-Hans: [阿根廷冷肉奶酪拼盘]
-    zh-Hant: [阿根廷冷肉起司拼盤]
-  servings: { portion: 170 }
-  recipe: { origin: project, ingredients: { salami: 45, prosciutto: 25, mortadella: 20, gouda: 50, olives: 20, peanuts: 10 } }
 
 - id: fanesca
   category: soups

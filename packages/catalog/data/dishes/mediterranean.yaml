@@ -593,7 +593,7 @@
     zh-Hans: [土耳其烤羊肠夹饼]
     zh-Hant: [土耳其烤羊腸麵包]
   servings: { piece: 250 }
-  recipe: { origin: project, ingredients: { beef-tripe-cooked: 85, sweetbreads-cooked: 35, baguette: 105, tomato: 25 } }
+  recipe: { origin: project, ingredients: { lamb-tripe-cooked: 85, sweetbreads-cooked: 35, baguette: 105, tomato: 25 } }
 
 - id: stuffed-mussels-turkish
   category: dishes
@@ -739,7 +739,7 @@
     zh-Hans: [土耳其香肠煎蛋]
     zh-Hant: [土耳其香腸煎蛋]
   servings: { portion: 150 }
-  recipe: { origin: project, ingredients: { salami: 55, fried-egg: 95 } }
+  recipe: { origin: project, ingredients: { sucuk: 55, fried-egg: 95 } }
 
 - id: hunkar-begendi
   category: dishes
@@ -1171,7 +1171,7 @@
     zh-Hans: [马拉喀什瓦罐炖肉]
     zh-Hant: [馬拉喀什瓦罐燉肉]
   servings: { portion: 230 }
-  recipe: { origin: project, ingredients: { beef-cooked: 750, lemon: 60, garlic: 30, olive-oil: 50, water: 150 } }
+  recipe: { origin: project, ingredients: { beef-cooked: 750, lemon: 60, garlic: 30, olive-oil: 50, beef-broth: 150 } }
 
 - id: honey-fritters-maghreb
   category: sweets

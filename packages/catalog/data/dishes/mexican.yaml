@@ -585,7 +585,7 @@
   cuisine: mexican
   mealRole: handheld
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Torta ahogada]
     fr: [Torta ahogada]
@@ -617,7 +617,7 @@
   cuisine: mexican
   mealRole: handheld
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Tlacoyo]
     fr: [Tlacoyo]
@@ -681,7 +681,7 @@
   cuisine: mexican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chiles en nogada]
     fr: [Chiles en nogada]
@@ -713,7 +713,7 @@
   cuisine: mexican
   mealRole: handheld
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Tripe taco, tripas taco]
     fr: [Taco aux tripes]
@@ -761,7 +761,7 @@
   cuisine: mexican
   mealRole: handheld
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Basket tacos]
     fr: [Tacos de canasta]
@@ -777,7 +777,7 @@
   cuisine: mexican
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chicken in pumpkin seed sauce]
     fr: [Poulet aux graines de courge]

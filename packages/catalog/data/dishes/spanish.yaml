@@ -800,7 +800,7 @@
     zh-Hans: [西班牙炸虾饼]
     zh-Hant: [西班牙炸蝦餅]
   servings: { portion: 100, piece: 35 }
-  recipe: { origin: project, ingredients: { shrimp-raw: 150, chickpea-flour: 75, wheat-flour: 75, water: 250, onion: 40, olive-oil: 70 }, yieldGrams: 450 }
+  recipe: { origin: project, ingredients: { river-shrimp-raw: 150, chickpea-flour: 75, wheat-flour: 75, water: 250, onion: 40, olive-oil: 70 }, yieldGrams: 450 }
 
 - id: salpicon-marisco
   category: dishes
@@ -816,7 +816,7 @@
     zh-Hans: [西班牙海鲜沙拉]
     zh-Hant: [西班牙海鮮沙拉]
   servings: { portion: 220 }
-  recipe: { origin: project, ingredients: { shrimp-cooked: 60, octopus-raw: 50, mussels-raw: 30, tomato: 40, bell-pepper-red: 25, onion: 20, olive-oil: 12 }, yieldGrams: 220 }
+  recipe: { origin: project, ingredients: { shrimp-cooked: 55, octopus-cooked: 35, mussels-cooked: 20, tomato: 45, bell-pepper-red: 30, onion: 23, olive-oil: 12 } }
 
 - id: ajoblanco
   category: soups
@@ -839,7 +839,7 @@
   cuisine: spanish
   mealRole: mainDish
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Valencian baked rice]
     fr: [Riz au four valencien]
@@ -1273,7 +1273,7 @@
   cuisine: spanish
   mealRole: snack
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Olive oil torta]
     fr: [Galette à l’huile d’olive]
@@ -1362,7 +1362,6 @@
     zh-Hans: [蜜汁炸茄子]
     zh-Hant: [蜜汁炸茄子]
   servings: { portion: 160 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { eggplant: 160, wheat-flour: 18, olive-oil: 22, syrup: 25 }, yieldGrams: 160 }
 
 - id: vegetable-fritters-spanish
@@ -1427,7 +1426,7 @@
     zh-Hans: [马略卡炒羊杂]
     zh-Hant: [馬約卡炒羊雜]
   servings: { plate: 320 }
-  recipe: { origin: project, ingredients: { lamb-liver-cooked: 90, lamb-cooked: 40, potato: 130, bell-pepper-red: 40, onion: 30, olive-oil: 15 }, yieldGrams: 320 }
+  recipe: { origin: project, ingredients: { lamb-liver-cooked: 75, lamb-heart-raw: 40, pork-lung-raw: 40, lamb-cooked: 30, potato: 130, bell-pepper-red: 40, onion: 30, olive-oil: 15 }, yieldGrams: 320 }
 
 - id: caracoles-en-salsa
   category: dishes
@@ -1475,7 +1474,6 @@
     zh-Hans: [巧克力饼干冻蛋糕]
     zh-Hant: [巧克力餅乾凍蛋糕]
   servings: { slice: 120 }
-  fructoseFlag: true
   recipe: { origin: project, ingredients: { biscuit-plain: 300, custard: 550, chocolate: 200, cream: 200, milk-whole: 100 } }
 
 - id: squid-stuffed
