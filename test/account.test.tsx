@@ -16,7 +16,7 @@ import {
   signOut,
   submitCode,
   waitForSync,
-} from './accountActions';
+} from './systemActions';
 import { TestSystem } from './TestSystem';
 
 const OTHER_EMAIL = 'second@example.com';

@@ -9,7 +9,7 @@ import {
   signIn,
   signOut,
   waitForSync,
-} from './accountActions';
+} from './systemActions';
 import { TestSystem } from './TestSystem';
 
 const ACTIVE_ROW = 'Premium, Active';

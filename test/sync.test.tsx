@@ -1,8 +1,15 @@
 import { buildRecipe } from '@gout/domain/test/builders';
-import { enterText, openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
+import { openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
 import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
-import { addSyncedPhone, findButton, findText, WAIT_OPTIONS, waitForSync } from './accountActions';
+import {
+  addLabResult,
+  addSyncedPhone,
+  findButton,
+  findText,
+  WAIT_OPTIONS,
+  waitForSync,
+} from './systemActions';
 import { TestSystem } from './TestSystem';
 
 const system = new TestSystem().registerHooks();
@@ -11,14 +18,6 @@ async function addPhonePair() {
   const phoneB = await addSyncedPhone(system, { isPremium: true });
   const phoneA = await addSyncedPhone(system);
   return { phoneA, phoneB };
-}
-
-async function addLabResult(valueText) {
-  await openTab('Labs');
-  await pressButton('Add result');
-  await enterText('Uric acid value', valueText);
-  await pressControl('radio', 'µmol/L');
-  await pressButton('Save');
 }
 
 it('acceptance check 11: sync', async () => {

@@ -21,6 +21,14 @@ export function navigateBack() {
   });
 }
 
+export async function addLabResult(valueText) {
+  await openTab('Labs');
+  await pressButton('Add result');
+  await enterText('Uric acid value', valueText);
+  await pressControl('radio', 'µmol/L');
+  await pressButton('Save');
+}
+
 export async function openAccount() {
   await openTab('Settings');
   await pressButton(/^Account/);
