@@ -43,7 +43,7 @@ describeOnEachDatabase('e-mail sign-in', { variables: { TRUST_PROXY: '1' } }, (s
   it.each([
     ['en', 'Enter this code'],
     ['fr', 'Saisissez ce code'],
-    ['es', 'Introduce este código'],
+    ['es', 'Escribe este código'],
     ['de', 'Geben Sie diesen Code'],
     ['zh-Hans', '验证码'],
     ['zh-Hant', '驗證碼'],

@@ -8,34 +8,34 @@ export const MAIL_TEXTS: Record<Language, MailTexts> = {
     signIn: { subject: 'Your sign-in code', instruction: 'Enter this code in the app to sign in:' },
     deleteAccount: {
       subject: 'Confirm deleting your account',
-      instruction: 'Enter this code on the web page to delete your account for good:',
+      instruction: 'Enter this code on the web page to delete your account permanently:',
     },
     notice:
-      'The code works for 10 minutes. Don’t share it. If you didn’t ask for it, ignore this e-mail.',
+      'The code works for 10 minutes. Don’t share it. If you didn’t ask for it, ignore this email.',
   },
   fr: {
     signIn: {
       subject: 'Votre code de connexion',
-      instruction: 'Saisissez ce code dans l’application pour vous connecter :',
+      instruction: 'Saisissez ce code dans l’application pour vous connecter :',
     },
     deleteAccount: {
       subject: 'Confirmez la suppression de votre compte',
-      instruction: 'Saisissez ce code sur la page web pour supprimer définitivement votre compte :',
+      instruction: 'Saisissez ce code sur la page web pour supprimer définitivement votre compte :',
     },
     notice:
-      'Ce code est valable 10 minutes. Ne le communiquez à personne. Si vous ne l’avez pas demandé, ignorez cet e-mail.',
+      'Ce code est valable 10 minutes. Ne le communiquez à personne. Si vous ne l’avez pas demandé, ignorez cet e-mail.',
   },
   es: {
     signIn: {
       subject: 'Tu código de acceso',
-      instruction: 'Introduce este código en la app para iniciar sesión:',
+      instruction: 'Escribe este código en la app para iniciar sesión:',
     },
     deleteAccount: {
       subject: 'Confirma la eliminación de tu cuenta',
-      instruction: 'Introduce este código en la página web para eliminar tu cuenta para siempre:',
+      instruction: 'Escribe este código en la página web para eliminar tu cuenta para siempre:',
     },
     notice:
-      'El código es válido durante 10 minutos. No lo compartas. Si no lo has pedido, ignora este correo.',
+      'El código es válido durante 10 minutos. No lo compartas. Si no lo pediste, ignora este correo.',
   },
   de: {
     signIn: {

@@ -81,7 +81,7 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
   it('shows an invalid address again as text, with its error', async () => {
     const { body } = await postForm('/delete-account', { email: '"><b>' });
     expect(body).toContain('value="&quot;&gt;&lt;b&gt;"');
-    expect(body).toContain('Check the e-mail address.');
+    expect(body).toContain('Check the email address.');
   });
 
   it('limits form posts per IP despite an untrusted X-Forwarded-For header', async () => {

@@ -12,7 +12,7 @@ export const de: PageTexts = {
         body: 'Sie können ohne Konto Lebensmittel prüfen und Tagebuch führen. Das Tagebuch liegt auf Ihrem Telefon und, falls Sie eine nutzen, in dessen Datensicherung.',
       },
       account: {
-        heading: 'Wenn Sie die Synchronisierung einschalten',
+        heading: 'Wenn Sie den Abgleich einschalten',
         body: 'Wir speichern Ihre E-Mail-Adresse oder Ihre Apple-Anmeldekennung. Mit Ihrer Einwilligung speichern wir auch Ihr Tagebuch samt Anfällen, Medikamenten, Lebensmitteln und Laborwerten. Das sind Gesundheitsdaten. Wir nutzen sie nur, um Ihre Geräte auf demselben Stand zu halten. Sie sind nicht Ende-zu-Ende-verschlüsselt.',
       },
       purchases: {
@@ -29,7 +29,7 @@ export const de: PageTexts = {
       },
       sharing: {
         heading: 'Weitergabe',
-        body: 'Wir zeigen keine Werbung, verfolgen Sie nicht und verkaufen Ihre Daten nicht. Unsere Hosting- und E-Mail-Anbieter verarbeiten Daten nur für den Betrieb des Dienstes.',
+        body: 'Wir zeigen keine Werbung, nutzen kein Tracking und verkaufen Ihre Daten nicht. Unsere Hosting- und E-Mail-Anbieter verarbeiten Daten nur für den Betrieb des Dienstes.',
       },
       retention: {
         heading: 'Speicherdauer',
@@ -37,7 +37,7 @@ export const de: PageTexts = {
       },
       rights: {
         heading: 'Ihre Möglichkeiten',
-        body: 'In den Einstellungen können Sie Ihre Daten exportieren oder löschen und Ihr Konto löschen. Melden Sie sich ab, um die Synchronisierung zu beenden. Sie können Ihre Einwilligung jederzeit widerrufen und sich bei Ihrer Datenschutzbehörde beschweren.',
+        body: 'In den Optionen können Sie Ihre Daten exportieren oder löschen und Ihr Konto löschen. Melden Sie sich ab, um den Abgleich zu beenden. Sie können Ihre Einwilligung jederzeit widerrufen und sich bei Ihrer Datenschutzbehörde beschweren.',
       },
     },
   },
@@ -62,25 +62,25 @@ export const de: PageTexts = {
       },
       liability: {
         heading: 'Verfügbarkeit und Haftung',
-        body: 'Synchronisierung und Scan können zeitweise ausfallen. Soweit gesetzlich zulässig, wird die App ohne Gewähr bereitgestellt. Ihre gesetzlichen Verbraucherrechte bleiben unberührt.',
+        body: 'Abgleich und Scan können zeitweise ausfallen. Soweit gesetzlich zulässig, wird die App ohne Gewähr bereitgestellt. Ihre gesetzlichen Verbraucherrechte bleiben unberührt.',
       },
     },
   },
   deleteAccount: {
     title: 'Konto löschen',
     introduction:
-      'Ihr Konto und Ihr synchronisiertes Tagebuch werden endgültig von unserem Server gelöscht. Auf Ihrem Telefon bleibt das Tagebuch, bis Sie in den Einstellungen alle Daten löschen.',
+      'Ihr Konto und Ihr abgeglichenes Tagebuch werden endgültig von unserem Server gelöscht. Auf Ihrem Telefon bleibt das Tagebuch, bis Sie in den Optionen „Alle Daten löschen“ wählen.',
     subscriptionNotice:
       'Das Löschen des Kontos beendet kein Abo. Kündigen Sie es im App Store oder bei Google Play.',
     appleNotice:
-      'Wenn Sie sich mit Apple angemeldet haben, löschen Sie Ihr Konto in der App unter Einstellungen → Konto.',
+      'Wenn Sie sich mit Apple angemeldet haben, löschen Sie Ihr Konto in der App unter Optionen → Konto.',
     emailLabel: 'E-Mail-Adresse',
     sendCode: 'Code senden',
     codeSent: 'Wir haben einen 8-stelligen Code gesendet an:',
     codeLabel: 'Code',
     confirm: 'Mein Konto endgültig löschen',
     restart: 'Neuen Code anfordern',
-    deleted: 'Ihr Konto und Ihr synchronisiertes Tagebuch wurden gelöscht.',
+    deleted: 'Ihr Konto und Ihr abgeglichenes Tagebuch wurden gelöscht.',
     noAccount: 'Zu dieser E-Mail-Adresse gibt es kein Konto.',
     errors: {
       invalidEmail: 'Prüfen Sie die E-Mail-Adresse.',

@@ -11,7 +11,7 @@ export const en = {
       },
       account: {
         heading: 'If you turn on sync',
-        body: 'We store your e-mail address or your Apple sign-in identifier. With your consent, we also store your diary, including flares, medicines, foods and lab results. This is health data. We use it only to keep your devices up to date. It is not end-to-end encrypted.',
+        body: 'We store your email address or your Apple sign-in identifier. With your consent, we also store your diary, including flares, medicines, foods and lab results. This is health data. We use it only to keep your devices up to date. It is not end-to-end encrypted.',
       },
       purchases: {
         heading: 'Purchases',
@@ -23,11 +23,11 @@ export const en = {
       },
       logs: {
         heading: 'Security logs',
-        body: 'Our logs record requests and when accounts are created or deleted. They contain no e-mail addresses, photos or diary entries. We use your IP address to limit abuse.',
+        body: 'Our logs record requests and when accounts are created or deleted. They contain no email addresses, photos or diary entries. We use your IP address to limit abuse.',
       },
       sharing: {
         heading: 'Sharing',
-        body: 'We show no ads, don’t track you and don’t sell your data. Our hosting and e-mail providers process data only to run the service.',
+        body: 'We show no ads, don’t track you and don’t sell your data. Our hosting and email providers process data only to run the service.',
       },
       retention: {
         heading: 'How long we keep data',
@@ -67,21 +67,21 @@ export const en = {
   deleteAccount: {
     title: 'Delete your account',
     introduction:
-      'This deletes your account and your synced diary from our server for good. The diary on your phone stays until you choose “Delete all data” in Settings.',
+      'This permanently deletes your account and your synced diary from our server. The diary on your phone stays until you choose “Delete all data” in Settings.',
     subscriptionNotice:
       'Deleting your account doesn’t cancel a subscription. Cancel it in the App Store or Google Play.',
     appleNotice:
       'If you signed in with Apple, delete your account in the app, under Settings → Account.',
-    emailLabel: 'E-mail address',
+    emailLabel: 'Email address',
     sendCode: 'Send me a code',
     codeSent: 'We sent an 8-digit code to:',
     codeLabel: 'Code',
-    confirm: 'Delete my account for good',
+    confirm: 'Delete my account permanently',
     restart: 'Ask for a new code',
     deleted: 'Your account and your synced diary have been deleted.',
-    noAccount: 'There is no account with this e-mail address.',
+    noAccount: 'There is no account with this email address.',
     errors: {
-      invalidEmail: 'Check the e-mail address.',
+      invalidEmail: 'Check the email address.',
       invalidCode: 'This code is wrong or has expired. Check it, or ask for a new one.',
       rateLimited: 'Too many attempts. Try again later.',
       unavailable: 'That didn’t work. Try again in a few minutes.',

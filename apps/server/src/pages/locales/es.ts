@@ -45,7 +45,7 @@ export const es: PageTexts = {
     title: 'Condiciones de uso',
     sections: {
       education: {
-        heading: 'Solo con fines educativos',
+        heading: 'Solo con fines informativos',
         body: 'Esta app no ofrece consejo médico, diagnóstico ni tratamiento. Habla con tu médico antes de cambiar tu dieta o tus medicamentos. La fiebre o los escalofríos con una articulación caliente e hinchada requieren atención urgente.',
       },
       accuracy: {
@@ -69,23 +69,23 @@ export const es: PageTexts = {
   deleteAccount: {
     title: 'Eliminar tu cuenta',
     introduction:
-      'Tu cuenta y tu diario sincronizado se eliminarán de nuestro servidor para siempre. El diario seguirá en tu teléfono hasta que elimines todos los datos en Ajustes.',
+      'Tu cuenta y tu diario sincronizado se eliminarán de nuestro servidor para siempre. El diario seguirá en tu teléfono hasta que elijas «Eliminar todos los datos» en Ajustes.',
     subscriptionNotice:
       'Eliminar tu cuenta no cancela la suscripción. Cancélala en App Store o Google Play.',
     appleNotice: 'Si iniciaste sesión con Apple, elimina tu cuenta en la app, en Ajustes → Cuenta.',
     emailLabel: 'Correo electrónico',
     sendCode: 'Enviarme un código',
-    codeSent: 'Hemos enviado un código de 8 dígitos a:',
+    codeSent: 'Enviamos un código de 8 dígitos a:',
     codeLabel: 'Código',
     confirm: 'Eliminar mi cuenta para siempre',
     restart: 'Pedir un código nuevo',
-    deleted: 'Tu cuenta y tu diario sincronizado se han eliminado.',
+    deleted: 'Tu cuenta y tu diario sincronizado se eliminaron.',
     noAccount: 'No hay ninguna cuenta con este correo electrónico.',
     errors: {
       invalidEmail: 'Revisa el correo electrónico.',
-      invalidCode: 'El código es incorrecto o ha caducado. Revísalo o pide uno nuevo.',
+      invalidCode: 'El código es incorrecto o caducó. Revísalo o pide uno nuevo.',
       rateLimited: 'Demasiados intentos. Inténtalo más tarde.',
-      unavailable: 'No ha funcionado. Inténtalo de nuevo en unos minutos.',
+      unavailable: 'No funcionó. Inténtalo de nuevo en unos minutos.',
     },
   },
 };

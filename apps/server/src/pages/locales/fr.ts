@@ -29,7 +29,7 @@ export const fr: PageTexts = {
       },
       sharing: {
         heading: 'Partage',
-        body: 'Nous n’affichons aucune publicité, ne vous suivons pas et ne vendons pas vos données. Nos prestataires d’hébergement et de messagerie ne les traitent que pour faire fonctionner le service.',
+        body: 'Nous n’affichons aucune publicité, ne suivons pas votre activité et ne vendons pas vos données. Nos prestataires d’hébergement et de messagerie ne les traitent que pour faire fonctionner le service.',
       },
       retention: {
         heading: 'Durée de conservation',
@@ -37,7 +37,7 @@ export const fr: PageTexts = {
       },
       rights: {
         heading: 'Vos choix',
-        body: 'Dans les réglages, vous pouvez exporter ou supprimer vos données, ou supprimer votre compte. Déconnectez-vous pour arrêter la synchronisation. Vous pouvez retirer votre consentement à tout moment et saisir votre autorité de protection des données.',
+        body: 'Dans Réglages, vous pouvez exporter ou supprimer vos données, ou supprimer votre compte. Déconnectez-vous pour arrêter la synchronisation. Vous pouvez retirer votre consentement à tout moment et saisir votre autorité de protection des données.',
       },
     },
   },
@@ -45,12 +45,12 @@ export const fr: PageTexts = {
     title: 'Conditions d’utilisation',
     sections: {
       education: {
-        heading: 'À titre éducatif uniquement',
+        heading: 'À titre informatif uniquement',
         body: 'Cette application ne fournit ni avis médical, ni diagnostic, ni traitement. Parlez à votre médecin avant de modifier votre alimentation ou vos médicaments. De la fièvre ou des frissons avec une articulation chaude et gonflée nécessitent des soins urgents.',
       },
       accuracy: {
         heading: 'Les résultats sont des estimations',
-        body: 'Les teneurs en purines proviennent de tables publiées, et les aliments réels varient. Un scan peut se tromper et ne doit pas servir à détecter des allergènes. Une tendance ne prouve pas une cause.',
+        body: 'Les teneurs en purines proviennent de tables publiées, et les aliments réels varient. Un scan peut se tromper et ne doit pas servir à détecter des allergènes. Une piste ne prouve pas un lien de cause à effet.',
       },
       subscription: {
         heading: 'Premium',
@@ -69,14 +69,14 @@ export const fr: PageTexts = {
   deleteAccount: {
     title: 'Supprimer votre compte',
     introduction:
-      'Votre compte et votre journal synchronisé seront définitivement supprimés de notre serveur. Le journal reste sur votre téléphone tant que vous ne supprimez pas toutes les données dans les réglages.',
+      'Votre compte et votre journal synchronisé seront définitivement supprimés de notre serveur. Le journal reste sur votre téléphone tant que vous ne choisissez pas « Supprimer toutes les données » dans Réglages.',
     subscriptionNotice:
       'Supprimer votre compte ne résilie pas votre abonnement. Résiliez-le dans l’App Store ou sur Google Play.',
     appleNotice:
       'Si vous utilisez la connexion avec Apple, supprimez votre compte dans l’application, sous Réglages → Compte.',
     emailLabel: 'Adresse e-mail',
     sendCode: 'Recevoir un code',
-    codeSent: 'Nous avons envoyé un code à 8 chiffres à :',
+    codeSent: 'Nous avons envoyé un code à 8 chiffres à :',
     codeLabel: 'Code',
     confirm: 'Supprimer définitivement mon compte',
     restart: 'Demander un nouveau code',

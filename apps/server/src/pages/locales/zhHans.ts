@@ -9,7 +9,7 @@ export const zhHans: PageTexts = {
     sections: {
       device: {
         heading: '日记保存在您的手机上',
-        body: '无需账户即可查询食物和记录日记。日记保存在您的手机上；如果您使用手机备份，也会包含在备份中。',
+        body: '无需账户即可查询食物和写日记。日记保存在您的手机上；如果您使用手机备份，也会包含在备份中。',
       },
       account: {
         heading: '如果您开启同步',
@@ -69,7 +69,7 @@ export const zhHans: PageTexts = {
   deleteAccount: {
     title: '删除账户',
     introduction:
-      '此操作会从我们的服务器永久删除您的账户和已同步的日记。手机上的日记会保留，直到您在“设置”中删除所有数据。',
+      '此操作会从我们的服务器永久删除您的账户和已同步的日记。手机上的日记会保留，直到您在“设置”中选择“删除所有数据”。',
     subscriptionNotice: '删除账户不会取消订阅。请在 App Store 或 Google Play 中取消。',
     appleNotice: '如果您通过 Apple 登录，请在应用的“设置 → 账户”中删除账户。',
     emailLabel: '电子邮箱',

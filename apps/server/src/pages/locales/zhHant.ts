@@ -9,7 +9,7 @@ export const zhHant: PageTexts = {
     sections: {
       device: {
         heading: '日記儲存在您的手機上',
-        body: '不需帳號即可查詢食物和記錄日記。日記儲存在您的手機上；如果您使用手機備份，也會包含在備份中。',
+        body: '不需帳號即可查詢食物和寫日記。日記儲存在您的手機上；如果您使用手機備份，也會包含在備份中。',
       },
       account: {
         heading: '如果您開啟同步',
@@ -46,7 +46,7 @@ export const zhHant: PageTexts = {
     sections: {
       education: {
         heading: '僅供衛教參考',
-        body: '本 App 不提供醫療建議、診斷或治療。調整飲食或用藥前，請諮詢醫師。關節發熱腫脹並伴隨發燒或發冷時，請立即就醫。',
+        body: '本 App 不提供醫療建議、診斷或治療。調整飲食或用藥前，請諮詢醫師。關節發熱腫脹並伴隨發燒或畏寒時，請立即就醫。',
       },
       accuracy: {
         heading: '結果僅為估算',
@@ -69,12 +69,12 @@ export const zhHant: PageTexts = {
   deleteAccount: {
     title: '刪除帳號',
     introduction:
-      '此操作會從我們的伺服器永久刪除您的帳號和已同步的日記。手機上的日記會保留，直到您在「設定」中刪除所有資料。',
+      '此操作會從我們的伺服器永久刪除您的帳號和已同步的日記。手機上的日記會保留，直到您在「設定」中選擇「刪除所有資料」。',
     subscriptionNotice: '刪除帳號不會取消訂閱。請在 App Store 或 Google Play 中取消。',
     appleNotice: '如果您使用 Apple 登入，請在 App 的「設定 → 帳號」中刪除帳號。',
     emailLabel: '電子郵件地址',
-    sendCode: '傳送驗證碼',
-    codeSent: '我們已將 8 位數驗證碼傳送至：',
+    sendCode: '寄送驗證碼',
+    codeSent: '我們已將 8 位數驗證碼寄至：',
     codeLabel: '驗證碼',
     confirm: '永久刪除我的帳號',
     restart: '重新取得驗證碼',

@@ -4,7 +4,7 @@ export const account: Messages['account'] = {
   title: 'Konto',
   section: 'Premium und Abgleich',
   premiumActive: 'Aktiv',
-  premiumOffer: 'Scan, Analysen, Berichte und mehr',
+  premiumOffer: 'Scan, Muster, Berichte und mehr',
   signIn: 'Anmelden',
   signOut: 'Abmelden',
   signOutHint: 'Ihr Tagebuch bleibt auf diesem Telefon.',

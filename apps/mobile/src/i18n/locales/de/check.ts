@@ -19,39 +19,37 @@ export const check: Messages['check'] = {
   verdictFilter: 'Nach Bewertung filtern',
   missingFood: 'Dieses Lebensmittel ist nicht mehr verfügbar.',
   reasons: {
-    safe: 'Purinarm: unter 100 mg pro 100 g.',
-    moderate: 'Mittlerer Puringehalt: 100 bis 200 mg pro 100 g.',
-    high: 'Purinreich: über 200 mg pro 100 g.',
-    beerOrSpirits: 'Bier und Spirituosen gelten unabhängig vom Puringehalt als hohes Risiko.',
-    otherAlcohol:
-      'Jedes alkoholische Getränk gilt mindestens als „In Maßen“, auch bei wenig Purinen.',
-    fructose:
-      'Wegen des Zuckers eine Stufe höher: Fruktose wird mit höherer Harnsäure in Verbindung gebracht.',
+    safe: 'Purinarm: unter 100 mg pro 100 g.',
+    moderate: 'Mittlerer Puringehalt: 100 bis 200 mg pro 100 g.',
+    high: 'Purinreich: über 200 mg pro 100 g.',
+    beerOrSpirits: 'Bier und Spirituosen gelten unabhängig vom Puringehalt als „Hohes Risiko“.',
+    otherAlcohol: 'Alkohol wird mindestens mit „In Maßen“ bewertet, auch wenn er purinarm ist.',
+    fructose: 'Eine Stufe höher wegen des Zuckers, der Fruktose enthält.',
   },
   purinesInServing: 'Purine für {{serving}}',
-  per100g: '{{value, number}} mg pro 100 g',
+  per100g: '{{value, number}} mg pro 100 g',
   addToToday: 'Für heute eintragen',
   addToDate: 'Für {{date}} eintragen',
   added: 'Eingetragen: {{name}}',
-  alternatives: 'Bessere Alternativen',
+  alternatives: 'Mit weniger Risiko',
   contributions: 'Woher die Purine kommen',
-  percent: '{{value, number}} %',
-  minorIngredients: 'Jeweils unter 1 %: {{names}}',
+  percent: '{{value, number}} %',
+  minorIngredients: 'Jeweils unter 1 %: {{names}}',
   goodToKnow: 'Gut zu wissen',
   evidence: {
     cherries:
       'In einer Beobachtungsstudie gingen Kirschen mit weniger Anfällen einher. Bewiesen ist das nicht.',
     coffee:
-      'Eine nationale Ernährungsleitlinie zu Gicht befürwortet ungesüßten Kaffee. Eine Behandlung ist er nicht.',
+      'Chinas Leitlinie zur Ernährung bei Gicht befürwortet ungesüßten Kaffee. Eine Behandlung ist er nicht.',
     lowFatDairy:
-      'Eine nationale Ernährungsleitlinie zu Gicht befürwortet Milchprodukte. Eine Behandlung sind sie nicht.',
+      'Chinas Leitlinie zur Ernährung bei Gicht befürwortet Milchprodukte. Eine Behandlung sind sie nicht.',
     vitaminC:
       'Reich an Vitamin C. Die Belege sind schwach und gelten nur für Lebensmittel: Ein Präparat brachte Menschen mit Gicht keinen Nutzen.',
     alcohol:
       'Wein, Bier und Spirituosen gingen jeweils mit mehr Anfällen binnen 24 Stunden einher.',
     animalPurines: 'Tierische Purine hängen stärker mit Anfällen zusammen als pflanzliche.',
     dailyReference:
-      'Die Bewertung gilt pro 100 g, die Menge zählt also mit. 400 mg am Tag sind ein Richtwert, keine Grenze.',
+      'Die Bewertung gilt pro 100 g, die Menge zählt also mit. 400 mg am Tag sind ein Richtwert, keine Grenze.',
   },
   sourceTitle: 'Quelle dieses Werts',
   methods: {
@@ -74,8 +72,8 @@ export const check: Messages['check'] = {
   imputedNote:
     'Die veröffentlichten Tabellen nennen hierfür keinen Wert, daher gilt der eines ähnlichen Lebensmittels.',
   measurementRange:
-    'Die veröffentlichten Werte reichen von {{min, number}} bis {{max, number}} mg pro 100 g. Die App nutzt den mittleren oder den höheren der beiden mittleren.',
-  spansVerdicts: 'Die Labore sind uneins: Ihre Werte reichen von „{{from}}“ bis „{{to}}“.',
+    'Die veröffentlichten Werte reichen von {{min, number}} bis {{max, number}} mg pro 100 g. Die App nutzt den mittleren oder den höheren der beiden mittleren.',
+  spansVerdicts: 'Die Labore sind uneins: Die Werte reichen von „{{from}}“ bis „{{to}}“.',
   highPurineServing:
     'Eine übliche Portion ist so groß, dass sie mindestens den halben Tagesrichtwert enthält.',
 };

@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   undo: 'Rückgängig',
   ok: 'OK',
   retry: 'Erneut versuchen',
-  loading: 'Tagebuch wird geladen …',
+  loading: 'Tagebuch wird geladen…',
   increase: 'Erhöhen: {{label}}',
   decrease: 'Verringern: {{label}}',
   listSeparator: ', ',
@@ -32,7 +32,7 @@ export const common: Messages['common'] = {
   amountErrors: {
     notANumber: 'Geben Sie eine Zahl über 0 ein.',
     ambiguousSeparator: 'Bitte ohne Tausendertrennzeichen und mit höchstens zwei Nachkommastellen.',
-    tooLarge: 'Höchstens {{max, number}} ist möglich.',
+    tooLarge: 'Der Höchstwert ist {{max, number}}.',
   },
   writeFailed:
     'Die Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',

@@ -30,7 +30,7 @@ export const data: Messages['data'] = {
     invalidRecord:
       'Eintrag {{recordNumber, number}} dieser Sicherung enthält einen ungültigen Wert. Verwenden Sie eine unveränderte Sicherung.',
     oversized:
-      'Diese Datei ist größer als die erlaubten {{maxMegabytes, number}} MB. Prüfen Sie, ob es die richtige ist.',
+      'Diese Datei ist größer als die erlaubten {{maxMegabytes, number}} MB. Prüfen Sie, ob es die richtige ist.',
     readFailed:
       'Die Datei ließ sich nicht lesen. Speichern Sie sie auf diesem Telefon und versuchen Sie es erneut.',
     writeFailed:

@@ -24,7 +24,7 @@ export const food: Messages['food'] = {
   quantity: 'Menge',
   weightInGrams: 'Gewicht in Gramm',
   grams: 'Gramm',
-  referenceShare: '{{percent, number}} % des Tagesrichtwerts von {{referenceMg, number}} mg',
+  referenceShare: '{{percent, number}} % des Tagesrichtwerts von {{referenceMg, number}} mg',
   categories: {
     meat: 'Fleisch',
     poultry: 'Geflügel',

@@ -11,14 +11,14 @@ export const insights: Messages['insights'] = {
     alcohol: 'Alkohol',
     redMeat: 'rotem Fleisch',
     lowWater: 'einem Tag mit weniger als {{glassCount, number}} Gläsern Wasser',
-    category: 'einem Lebensmittel mit hohem Risiko aus „{{category}}“',
+    category: 'einem Lebensmittel mit hohem Risiko aus der Kategorie „{{category}}“',
   },
   sentence:
-    '{{flaresAfter, number}} Ihrer {{totalFlares, number}} Anfälle kamen binnen {{windowHours, number}} Stunden nach {{exposure}}',
+    '{{flaresAfter, number}} Ihrer {{totalFlares, number}} Anfälle begannen binnen {{windowHours, number}} Stunden nach {{exposure}}',
   counts: '{{flaresAfter, number}} von {{totalFlares, number}}',
   comparison:
-    'Eingetragen vor {{flarePercent, number}} % der Anfälle und {{basePercent, number}} % der gewöhnlichen Tage',
-  window: 'In den {{windowHours, number}} Stunden davor eingetragen:',
+    'Erfasst vor {{flarePercent, number}} % der Anfälle und {{basePercent, number}} % der gewöhnlichen Tage',
+  window: 'In den {{windowHours, number}} Stunden davor erfasst:',
   flares: 'Anfälle',
   ordinaryDays: 'Gewöhnliche Tage',
   percent: '{{percent, number}} %',
@@ -28,7 +28,7 @@ export const insights: Messages['insights'] = {
   },
   strengthExplanation: {
     strong: 'Zufall ist unwahrscheinlich, eine Ursache aber nicht bewiesen.',
-    inconclusive: 'Noch nicht zu sagen. Tragen Sie weiter ein, um zu sehen, ob es dabei bleibt.',
+    inconclusive: 'Noch zu wenige Daten. Weitere Einträge zeigen, ob es dabei bleibt.',
   },
   excludedEpisodes_one:
     '{{count, number}} Anfall zählt nicht mit, weil Angaben zu den zwei Tagen davor fehlen.',
@@ -37,27 +37,28 @@ export const insights: Messages['insights'] = {
   progress: {
     title: 'Hier entstehen Ihre Muster',
     message: 'Tragen Sie gute wie schlechte Tage ein. Muster zeigen sich im Vergleich.',
-    loggedDays: '{{loggedDayCount, number}} von {{requiredCount, number}} Tagen eingetragen',
+    loggedDays: '{{loggedDayCount, number}} von {{requiredCount, number}} Tagen erfasst',
     openLog: 'Tagebuch öffnen',
   },
   tooFewFlares: {
-    title: 'Weniger als zwei Anfälle eingetragen',
+    title: 'Weniger als zwei Anfälle erfasst',
     message:
-      'Sie haben genug Tage eingetragen. Ein Vergleich braucht mindestens zwei Anfälle. Hoffentlich bleiben sie aus.',
+      'Sie haben genug Tage erfasst. Ein Vergleich braucht mindestens zwei Anfälle. Hoffentlich bleiben sie aus.',
   },
   noPattern: {
     title: 'Bisher kein Muster',
     message:
-      'Nichts kam vor Anfällen deutlich öfter vor als an gewöhnlichen Tagen. Neue Einträge fließen laufend ein.',
+      'Nichts war vor Anfällen deutlich häufiger als an gewöhnlichen Tagen. Neue Einträge fließen laufend ein.',
   },
   offer: {
-    title: 'Sehen Sie, was vor Ihren Anfällen kommt',
-    comparison: 'Vergleicht Alkohol, rotes Fleisch, Wasser und riskante Speisen mit Ihren Anfällen',
+    title: 'Sehen Sie, was vor Ihren Anfällen war',
+    comparison:
+      'Vergleicht Alkohol, rotes Fleisch, Wasser und Lebensmittel mit hohem Risiko mit Ihren Anfällen',
     strength: 'Trennt deutliche Muster von möglichem Zufall',
     report: 'Fasst alles in einem PDF für Ihre Arztpraxis zusammen',
     requirement:
-      'Braucht {{requiredCount, number}} eingetragene Tage und zwei Anfälle. Kostenlos eingetragene Tage zählen mit.',
+      'Braucht {{requiredCount, number}} erfasste Tage und zwei Anfälle. Kostenlos erfasste Tage zählen mit.',
     action: 'Premium ansehen',
   },
-  openReport: 'Arztbericht',
+  openReport: 'Bericht für die Praxis',
 };

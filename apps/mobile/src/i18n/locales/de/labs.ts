@@ -4,7 +4,7 @@ export const labs: Messages['labs'] = {
   title: 'Harnsäure',
   emptyTitle: 'Noch keine Laborwerte',
   emptyMessage:
-    'Tragen Sie die Harnsäure aus einem Bluttest ein und vergleichen Sie sie mit Ihrem Zielwert.',
+    'Tragen Sie den Harnsäurewert aus einem Bluttest ein und vergleichen Sie ihn mit Ihrem Zielwert.',
   latestResult: 'Letzter Wert, {{date}}',
   statuses: {
     withinTarget: 'Ziel erreicht',
@@ -18,8 +18,8 @@ export const labs: Messages['labs'] = {
   singleResultSummary: 'Diagramm der Harnsäure mit einem Wert: {{lastValue}} am {{lastDate}}.',
   normalRangeNote:
     'Ein Wert kann laut Labor normal sein und doch über dem Zielwert liegen, denn dieser ist bei Gicht strenger.',
-  nearFlare: 'Nahe an einem Anfall',
-  nearFlareLegend: 'Nicht ausgefüllt: nahe an einem Anfall',
+  nearFlare: 'Bei oder nach Anfall',
+  nearFlareLegend: 'Nicht ausgefüllt: bei oder nach Anfall',
   nearFlareNote:
     'Während eines Anfalls und {{days, number}} Tage danach kann der Wert niedriger ausfallen.',
   results: 'Werte',

@@ -34,7 +34,8 @@ export const log: Messages['log'] = {
   },
   continueFlare: 'Hält der Anfall an?',
   sameJoints: 'Wie am Vortag',
-  fever: 'Fieber oder Schüttelfrost bei heißem, dickem Gelenk: Holen Sie sofort ärztliche Hilfe.',
+  fever:
+    'Gelenk heiß und geschwollen, dazu Fieber oder Schüttelfrost? Holen Sie sofort ärztliche Hilfe.',
   warningSigns: 'Vorboten',
   medicines: {
     hint: 'Einnahme abhaken',

@@ -2,7 +2,7 @@ import type { Messages } from '../../messages';
 
 export const paywall: Messages['paywall'] = {
   title: 'Premium',
-  intro: 'Lebensmittel prüfen bleibt kostenlos. Premium ergänzt:',
+  intro: 'Lebensmittel prüfen bleibt kostenlos. Premium bietet dazu:',
   features: {
     scan: 'Gerichte und Etiketten scannen',
     insights: 'Ihre möglichen Auslöser',

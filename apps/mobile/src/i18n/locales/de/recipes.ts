@@ -19,7 +19,7 @@ export const recipes: Messages['recipes'] = {
   gramUnit: 'g',
   yield: 'Das fertige Gericht',
   addedWater: 'Zugegebenes Wasser',
-  addedWaterHint: 'Nur das Wasser, das im Gericht bleibt. 1 ml wiegt 1 g.',
+  addedWaterHint: 'Nur das Wasser, das im Gericht bleibt. 1 ml wiegt 1 g.',
   finishedWeight: 'Fertiggewicht',
   finishedWeightHint: 'Das ganze fertige Gericht, ohne Topf.',
   dryPrompt:

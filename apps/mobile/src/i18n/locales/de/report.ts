@@ -2,7 +2,8 @@ import type { Messages } from '../../messages';
 
 export const report: Messages['report'] = {
   title: 'Bericht',
-  introduction: 'Ein PDF für Ihre Praxis: Harnsäure, Medikamente, Anfälle und mögliche Auslöser.',
+  introduction:
+    'Ein PDF für Ihre Arztpraxis: Harnsäure, Medikamente, Anfälle und mögliche Auslöser.',
   period: 'Zeitraum',
   monthCount: '{{monthCount, number}} Monate',
   language: 'Sprache des Berichts',
@@ -15,7 +16,7 @@ export const report: Messages['report'] = {
   seePremium: 'Premium ansehen',
   pdf: {
     title: 'Gichtbericht',
-    origin: 'Eigenangaben aus {{appName}}, nicht überprüft. Keine medizinische Beratung.',
+    origin: 'Eigenangaben aus {{appName}}, nicht überprüft. Kein ärztlicher Rat.',
     latestUrate: 'Letzte Serumharnsäure',
     target: 'Zielwert: höchstens {{value}}',
     beforePeriod: '{{date}}, vor diesem Zeitraum',
@@ -24,7 +25,7 @@ export const report: Messages['report'] = {
     medications: 'Medikamente',
     medication: 'Medikament',
     dose: 'Aktuelle Dosis',
-    dailyDose: '{{dose}} mg/Tag',
+    dailyDose: '{{dose}} mg/Tag',
     stopped: 'abgesetzt',
     since: 'seit {{date}}',
     noDailyDose: 'Keine Tagesdosis erfasst',
@@ -38,7 +39,7 @@ export const report: Messages['report'] = {
     flare: 'Anfall',
     triggers: 'Mögliche Auslöser',
     factor: 'Faktor',
-    flaresAfter: 'Anfälle in {{windowHours, number}} h',
+    flaresAfter: 'Anfälle in {{windowHours, number}} h',
     comparison: 'Vergleich',
     strength: 'Aussagekraft',
     triggerPeriod:

@@ -18,20 +18,20 @@ export const scan: Messages['scan'] = {
   scanning: 'Ihr Foto wird geprüft…',
   scanAgain: 'Erneut scannen',
   scanIngredients: 'Zutaten scannen',
-  search: 'Nach Name suchen',
+  search: 'Per Name suchen',
   offlineBarcodes: 'Barcodes funktionieren auch offline.',
   permission: {
     pending: 'Warten auf Zugriff auf die Kamera…',
     title: 'Kein Zugriff auf die Kamera',
     message:
-      'Erlauben Sie die Kamera in den Einstellungen Ihres Telefons, um Essen und Barcodes zu scannen. Oder wählen Sie ein vorhandenes Foto.',
+      'Erlauben Sie in den Einstellungen Ihres Telefons den Zugriff auf die Kamera, um Essen und Barcodes zu scannen. Oder wählen Sie ein vorhandenes Foto.',
     openSettings: 'Einstellungen öffnen',
   },
   candidates: {
     title: 'Ist es eines davon?',
     singleTitle: 'Ist das Ihr Essen?',
-    hint: 'Vorschläge nach einem Foto können falsch sein. Tippen Sie zum Bestätigen auf einen Eintrag.',
-    confidence: 'Zu {{percent, number}} % erkannt',
+    hint: 'Vorschläge zu einem Foto können falsch sein. Tippen Sie zum Bestätigen auf einen Eintrag.',
+    confidence: 'Zu {{percent, number}} % erkannt',
   },
   package: {
     title: 'Zutaten',
@@ -73,7 +73,7 @@ export const scan: Messages['scan'] = {
       message: 'Fotografieren Sie stattdessen die Zutatenliste.',
     },
     offline: {
-      title: 'Scannen braucht eine Verbindung — nutzen Sie die Suche',
+      title: 'Scannen braucht eine Verbindung – nutzen Sie die Suche',
       message: 'Der Server ist nicht erreichbar. Suche und Barcodes funktionieren offline.',
     },
     timeout: {

@@ -33,7 +33,7 @@ export const settings: Messages['settings'] = {
   disclaimer: {
     title: 'Wichtiger Hinweis',
     education:
-      'Diese App dient nur der Information. Sie ist kein Medizinprodukt und diagnostiziert, behandelt, heilt oder verhütet keine Krankheit.',
+      'Diese App dient nur der Information. Sie ist kein Medizinprodukt und kann Krankheiten weder erkennen noch behandeln, heilen oder verhindern.',
     treatment: 'Ernährung ersetzt weder eine Behandlung noch ärztlichen Rat.',
   },
   data: 'Ihre Daten',

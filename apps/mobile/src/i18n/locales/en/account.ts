@@ -16,7 +16,7 @@ export const account = {
     'I agree that my diary, including flares, medicines and lab results, is stored on the app’s server for sync. I can delete it at any time.',
   consentRequired: 'To sign in, turn this on.',
   email: 'Email address',
-  emailHint: 'We send you a code. No password is needed.',
+  emailHint: 'We will send you a code. No password is needed.',
   invalidEmail: 'Check the email address.',
   sendCode: 'Send code',
   checkEmail: 'Check your email',

@@ -22,7 +22,7 @@ export const check = {
     high: 'High in purines: over 200 mg per 100 g.',
     beerOrSpirits: 'Beer and spirits are High-risk whatever their purine content.',
     otherAlcohol: 'Any alcoholic drink is at least Moderate, even with few purines.',
-    fructose: 'Raised one level for its sugar: fructose is linked to higher uric acid.',
+    fructose: 'Raised one level for its sugar, a source of fructose.',
   },
   purinesInServing: 'Purines in {{serving}}',
   per100g: '{{value, number}} mg per 100 g',
@@ -36,9 +36,8 @@ export const check = {
   goodToKnow: 'Good to know',
   evidence: {
     cherries: 'Cherries were linked to fewer flares in an observational study. This is not proven.',
-    coffee:
-      'A national dietary guideline for gout favours unsweetened coffee. It is not a treatment.',
-    lowFatDairy: 'A national dietary guideline for gout favours dairy. It is not a treatment.',
+    coffee: 'China’s dietary guideline for gout favours unsweetened coffee. It is not a treatment.',
+    lowFatDairy: 'China’s dietary guideline for gout favours dairy. It is not a treatment.',
     vitaminC:
       'Rich in vitamin C. The evidence is weak and applies to whole foods: a supplement had no useful effect in people with gout.',
     alcohol: 'Wine, beer and spirits were each linked to more flares within 24 hours.',

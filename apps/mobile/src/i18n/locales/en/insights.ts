@@ -41,7 +41,7 @@ export const insights = {
   tooFewFlares: {
     title: 'Fewer than two flares logged',
     message:
-      'You have logged enough days. A pattern needs at least two flares to compare. We hope you never get there.',
+      'You have logged enough days. A pattern needs at least two flares to compare. We hope you stay free of them.',
   },
   noPattern: {
     title: 'No pattern so far',

@@ -30,7 +30,7 @@ export const medications = {
     duplicateName: 'This medicine is already in your list.',
     beforeLastChange: 'This date is before the last entry in the dose history.',
   },
-  rash: 'A rash while taking allopurinol needs urgent care. The risk is highest in the first three months.',
+  rash: 'A rash while taking allopurinol needs urgent care. If one appears, it is usually in the first three months.',
   reminder: {
     toggle: 'Daily reminder',
     time: 'Time',

@@ -33,7 +33,7 @@ export const report = {
     loggedDays: 'Days logged',
     trend: 'Urate, flares and dose changes',
     flare: 'Flare',
-    triggers: 'Trigger candidates',
+    triggers: 'Possible triggers',
     factor: 'Factor',
     flaresAfter: 'Flares within {{windowHours, number}} h',
     comparison: 'Comparison',

@@ -23,7 +23,7 @@ export const common: Messages['common'] = {
   decrease: 'Reducir: {{label}}',
   listSeparator: ', ',
   source: 'Fuente: {{citation}}',
-  notMedicalAdvice: 'Solo con fines informativos. No es un consejo médico.',
+  notMedicalAdvice: 'Solo con fines informativos. No es consejo médico.',
   discardPrompt: {
     title: '¿Descartar los cambios?',
     keep: 'Seguir editando',
@@ -34,12 +34,11 @@ export const common: Messages['common'] = {
     ambiguousSeparator: 'Omite el separador de miles o usa dos decimales como máximo.',
     tooLarge: 'El máximo es {{max, number}}.',
   },
-  writeFailed:
-    'El cambio no se guardó. Revisa el espacio libre del teléfono y vuelve a intentarlo.',
+  writeFailed: 'El cambio no se guardó. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
   unreadableDiary: {
     title: 'No se pudo abrir tu diario',
     message:
-      'El archivo sigue en este teléfono y no se ha modificado. Puedes seguir consultando alimentos. Reinténtalo, o empieza un diario nuevo y restáuralo desde una exportación o tu cuenta.',
+      'El archivo sigue en este teléfono y no se ha modificado. Puedes seguir consultando alimentos. Inténtalo de nuevo, o empieza un diario nuevo y restáuralo desde una exportación o tu cuenta.',
     startNew: 'Empezar un diario nuevo',
     startNewMessage:
       'El diario nuevo empieza vacío. El archivo ilegible se conserva en este teléfono.',

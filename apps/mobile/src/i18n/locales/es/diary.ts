@@ -2,8 +2,8 @@ import type { Messages } from '../../messages';
 
 export const diary: Messages['diary'] = {
   joints: {
-    'left-bigToe': 'Dedo gordo izquierdo',
-    'right-bigToe': 'Dedo gordo derecho',
+    'left-bigToe': 'Dedo gordo del pie izquierdo',
+    'right-bigToe': 'Dedo gordo del pie derecho',
     'left-foot': 'Pie izquierdo',
     'right-foot': 'Pie derecho',
     'left-ankle': 'Tobillo izquierdo',

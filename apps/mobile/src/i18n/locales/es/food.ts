@@ -24,7 +24,7 @@ export const food: Messages['food'] = {
   quantity: 'Cantidad',
   weightInGrams: 'Peso en gramos',
   grams: 'Gramos',
-  referenceShare: '{{percent, number}} % de la referencia diaria de {{referenceMg, number}} mg',
+  referenceShare: '{{percent, number}} % de la referencia diaria de {{referenceMg, number}} mg',
   categories: {
     meat: 'Carnes',
     poultry: 'Aves',

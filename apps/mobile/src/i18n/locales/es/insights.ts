@@ -11,10 +11,10 @@ export const insights: Messages['insights'] = {
     alcohol: 'beber alcohol',
     redMeat: 'comer carne roja',
     lowWater: 'un día con menos de {{glassCount, number}} vasos de agua',
-    category: 'un alimento de alto riesgo de «{{category}}»',
+    category: 'consumir un alimento de alto riesgo de la categoría «{{category}}»',
   },
   sentence:
-    '{{flaresAfter, number}} de tus {{totalFlares, number}} ataques llegaron en las {{windowHours, number}} horas después de {{exposure}}',
+    '{{flaresAfter, number}} de tus {{totalFlares, number}} ataques ocurrieron en las {{windowHours, number}} horas posteriores a {{exposure}}',
   counts: '{{flaresAfter, number}} de {{totalFlares, number}}',
   comparison:
     'Anotado antes del {{flarePercent, number}} % de los ataques y del {{basePercent, number}} % de los días normales',
@@ -43,12 +43,12 @@ export const insights: Messages['insights'] = {
   tooFewFlares: {
     title: 'Menos de dos ataques anotados',
     message:
-      'Ya has anotado suficientes días. Hacen falta al menos dos ataques para comparar. Ojalá no lleguen.',
+      'Ya has anotado suficientes días. Hacen falta al menos dos ataques para comparar. Ojalá no los tengas.',
   },
   noPattern: {
     title: 'Ningún patrón por ahora',
     message:
-      'Nada de lo anotado aparece claramente más antes de los ataques que en días normales. Se actualiza a medida que anotas.',
+      'Nada de lo anotado es claramente más frecuente antes de los ataques que en días normales. Se actualiza a medida que anotas.',
   },
   offer: {
     title: 'Descubre qué precede a tus ataques',

@@ -42,7 +42,7 @@ export const labs: Messages['labs'] = {
   unitPrompt: {
     title: '¿Es correcta la unidad?',
     suggestion: '¿Querías decir {{value}}?',
-    message: '{{value}} es inusualmente bajo. Comprueba la unidad en tu análisis.',
+    message: '{{value}} es un valor inusualmente bajo. Comprueba la unidad en tu análisis.',
     saveAs: 'Guardar como {{value}}',
   },
   personalTarget: 'Objetivo fijado por tu médico',

@@ -12,15 +12,15 @@ export const log: Messages['log'] = {
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
     flare: 'Día de ataque',
-    logged: 'Registrado',
+    logged: 'Anotado',
   },
   flare: 'Ataque',
   pain: 'Dolor',
-  painHint: '0 es nada, 10 es el peor',
+  painHint: '0: ninguno, 10: el peor',
   painValue: 'Dolor {{pain, number}} de 10',
   joints: 'Articulaciones',
   jointKinds: {
-    bigToe: 'Dedo gordo',
+    bigToe: 'Dedo gordo del pie',
     foot: 'Pie',
     ankle: 'Tobillo',
     knee: 'Rodilla',
@@ -36,23 +36,23 @@ export const log: Messages['log'] = {
   sameJoints: 'Igual que el día anterior',
   fever:
     'La fiebre o los escalofríos con una articulación caliente e hinchada requieren atención urgente.',
-  warningSigns: 'Señales de aviso',
+  warningSigns: 'Señales de alerta',
   medicines: {
     hint: 'Marca lo que tomaste',
     more: 'Más',
     choose: 'Elegir un medicamento',
-    takeAll: 'Marcar todos los diarios',
+    takeAll: 'Marcar las tomas del día',
   },
   water: 'Agua',
   waterHint: {
     metric: 'Vasos de 250 ml',
-    us: 'Vasos de 8 oz líq.',
+    us: 'Vasos de 8 fl oz',
   },
   alcohol: 'Alcohol',
   alcoholUnit: 'Bebidas',
   alcoholHint: {
     metric: 'Una bebida: 330 ml de cerveza, 125 ml de vino o 40 ml de licor',
-    us: 'Una bebida: 12 oz líq. de cerveza, 5 de vino o 1.5 de licor',
+    us: 'Una bebida: 12 fl oz de cerveza, 5 de vino o 1.5 de licor',
   },
   nothingToReport: 'Sin novedad',
   food: {
@@ -66,7 +66,7 @@ export const log: Messages['log'] = {
     missing: 'Esta entrada se quitó',
   },
   hidden: {
-    title: 'Más de {{dayCount, number}} días',
+    title: 'Hace más de {{dayCount, number}} días',
     message:
       'Los días anteriores se guardan en este teléfono. Con Premium puedes verlos y editarlos.',
     unlock: 'Ver con Premium',
@@ -79,7 +79,7 @@ export const log: Messages['log'] = {
     title: 'Tus ataques',
     all: 'Todos los ataques',
     emptyTitle: 'No hay ataques que mostrar',
-    emptyMessage: 'Los días de ataque que registres se agrupan aquí.',
+    emptyMessage: 'Los días de ataque que anotes se agrupan aquí.',
     maxPain: 'Dolor máx. {{pain, number}} de 10',
   },
   episode: {
@@ -87,12 +87,12 @@ export const log: Messages['log'] = {
     missing: 'Este ataque cambió o se quitó',
     painSummary:
       'Dolor máximo el {{date}}: {{maxPain, number}} de 10. Último valor: {{lastPain, number}}.',
-    noPain: 'Dolor sin registrar',
-    noFlare: 'Sin ataque registrado',
+    noPain: 'Dolor sin anotar',
+    noFlare: 'Sin ataque anotado',
     days: 'Día a día',
     before: 'Los dos días anteriores',
     beforeNote: 'Lo que precede a un ataque no es necesariamente su causa.',
-    notLogged: 'Sin registrar',
-    warningSigns: 'Señales de aviso: {{signs}}',
+    notLogged: 'Sin anotar',
+    warningSigns: 'Señales de alerta: {{signs}}',
   },
 };

@@ -10,7 +10,7 @@ export const paywall: Messages['paywall'] = {
     history: 'Historial de más de 30 días',
     sync: 'Tu diario en todos tus dispositivos',
   },
-  insightsRequirement: 'Requiere 14 días registrados y dos ataques.',
+  insightsRequirement: 'Requiere 14 días anotados y dos ataques.',
   plan: 'Plan',
   plans: {
     premium_monthly: 'Mensual',
@@ -37,7 +37,7 @@ export const paywall: Messages['paywall'] = {
     failed: 'La compra no se completó. Inténtalo de nuevo o restáurala si ya pagaste.',
     pending: 'Tu pago está pendiente. Premium empezará cuando la tienda lo confirme.',
     unverified:
-      'Aún no pudimos confirmar tu compra. No la repitas: la app la comprueba cada vez que la abres.',
+      'Aún no podemos confirmar tu compra. No la repitas: la app la comprueba cada vez que la abres.',
     nothingToRestore: 'No hay ninguna suscripción activa en esta cuenta de la tienda.',
     restoreFailed: 'No se pudieron restaurar tus compras. Revisa tu conexión e inténtalo de nuevo.',
   },

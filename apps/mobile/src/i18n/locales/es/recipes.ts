@@ -15,11 +15,11 @@ export const recipes: Messages['recipes'] = {
   ingredients: 'Ingredientes',
   ingredientsRequired: 'Añade al menos un ingrediente.',
   addIngredient: 'Añadir ingrediente',
-  removeIngredient: 'Quitar {{name}}',
+  removeIngredient: 'Quitar: {{name}}',
   gramUnit: 'g',
   yield: 'El plato terminado',
   addedWater: 'Agua añadida',
-  addedWaterHint: 'Solo el agua que queda en el plato. 1 ml pesa 1 g.',
+  addedWaterHint: 'Solo el agua que queda en el plato. 1 ml pesa 1 g.',
   finishedWeight: 'Peso final',
   finishedWeightHint: 'Todo el plato ya cocinado, sin la olla.',
   dryPrompt:

@@ -13,7 +13,7 @@ export const scan: Messages['scan'] = {
   },
   privacy: 'La foto se envía a nuestro servidor y no se guarda.',
   torch: 'Linterna',
-  takePhoto: 'Hacer foto',
+  takePhoto: 'Tomar foto',
   choosePhoto: 'Elegir una foto',
   scanning: 'Analizando tu foto…',
   scanAgain: 'Escanear de nuevo',
@@ -24,14 +24,14 @@ export const scan: Messages['scan'] = {
     pending: 'Esperando el acceso a la cámara…',
     title: 'Sin acceso a la cámara',
     message:
-      'Para escanear comida y códigos de barras, permite la cámara en los ajustes del teléfono. También puedes elegir una foto que ya tengas.',
+      'Para escanear comida y códigos de barras, permite el acceso a la cámara en los ajustes del teléfono. También puedes elegir una foto que ya tengas.',
     openSettings: 'Abrir ajustes',
   },
   candidates: {
     title: '¿Es alguno de estos?',
     singleTitle: '¿Es esta tu comida?',
     hint: 'Las sugerencias de una foto pueden fallar. Toca un alimento para confirmarlo.',
-    confidence: 'Confianza: {{percent, number}} %',
+    confidence: 'Confianza: {{percent, number}} %',
   },
   package: {
     title: 'Ingredientes',
@@ -55,14 +55,14 @@ export const scan: Messages['scan'] = {
     yeastExtract: 'Extracto de levadura',
     organMeat: 'Vísceras',
     anchovyOrSardine: 'Anchoa o sardina',
-    shellfish: 'Marisco',
+    shellfish: 'Mariscos',
     nucleotideAdditive: 'Potenciador del sabor con purinas',
   },
   failures: {
     noMatch: {
       title: 'No se pudo reconocer este alimento',
       message:
-        'Funciona mejor con un solo plato cocinado y buena luz. Para bebidas, fruta o pescado solo, busca por nombre.',
+        'Funciona mejor con un solo plato cocinado y buena luz. Para bebidas, fruta o pescado al natural, busca por nombre.',
     },
     noText: {
       title: 'No se pudo leer la etiqueta',
@@ -70,19 +70,19 @@ export const scan: Messages['scan'] = {
     },
     unknownBarcode: {
       title: 'Código no encontrado',
-      message: 'Haz una foto de la lista de ingredientes.',
+      message: 'Toma una foto de la lista de ingredientes.',
     },
     offline: {
-      title: 'El escaneo necesita conexión — usa la búsqueda',
+      title: 'El escáner necesita conexión: usa la búsqueda',
       message:
-        'No se pudo contactar con el servidor. La búsqueda y los códigos de barras funcionan sin conexión.',
+        'No se pudo conectar con el servidor. La búsqueda y los códigos de barras funcionan sin conexión.',
     },
     timeout: {
-      title: 'El escaneo tardó demasiado',
+      title: 'El escáner tardó demasiado',
       message: 'Revisa tu conexión y escanea de nuevo, o busca por nombre.',
     },
     serverError: {
-      title: 'El escaneo no funciona ahora',
+      title: 'El escáner no funciona ahora',
       message: 'Inténtalo en un momento o busca por nombre.',
     },
     scanLimitReached: {
@@ -92,12 +92,11 @@ export const scan: Messages['scan'] = {
     },
     cameraError: {
       title: 'La cámara no está disponible',
-      message:
-        'Cierra otras aplicaciones que la usen y escanea de nuevo, o elige una foto que ya tengas.',
+      message: 'Cierra otras apps que la usen y escanea de nuevo, o elige una foto que ya tengas.',
     },
     unreadablePhoto: {
       title: 'No se pudo abrir la foto',
-      message: 'Elige otra foto o haz una nueva.',
+      message: 'Elige otra foto o toma una nueva.',
     },
   },
 };

@@ -15,7 +15,7 @@ export const settings: Messages['settings'] = {
     us: 'Onzas',
   },
   labUnit: 'Unidad del ácido úrico',
-  medications: 'Medicamentos y recordatorios',
+  medications: 'Medicamentos y avisos',
   about: 'Acerca de',
   sources: 'Fuentes y licencias',
   purineTables: 'Tablas de purinas',
@@ -28,10 +28,10 @@ export const settings: Messages['settings'] = {
     recognition:
       'Reconocimiento de fotos: Google AIY food_V1 y Tesseract, con licencia Apache 2.0.',
     translations:
-      'Los nombres de los alimentos y las traducciones los escribió un modelo de lenguaje. Ningún profesional sanitario ha revisado esta app.',
+      'Los nombres de los alimentos y las traducciones los escribió un modelo de lenguaje. Ningún profesional de la salud ha revisado esta app.',
   },
   disclaimer: {
-    title: 'Aviso importante',
+    title: 'Nota importante',
     education:
       'Esta app es solo informativa. No es un dispositivo médico y no diagnostica, trata, cura ni previene ninguna enfermedad.',
     treatment: 'La dieta no sustituye al tratamiento ni al consejo de tu médico.',

@@ -4,7 +4,7 @@ export const account: Messages['account'] = {
   title: 'Compte',
   section: 'Premium et synchro',
   premiumActive: 'Actif',
-  premiumOffer: 'Scan, analyses, rapports et plus',
+  premiumOffer: 'Scan, pistes, rapports et plus',
   signIn: 'Se connecter',
   signOut: 'Se déconnecter',
   signOutHint: 'Votre journal reste sur ce téléphone.',
@@ -18,7 +18,7 @@ export const account: Messages['account'] = {
     'J’accepte que mon journal, y compris les crises, médicaments et analyses, soit conservé sur le serveur de l’application pour la synchronisation. Je peux le supprimer à tout moment.',
   consentRequired: 'Activez cette option pour vous connecter.',
   email: 'Adresse e-mail',
-  emailHint: 'Nous vous envoyons un code. Aucun mot de passe n’est nécessaire.',
+  emailHint: 'Vous recevrez un code. Aucun mot de passe n’est nécessaire.',
   invalidEmail: 'Vérifiez l’adresse e-mail.',
   sendCode: 'Envoyer le code',
   checkEmail: 'Consultez vos e-mails',
@@ -35,7 +35,7 @@ export const account: Messages['account'] = {
     sessionExpired: 'Veuillez vous reconnecter. Votre journal est toujours sur ce téléphone.',
     appleFailed: 'La connexion avec Apple a échoué. Réessayez ou utilisez votre adresse e-mail.',
     storageFailed:
-      'Le stockage du téléphone est inaccessible. Vérifiez que votre journal s’ouvre et qu’il reste de l’espace.',
+      'Le stockage du téléphone est inaccessible. Vérifiez que l’onglet Journal s’ouvre et qu’il reste de l’espace.',
     serverFailed: 'Le serveur rencontre un problème. Réessayez plus tard.',
   },
   otherAccount: {

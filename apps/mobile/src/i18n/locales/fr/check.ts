@@ -20,21 +20,21 @@ export const check: Messages['check'] = {
   verdictFilter: 'Filtrer par verdict',
   missingFood: 'Cet aliment n’est plus disponible.',
   reasons: {
-    safe: 'Pauvre en purines : moins de 100 mg pour 100 g.',
-    moderate: 'Teneur moyenne en purines : 100 à 200 mg pour 100 g.',
-    high: 'Riche en purines : plus de 200 mg pour 100 g.',
+    safe: 'Pauvre en purines : moins de 100 mg pour 100 g.',
+    moderate: 'Teneur moyenne en purines : 100 à 200 mg pour 100 g.',
+    high: 'Riche en purines : plus de 200 mg pour 100 g.',
     beerOrSpirits:
-      'La bière et les spiritueux sont à risque, quelle que soit leur teneur en purines.',
-    otherAlcohol: 'Toute boisson alcoolisée est au moins « Modéré », même pauvre en purines.',
-    fructose:
-      'Relevé d’un niveau à cause du sucre : le fructose est associé à un acide urique plus élevé.',
+      'La bière et les spiritueux sont classés « À risque », quelle que soit leur teneur en purines.',
+    otherAlcohol:
+      'Toute boisson alcoolisée est classée au moins « Modéré », même pauvre en purines.',
+    fructose: 'Relevé d’un niveau à cause du sucre, source de fructose.',
   },
   purinesInServing: 'Purines dans {{serving}}',
-  per100g: '{{value, number}} mg pour 100 g',
+  per100g: '{{value, number}} mg pour 100 g',
   addToToday: 'Ajouter à aujourd’hui',
   addToDate: 'Ajouter au {{date}}',
   added: 'Ajouté : {{name}}',
-  alternatives: 'Choix plus légers',
+  alternatives: 'Choix moins risqués',
   contributions: 'D’où viennent les purines',
   percent: '{{value, number}} %',
   minorIngredients: 'Moins de 1 % chacun : {{names}}',
@@ -43,17 +43,17 @@ export const check: Messages['check'] = {
     cherries:
       'Les cerises ont été associées à moins de crises dans une étude d’observation. Ce n’est pas prouvé.',
     coffee:
-      'Un guide alimentaire national sur la goutte privilégie le café sans sucre. Ce n’est pas un traitement.',
+      'Le guide alimentaire chinois sur la goutte privilégie le café sans sucre. Ce n’est pas un traitement.',
     lowFatDairy:
-      'Un guide alimentaire national sur la goutte privilégie les laitages. Ce n’est pas un traitement.',
+      'Le guide alimentaire chinois sur la goutte privilégie les laitages. Ce n’est pas un traitement.',
     vitaminC:
-      'Riche en vitamine C. Les preuves sont faibles et valent pour les aliments entiers : un complément n’a pas eu d’effet utile chez des personnes goutteuses.',
+      'Riche en vitamine C. Les preuves sont faibles et ne valent que pour les aliments : un complément n’a pas eu d’effet utile chez des personnes atteintes de goutte.',
     alcohol:
       'Le vin, la bière et les spiritueux ont chacun été associés à plus de crises dans les 24 heures.',
     animalPurines:
       'Les purines animales sont plus fortement associées aux crises que les purines végétales.',
     dailyReference:
-      'Le verdict vaut pour 100 g : la quantité compte aussi. 400 mg par jour est un repère, pas une limite.',
+      'Le verdict vaut pour 100 g : la quantité compte aussi. 400 mg par jour, c’est un repère, pas une limite.',
   },
   sourceTitle: 'Source de cette valeur',
   methods: {
@@ -76,7 +76,7 @@ export const check: Messages['check'] = {
   imputedNote:
     'Les tables publiées n’ont pas de valeur pour cet aliment ; il reprend celle d’un aliment proche.',
   measurementRange:
-    'Les valeurs publiées vont de {{min, number}} à {{max, number}} mg pour 100 g. L’application retient celle du milieu, ou la plus haute des deux du milieu.',
+    'Les valeurs publiées vont de {{min, number}} à {{max, number}} mg pour 100 g. L’application retient la valeur centrale, ou la plus haute s’il y en a deux.',
   spansVerdicts: 'Les laboratoires divergent : leurs valeurs vont de « {{from}} » à « {{to}} ».',
   highPurineServing:
     'Une portion habituelle est si grande qu’elle apporte au moins la moitié du repère quotidien.',

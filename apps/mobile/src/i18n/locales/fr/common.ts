@@ -26,7 +26,7 @@ export const common: Messages['common'] = {
   notMedicalAdvice: 'À titre informatif uniquement. Ceci n’est pas un avis médical.',
   discardPrompt: {
     title: 'Abandonner les modifications ?',
-    keep: 'Continuer',
+    keep: 'Reprendre',
     discard: 'Abandonner',
   },
   amountErrors: {

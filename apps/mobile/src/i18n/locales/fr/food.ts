@@ -24,7 +24,7 @@ export const food: Messages['food'] = {
   quantity: 'Quantité',
   weightInGrams: 'Poids en grammes',
   grams: 'Grammes',
-  referenceShare: '{{percent, number}} % du repère quotidien de {{referenceMg, number}} mg',
+  referenceShare: '{{percent, number}} % du repère quotidien de {{referenceMg, number}} mg',
   categories: {
     meat: 'Viandes',
     poultry: 'Volailles',

@@ -23,11 +23,11 @@ export const insights: Messages['insights'] = {
   ordinaryDays: 'Les jours ordinaires',
   percent: '{{percent, number}} %',
   strength: {
-    strong: 'Tendance nette',
+    strong: 'Piste solide',
     inconclusive: 'Peut-être un hasard',
   },
   strengthExplanation: {
-    strong: 'Un hasard est peu probable, mais cela ne prouve pas une cause.',
+    strong: 'Ce n’est sans doute pas un hasard, mais cela ne prouve pas un lien de cause à effet.',
     inconclusive: 'Trop tôt pour conclure. Continuez à noter pour voir si cela se confirme.',
   },
   excludedEpisodes_one:
@@ -48,12 +48,12 @@ export const insights: Messages['insights'] = {
   noPattern: {
     title: 'Aucune piste pour l’instant',
     message:
-      'Rien de ce que vous avez noté n’est nettement plus fréquent avant les crises que les jours ordinaires. L’analyse suit votre journal.',
+      'Rien de ce que vous avez noté ne précède nettement plus souvent les crises que les jours ordinaires. Ce constat évolue avec votre journal.',
   },
   offer: {
     title: 'Voyez ce qui précède vos crises',
     comparison: 'Compare l’alcool, la viande rouge, l’eau et les aliments à risque avec vos crises',
-    strength: 'Distingue une tendance nette d’un possible hasard',
+    strength: 'Distingue une piste solide d’un hasard possible',
     report: 'Réunit les résultats dans un PDF pour votre médecin',
     requirement:
       'Nécessite {{requiredCount, number}} jours notés et deux crises. Les jours notés gratuitement comptent aussi.',

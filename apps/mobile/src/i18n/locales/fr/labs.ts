@@ -3,7 +3,8 @@ import type { Messages } from '../../messages';
 export const labs: Messages['labs'] = {
   title: 'Acide urique',
   emptyTitle: 'Aucun résultat pour l’instant',
-  emptyMessage: 'Ajoutez l’acide urique d’une prise de sang pour le comparer à votre objectif.',
+  emptyMessage:
+    'Ajoutez le taux d’acide urique d’une prise de sang pour le comparer à votre objectif.',
   latestResult: 'Dernier résultat, {{date}}',
   statuses: {
     withinTarget: 'Objectif atteint',
@@ -11,23 +12,23 @@ export const labs: Messages['labs'] = {
   },
   target: 'Objectif',
   targetValue: '{{value}} ou moins',
-  targetLegend: 'Tirets : objectif, {{value}}',
+  targetLegend: 'Pointillés : objectif, {{value}}',
   chartSummary:
     'Courbe de l’acide urique, de {{firstValue}} le {{firstDate}} à {{lastValue}} le {{lastDate}}.',
   singleResultSummary: 'Courbe de l’acide urique avec un résultat : {{lastValue}} le {{lastDate}}.',
   normalRangeNote:
     'Le laboratoire peut juger normale une valeur qui dépasse l’objectif pour la goutte, car cet objectif est plus strict que sa norme.',
   nearFlare: 'Proche d’une crise',
-  nearFlareLegend: 'Repères vides : proche d’une crise',
+  nearFlareLegend: 'Symboles creux : proche d’une crise',
   nearFlareNote:
-    'L’acide urique peut paraître plus bas pendant une crise et les {{days, number}} jours suivants.',
+    'Le taux d’acide urique peut être plus bas pendant une crise et les {{days, number}} jours suivants.',
   results: 'Résultats',
   enteredAs: 'Saisi : {{value}}',
   showOlder: 'Voir les résultats plus anciens',
   hiddenCount_one: '{{count, number}} résultat plus ancien',
   hiddenCount_other: '{{count, number}} résultats plus anciens',
   withPremium: 'Disponible avec Premium',
-  report: 'Rapport pour votre médecin',
+  report: 'Rapport pour le médecin',
   addResult: 'Ajouter un résultat',
   editResult: 'Modifier le résultat',
   deleteResult: 'Supprimer le résultat',
@@ -42,7 +43,8 @@ export const labs: Messages['labs'] = {
   unitPrompt: {
     title: 'L’unité est-elle la bonne ?',
     suggestion: 'Vouliez-vous dire {{value}} ?',
-    message: '{{value}} est inhabituellement bas. Vérifiez l’unité sur votre feuille de résultats.',
+    message:
+      'Un taux de {{value}} est inhabituellement bas. Vérifiez l’unité sur votre feuille de résultats.',
     saveAs: 'Enregistrer {{value}}',
   },
   personalTarget: 'Objectif fixé par votre médecin',

@@ -12,7 +12,7 @@ export const log: Messages['log'] = {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
     flare: 'Jour de crise',
-    logged: 'Renseigné',
+    logged: 'Noté',
   },
   flare: 'Crise',
   pain: 'Douleur',
@@ -40,18 +40,18 @@ export const log: Messages['log'] = {
     hint: 'Cochez vos prises',
     more: 'Plus',
     choose: 'Choisir un médicament',
-    takeAll: 'Cocher tous ceux du jour',
+    takeAll: 'Cocher les prises du jour',
   },
   water: 'Eau',
   waterHint: {
     metric: 'Verres de 250 mL',
-    us: 'Verres de 8 oz liq.',
+    us: 'Verres de 8 fl oz',
   },
   alcohol: 'Alcool',
   alcoholUnit: 'Verres',
   alcoholHint: {
     metric: 'Un verre : 330 mL de bière, 125 mL de vin ou 40 mL d’alcool fort',
-    us: 'Un verre : 12 oz liq. de bière, 5 de vin ou 1,5 d’alcool fort',
+    us: 'Un verre : 12 fl oz de bière, 5 de vin ou 1,5 d’alcool fort',
   },
   nothingToReport: 'Rien à signaler',
   food: {
@@ -65,7 +65,7 @@ export const log: Messages['log'] = {
     missing: 'Cette entrée a été retirée',
   },
   hidden: {
-    title: 'Plus de {{dayCount, number}} jours',
+    title: 'Il y a plus de {{dayCount, number}} jours',
     message:
       'Les jours plus anciens restent sur ce téléphone. Premium permet de les voir et de les modifier.',
     unlock: 'Voir avec Premium',
@@ -91,7 +91,7 @@ export const log: Messages['log'] = {
     days: 'Jour par jour',
     before: 'Les deux jours précédents',
     beforeNote: 'Ce qui précède une crise n’en est pas forcément la cause.',
-    notLogged: 'Non renseigné',
+    notLogged: 'Non noté',
     warningSigns: 'Signes d’alerte : {{signs}}',
   },
 };

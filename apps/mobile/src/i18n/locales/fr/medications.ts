@@ -20,7 +20,7 @@ export const medications: Messages['medications'] = {
   doseUnit: 'mg',
   dailyDose: '{{dose, number}} mg par jour',
   startDate: 'Pris depuis le',
-  changeDate: 'Un changement s’applique dès le',
+  changeDate: 'Changement à partir du',
   doseHistory: 'Historique des doses',
   removeDoseChange: 'Retirer l’entrée du {{date}}',
   remove: 'Retirer le médicament',
@@ -39,9 +39,11 @@ export const medications: Messages['medications'] = {
     time: 'Heure',
     summary: 'Rappel à {{time}}',
     privacy: 'Le rappel ne nomme pas le médicament.',
-    denied: 'Les notifications de cette app sont désactivées : les rappels ne s’afficheront pas.',
+    denied:
+      'Les notifications de cette application sont désactivées : les rappels ne s’afficheront pas.',
     openSettings: 'Ouvrir les réglages',
-    failed: 'Vos rappels n’ont pas pu être programmés. L’app réessaiera à la prochaine ouverture.',
+    failed:
+      'Vos rappels n’ont pas pu être programmés. L’application réessaiera à la prochaine ouverture.',
   },
   notification: {
     channel: 'Rappels quotidiens',

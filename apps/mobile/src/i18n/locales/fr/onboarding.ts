@@ -1,7 +1,7 @@
 import type { Messages } from '../../messages';
 
 export const onboarding: Messages['onboarding'] = {
-  tagline: 'Sachez ce qu’il y a dans votre assiette et ce qui déclenche votre goutte.',
+  tagline: 'Sachez ce qu’il y a dans votre assiette et ce qui précède vos crises.',
   features: {
     check: 'Vérifiez vos aliments d’après des teneurs en purines publiées',
     log: 'Notez vos journées et vos crises en quelques gestes',

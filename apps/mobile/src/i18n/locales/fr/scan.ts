@@ -50,7 +50,7 @@ export const scan: Messages['scan'] = {
   },
   flags: {
     addedFructose: 'Fructose ajouté',
-    fructoseRichSweetener: 'Sucrant riche en fructose',
+    fructoseRichSweetener: 'Sucre riche en fructose',
     alcohol: 'Alcool',
     yeastExtract: 'Extrait de levure',
     organMeat: 'Abats',
@@ -88,7 +88,7 @@ export const scan: Messages['scan'] = {
     scanLimitReached: {
       title: 'Limite du jour atteinte',
       message:
-        'Vous pourrez scanner des photos d’ici 24 heures. La recherche et les codes-barres restent disponibles.',
+        'Vous pourrez de nouveau scanner des photos d’ici 24 heures. La recherche et les codes-barres restent disponibles.',
     },
     cameraError: {
       title: 'L’appareil photo ne répond pas',

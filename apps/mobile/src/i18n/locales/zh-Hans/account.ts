@@ -33,7 +33,7 @@ export const account: ChineseMessages['account'] = {
     rateLimited: '尝试次数过多，请稍后再试。',
     sessionExpired: '请重新登录。日记仍保存在这部手机上。',
     appleFailed: '无法通过 Apple 登录。请重试或使用邮箱登录。',
-    storageFailed: '无法读写手机存储。请确认日记能打开且存储空间充足。',
+    storageFailed: '无法读写手机存储。请确认“日记”页能打开且存储空间充足。',
     serverFailed: '服务器出现问题，请稍后再试。',
   },
   otherAccount: {
@@ -69,8 +69,8 @@ export const account: ChineseMessages['account'] = {
     paused: '同步已暂停',
     lastSync: '上次同步：{{date}} {{time}}',
     never: '尚未同步',
-    unsynced_other: '{{count, number}} 项更改未同步',
+    unsynced_other: '{{count, number}} 项修改未同步',
     unreachable: '未连接到服务器，连接后会自动继续同步。',
-    premiumRequired: '同步需要高级版。更改会保存在这部手机上。',
+    premiumRequired: '同步需要高级版。修改会保存在这部手机上。',
   },
 };

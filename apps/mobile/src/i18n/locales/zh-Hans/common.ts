@@ -4,7 +4,7 @@ export const common: ChineseMessages['common'] = {
   appName: '痛风饮食记录',
   tabs: {
     Check: '查询',
-    Log: '记录',
+    Log: '日记',
     Insights: '分析',
     Labs: '化验',
     Settings: '设置',
@@ -38,12 +38,12 @@ export const common: ChineseMessages['common'] = {
   unreadableDiary: {
     title: '无法打开您的日记',
     message:
-      '文件仍在本机上，未被改动，您可以继续查询食物。请重试，或新建日记，再从导出文件或账户恢复。',
+      '文件仍在这部手机上，未被改动，您可以继续查询食物。请重试，或新建日记，再从导出文件或账户恢复。',
     startNew: '新建日记',
-    startNewMessage: '新日记是空白的。无法读取的文件会保留在本机上。',
+    startNewMessage: '新日记是空白的。无法读取的文件会保留在这部手机上。',
   },
   crash: {
     title: '出了点问题',
-    message: '您保存的内容都还在本机上。',
+    message: '您保存的内容都还在这部手机上。',
   },
 };

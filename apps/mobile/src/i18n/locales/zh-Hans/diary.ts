@@ -19,7 +19,7 @@ export const diary: ChineseMessages['diary'] = {
   },
   warningSigns: {
     tingle: '刺麻',
-    warmth: '发热感',
+    warmth: '局部发热',
     stiffness: '僵硬',
   },
   medications: {

@@ -18,7 +18,7 @@ export const insights: ChineseMessages['insights'] = {
   counts: '{{totalFlares, number}} 次中 {{flaresAfter, number}} 次',
   comparison: '发作前出现的比例为 {{flarePercent, number}}%，平时为 {{basePercent, number}}%',
   window: '之前 {{windowHours, number}} 小时内有此记录的比例：',
-  flares: '发作时',
+  flares: '发作前',
   ordinaryDays: '平时',
   percent: '{{percent, number}}%',
   strength: {
@@ -29,12 +29,12 @@ export const insights: ChineseMessages['insights'] = {
     strong: '不太可能是巧合，但不能证明因果关系。',
     inconclusive: '目前还无法判断，请继续记录观察。',
   },
-  excludedEpisodes_other: '另有 {{count, number}} 次发作因前两天缺少相关记录而未计入。',
+  excludedEpisodes_other: '另有 {{count, number}} 次发作因之前两天缺少相关记录而未计入。',
   progress: {
     title: '从记录开始找规律',
     message: '没有发作的日子也请记录，对比之下才能看出规律。',
     loggedDays: '已记录 {{loggedDayCount, number}} 天，共需 {{requiredCount, number}} 天',
-    openLog: '去记录',
+    openLog: '打开日记',
   },
   tooFewFlares: {
     title: '记录的发作不足两次',

@@ -22,7 +22,7 @@ export const labs: ChineseMessages['labs'] = {
   enteredAs: '输入值：{{value}}',
   showOlder: '显示更早的结果',
   hiddenCount_other: '{{count, number}} 条更早的结果',
-  withPremium: '高级版可用',
+  withPremium: '高级版功能',
   report: '给医生的报告',
   addResult: '添加结果',
   editResult: '编辑结果',
@@ -37,10 +37,10 @@ export const labs: ChineseMessages['labs'] = {
   unitPrompt: {
     title: '单位正确吗？',
     suggestion: '您是指 {{value}} 吗？',
-    message: '{{value}} 异常偏低，请核对化验单上的单位。',
+    message: '{{value}} 明显偏低，请核对化验单上的单位。',
     saveAs: '保存为 {{value}}',
   },
   personalTarget: '医生设定的目标值',
   targetNote: '痛风的目标值通常为 {{value}}，有些医生会定得更低。请仅按医嘱修改。',
-  resetTarget: '恢复常用目标值',
+  resetTarget: '恢复常规目标值',
 };

@@ -86,7 +86,7 @@ export const log: ChineseMessages['log'] = {
     noPain: '未记录疼痛',
     noFlare: '未记录发作',
     days: '每日情况',
-    before: '发作前两天',
+    before: '发作之前的两天',
     beforeNote: '发作前出现的情况不一定是发作的原因。',
     notLogged: '未记录',
     warningSigns: '发作前兆：{{signs}}',

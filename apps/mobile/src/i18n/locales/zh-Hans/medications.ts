@@ -12,7 +12,7 @@ export const medications: ChineseMessages['medications'] = {
   schedules: {
     daily: '每天',
     asNeeded: '需要时',
-    stopped: '已停用',
+    stopped: '已停药',
   },
   dose: '每日总剂量',
   doseHint: '请按处方填写。',
@@ -24,7 +24,7 @@ export const medications: ChineseMessages['medications'] = {
   removeDoseChange: '移除{{date}}的记录',
   remove: '移除药物',
   removed: '药物已移除',
-  keptForHistory: '不再服用？请选择“已停用”，以往的记录会保留。',
+  keptForHistory: '不再服用？请选择“已停药”，以往的记录会保留。',
   errors: {
     choiceRequired: '请选择药物。',
     nameRequired: '请输入药物名称。',

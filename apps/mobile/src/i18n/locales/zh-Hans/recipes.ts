@@ -24,7 +24,7 @@ export const recipes: ChineseMessages['recipes'] = {
   dryPrompt: '干货在烹煮时会吸水：{{names}}。请填写加水量或成品重量，否则等级会偏高。',
   portions: '份数',
   perPortion: '每份的嘌呤（{{weight}}）',
-  fixErrors: '请检查标出的栏目。',
+  fixErrors: '请检查标出的项目。',
   finishedWeightTooLow: '这远低于食材的总重量。请以克为单位填写。',
   pickerHint: '请按称重时的状态选择：生肉还是熟肉，生米还是米饭。',
   saveWithoutWater: '不加水并保存',

@@ -9,7 +9,7 @@ export const report: ChineseMessages['report'] = {
   patientName: '姓名（选填）',
   share: '分享 PDF',
   noLoggedDays: '这段时间没有记录。至少记录一天才能生成报告。',
-  openLog: '去记录',
+  openLog: '打开日记',
   failed: '无法分享 PDF。请检查手机的剩余存储空间后重试。',
   seePremium: '了解高级版',
   pdf: {

@@ -29,7 +29,7 @@ export const scan: ChineseMessages['scan'] = {
   candidates: {
     title: '是其中之一吗？',
     singleTitle: '是这种食物吗？',
-    hint: '根据照片给出的建议可能有误。请点按食物确认。',
+    hint: '照片识别结果可能有误。请点按食物确认。',
     confidence: '可信度 {{percent, number}}%',
   },
   package: {

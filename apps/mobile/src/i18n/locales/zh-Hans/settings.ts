@@ -9,7 +9,7 @@ export const settings: ChineseMessages['settings'] = {
     light: '浅色',
     dark: '深色',
   },
-  servingUnits: '份量单位',
+  servingUnits: '分量单位',
   unitSystems: {
     metric: '克',
     us: '盎司',
@@ -22,7 +22,7 @@ export const settings: ChineseMessages['settings'] = {
   healthSources: '健康信息',
   otherData: '其他数据',
   credits: {
-    portions: '份量与配方：USDA FNDDS 和 SR26、US EPA FCID、HowToCook。',
+    portions: '分量与食谱：USDA FNDDS 和 SR26、US EPA FCID、HowToCook。',
     barcodes: '条形码：© Open Food Facts 贡献者，采用开放数据库许可（ODbL）。',
     recognition: '照片识别：Google AIY food_V1 和 Tesseract，均采用 Apache 2.0 许可。',
     translations: '食物名称和译文由语言模型撰写。本应用未经临床医生审核。',

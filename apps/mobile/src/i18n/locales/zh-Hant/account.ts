@@ -33,7 +33,7 @@ export const account: ChineseMessages['account'] = {
     rateLimited: '嘗試次數過多，請稍後再試。',
     sessionExpired: '請重新登入。日記仍保存在這支手機上。',
     appleFailed: '無法使用 Apple 登入。請再試一次或改用電子郵件。',
-    storageFailed: '無法讀寫手機儲存空間。請確認日記能開啟且空間足夠。',
+    storageFailed: '無法讀寫手機儲存空間。請確認「日記」頁能開啟且空間足夠。',
     serverFailed: '伺服器發生問題，請稍後再試。',
   },
   otherAccount: {

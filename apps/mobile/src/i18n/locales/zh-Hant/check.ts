@@ -23,7 +23,7 @@ export const check: ChineseMessages['check'] = {
     high: '普林含量高：每 100 公克超過 200 毫克。',
     beerOrSpirits: '啤酒和烈酒不論普林多寡，都屬於高風險。',
     otherAlcohol: '任何酒類即使普林很少，也至少屬於「適量」。',
-    fructose: '因含糖而調高一級：果糖與尿酸升高有關。',
+    fructose: '因含糖而調高一級：糖是果糖的來源。',
   },
   purinesInServing: '{{serving}}的普林',
   per100g: '每 100 公克 {{value, number}} 毫克',

@@ -4,7 +4,7 @@ export const common: ChineseMessages['common'] = {
   appName: '痛風飲食紀錄',
   tabs: {
     Check: '查詢',
-    Log: '紀錄',
+    Log: '日記',
     Insights: '分析',
     Labs: '檢驗',
     Settings: '設定',

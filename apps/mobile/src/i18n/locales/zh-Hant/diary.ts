@@ -19,7 +19,7 @@ export const diary: ChineseMessages['diary'] = {
   },
   warningSigns: {
     tingle: '刺麻',
-    warmth: '發熱感',
+    warmth: '局部發熱',
     stiffness: '僵硬',
   },
   medications: {

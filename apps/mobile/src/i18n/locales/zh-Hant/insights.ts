@@ -18,7 +18,7 @@ export const insights: ChineseMessages['insights'] = {
   counts: '{{totalFlares, number}} 次中 {{flaresAfter, number}} 次',
   comparison: '發作前出現的比例為 {{flarePercent, number}}%，平時為 {{basePercent, number}}%',
   window: '之前 {{windowHours, number}} 小時內有此紀錄的比例：',
-  flares: '發作時',
+  flares: '發作前',
   ordinaryDays: '平時',
   percent: '{{percent, number}}%',
   strength: {
@@ -29,12 +29,12 @@ export const insights: ChineseMessages['insights'] = {
     strong: '不太可能是巧合，但無法證明因果關係。',
     inconclusive: '目前還無法判斷，請繼續記錄觀察。',
   },
-  excludedEpisodes_other: '另有 {{count, number}} 次發作因前兩天缺少相關紀錄而未計入。',
+  excludedEpisodes_other: '另有 {{count, number}} 次發作因之前兩天缺少相關紀錄而未計入。',
   progress: {
     title: '從記錄開始找規律',
     message: '沒有發作的日子也請記錄，比較之後才看得出規律。',
     loggedDays: '已記錄 {{loggedDayCount, number}} 天，共需 {{requiredCount, number}} 天',
-    openLog: '前往紀錄',
+    openLog: '開啟日記',
   },
   tooFewFlares: {
     title: '記錄的發作不到兩次',

@@ -22,7 +22,7 @@ export const labs: ChineseMessages['labs'] = {
   enteredAs: '輸入值：{{value}}',
   showOlder: '顯示更早的結果',
   hiddenCount_other: '{{count, number}} 筆更早的結果',
-  withPremium: '進階版可用',
+  withPremium: '進階版功能',
   report: '給醫師的報告',
   addResult: '新增結果',
   editResult: '編輯結果',
@@ -37,10 +37,10 @@ export const labs: ChineseMessages['labs'] = {
   unitPrompt: {
     title: '單位正確嗎？',
     suggestion: '您是指 {{value}} 嗎？',
-    message: '{{value}} 異常偏低，請核對檢驗單上的單位。',
+    message: '{{value}} 明顯偏低，請核對檢驗單上的單位。',
     saveAs: '儲存為 {{value}}',
   },
   personalTarget: '醫師設定的目標值',
   targetNote: '痛風的目標值通常為 {{value}}，有些醫師會訂得更低。請僅依醫囑修改。',
-  resetTarget: '恢復常用目標值',
+  resetTarget: '恢復一般目標值',
 };

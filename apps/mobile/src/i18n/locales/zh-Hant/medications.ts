@@ -3,7 +3,7 @@ import type { ChineseMessages } from '../../messages';
 export const medications: ChineseMessages['medications'] = {
   title: '我的藥物',
   emptyTitle: '還沒有藥物',
-  emptyMessage: '加入醫師開的藥，之後每天點一下即可記錄服藥，也可以設定提醒。',
+  emptyMessage: '新增醫師開的藥，之後每天點一下即可記錄服藥，也可以設定提醒。',
   add: '新增藥物',
   medicine: '藥物',
   name: '名稱',
@@ -12,7 +12,7 @@ export const medications: ChineseMessages['medications'] = {
   schedules: {
     daily: '每天',
     asNeeded: '需要時',
-    stopped: '已停用',
+    stopped: '已停藥',
   },
   dose: '每日總劑量',
   doseHint: '請依處方或藥袋填寫。',
@@ -24,7 +24,7 @@ export const medications: ChineseMessages['medications'] = {
   removeDoseChange: '移除{{date}}的紀錄',
   remove: '移除藥物',
   removed: '藥物已移除',
-  keptForHistory: '不再服用？請選擇「已停用」，過去的紀錄會保留。',
+  keptForHistory: '不再服用？請選擇「已停藥」，過去的紀錄會保留。',
   errors: {
     choiceRequired: '請選擇藥物。',
     nameRequired: '請輸入藥物名稱。',
@@ -37,7 +37,7 @@ export const medications: ChineseMessages['medications'] = {
     time: '時間',
     summary: '{{time}} 提醒',
     privacy: '提醒中不會顯示藥名。',
-    denied: '這個 App 的通知未開啟，提醒不會顯示。',
+    denied: '本 App 的通知未開啟，提醒不會顯示。',
     openSettings: '開啟手機設定',
     failed: '提醒設定失敗，下次開啟 App 時會再試一次。',
   },

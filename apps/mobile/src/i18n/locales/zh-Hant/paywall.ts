@@ -4,7 +4,7 @@ export const paywall: ChineseMessages['paywall'] = {
   title: '進階版',
   intro: '查詢食物永遠免費。進階版另有：',
   features: {
-    scan: '拍照辨識餐點與成分標示',
+    scan: '拍照辨識餐點與成分表',
     insights: '分析可能的誘因',
     report: '給醫師看的 PDF 報告',
     history: '30 天以前的歷史紀錄',

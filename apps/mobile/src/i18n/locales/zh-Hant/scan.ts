@@ -29,7 +29,7 @@ export const scan: ChineseMessages['scan'] = {
   candidates: {
     title: '是其中之一嗎？',
     singleTitle: '是這種食物嗎？',
-    hint: '根據照片提供的建議可能有誤。請點選食物確認。',
+    hint: '照片辨識結果可能有誤。請點選食物確認。',
     confidence: '可信度 {{percent, number}}%',
   },
   package: {
