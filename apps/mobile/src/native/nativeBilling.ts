@@ -55,6 +55,12 @@ export function createNativeBilling(): Billing {
     return { productId, receipt };
   }
 
+  function convertUpdate(nativePurchase: Iap.Purchase): PurchaseEvent {
+    const purchase = convertPurchase(nativePurchase);
+    if (purchase) return { status: 'purchased', purchase };
+    return { status: nativePurchase.purchaseState === 'pending' ? 'pending' : 'failed' };
+  }
+
   async function getActivePurchases(): Promise<StorePurchase[]> {
     const nativePurchases = await callStore(Iap.getAvailablePurchases);
     return nativePurchases.flatMap((nativePurchase) => convertPurchase(nativePurchase) ?? []);
@@ -78,13 +84,15 @@ export function createNativeBilling(): Billing {
 
     addPurchaseListener(listener) {
       listeners.add(listener);
-      const errorSubscription = Iap.purchaseErrorListener((error) => listener(convertError(error)));
-      const updateSubscription = Iap.purchaseUpdatedListener((nativePurchase) => {
-        const purchase = convertPurchase(nativePurchase);
-        if (purchase) listener({ status: 'purchased', purchase });
-        else
-          listener({ status: nativePurchase.purchaseState === 'pending' ? 'pending' : 'failed' });
+      const errorSubscription = Iap.purchaseErrorListener((error) => {
+        // iOS also emits a failed fetchProducts call here, although no purchase was requested.
+        if (error.code !== Iap.ErrorCode.QueryProduct) listener(convertError(error));
       });
+      const updateSubscription = Iap.purchaseUpdatedListener(
+        (nativePurchase) => listener(convertUpdate(nativePurchase)),
+        // A repeated request returns the same transaction, which by default emits no event.
+        { dedupeTransactionIOS: false },
+      );
       return () => {
         listeners.delete(listener);
         errorSubscription.remove();

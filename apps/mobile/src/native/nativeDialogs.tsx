@@ -1,27 +1,50 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Alert, Platform } from 'react-native';
 import type { DatePickerProps, Dialogs, PickerProps } from '../services/dialogs';
 
 type SystemPickerProps = PickerProps<Date> & { mode: 'date' | 'time'; maximumDate?: Date };
 
-function SystemPicker({ label, onChange, onClose, ...props }: SystemPickerProps): ReactElement {
+function IosPicker({ label, onChange, onClose, ...props }: SystemPickerProps): ReactElement {
   return (
     <DateTimePicker
       {...props}
       accessibilityLabel={label}
-      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+      display="spinner"
       onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        // The Android dialog reports only its final value; the iOS wheel reports each change.
-        if (Platform.OS === 'android') onClose();
-        onChange(date);
-      }}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
+
+/** Opens the dialog once. `DateTimePicker` resets its selection whenever a callback prop changes. */
+function AndroidPicker({ mode, value, maximumDate, onChange, onClose }: SystemPickerProps): null {
+  const confirmDate = useEffectEvent((date: Date) => {
+    onClose();
+    onChange(date);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: onClose,
+      onError: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
 
 function DatePicker({ value, maxDate, onChange, ...props }: DatePickerProps): ReactElement {
   return (

@@ -39,7 +39,13 @@ export const nativeDocuments: Documents = {
       bottom: PAGE_MARGIN_PT,
       left: PAGE_MARGIN_PT,
     };
-    const { uri } = await printToFileAsync({ html, margins, ...PAPER_SIZES_PT[paperSize] });
+    const { uri } = await printToFileAsync({
+      html,
+      margins,
+      ...PAPER_SIZES_PT[paperSize],
+      // Without textZoom, Android's WebView applies the system font scale to the PDF.
+      textZoom: 100,
+    });
     const file = getOutputFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     return file.uri;
