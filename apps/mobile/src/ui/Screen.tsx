@@ -3,13 +3,14 @@ import { HeaderShownContext } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import {
   use,
+  useEffect,
   useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type KeyboardEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
 import { Heading } from './Text';
@@ -26,6 +27,33 @@ interface ScreenProps extends PropsWithChildren {
   isScrollable?: boolean;
 }
 
+/**
+ * Returns the keyboard's top edge in window coordinates, or undefined while it is hidden.
+ * KeyboardAvoidingView misses a keyboard that is open at mount, and keeps a stale offset when an
+ * iOS sheet receives its size after `autoFocus` has opened the keyboard.
+ */
+function useKeyboardTop(): number | undefined {
+  const [keyboardTop, setKeyboardTop] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
+  );
+
+  useEffect(() => {
+    const handleShow = (event: KeyboardEvent): void => setKeyboardTop(event.endCoordinates.screenY);
+    const handleHide = (): void => setKeyboardTop(undefined);
+    // Only iOS emits the `Will` events.
+    const subscriptions = [
+      Keyboard.addListener('keyboardWillChangeFrame', Keyboard.scheduleLayoutAnimation),
+      Keyboard.addListener('keyboardWillShow', handleShow),
+      Keyboard.addListener('keyboardDidShow', handleShow),
+      Keyboard.addListener('keyboardWillHide', handleHide),
+      Keyboard.addListener('keyboardDidHide', handleHide),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return keyboardTop;
+}
+
 export function Screen({
   title = '',
   footer,
@@ -37,6 +65,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const windowHeight = useSafeAreaFrame().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const keyboardTop = useKeyboardTop();
   const hasNavigationBar = use(HeaderShownContext);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
@@ -50,9 +79,14 @@ export function Screen({
       {children}
     </>
   );
+  // A screen below a navigation bar ends at the bottom of the window, in a sheet too. Any other
+  // screen starts at the top of the window.
+  const screenBottom = hasNavigationBar ? windowHeight : screenHeight;
+  // With "Prefer Cross-Fade Transitions", iOS can report a keyboardTop of 0, which is invalid.
+  const keyboardOverlap = keyboardTop ? screenBottom - keyboardTop : 0;
   const safeAreaStyle = {
     paddingTop: hasNavigationBar ? 0 : insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: Math.max(keyboardOverlap, hasTabBar ? 0 : insets.bottom),
   };
 
   return (
@@ -61,25 +95,18 @@ export function Screen({
       style={[layout.fill, safeAreaStyle, { backgroundColor: colors.background }]}
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        // A screen below a navigation bar ends at the bottom of the window, in a sheet too.
-        keyboardVerticalOffset={hasNavigationBar ? windowHeight - screenHeight : 0}
-        style={layout.fill}
-      >
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, styles.scrollContent]}
-          >
-            {content}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, layout.fill]}>{content}</View>
-        )}
-        <ToastOutlet />
-        {footer && <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.scrollContent]}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, layout.fill]}>{content}</View>
+      )}
+      <ToastOutlet />
+      {footer && <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>}
     </View>
   );
 }
