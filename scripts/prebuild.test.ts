@@ -1,7 +1,8 @@
 import plist from '@expo/plist';
 import { LANGUAGES } from '@gout/domain';
 import { AndroidConfig } from 'expo/config-plugins';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runExpo } from './expoCli';
@@ -16,6 +17,32 @@ let infoPlist;
 
 function readOutput(filePath) {
   return readFileSync(path.join(projectDirectory, filePath), 'utf8');
+}
+
+function runAutolinking(command, platform) {
+  const cliArguments = [
+    require.resolve('expo/bin/autolinking'),
+    command,
+    '--platform',
+    platform,
+    '--json',
+  ];
+  return JSON.parse(
+    execFileSync(process.execPath, cliArguments, { cwd: 'apps/mobile', encoding: 'utf8' }),
+  );
+}
+
+/** Gradle merges these into the app's manifest. */
+function listExpoModulePermissions() {
+  return runAutolinking('resolve', 'android')
+    .modules.flatMap(({ projects }) => projects ?? [])
+    .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap(
+      (manifestPath) =>
+        readFileSync(manifestPath, 'utf8').match(/(?<=<uses-permission android:name=")[^"]+/g) ??
+        [],
+    );
 }
 
 beforeAll(async () => {
@@ -35,18 +62,30 @@ beforeAll(async () => {
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
+it.each(['ios', 'android'])('autolinks only dependencies of the app on %s', (platform) => {
+  const appPackages = Object.keys(JSON.parse(readOutput('package.json')).dependencies);
+  const linkedPackages = Object.keys(runAutolinking('react-native-config', platform).dependencies);
+  expect(linkedPackages).not.toEqual([]);
+  expect(linkedPackages.filter((name) => !appPackages.includes(name))).toEqual([]);
+});
+
 describe('Android', () => {
   it('has the application id', () => {
     expect(readOutput('android/app/build.gradle')).toContain(`applicationId '${APP_ID}'`);
   });
 
   it('declares only the permissions that the app uses', () => {
-    const permissions = androidManifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name']);
-    expect(permissions.sort()).toEqual([
+    const permissions = new Set(listExpoModulePermissions());
+    for (const { $ } of androidManifest['uses-permission']) {
+      if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
+      else permissions.add($['android:name']);
+    }
+    expect([...permissions].sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.CAMERA',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'com.android.vending.BILLING',
     ]);
   });

@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.CAMERA'],
     // The template and some libraries declare these; the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
