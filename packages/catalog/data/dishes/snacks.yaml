@@ -401,7 +401,7 @@
     zh-Hans: [红薯干, 地瓜干, 番薯干, 紫薯干]
     zh-Hant: [地瓜乾, 番薯乾]
   servings: { handful: 40 }
-  recipe: { origin: project, ingredients: { sweet-potato: 300 }, yieldGrams: 100 }
+  waterContent: { foodId: sweet-potato, fromPercent: 77.28, toPercent: 23.01, reference: sr26 11507 09264 }
 
 - id: broad-beans-fried
   category: snacks
@@ -417,19 +417,3 @@
     zh-Hant: [蠶豆酥]
   servings: { handful: 30 }
   recipe: { origin: project, ingredients: { broad-beans-dry: 90, vegetable-oil: 16 }, yieldGrams: 100 }
-
-- id: walnuts-candied
-  category: snacks
-  mealRole: snack
-  preparation: ready
-  frequency: common
-  names:
-    en: [Candied walnuts]
-    fr: [Noix caramélisées]
-    es: [Nueces caramelizadas]
-    de: [Kandierte Walnüsse]
-    zh-Hans: [琥珀核桃, 琥珀桃仁]
-    zh-Hant: [琥珀核桃]
-  servings: { handful: 30 }
-  fructoseFlag: true
-  recipe: { origin: project, ingredients: { walnuts: 70, sugar: 27, sesame-seeds: 3 } }

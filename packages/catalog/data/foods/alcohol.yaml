@@ -773,7 +773,7 @@
 
 - id: rumtopf
   category: alcohol
-  mealRole: socialDrink
+  mealRole: dessert
   preparation: ready
   frequency: rare
   names:
@@ -946,7 +946,7 @@
   category: alcohol
   mealRole: socialDrink
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Chinese herbal liquor]
     fr: [Alcool chinois aux plantes]
@@ -962,7 +962,7 @@
   category: alcohol
   mealRole: socialDrink
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Fruit-flavored premixed cocktail]
     fr: [Cocktail prémélangé aux fruits]

@@ -1418,7 +1418,7 @@
   category: condiments
   mealRole: sauce
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Mojo sauce]
     fr: [Sauce mojo]
@@ -1488,13 +1488,16 @@
     zh-Hans: [意式鳀鱼蒜蘸酱]
     zh-Hant: [義式鯷魚熱沾醬]
   servings: { portion: 60, tablespoon: 15 }
-  recipe: { origin: project, ingredients: { anchovy-canned: 100, garlic: 90, olive-oil: 150, butter: 30 }, yieldGrams: 340 }
+  recipe:
+    origin: project
+    ingredients: { anchovy-canned: 120, garlic: 90, olive-oil: 150, butter: 30 }
+    yieldGrams: 355
 
 - id: taramasalata
   category: condiments
   mealRole: savorySpread
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Taramasalata]
     fr: [Tarama]
@@ -1554,7 +1557,7 @@
   category: condiments
   mealRole: sauce
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Roquefort sauce]
     fr: [Sauce roquefort, sauce au bleu, sauce au fromage, sauce maroilles]
@@ -1902,6 +1905,7 @@
   recipe:
     origin: project
     ingredients: { vegetable-oil: 40, scallops-dried: 20, shrimp-dried: 15, prosciutto: 5, shallot: 10, garlic: 7, chili-powder: 3 }
+    yieldGrams: 88
 
 - id: ponzu
   category: condiments

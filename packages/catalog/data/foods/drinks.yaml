@@ -1238,7 +1238,6 @@
     zh-Hans: [加糖咖啡]
     zh-Hant: [加糖咖啡]
   servings: { cup: 240, mug: 360 }
-  fructoseFlag: true
   recipe:
     origin: project
     ingredients: { coffee: 232, sugar: 8 }
@@ -1274,7 +1273,6 @@
     zh-Hans: [加糖红茶]
     zh-Hant: [加糖紅茶]
   servings: { cup: 240, mug: 300 }
-  fructoseFlag: true
   recipe:
     origin: project
     ingredients: { black-tea: 232, sugar: 8 }
@@ -1310,7 +1308,6 @@
     zh-Hans: [无醇葡萄酒]
     zh-Hant: [無酒精葡萄酒]
   servings: { glass: 150, fluidOunce: 30 }
-  fructoseFlag: true
   similarFoodId: wine-red
 
 - id: kombucha
@@ -1326,7 +1323,6 @@
     zh-Hans: [康普茶]
     zh-Hant: [康普茶]
   servings: { bottle: 480, glass: 240, fluidOunce: 30 }
-  fructoseFlag: true
   similarFoodId: beer-alcohol-free
 
 - id: atole
@@ -1349,7 +1345,7 @@
   category: drinks
   mealRole: drink
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Chicha morada (purple corn drink)]
     fr: [Chicha morada]
@@ -1538,7 +1534,7 @@
   category: drinks
   mealRole: drink
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Sweet corn drink]
     fr: [Boisson au maïs doux]

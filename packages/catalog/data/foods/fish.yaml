@@ -2431,7 +2431,9 @@
     zh-Hans: [北欧碱渍鱼]
     zh-Hant: [北歐鹼漬魚]
   servings: { portion: 200 }
-  similarFoodId: flounder-cooked
+  recipe:
+    origin: project
+    ingredients: { cod-cooked: 100 }
 
 - id: mojama
   category: fish
@@ -2446,7 +2448,7 @@
     zh-Hans: [西班牙风干金枪鱼]
     zh-Hant: [西班牙風乾鮪魚]
   servings: { portion: 30, slice: 6 }
-  recipe: { origin: project, ingredients: { tuna-raw: 200, salt: 7 }, yieldGrams: 100 }
+  waterContent: { foodId: tuna-raw, fromPercent: 74.03, toPercent: 43, reference: sr26 15127 83110 }
 
 - id: haddock-raw
   category: fish
@@ -2542,7 +2544,7 @@
   category: fish
   mealRole: protein
   preparation: raw
-  frequency: common
+  frequency: rare
   names:
     en: [Fourfinger threadfin (raw), threadfin]
     fr: [Barbure (cru)]
@@ -2647,7 +2649,7 @@
   category: fish
   mealRole: protein
   preparation: raw
-  frequency: common
+  frequency: rare
   names:
     en: [Fish skin (raw), salmon skin, milkfish skin]
     fr: [Peau de poisson (crue), peau de saumon]
@@ -2656,7 +2658,7 @@
     zh-Hans: [鱼皮（生）, 三文鱼皮]
     zh-Hant: [魚皮（生）, 虱目魚皮, 鮭魚皮, 三文魚皮]
   servings: { portion: 50 }
-  similarFoodId: mackerel-skin-raw
+  similarFoodId: gnomefish-skin-raw # The median of the five measured fish skins.
 
 - id: pollock-roe-salted
   category: fish
@@ -2686,10 +2688,7 @@
     zh-Hans: [大地鱼干]
     zh-Hant: [扁魚, 大地魚, 扁魚酥]
   servings: { portion: 5 }
-  recipe:
-    origin: project
-    ingredients: { flounder-raw: 400 }
-    yieldGrams: 100
+  waterContent: { foodId: flounder-raw, fromPercent: 84.63, toPercent: 20.59, reference: sr26 15028 35165 }
 
 - id: marble-goby-raw
   category: fish
@@ -2725,7 +2724,7 @@
   category: fish
   mealRole: protein
   preparation: canned
-  frequency: common
+  frequency: rare
   names:
     en: [Fried dace with black beans (canned)]
     fr: [Vandoise frite aux haricots noirs (en conserve)]
@@ -2770,7 +2769,7 @@
   category: fish
   mealRole: protein
   preparation: cured
-  frequency: common
+  frequency: rare
   names:
     en: [Chinese air-dried fish]
     fr: [Poisson séché à la chinoise]
@@ -2779,4 +2778,4 @@
     zh-Hans: [腊鱼, 风干鱼, 鱼干, 火焙鱼, 糍粑鱼]
     zh-Hant: [臘魚]
   servings: { portion: 60 }
-  recipe: { origin: project, ingredients: { grass-carp-raw: 250, salt: 8 }, yieldGrams: 100 }
+  waterContent: { foodId: grass-carp-raw, fromPercent: 76.31, toPercent: 43, reference: sr26 15008 83110 }

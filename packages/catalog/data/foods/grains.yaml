@@ -1038,7 +1038,7 @@
     zh-Hans: [洋车前子壳]
     zh-Hant: [洋車前子殼, 洋車前子粉]
   servings: { tablespoon: 5, teaspoon: 2 }
-  similarFoodId: rice-bran
+  similarFoodId: chia-seeds
 
 - id: amaranth-dry
   category: grains

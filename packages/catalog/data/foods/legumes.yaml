@@ -975,9 +975,7 @@
     zh-Hans: [扁豆意面（熟）]
     zh-Hant: [扁豆義大利麵（熟）]
   servings: { cup: 140, plate: 250 }
-  recipe:
-    origin: project
-    ingredients: { lentils-dry: 100, water: 120 }
+  waterContent: { foodId: lentils-dry, fromPercent: 10.4, toPercent: 62.13, reference: sr26 16069 20121 }
 
 - id: pasta-chickpea-cooked
   category: legumes
@@ -992,9 +990,7 @@
     zh-Hans: [鹰嘴豆意面（熟）]
     zh-Hant: [鷹嘴豆義大利麵（熟）]
   servings: { cup: 140, plate: 250 }
-  recipe:
-    origin: project
-    ingredients: { chickpeas-dry: 100, water: 120 }
+  waterContent: { foodId: chickpeas-dry, fromPercent: 11.53, toPercent: 62.13, reference: sr26 16056 20121 }
 
 - id: pigeon-peas-cooked
   category: legumes

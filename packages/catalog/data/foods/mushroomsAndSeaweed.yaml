@@ -789,7 +789,8 @@
     zh-Hans: [竹荪（干）, 竹笙]
     zh-Hant: [竹笙（乾）, 竹蓀]
   servings: { portion: 5 }
-  similarFoodId: tea-tree-mushrooms-dried
+  measurements:
+    - [nhc-2024, 竹荪（干）, 285]
 
 - id: almond-mushrooms-dried
   category: mushroomsAndSeaweed
@@ -804,7 +805,8 @@
     zh-Hans: [姬松茸（干）]
     zh-Hant: [巴西蘑菇（乾）, 姬松茸]
   servings: { portion: 10 }
-  similarFoodId: late-oyster-mushrooms-dried
+  measurements:
+    - [nhc-2024, 姬松茸(干), 226]
 
 - id: dulse-dried
   category: mushroomsAndSeaweed

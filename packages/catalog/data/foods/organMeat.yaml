@@ -748,7 +748,7 @@
     zh-Hant: [羊腰（生）]
   servings: { portion: 100, piece: 45 }
   isRedMeat: true
-  similarFoodId: pork-kidney-raw
+  similarFoodId: beef-kidney-raw
 
 - id: pork-brain-raw
   category: organMeat
@@ -801,7 +801,7 @@
   category: organMeat
   mealRole: protein
   preparation: raw
-  frequency: common
+  frequency: rare
   names:
     en: [Pork aorta (raw)]
     fr: [Aorte de porc (crue)]
@@ -810,7 +810,7 @@
     zh-Hans: [黄喉（生）, 猪黄喉, 牛黄喉, 心管]
     zh-Hant: [黃喉（生）]
   servings: { portion: 80 }
-  similarFoodId: beef-heart-raw
+  similarFoodId: pork-heart-raw
 
 - id: pork-heart-cooked
   category: organMeat
@@ -825,13 +825,13 @@
     zh-Hans: [猪心（熟）, 卤猪心, 炒猪心, 爆炒猪心]
     zh-Hant: [豬心（熟）]
   servings: { portion: 80 }
-  recipe: { origin: project, ingredients: { pork-heart-raw: 100 }, yieldGrams: 70 }
+  waterContent: { foodId: pork-heart-raw, fromPercent: 76.21, toPercent: 68.08, reference: sr26 10103 10104 }
 
 - id: lamb-kidney-cooked
   category: organMeat
   mealRole: protein
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Lamb kidney (cooked)]
     fr: [Rognon d’agneau (cuit)]

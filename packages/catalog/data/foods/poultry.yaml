@@ -513,13 +513,13 @@
     zh-Hant: [鴕鳥肉（熟）]
   servings: { portion: 120, steak: 150 }
   isRedMeat: false
-  similarFoodId: beef-cooked
+  similarFoodId: chicken-cooked
 
 - id: chicken-frame
   category: poultry
   mealRole: protein
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Chicken frame (cooked)]
     fr: [Carcasse de poulet (cuite)]
@@ -534,7 +534,7 @@
   category: poultry
   mealRole: protein
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Spiced duck head]
     fr: [Tête de canard aux épices]
@@ -564,7 +564,7 @@
   category: poultry
   mealRole: protein
   preparation: cooked
-  frequency: common
+  frequency: rare
   names:
     en: [Duck tongue (cooked)]
     fr: [Langue de canard (cuite)]

@@ -742,7 +742,10 @@
     zh-Hant: [葡式麵包腸]
   servings: { piece: 150 }
   isRedMeat: true
-  recipe: { origin: project, ingredients: { chicken-cooked: 45, pork-cooked: 25, bread-white: 40, chicken-broth: 25, lard: 15 } }
+  recipe:
+    origin: project
+    ingredients: { chicken-cooked: 45, pork-cooked: 25, bread-white: 40, chicken-broth: 25, lard: 15 }
+    yieldGrams: 128
 
 - id: cotechino
   category: processedMeat
@@ -764,7 +767,7 @@
   category: processedMeat
   mealRole: savorySpread
   preparation: ready
-  frequency: common
+  frequency: rare
   names:
     en: [Poultry rillettes, duck rillettes, chicken rillettes]
     fr: [Rillettes de volaille, rillettes de poulet, rillettes de canard, rillettes d’oie]

@@ -1040,10 +1040,7 @@
     zh-Hans: [淡菜干, 贻贝干]
     zh-Hant: [淡菜乾]
   servings: { portion: 20 }
-  recipe:
-    origin: project
-    ingredients: { mussels-raw: 400 }
-    yieldGrams: 100
+  waterContent: { foodId: mussels-raw, fromPercent: 80.58, toPercent: 39.62, reference: sr26 15164 fndds 26319170 }
 
 - id: shrimp-paste-balls
   category: shellfish
@@ -1088,7 +1085,7 @@
     zh-Hans: [鱿鱼干, 墨鱼干, 干鱿鱼, 干墨鱼]
     zh-Hant: [乾魷魚, 魷魚乾, 墨魚乾]
   servings: { portion: 25 }
-  recipe: { origin: project, ingredients: { squid-raw: 370 }, yieldGrams: 100 }
+  waterContent: { foodId: squid-raw, fromPercent: 78.55, toPercent: 20.59, reference: sr26 15175 35165 }
 
 - id: oysters-dried
   category: shellfish
@@ -1103,7 +1100,7 @@
     zh-Hans: [蚝豉, 生蚝干, 牡蛎干, 海蛎干]
     zh-Hant: [蠔豉, 蚵乾]
   servings: { portion: 25 }
-  recipe: { origin: project, ingredients: { oysters-raw: 390 }, yieldGrams: 100 }
+  waterContent: { foodId: oysters-raw, fromPercent: 82.06, toPercent: 39.62, reference: sr26 15171 fndds 26319170 }
 
 - id: geoduck-raw
   category: shellfish

@@ -2160,7 +2160,7 @@
     zh-Hans: [细叶芹]
     zh-Hant: [細葉香芹, 山蘿蔔葉]
   servings: { tablespoon: 3, teaspoon: 1 }
-  similarFoodId: parsley
+  similarFoodId: cilantro
 
 - id: lemongrass
   category: vegetables
@@ -2331,7 +2331,7 @@
   category: vegetables
   mealRole: vegetable
   preparation: raw
-  frequency: common
+  frequency: rare
   names:
     en: [Fiddlehead ferns, fiddleheads, bracken]
     fr: [Crosses de fougère, têtes de violon]
@@ -2651,7 +2651,10 @@
     zh-Hans: [萝卜干, 菜脯, 萧山萝卜干]
     zh-Hant: [菜脯, 蘿蔔乾, 老菜脯, 蘿蔔絲乾]
   servings: { tablespoon: 10, portion: 20 }
-  waterContent: { foodId: daikon, fromPercent: 94.62, toPercent: 19.68, reference: sr26 11430 11432 }
+  recipe:
+    origin: project
+    ingredients: { daikon: 380, salt: 10 }
+    yieldGrams: 100
 
 - id: mustard-greens-dried
   category: vegetables
