@@ -5,6 +5,7 @@ export { listPurineContributions } from './contributions';
 export type { Food, Measurement, Source, SourceId } from './food';
 export { analyzeIngredients, type IngredientAnalysis } from './ingredients/analyzeIngredients';
 export type { IngredientFlag } from './ingredients/ingredientFlags';
+export { hasIngredientHeading } from './ingredients/labelText';
 export { createRecipeFood } from './recipeFood';
 export { matchesQuery } from './search/matchesQuery';
 export { searchFoods } from './search/searchFoods';

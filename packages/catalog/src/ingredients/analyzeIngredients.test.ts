@@ -18,6 +18,7 @@ describe('main ingredients', () => {
     ['uses the dried form if it is named', 'getrocknete Shiitake', 'high'],
     ["skips baker's yeast", 'wheat flour, water, yeast, salt', 'safe'],
     ['skips herbs', 'potatoes, parsley, salt', 'safe'],
+    ['skips a dried herb in first position', 'dried oregano, salt', 'safe'],
     ['skips the source of a fat', 'potatoes, duck fat, salt', 'safe'],
     ['skips the source of a flavouring', 'potatoes, oil, chicken flavour', 'safe'],
     ['counts meat beside its fat', 'viande et gras de porc, sel', 'moderate'],
@@ -37,6 +38,7 @@ describe('sugars', () => {
     ['counts fructose anywhere', 'milk, cream, oats, salt, sauce (water, fructose)', 'moderate'],
     ['counts sweet juice', 'water, pear juice from concentrate', 'moderate'],
     ['skips lemon juice', 'water, lemon juice', 'safe'],
+    ['skips cider in a sauce', 'pork, cider, onion', 'moderate'],
     ['skips third-position sugar in bread', 'flour, water, sugar, yeast', 'safe'],
     ['skips third-position sugar in vegetables', 'carrots, water, sugar', 'safe'],
     ['skips third-position sugar in meat', 'pork, water, sugar', 'moderate'],
@@ -82,6 +84,25 @@ describe('drinks', () => {
 
   it.each(['Root Beer', 'Ginger Ale'])('does not flag %s as alcohol', (productName) => {
     expect(analyzeIngredients('carbonated water, sugar', productName).flags).toEqual([]);
+  });
+});
+
+describe('catalog aliases', () => {
+  it('does not match the name of a sweet that is calculated from a recipe', () => {
+    expect(analyzeIngredients('merlu, pâte à beignet').foodIds).not.toContain('doughnut');
+  });
+
+  it('does not match the one-word alias of a drink', () => {
+    expect(analyzeIngredients('guarana extract').foodIds).toEqual([]);
+  });
+
+  it.each([
+    ['carottes en julienne', 'carrot'],
+    ['Kokosnussfruchtfleisch', 'coconut'],
+    ['date paste', 'dates'],
+    ['地下水', 'water'],
+  ])('matches "%s" to %s only', (text, expectedFoodId) => {
+    expect(analyzeIngredients(text).foodIds).toEqual([expectedFoodId]);
   });
 });
 

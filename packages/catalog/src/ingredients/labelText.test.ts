@@ -1,4 +1,5 @@
 import { analyzeIngredients } from './analyzeIngredients';
+import { hasIngredientHeading } from './labelText';
 
 it.each([
   'Oats. May contain shellfish.',
@@ -61,3 +62,17 @@ it.each([
 ])('keeps the ingredients after "%s"', (text) => {
   expect(analyzeIngredients(`${text}, anchovies`).flags).toEqual(['anchovyOrSardine']);
 });
+
+it.each(['Bread. redients: oats', 'taten: Hafer', 'INGREDIENTS. oats', '配料燕麦'])(
+  'finds the cropped or unpunctuated heading in %j',
+  (text) => {
+    expect(hasIngredientHeading(text)).toBe(true);
+  },
+);
+
+it.each(['Made with natural ingredients and lemon', '营养成分：能量'])(
+  'finds no ingredient heading in %j',
+  (text) => {
+    expect(hasIngredientHeading(text)).toBe(false);
+  },
+);

@@ -28,6 +28,7 @@ const getPatterns = createLazyValue(() => {
   const sentenceStart = joinSources(SENTENCE_STATEMENTS);
   return {
     heading: new RegExp(`(?<![*养養]|\\* )${heading} ?[:;]|^ ?${heading}(?: |$)(?!issu|in )`, 'im'),
+    lineStartHeading: new RegExp(`^ ?${heading}`, 'im'),
     unpunctuatedHeading: new RegExp(`^[^,*]{0,200}?${heading}[. ](?!issu|in |from|agri|d)`, 'i'),
     trailingSection: new RegExp(`${joinSources(TRAILING_SECTIONS)}.*`, 'i'),
     statement: new RegExp(joinSources(STATEMENTS) + SENTENCE_REST, 'gi'),
@@ -79,6 +80,12 @@ export function extractIngredientLists(labelText: string): string[] {
   const headedLists = sections.filter((section) => section.trim() !== '');
   const lists = headedLists.length > 0 ? headedLists : [preamble.replace(unpunctuatedHeading, '')];
   return lists.map(joinLines).map(removeStatements);
+}
+
+export function hasIngredientHeading(labelText: string): boolean {
+  const { heading, lineStartHeading } = getPatterns();
+  const text = normalizeTypography(labelText);
+  return heading.test(text) || lineStartHeading.test(text);
 }
 
 export function removeNegation(ingredientText: string): string {

@@ -29,6 +29,11 @@ function getIngredientKind(terms: Term[], foods: Food[]): MatchedIngredient['kin
   return foods.length === 1 && kinds.includes('derivative') ? 'derivative' : 'food';
 }
 
+/** Cider or port in a sauce adds little sugar, and an alcoholic drink has its own rule. */
+function isSweetFood(food: Food): boolean {
+  return food.fructoseFlag && food.category !== 'alcohol';
+}
+
 export function matchIngredient(ingredient: LabelIngredient): MatchedIngredient {
   const normalizedText = correctMisreadings(normalizeText(removeNegation(ingredient.text)));
   const terms = findTerms(normalizedText);
@@ -40,7 +45,7 @@ export function matchIngredient(ingredient: LabelIngredient): MatchedIngredient 
     kind: getIngredientKind(terms, foods),
     foods,
     flags,
-    isSweet: flags.includes('fructoseRichSweetener') || foods.some((food) => food.fructoseFlag),
+    isSweet: flags.includes('fructoseRichSweetener') || foods.some(isSweetFood),
     children: ingredient.children.map(matchIngredient),
   };
 }

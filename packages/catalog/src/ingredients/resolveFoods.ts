@@ -12,7 +12,7 @@ const MEAT_AND_FISH_CATEGORIES: FoodCategory[] = [
   'fish',
   'shellfish',
 ];
-const LOW_SUGAR_FRUIT_IDS = ['lemon', 'lime', 'avocado', 'rhubarb'];
+const LOW_SUGAR_FRUIT_IDS = ['lemon', 'lime', 'yuzu', 'acerola', 'avocado', 'rhubarb'];
 
 export function isMeatOrFish(food: Food): boolean {
   return MEAT_AND_FISH_CATEGORIES.includes(food.category);

@@ -44,10 +44,27 @@ function getTermKey(name: string): string {
   return splitTokens(normalizeText(name)).map(stemWord).join(' ');
 }
 
+function isDish(food: Food): boolean {
+  const isSweetOrSnack = food.category === 'sweets' || food.category === 'snacks';
+  return food.cuisine !== undefined || (isSweetOrSnack && food.valueMethod === 'calculated');
+}
+
+/**
+ * Omits the one-word aliases of drinks. These are mostly brands and slang, which have another
+ * meaning on a label: "Boost", "guaraná", "bitter".
+ */
+function listLabelNames(food: Food): string[] {
+  const isDrink = food.category === 'drinks' || food.category === 'alcohol';
+  const aliases = Object.values(food.aliases)
+    .flat()
+    .filter((alias) => !isDrink || getTermKey(alias).includes(' '));
+  return [...Object.values(food.names), ...aliases];
+}
+
 function addCatalogNames(index: Map<string, Term>): void {
   // A dish on a label is followed by its own ingredients, which say more than a typical recipe.
-  for (const food of listFoods().filter(({ cuisine }) => cuisine === undefined)) {
-    for (const name of [...Object.values(food.names), ...Object.values(food.aliases).flat()]) {
+  for (const food of listFoods().filter((candidate) => !isDish(candidate))) {
+    for (const name of listLabelNames(food)) {
       const key = getTermKey(name.replace(/[(（].*/, ''));
       index.set(key, { kind: 'food', foods: [...(index.get(key)?.foods ?? []), food] });
     }

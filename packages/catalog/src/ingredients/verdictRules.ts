@@ -5,6 +5,7 @@ import {
   raiseVerdict,
   type Verdict,
 } from '@gout/domain';
+import { getFood } from '../catalog';
 import type { Food } from '../food';
 import type { AlcoholicDrink } from './drinks';
 import { YEAST_IDS } from './data/foodTerms';
@@ -41,9 +42,18 @@ function toCause(
   return { text, foodId, flag: ruleFlags.find((flag) => flags.includes(flag)) };
 }
 
+function isDriedHerb(food: Food): boolean {
+  return (
+    food.mealRole === 'seasoning' &&
+    food.valueMethod === 'calculated' &&
+    food.ingredients.every(({ foodId }) => getFood(foodId).category === 'vegetables')
+  );
+}
+
 /** Yeast has its own rule. Herbs never count; stock powder counts if it is the product itself. */
 function isPurineSource(food: Food, isFirst: boolean): boolean {
   if (YEAST_IDS.includes(food.id) || SAVORY_YEAST_IDS.includes(food.id)) return false;
+  if (isDriedHerb(food)) return false;
   return (
     food.mealRole !== 'seasoning' || (isFirst && ['condiments', 'fish'].includes(food.category))
   );

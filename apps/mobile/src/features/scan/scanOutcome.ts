@@ -2,6 +2,7 @@ import {
   analyzeIngredients,
   findFood,
   findProductByBarcode,
+  hasIngredientHeading,
   type Food,
   type IngredientAnalysis,
   type Product,
@@ -45,17 +46,13 @@ const FAILURES_BY_API_ERROR: Partial<Record<ApiError, ScanFailure>> = {
   unsupportedMediaType: 'unreadablePhoto',
 };
 
-/** Matches the end of a heading only, because its first letters are often cropped or misread. */
-const HEADING_PATTERN =
-  /(?:diente?s?|taten|配料表?|成[分份]|原材?料)[:：;]|^(?:ingr[eé]dient|zutaten|配料|成[分份])/im;
-
 /**
  * Safe depends on the first ingredients, so it requires the heading that starts the list. Text
  * without one can be the front of a package or the end of a list. A worse verdict is kept.
  */
 function analyzeLabelText(text: string): LabelReading {
   const analysis = analyzeIngredients(text);
-  const hasHeading = HEADING_PATTERN.test(text.replaceAll(' ', ''));
+  const hasHeading = hasIngredientHeading(text);
   const verdict = analysis.verdict === 'safe' && !hasHeading ? null : analysis.verdict;
   return { ...analysis, verdict, text, hasHeading };
 }

@@ -25,7 +25,7 @@ export const ADDITIVE_TERMS = `
   Kultur, Lab, Labaustauschstoff, Laktose, Pektin, Rauch, Saitling, Säuerungsmittel, Säureregulator,
   Schmelzsalz, Stabilisator, Trennmittel, Überzugsmittel, Verdickungsmittel,
   färbendes Lebensmittel, Buchenholzrauch,
-  剂, 劑, 酸, 胶, 膠, 钠, 鈉, 钾, 鉀, 钙, 鈣, 镁, 鎂, 酯, 酶, 糖醇, 色素,
+  剂, 劑, 酸, 胶, 膠, 明胶, 明膠, 钠, 鈉, 钾, 鉀, 钙, 鈣, 镁, 鎂, 酯, 酶, 糖醇, 色素,
   焦糖色, 香精, 香料, 味精, 磷脂,
   糊精, 乳糖, 维生素, 維生素, 維他命, 二氧化, 咖啡因, 安赛蜜, 三氯蔗糖, 蔗糖素, 阿斯巴甜, 糖苷, 甘油,
   纤维, 纖維, 杆菌, 桿菌, 球菌, 乳酸菌, 生育醇, 肌醇, 矿物盐, 礦物鹽, 胡萝卜素, 胡蘿蔔素

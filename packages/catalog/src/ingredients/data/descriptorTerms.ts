@@ -12,7 +12,7 @@ export const DRIED_TERMS = `
   sonnengetrocknet, 干, 乾, 脱水, 脫水
 `;
 
-export const JUICE_TERMS = 'juice, nectar, jus, moût, zumo, jugo, mosto, Saft, Nektar, 汁';
+export const JUICE_TERMS = 'juice, nectar, jus, au jus, moût, zumo, jugo, mosto, Saft, Nektar, 汁';
 
 /** Words that do not change which food an ingredient is. They take precedence over catalog names. */
 export const DESCRIPTOR_TERMS = `
@@ -40,6 +40,7 @@ export const DESCRIPTOR_TERMS = `
   soluble, ultra, ultrafiltered, homogenised, full, high, oleic, live, starter, peptide, based, blended,
   plant based, grass fed, cage free, cow, sheep, buffalo, vegan, imported, selected, original, real,
   organically, grown, hand, shell, flower, nibs, thai, scottish, australian, pdo, pgi, minimum, min,
+  crispy, crunch, bourbon, tri,
   de, du, des, le, les, un, une, dont, pour, sur, par, contient, issu, issue, origine, agriculture,
   biologique, bio, commerce, équitable, France, français, française, Italie, Espagne, UE, AOP, IGP,
   naturel, naturelle, nature, pur, frais, fraîche, cru, crue, entier, entière, complet, complète,
@@ -60,6 +61,7 @@ export const DESCRIPTOR_TERMS = `
   lactique, mélangée, oléique, pâtissier, baratte, pétale, pousse, pressée, purifiée, quartier, racine,
   raffinée, réduite, rond, sélectionné, sélectionnée, stérilisée, texturée, thermisé, trempé, trempée,
   très, vapeur, variété, baie, vache, brebis, Camargue, Provence, Savoie, Bretagne, Suisse, Europe,
+  julienne, branche, céréales complètes, boisson gazeuse,
   del, la, las, los, ecológico, ecológica, orgánico, orgánica, fresco, fresca, entero, entera,
   refinado, virgen, modificado, pasteurizado, pasteurizada, pasterizada, desnatado, desnatada,
   semidesnatada, descremada, desgrasado, tostado, tostada, cocido, cocida, frito, frita, ahumado,
@@ -79,7 +81,7 @@ export const DESCRIPTOR_TERMS = `
   weiß, weißer, schwarz, schwarzer, rot, rote, roter, grün, grüner, gelb, braun, brauner, süß, hart,
   weich, doppelt, einfach, zweifach, dreifach, konzentrierter, flüssig, geölt, gepufft, gereift,
   gegrillt, entsteint, zerkleinert, ungeschält, ungeschwefelt, glutenfrei, Körner, Langkorn, Scheibe,
-  Würfel, Granulat, Blüte, Tafel, Kuh, Schaf, zartbitter,
+  Würfel, Granulat, Blüte, Tafel, Kuh, Schaf, zartbitter, hell, halb, Frucht, Fruchtfleisch,
   食用, 食品, 用, 饮用, 飲用, 生活, 纯净, 純淨, 纯, 純, 天然, 有机, 有機,
   非转基因, 非基因改造, 非基改, 精炼,
   精煉, 精制, 精製, 精选, 精選, 优质, 優質, 新鲜, 新鮮, 鲜, 鮮, 生, 熟, 全脂,
@@ -87,5 +89,5 @@ export const DESCRIPTOR_TERMS = `
   還原, 酿造, 釀造, 氢化, 氫化, 植物, 复合, 複合, 调味, 調味, 提取, 萃取, 抽出,
   物, 液, 粉, 粒, 片, 仁, 泥,
   酱, 醬, 馅, 餡, 包, 制品, 製品, 蛋白, 碎, 块, 塊, 颗粒, 顆粒, 发酵, 發酵,
-  全麦, 全麥, 白, 黑, 红, 紅, 黄, 黃
+  全麦, 全麥, 白, 黑, 红, 紅, 黄, 黃, 饮料, 飲料
 `;

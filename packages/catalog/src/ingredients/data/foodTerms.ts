@@ -2,7 +2,7 @@ export const YEAST_IDS = ['yeast-dry', 'yeast-fresh', 'brewers-yeast'];
 
 /** Label words that are not catalog names, by the id of a catalog food of the same kind. */
 export const FOOD_TERMS: Record<string, string> = {
-  water: 'water, eau, agua, Wasser, 水',
+  water: 'water, eau, agua, Wasser, 水, 地下水',
   salt: 'salt, brine, sel, saumure, sal, salmuera, Salz, Salzlake, Nitritpökelsalz, 盐, 鹽',
   sugar: `sucrose, saccharose, dextrose, glucose, fructose, maltose, caramel, demerara, sweetened,
     candied, cane juice, sucre, sucrée, sacarosa, dextrosa, glucosa, fructosa, Glukose, Fruktose,
@@ -28,6 +28,7 @@ export const FOOD_TERMS: Record<string, string> = {
   butter: 'butterfat, milkfat, butter oil, butteroil, milk fat, Butterreinfett',
   'cocoa-powder': `cocoa, cocoa mass, cocoa liquor, chocolate liquor, cacao, fèves de cacao,
     Kakao, 可可`,
+  'oyster-sauce': '蚝汁, 蠔汁',
   'yeast-fresh': 'yeast, levure, levadura, Hefe, 酵母',
   'yeast-extract': '酵母抽提物, 酵母提取物, 酵母萃取物, 酵母抽出物',
   'sunflower-seeds': 'sunflower, tournesol, girasol, Sonnenblume, 葵花',
@@ -47,6 +48,14 @@ export const FOOD_TERMS: Record<string, string> = {
   lettuce: 'salade, lollo, escarola lisa, romaine heart',
   sauerkraut: 'choucroute',
   raisins: 'currant',
+  dates: 'date paste, pâte de dattes, pasta de dátiles, Dattelpaste',
+  cherries: 'dried cherry',
+  blueberries: 'dried blueberry',
+  'apple-juice': 'apple cider',
+  'grape-juice': 'Traubenmost',
+  'fruit-squash': 'grenadine',
+  'fish-roe': 'œufs de lompe',
+  'goose-liver-raw': 'crème de foie gras, bloc de foie gras de canard',
   prunes: 'prune d Ente',
   egg: 'hen egg, chicken egg, œuf de poule, ceuf, huevo de gallina, Vollei, Hühnerei, Hühnervollei',
   'egg-white': 'Hühnereiweiß, Hühnereieiweiß',
@@ -54,13 +63,18 @@ export const FOOD_TERMS: Record<string, string> = {
   camembert: 'brie',
   'raclette-cheese': 'raclette',
   'oat-milk': 'oatmilk',
-  'herbal-tea': 'hibiscus, hibisco, chamomile, tilleul, mélisse, chicorée soluble',
+  'wine-red': 'wine, vin, vino, Wein',
+  'black-tea': 'tea, Schwarztee',
+  'green-tea': 'Grüntee, sencha',
+  'herbal-tea': `hibiscus, hibisco, chamomile, rooibos, camomille, verveine, tilleul, mélisse,
+    chicorée soluble`,
   'salad-dressing': 'sauce cocktail, cocktail sauce, Cocktailsauce',
   chocolate: 'choco, Schoko',
   thyme: `oregano, marjoram, bay, tarragon, lovage, origan, marjolaine, laurier, estragon,
     livèche, sarriette, cerfeuil, laurel, Majoran, Lorbeer, Liebstöckel, Bohnenkraut`,
   spices: `coriander, fenugreek, mace, cayenne, curry, anise, anis, galangal, lemongrass, tamarind,
     caper, horseradish, muscade, fenugrec, macis, carvi, girofle, citronnelle, câpre, raifort,
+    licorice, liquorice, réglisse, regaliz, Süßholz,
     Muskat, Würze, spice, seasoning, herb, hops, assaisonnement, aromate, plante, houblon,
     especia, hierba, condimento, lúpulo, Gewürz, Kräuter, Hopfen, 香辛料, 调味料, 調味料, 啤酒花`,
 };
@@ -69,6 +83,7 @@ export const FOOD_TERMS: Record<string, string> = {
 export const DEFAULT_FOOD_TERMS: Record<string, string> = {
   'beef-cooked': 'meat, viande, carne, Fleisch, 肉',
   'wheat-flour': 'flour, farine, harina, Mehl',
+  'black-pepper': 'pepper',
   'semolina-dry': 'semolina, semoule, sémola, Grieß',
   cornstarch: 'starch, amidon, fécule, almidón, fécula, Stärke, 淀粉, 澱粉',
 };
@@ -79,6 +94,6 @@ export const DERIVATIVE_TERMS: Record<string, string> = {
     safflower, cottonseed, cocoa butter, huile, graisse, grasse, gras, palme, palmiste, colza,
     karité, coprah, beurre de cacao, aceite, grasa, palma, manteca de cacao, Öl, Öle, Fett, Raps,
     Kakaobutter, 油, 油脂, 棕榈, 棕櫚, 起酥油, 可可脂`,
-  vinegar: 'vinegar, vinaigre, vinagre, Essig, 醋',
+  vinegar: 'vinegar, spirit vinegar, vinaigre, vinagre, Essig, 醋',
   'chicken-broth': 'broth, stock, bouillon, fond, fumet, caldo, Brühe, 高汤, 高湯',
 };

@@ -3,6 +3,8 @@
 
 export const INGREDIENT_HEADINGS = [
   '(?:i|l|1)?ngr.d.{1,2}nt(?:e|s|es)?|composition|composicion|zu.a.en(?:liste)?',
+  // A photo often crops the first letters.
+  'g?r?e?diente?s?|u?taten',
   '配料表?|成分|成份|原材?料|內容物名稱',
 ];
 
