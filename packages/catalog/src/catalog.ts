@@ -1,18 +1,19 @@
 import type { FoodCategory } from '@gout/domain';
 import type { Food } from './food';
+import { parseFood } from './foodSerialization';
 import { compareByFrequency } from './frequency';
-import { FOOD_JSON_BY_ID } from './generated/foods';
+import { SERIALIZED_FOODS_BY_ID } from './generated/foods';
 
 /** Each food is parsed on first use, which keeps the catalog's size out of the launch time. */
 const parsedFoodsById = new Map<string, Food>();
 
 export function listFoods(): Food[] {
-  return Object.keys(FOOD_JSON_BY_ID).map(getFood);
+  return Object.keys(SERIALIZED_FOODS_BY_ID).map(getFood);
 }
 
 export function findFood(id: string): Food | undefined {
-  const json = Object.hasOwn(FOOD_JSON_BY_ID, id) && FOOD_JSON_BY_ID[id];
-  if (json && !parsedFoodsById.has(id)) parsedFoodsById.set(id, JSON.parse(json));
+  const text = Object.hasOwn(SERIALIZED_FOODS_BY_ID, id) && SERIALIZED_FOODS_BY_ID[id];
+  if (text && !parsedFoodsById.has(id)) parsedFoodsById.set(id, parseFood(text));
   return parsedFoodsById.get(id);
 }
 

@@ -10,7 +10,10 @@ import { WorkerQueue } from './WorkerQueue';
 const MAX_PLATE_JOB_COUNT = 24;
 const MAX_OCR_JOB_COUNT = 5;
 
-/** Rejects if the model cannot be read, verified or run. OCR starts with the first text scan. */
+/**
+ * Rejects if the default model has the wrong hash, or if the model at `modelPath` cannot be run.
+ * Otherwise each worker starts with its first scan, because it needs about 200 MB.
+ */
 export async function createModelRecognizer({
   modelPath,
 }: { modelPath?: string } = {}): Promise<Recognizer> {
@@ -40,6 +43,7 @@ export async function createModelRecognizer({
     },
   };
 
+  if (modelPath === undefined) return recognizer;
   try {
     const blankCrop = new Uint8Array(INPUT_EDGE_PIXELS * INPUT_EDGE_PIXELS * 3);
     await plateQueue.runJob(async () => [blankCrop]);
