@@ -7,6 +7,7 @@ type Rule = (food: Food) => string | false;
 const NON_MAMMAL_CATEGORIES: FoodCategory[] = ['poultry', 'fish', 'shellfish'];
 const MEAT_CATEGORIES: FoodCategory[] = ['meat', 'organMeat', 'processedMeat'];
 const MAMMAL_ID_PATTERN = /^(beef|veal|pork|lamb|mutton|goat|venison|horse)(-|$)/;
+const POULTRY_ID_PATTERN = /^(chicken|duck|goose|turkey)-/;
 const PURINE_FREE_ID_PATTERN = /(^|-)(water|salt|sugar|oil)(-|$)/;
 const PURINE_FREE_CATEGORIES: FoodCategory[] = ['drinks', 'condiments', 'sweets'];
 
@@ -89,10 +90,11 @@ const checkMammalTag: Rule = ({ id, category, isRedMeat }) =>
   !isRedMeat &&
   'mammal meat requires isRedMeat';
 
-const checkNonMammalTag: Rule = ({ category, isRedMeat }) =>
-  NON_MAMMAL_CATEGORIES.includes(category) &&
+const checkNonMammalTag: Rule = ({ id, category, isRedMeat }) =>
+  (NON_MAMMAL_CATEGORIES.includes(category) ||
+    (category === 'organMeat' && POULTRY_ID_PATTERN.test(id))) &&
   isRedMeat &&
-  `isRedMeat must be false in category "${category}"`;
+  'isRedMeat must be false for poultry, fish and shellfish';
 
 const checkCuisine: Rule = ({ category, cuisine }) =>
   category === 'dishes' && cuisine === undefined && 'category "dishes" requires cuisine';

@@ -1,11 +1,7 @@
-import {
-  calculateServingPurineMg,
-  compareVerdicts,
-  isHighPurineServing,
-  type FoodCategory,
-} from '@gout/domain';
+import { calculateServingPurineMg, compareVerdicts, isHighPurineServing } from '@gout/domain';
 import { getFood, listFoods } from './catalog';
 import { ASIAN_CUISINES, type Food, type Frequency, type MealRole } from './food';
+import { ANIMAL_CATEGORIES, isUncookedForm } from './isUncookedForm';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 /** Leaves room for a Safe alternative to a High-risk food. */
@@ -14,8 +10,6 @@ const MAX_MODERATE_COUNT = 2;
 const NEGLIGIBLE_SERVING_PURINE_MG = 20;
 /** A much lighter serving is another kind of food: chewing gum cannot replace a cookie. */
 const MIN_SERVING_WEIGHT_RATIO = 0.2;
-
-const ANIMAL_CATEGORIES: FoodCategory[] = ['meat', 'poultry', 'processedMeat', 'fish', 'shellfish'];
 
 /** The role to draw from if no food with the same role has a milder verdict. */
 const FALLBACK_ROLES: Partial<Record<MealRole, MealRole>> = {
@@ -74,12 +68,6 @@ function hasSharedIdWord(left: Food, right: Food): boolean {
 
 function isAsian({ cuisine }: Food): boolean {
   return ASIAN_CUISINES.some((asianCuisine) => asianCuisine === cuisine);
-}
-
-/** Raw meat or fish can have a milder verdict than the cooked form that is eaten. */
-function isUncookedForm({ preparation, category, mealRole }: Food): boolean {
-  if (preparation === 'dry') return mealRole !== 'cookingIngredient';
-  return preparation === 'raw' && ANIMAL_CATEGORIES.includes(category);
 }
 
 function isProcessed({ category, preparation }: Food): boolean {

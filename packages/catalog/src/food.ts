@@ -86,10 +86,10 @@ export const CUISINES = [
   'mediterranean',
   'international',
 ] as const;
-export type Cuisine = (typeof CUISINES)[number];
+type Cuisine = (typeof CUISINES)[number];
 
 export const PROTECTIVE_KINDS = ['cherries', 'coffee', 'lowFatDairy', 'vitaminC'] as const;
-export type ProtectiveKind = (typeof PROTECTIVE_KINDS)[number];
+type ProtectiveKind = (typeof PROTECTIVE_KINDS)[number];
 
 /** Ordered from most to least often eaten. */
 export const FREQUENCIES = ['everyday', 'common', 'rare'] as const;

@@ -82,7 +82,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Baked potato, jacket potato, baked potato with butter, baked potato with sour cream, jacket potato with cheese, jacket potato with beans]
+    en: [Baked potato, jacket potato, baked potato with butter, baked potato with sour cream, jacket potato with cheese]
     fr: [Pomme de terre au four, pomme de terre en robe des champs]
     es: [Patata asada, papa al horno, papa asada]
     de: [Ofenkartoffel, Folienkartoffel, Backkartoffel]
@@ -138,10 +138,10 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Ham and cheese sandwich, sandwich, ham sandwich, ham and cheese toastie, Monte Cristo, ham sub, ham wrap, ham salad sandwich, ham and cheese croissant, ham and Swiss sandwich, grilled ham and cheese]
+    en: [Ham and cheese sandwich, sandwich, ham sandwich, ham and cheese toastie, Monte Cristo, ham sub, ham wrap, ham salad sandwich, ham and Swiss sandwich, grilled ham and cheese]
     fr: [Sandwich jambon-fromage, sandwich, sandwich mixte]
     es: [Sándwich de jamón y queso, sándwich, sándwich mixto, emparedado, sánduche, torta de jamón, sándwich de miga, tostado, bikini, sánguche, sanduich, carlitos, Barros Jarpa, tostado de jamón y queso]
-    de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast, Toast Hawaii, Schinkencroissant, Schinken-Käse-Croissant, Schinkengipfeli, Schinkenhörnchen, Schinkenkipferl, Hawaiitoast, Schinkentoast]
+    de: [Schinken-Käse-Sandwich, Sandwich, Schinken-Käse-Toast, Toast Hawaii, Hawaiitoast, Schinkentoast]
     zh-Hans: [火腿芝士三明治, 三明治, 火腿三明治]
     zh-Hant: [火腿起司三明治, 三明治, 三文治, 火腿芝士三文治, 火腿蛋吐司, 火腿三明治, 腿蛋治, 火腿蛋三明治, 洪瑞珍]
   servings: { piece: 135, large: 205 }
@@ -217,7 +217,7 @@
   preparation: cooked
   frequency: everyday
   names:
-    en: [Chicken noodle soup, chicken soup, chicken and rice soup, chicken vegetable soup, matzo ball soup, turkey soup, turkey noodle soup, cock-a-leekie]
+    en: [Chicken noodle soup, chicken soup, chicken and rice soup, chicken vegetable soup, turkey soup, turkey noodle soup, cock-a-leekie]
     fr: [Soupe poulet et nouilles, soupe au poulet, soupe de poulet aux vermicelles]
     es: [Sopa de pollo con fideos, sopa de pollo, sopa de gallina, sopa de fideos, sopa de pasta, sopa de picadillo, sopa de letras, sopa de cocido, sopa de estrellitas, sopa aguada]
     de: [Hühnernudelsuppe, Hühnersuppe, Hühnereintopf, Nudelsuppe, Hochzeitssuppe, Rosół, Nudeleintopf, Buchstabensuppe, Reissuppe]
@@ -784,7 +784,7 @@
   names:
     en: [Ham and cheese omelette, ham omelet, Denver omelet, western omelet, ham and eggs, ham and cheese omelet]
     fr: [Omelette jambon-fromage, omelette au jambon, omelette aux lardons, omelette paysanne]
-    es: [Tortilla de jamón y queso, omelette de jamón, huevos con jamón, huevo con salchicha, huevo revuelto con jamón]
+    es: [Tortilla de jamón y queso, omelette de jamón, huevos con jamón, huevo revuelto con jamón]
     de: [Schinken-Käse-Omelett, Schinkenomelett, Rührei mit Schinken, Bauernomelett]
     zh-Hans: [火腿芝士煎蛋卷]
     zh-Hant: [火腿起司歐姆蛋, 火腿奄列]
@@ -1452,7 +1452,7 @@
     es: [Crema de maíz, crema de elote]
     de: [Maiscremesuppe, Maissuppe]
     zh-Hans: [玉米浓汤]
-    zh-Hant: [玉米濃湯, 忌廉粟米湯, 酥皮濃湯, 粟米湯]
+    zh-Hant: [玉米濃湯, 忌廉粟米湯, 酥皮濃湯, 粟米湯, 玉米湯]
   servings: { bowl: 368, cup: 245 }
   recipe:
     origin: project
@@ -1523,7 +1523,7 @@
   frequency: common
   names:
     en: [Cream of potato soup, potato soup, baked potato soup, potato chowder]
-    fr: [Crème de pommes de terre]
+    fr: [Velouté de pommes de terre]
     es: [Crema de patata, crema de papa]
     de: [Kartoffelcremesuppe]
     zh-Hans: [奶油土豆汤]
@@ -1564,7 +1564,7 @@
     fr: [Chili sin carne]
     es: [Chili vegetariano]
     de: [Chili sin Carne]
-    zh-Hans: [素辣豆酱炖菜]
+    zh-Hans: [素食辣炖豆]
     zh-Hant: [素食辣豆湯]
   servings: { bowl: 350, cup: 255 }
   recipe:
@@ -1599,7 +1599,7 @@
   frequency: rare
   names:
     en: [Chicken and sausage gumbo, chicken gumbo]
-    fr: [Gombo poulet-saucisse]
+    fr: [Gumbo poulet-saucisse]
     es: [Gumbo de pollo y salchicha]
     de: [Gumbo mit Huhn und Wurst]
     zh-Hans: [鸡肉香肠秋葵汤]
@@ -1838,8 +1838,8 @@
     fr: ["Brocoli, chou-fleur et carottes"]
     es: ["Brócoli, coliflor y zanahoria"]
     de: [Kaisergemüse]
-    zh-Hans: [西兰花菜花胡萝卜]
-    zh-Hant: [雙色花椰菜胡蘿蔔]
+    zh-Hans: [双色菜花配胡萝卜]
+    zh-Hant: [雙色花椰菜佐紅蘿蔔]
   servings: { portion: 90, cup: 160 }
   recipe:
     origin: project
@@ -1969,7 +1969,7 @@
     en: [Sweet potato casserole, candied yams, candied sweet potatoes]
     fr: [Gratin sucré de patates douces]
     es: [Cazuela dulce de batata]
-    de: [Süßkartoffelauflauf]
+    de: [Süßkartoffelauflauf (gesüßt)]
     zh-Hans: [美式焗红薯]
     zh-Hant: [美式焗地瓜]
   servings: { portion: 125, cup: 250 }
@@ -2007,7 +2007,7 @@
     es: [Ensalada de brócoli con beicon]
     de: [Brokkolisalat mit Speck]
     zh-Hans: [培根西兰花沙拉]
-    zh-Hant: [培根花椰菜沙拉]
+    zh-Hant: [培根青花菜沙拉, 花椰菜沙拉]
   servings: { cup: 154 }
   recipe:
     origin: project
@@ -2270,7 +2270,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Sausage and eggs, sausage omelet, breakfast skillet, breakfast bowl, meat lovers omelet]
+    en: [Sausage and eggs, sausage omelet, breakfast skillet, meat lovers omelet]
     fr: [Œufs et saucisses]
     es: [Huevos con salchicha]
     de: [Rührei mit Würstchen]
@@ -2309,7 +2309,7 @@
     en: [Creamed chipped beef, chipped beef on toast]
     fr: [Bœuf séché en sauce blanche]
     es: [Carne seca en salsa blanca]
-    de: [Trockenfleisch in Rahmsauce]
+    de: [Trockenfleisch in Rahmsoße, Trockenfleisch in Rahmsauce]
     zh-Hans: [奶油干牛肉片]
     zh-Hant: [白醬乾牛肉片]
   servings: { cup: 246 }
@@ -2366,8 +2366,8 @@
     fr: [Chop suey]
     es: [Chop suey]
     de: [Chop Suey]
-    zh-Hans: [炒杂碎]
-    zh-Hant: [炒雜碎]
+    zh-Hans: [美式什锦炒菜, 美式杂碎]
+    zh-Hant: [美式什錦炒菜, 美式雜碎]
   servings: { portion: 300, cup: 220 }
   recipe:
     origin: project
@@ -2401,7 +2401,7 @@
     en: [Chicken Marsala, chicken in mushroom sauce, smothered chicken, chicken with gravy]
     fr: [Poulet au marsala]
     es: [Pollo al Marsala]
-    de: [Hähnchen in Marsalasauce]
+    de: [Hähnchen in Marsalasoße, Hähnchen in Marsalasauce]
     zh-Hans: [玛莎拉蘑菇鸡]
     zh-Hant: [瑪莎拉蘑菇雞]
   servings: { portion: 250 }
@@ -2439,7 +2439,7 @@
     es: [Cazuela de pollo y arroz gratinada]
     de: [Hähnchen-Reis-Auflauf, Hähnchenauflauf]
     zh-Hans: [鸡肉焗饭]
-    zh-Hant: [雞肉焗飯]
+    zh-Hant: [雞肉焗飯, 白汁雞皇飯]
   servings: { portion: 300, cup: 240 }
   recipe:
     origin: project
@@ -2874,7 +2874,7 @@
   names:
     en: [Dirty rice, Cajun rice, Cajun boudin]
     fr: [Riz cajun aux abats]
-    es: [Arroz sucio cajún]
+    es: [Arroz cajún con menudillos]
     de: [Cajun-Reis mit Leber]
     zh-Hans: [卡真鸡肝饭]
     zh-Hant: [肯瓊雞肝飯]
@@ -2892,7 +2892,7 @@
     fr: [Loco moco]
     es: [Loco moco]
     de: [Loco Moco]
-    zh-Hans: [夏威夷汉堡饭]
+    zh-Hans: [夏威夷汉堡排饭]
     zh-Hant: [夏威夷漢堡排飯]
   servings: { plate: 450 }
   recipe:

@@ -558,7 +558,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Pork faggots in gravy, savoury ducks]
+    en: [Pork liver meatballs in gravy, savoury ducks, faggots]
     fr: [Boulettes de foie de porc à l’anglaise]
     es: [Albóndigas inglesas de hígado]
     de: [Englische Leberklöße, Leberknödel mit Sauerkraut]
@@ -703,7 +703,7 @@
   frequency: rare
   names:
     en: [Egg and chips]
-    fr: [Œufs-frites]
+    fr: [Œufs au plat et frites]
     es: [Huevos fritos con patatas]
     de: [Spiegelei mit Pommes]
     zh-Hans: [煎蛋配薯条]
@@ -741,7 +741,7 @@
     en: [Savory mince, savoury mince, mince and onions, hamburger gravy]
     fr: [Bœuf haché en sauce]
     es: [Carne picada en salsa]
-    de: [Hackfleisch in Bratensauce]
+    de: [Hackfleisch in Bratensoße, Hackfleisch in Bratensauce]
     zh-Hans: [英式烩牛肉末]
     zh-Hant: [英式燴牛絞肉]
   servings: { portion: 220 }

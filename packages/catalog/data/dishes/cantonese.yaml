@@ -26,7 +26,7 @@
     es: [Har gow (empanadillas de gambas), hakao, ha kao]
     de: [Har Gow (Garnelentaschen), ha kao]
     zh-Hans: [虾饺, 水晶虾饺, 虾饺皇, 鲜虾饺]
-    zh-Hant: [蝦餃, 水晶蝦餃, 蝦餃皇, 鮮蝦餃, 鮮蝦蒸餃, 帶子餃, 韭菜蝦餃, 蝦仁水餃, 鮮蝦水餃]
+    zh-Hant: [蝦餃, 水晶蝦餃, 蝦餃皇, 鮮蝦餃, 鮮蝦蒸餃, 帶子餃, 韭菜蝦餃]
   servings: { portion: 112, piece: 28 }
   recipe: { origin: project, ingredients: { shrimp-raw: 65, cornstarch: 22, water: 22, bamboo-shoots: 8, lard: 5 }, yieldGrams: 112 }
 
@@ -42,7 +42,7 @@
     es: [Congee de cerdo y huevo centenario]
     de: [Reisbrei mit Schwein und tausendjährigem Ei]
     zh-Hans: [皮蛋瘦肉粥, 瘦肉粥, 皮蛋粥, 广东粥, 青菜瘦肉粥, 皮蛋肉粥, 肉粥, 肉末粥, 香菇瘦肉粥]
-    zh-Hant: [皮蛋瘦肉粥, 瘦肉粥, 皮蛋粥, 廣東粥, 鹹瘦肉粥, 肉丸粥, 柴魚花生粥]
+    zh-Hant: [皮蛋瘦肉粥, 瘦肉粥, 皮蛋粥, 廣東粥, 鹹瘦肉粥, 肉丸粥]
   servings: { bowl: 400, smallBowl: 250 }
   recipe: { origin: howToCook, reference: 皮蛋瘦肉粥, ingredients: { water: 1000, century-egg: 110, pork-cooked: 75, rice-white-dry: 120, lettuce: 40, ginger: 10, soy-sauce: 5, oyster-sauce: 5, vegetable-oil: 9 }, yieldGrams: 1200 }
 
@@ -58,7 +58,7 @@
     es: [Pollo escalfado cantonés, bai qie ji]
     de: [Kantonesisches pochiertes Huhn, bai qie ji]
     zh-Hans: [白切鸡, 白斩鸡, 葱油鸡, 文昌鸡, 贵妃鸡, 盐焗鸡, 沙姜鸡, 姜葱鸡, 隔水蒸鸡, 湛江鸡]
-    zh-Hant: [白斬雞, 白切雞, 蔥油雞, 文昌雞, 貴妃雞, 鹽焗雞, 玉米雞, 客家白斬雞, 手撕雞, 沙薑雞, 煙燻雞, 甘蔗雞]
+    zh-Hant: [白斬雞, 白切雞, 蔥油雞, 文昌雞, 貴妃雞, 鹽焗雞, 客家白斬雞, 手撕雞, 沙薑雞, 煙燻雞, 甘蔗雞]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { chicken-cooked: 135, spring-onion: 6, ginger: 4, vegetable-oil: 5 } }
 
@@ -90,7 +90,7 @@
     es: [Cerdo agridulce, gu lou yuk]
     de: [Schweinefleisch süß-sauer, gu lou yuk]
     zh-Hans: [咕噜肉, 菠萝咕咾肉, 咕咾肉, 古老肉, 菠萝咕噜肉]
-    zh-Hant: [咕咾肉, 咕嚕肉, 古老肉, 鳳梨咕咾肉, 菠蘿咕嚕肉, 糖醋肉, 韓式糖醋肉, 生炒骨, 糖醋豬肉]
+    zh-Hant: [咕咾肉, 咕嚕肉, 古老肉, 鳳梨咕咾肉, 菠蘿咕嚕肉, 糖醋肉, 韓式糖醋肉, 糖醋豬肉]
   servings: { portion: 226, plate: 440 }
   recipe: { origin: project, ingredients: { pork-cooked: 188, pineapple-canned: 75, bell-pepper-green: 50, ketchup: 45, sugar: 28, vinegar: 15, cornstarch: 30, vegetable-oil: 30 }, yieldGrams: 440 }
 
@@ -170,7 +170,7 @@
     es: [Tartaleta de huevo de Hong Kong, dan tat]
     de: [Hongkong-Eiertörtchen, dan tat]
     zh-Hans: [蛋挞, 酥皮蛋挞, 港式蛋挞]
-    zh-Hant: [蛋塔, 蛋撻, 酥皮蛋撻, 港式蛋塔, 椰撻, 葡式蛋撻, 鮮奶撻]
+    zh-Hant: [蛋塔, 蛋撻, 酥皮蛋撻, 港式蛋塔, 椰撻, 鮮奶撻]
   servings: { piece: 68 }
   recipe: { origin: project, ingredients: { shortcrust-pastry: 27, egg: 17, milk-whole: 22, sugar: 8 }, yieldGrams: 68 }
 
@@ -411,7 +411,7 @@
     es: [Congee de pescado]
     de: [Reisbrei mit Fisch]
     zh-Hans: [鱼片粥, 艇仔粥, 生滚鱼片粥, 鱼粥]
-    zh-Hant: [魚片粥, 艇仔粥, 生滾魚片粥, 魚粥, 魚腩粥, 鮮魚粥]
+    zh-Hant: [魚片粥, 艇仔粥, 生滾魚片粥, 魚粥, 魚腩粥, 鮮魚粥, 柴魚花生粥]
   servings: { bowl: 400, smallBowl: 250 }
   recipe: { origin: project, ingredients: { rice-white-dry: 40, water: 190, pork-broth: 100, grass-carp-raw: 75, ginger: 5 }, yieldGrams: 400 }
 
@@ -459,7 +459,7 @@
     es: [Guiso cantonés de casquería, ngau zaap]
     de: [Kantonesischer Innereientopf, ngau zaap]
     zh-Hans: [牛杂, 萝卜牛杂, 牛杂汤, 牛杂煲, 跷脚牛肉, 牛杂碎]
-    zh-Hant: [牛雜, 蘿蔔牛雜, 牛雜湯, 牛雜煲]
+    zh-Hant: [牛雜, 蘿蔔牛雜, 牛雜湯, 牛雜煲, 燉內臟, 雜碎]
   servings: { bowl: 300 }
   recipe: { origin: project, ingredients: { beef-tripe-cooked: 80, beef-intestine-raw: 50, beef-liver-cooked: 15, daikon: 70, beef-broth: 95, soy-sauce: 8 }, yieldGrams: 300 }
 
@@ -907,10 +907,10 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Bowl pudding, put chai ko]
+    en: [Put chai ko (steamed rice pudding cake), put chai ko, bowl pudding]
     fr: [Petit flan de riz cantonais]
     es: [Pudin cantonés de arroz]
-    de: [Kantonesischer Schalenpudding]
+    de: [Put Chai Ko (gedämpfter Reismehlpudding)]
     zh-Hans: [钵仔糕]
     zh-Hant: [砵仔糕, 缽仔糕, 紅豆糕]
   servings: { piece: 90 }
@@ -1003,7 +1003,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Beef rice noodle rolls]
+    en: [Beef rice noodle rolls, beef cheung fun]
     fr: [Rouleaux de riz au bœuf]
     es: [Rollos de arroz con ternera]
     de: [Reisnudelrollen mit Rindfleisch]
@@ -1035,12 +1035,12 @@
   preparation: ready
   frequency: common
   names:
-    en: [Chinese almond cookie, walnut cookie]
+    en: [Chinese almond cookie]
     fr: [Sablé chinois aux amandes]
     es: [Galleta china de almendra]
     de: [Chinesischer Mandelkeks]
     zh-Hans: [杏仁饼]
-    zh-Hant: [杏仁餅, 杏仁酥, 光酥餅, 雞仔餅]
+    zh-Hant: [杏仁餅, 杏仁酥, 光酥餅]
   servings: { piece: 25 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { wheat-flour: 45, sugar: 24, lard: 24, almonds: 10 }, yieldGrams: 100 }
@@ -1088,7 +1088,7 @@
   names:
     en: [Mango cream pancake]
     fr: [Crêpe à la mangue et à la crème]
-    es: [Crepe de mango y nata]
+    es: [Crep de mango y nata, crepe de mango y nata]
     de: [Mango-Sahne-Crêpe]
     zh-Hans: [芒果班戟]
     zh-Hant: [芒果班戟, 榴槤班戟, 千層蛋糕]
@@ -1154,7 +1154,7 @@
     fr: [Poulet croustillant cantonais]
     es: [Pollo crujiente cantonés]
     de: [Kantonesisches Knusperhuhn]
-    zh-Hans: [脆皮炸子鸡]
+    zh-Hans: [脆皮炸子鸡, 脆皮鸡]
     zh-Hant: [炸子雞, 脆皮雞, 當紅炸子雞, 風沙雞]
   servings: { portion: 150 }
   recipe: { origin: project, ingredients: { chicken-cooked: 143, vegetable-oil: 5, syrup: 2 } }
@@ -1262,11 +1262,11 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Cantonese chicken pot]
+    en: [Cantonese clay pot chicken]
     fr: [Poulet en cocotte cantonais]
     es: [Cazuela cantonesa de pollo]
     de: [Kantonesischer Hühnertopf]
-    zh-Hans: [啫啫鸡煲]
+    zh-Hans: [啫啫鸡煲, 鸡煲]
     zh-Hant: [雞煲, 啫啫雞煲, 麻辣雞煲, 豆豉雞]
   servings: { portion: 220 }
   recipe: { origin: project, ingredients: { chicken-cooked: 170, onion: 30, soybean-paste: 8, oyster-sauce: 6, rice-wine: 8, vegetable-oil: 8 }, yieldGrams: 220 }

@@ -138,7 +138,7 @@
     es: [Sopa de wantán, wonton]
     de: [Wan-Tan-Suppe, Wan Tan, Wonton]
     zh-Hans: [馄饨, 鲜肉馄饨, 小馄饨, 大馄饨, 荠菜馄饨, 菜肉馄饨, 馄饨汤, 扁食, 扁肉, 云吞, 混沌, 馄炖, 千里香馄饨, 肉燕, 清汤抄手]
-    zh-Hant: [餛飩, 餛飩湯, 扁食, 鮮肉餛飩, 菜肉雲吞, 溫州大餛飩, 雲吞, 鮮蝦餛飩, 扁食湯, 淨雲吞, 餛飩蛋包湯, 花蓮扁食]
+    zh-Hant: [餛飩, 餛飩湯, 扁食, 鮮肉餛飩, 菜肉雲吞, 溫州大餛飩, 雲吞, 扁食湯, 餛飩蛋包湯, 花蓮扁食]
   servings: { bowl: 400, smallBowl: 250 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 55, pork-cooked: 45, pork-broth: 250, water: 30, spring-onion: 5 } }
 
@@ -170,7 +170,7 @@
     es: [Olla caliente china (sin el caldo), hot pot, fondue china]
     de: [Feuertopf (ohne Brühe), Hot Pot, Fondue chinoise]
     zh-Hans: [火锅（不喝汤）, 清汤火锅, 鸳鸯锅, 涮锅, 牛肉火锅, 番茄火锅, 海底捞, 自热火锅, 菌汤火锅, 小火锅, 打边炉, 呷哺呷哺, 自嗨锅, 涮火锅, 酸汤火锅]
-    zh-Hant: [火鍋（不喝湯）, 鴛鴦鍋, 打邊爐, 石頭火鍋, 小火鍋, 牛奶鍋, 沙茶火鍋, 汕頭火鍋, 起司鍋, 豬肉鍋, 牛肉鍋, 番茄鍋]
+    zh-Hant: [火鍋（不喝湯）, 鴛鴦鍋, 打邊爐, 石頭火鍋, 小火鍋, 牛奶鍋, 沙茶火鍋, 汕頭火鍋, 起司鍋, 豬肉鍋, 牛肉鍋, 番茄鍋, 鍋物, 什錦火鍋]
   servings: { portion: 500, bowl: 250 }
   recipe: { origin: project, ingredients: { beef-cooked: 90, pork-cooked: 45, shrimp-raw: 40, fish-balls: 40, tofu: 70, napa-cabbage: 120, enoki: 50, glass-noodles-cooked: 40, hot-pot-broth-used: 30 }, yieldGrams: 490 }
 
@@ -186,7 +186,7 @@
     es: [Pak choi salteado]
     de: [Gebratener Pak Choi]
     zh-Hans: [炒青菜, 清炒时蔬, 清炒小白菜, 清炒油菜, 蒜蓉青菜, 炒上海青, 炒时蔬, 炒蔬菜, 炒空心菜, 蒜蓉空心菜, 炒红薯叶, 腐乳空心菜, 炒菜心, 炒菜苔, 炒芥蓝, 炒鸡毛菜, 时蔬, 炒素菜]
-    zh-Hant: [炒青菜, 炒青江菜, 清炒時蔬, 炒小白菜, 炒空心菜, 炒地瓜葉, 炒水蓮, 炒山蘇, 炒龍鬚菜, 炒時蔬, 炒過貓, 炒川七, 炒油菜, 炒菜心, 腐乳通菜, 炒野菜, 麻油川七, 麻油紅鳳菜, 炒筊白筍, 金沙筊白筍, 過貓沙拉]
+    zh-Hant: [炒青菜, 炒青江菜, 清炒時蔬, 炒小白菜, 炒空心菜, 炒地瓜葉, 炒水蓮, 炒山蘇, 炒龍鬚菜, 炒時蔬, 炒油菜, 炒菜心, 腐乳通菜, 炒野菜, 炒筊白筍, 金沙筊白筍]
   servings: { portion: 150, plate: 300 }
   recipe: { origin: project, ingredients: { bok-choy: 300, garlic: 10, vegetable-oil: 12 }, yieldGrams: 280 }
 
@@ -249,7 +249,7 @@
     fr: [Porc sauté aux poivrons]
     es: [Cerdo salteado con pimiento verde]
     de: [Schweinefleisch mit grüner Paprika]
-    zh-Hans: [青椒肉丝, 青椒炒肉, 尖椒肉丝, 青椒炒肉丝, 炒肉丝, 青椒肉片, 肉片炒青椒, 肉丝炒青椒, 甜椒肉丝, 彩椒炒肉, 青椒炒瘦肉, 青椒肉末, 炒肉片, 肉炒青椒, 青椒炒肉片, 肉炒彩椒, 肉末青椒]
+    zh-Hans: [青椒肉丝, 青椒炒肉, 尖椒肉丝, 青椒炒肉丝, 炒肉丝, 青椒肉片, 肉片炒青椒, 肉丝炒青椒, 甜椒肉丝, 彩椒炒肉, 青椒炒瘦肉, 青椒肉末, 肉炒青椒, 青椒炒肉片, 肉炒彩椒, 肉末青椒]
     zh-Hant: [青椒肉絲, 青椒炒肉絲, 炒肉絲]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { pork-cooked: 135, bell-pepper-green: 200, soy-sauce: 12, cornstarch: 5, vegetable-oil: 20 }, yieldGrams: 345 }
@@ -314,7 +314,7 @@
     es: [Costillas agridulces]
     de: [Süßsaure Rippchen]
     zh-Hans: [糖醋排骨, 糖醋小排, 无锡排骨, 话梅排骨, 可乐排骨, 蜜汁排骨, 菠萝排骨, 醉排骨, 茄汁排骨]
-    zh-Hant: [糖醋排骨, 無錫排骨, 京都排骨, 橙汁排骨, 蜜汁排骨, 咖啡排骨]
+    zh-Hant: [糖醋排骨, 無錫排骨, 京都排骨, 橙汁排骨, 蜜汁排骨, 咖啡排骨, 生炒骨]
   servings: { portion: 120, piece: 20, plate: 280 }
   # The ribs are 70% of the reference weight, which includes bone.
   recipe: { origin: howToCook, reference: 糖醋排骨, ingredients: { pork-cooked: 158, sugar: 30, soy-sauce: 10, ketchup: 10, oyster-sauce: 5, vinegar-black: 5, vegetable-oil: 10 }, yieldGrams: 215 }
@@ -492,7 +492,7 @@
     es: [Tortita china de cebolleta]
     de: [Frühlingszwiebel-Fladen]
     zh-Hans: [葱油饼, 葱花饼, 手抓饼, 千层饼, 酱香饼, 土家酱香饼, 油旋, 葱饼]
-    zh-Hant: [蔥油餅, 蔥抓餅, 手抓餅, 三星蔥餅, 三星蔥油餅, 炸彈蔥油餅, 炸蛋蔥油餅, 蔥油餅加蛋, 抓餅, 蔥餅]
+    zh-Hant: [蔥油餅, 蔥抓餅, 手抓餅, 三星蔥餅, 三星蔥油餅, 炸彈蔥油餅, 炸蛋蔥油餅, 蔥油餅加蛋, 抓餅, 蔥餅, 煎餅]
   servings: { piece: 110, slice: 40 }
   recipe: { origin: project, ingredients: { wheat-flour: 65, water: 38, spring-onion: 12, vegetable-oil: 12 }, yieldGrams: 110 }
 
@@ -571,7 +571,7 @@
     fr: [Poisson braisé à la sauce soja]
     es: [Pescado estofado con soja]
     de: [Rotgeschmorter Fisch]
-    zh-Hans: [红烧鱼, 红烧鱼块, 红烧鲤鱼, 红烧草鱼, 红烧鲫鱼, 家常炖鱼, 干烧鱼, 豆瓣鱼, 铁锅炖鱼, 酱焖鲫鱼, 啤酒鱼, 葱烧鲫鱼, 红烧鲈鱼, 红烧武昌鱼, 红烧鳊鱼, 炖鱼, 烧鱼, 酱焖鱼, 红烧鱼头, 鱼炖豆腐, 豆腐炖鱼, 鲫鱼炖豆腐, 鱼头炖豆腐, 砂锅鱼头, 鱼头泡饼, 红烧鲢鱼, 红烧划水, 红烧鱼尾, 豆腐烧鱼, 豆腐焖鱼, 红烧罗非鱼, 红烧青鱼, 红烧鲜鱼, 鲫鱼烧豆腐, 鱼头烧豆腐]
+    zh-Hans: [红烧鱼, 红烧鱼块, 红烧鲤鱼, 红烧草鱼, 红烧鲫鱼, 家常炖鱼, 干烧鱼, 豆瓣鱼, 铁锅炖鱼, 酱焖鲫鱼, 啤酒鱼, 葱烧鲫鱼, 红烧鲈鱼, 红烧武昌鱼, 红烧鳊鱼, 炖鱼, 烧鱼, 酱焖鱼, 红烧鱼头, 鱼炖豆腐, 豆腐炖鱼, 鲫鱼炖豆腐, 鱼头炖豆腐, 砂锅鱼头, 鱼头泡饼, 红烧鲢鱼, 红烧划水, 红烧鱼尾, 豆腐烧鱼, 豆腐焖鱼, 红烧罗非鱼, 红烧青鱼, 红烧鲜鱼, 鲫鱼烧豆腐, 鱼头烧豆腐, 红烧鳜鱼, 红烧桂鱼]
     zh-Hant: [紅燒魚, 豆瓣魚, 乾燒魚, 紅燒吳郭魚, 紅燒划水, 蔥燒魚, 煮魚]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { grass-carp-raw: 450, soy-sauce: 25, sugar: 10, vegetable-oil: 20, spring-onion: 15, water: 60 }, yieldGrams: 480 }
@@ -587,7 +587,7 @@
     fr: [Poulet braisé huangmen]
     es: [Pollo estofado huangmen]
     de: [Huangmen-Schmorhuhn]
-    zh-Hans: [黄焖鸡, 香菇焖鸡, 红烧鸡块, 红烧鸡, 香菇炖鸡, 鸡公煲, 红烧鸡腿, 黄焖鸡米饭, 地锅鸡, 啤酒鸡, 焖鸡, 炖鸡块, 红烧鸡肉, 香菇烧鸡, 蚝油鸡, 重庆鸡公煲, 鸡煲, 三汁焖锅, 茶树菇炖鸡, 竹笋炖鸡, 蚝油鸡腿, 粉蒸鸡, 腐竹焖鸡, 茶树菇烧鸡, 茶树菇焖鸡, 竹笋烧鸡, 竹笋焖鸡]
+    zh-Hans: [黄焖鸡, 香菇焖鸡, 红烧鸡块, 红烧鸡, 香菇炖鸡, 鸡公煲, 红烧鸡腿, 黄焖鸡米饭, 地锅鸡, 啤酒鸡, 焖鸡, 炖鸡块, 红烧鸡肉, 香菇烧鸡, 蚝油鸡, 重庆鸡公煲, 三汁焖锅, 茶树菇炖鸡, 竹笋炖鸡, 蚝油鸡腿, 粉蒸鸡, 腐竹焖鸡, 茶树菇烧鸡, 茶树菇焖鸡, 竹笋烧鸡, 竹笋焖鸡]
     zh-Hant: [黃燜雞, 紅燒雞, 香菇燒雞]
   servings: { portion: 250, bowl: 350 }
   recipe: { origin: project, ingredients: { chicken-cooked: 224, shiitake: 60, bell-pepper-green: 50, soy-sauce: 15, vegetable-oil: 12, water: 80 }, yieldGrams: 400 }
@@ -731,7 +731,7 @@
     fr: [Tofu braisé à la chinoise]
     es: [Tofu estofado a la china]
     de: [Geschmorter Tofu]
-    zh-Hans: [家常豆腐, 红烧豆腐, 烧豆腐, 香煎豆腐, 煎豆腐, 锅塌豆腐, 铁板豆腐, 脆皮豆腐, 蛋黄豆腐, 雪菜豆腐, 酱烧豆腐, 鱼香豆腐, 糖醋豆腐, 葱烧豆腐, 青椒豆腐, 炒豆腐, 孜然豆腐, 酱汁豆腐, 干锅豆腐, 香辣豆腐, 韭菜炒豆腐, 油豆腐炒青菜, 豆腐炒韭菜, 青菜炒油豆腐]
+    zh-Hans: [家常豆腐, 红烧豆腐, 烧豆腐, 香煎豆腐, 煎豆腐, 锅塌豆腐, 铁板豆腐, 脆皮豆腐, 雪菜豆腐, 酱烧豆腐, 鱼香豆腐, 糖醋豆腐, 葱烧豆腐, 青椒豆腐, 炒豆腐, 孜然豆腐, 酱汁豆腐, 干锅豆腐, 香辣豆腐, 韭菜炒豆腐, 油豆腐炒青菜, 豆腐炒韭菜, 青菜炒油豆腐]
     zh-Hant: [家常豆腐, 紅燒豆腐, 香煎豆腐, 鐵板豆腐, 蔥燒豆腐, 三杯豆腐, 糖醋豆腐, 味噌田樂, 田樂豆腐]
   servings: { portion: 200, plate: 400 }
   recipe: { origin: project, ingredients: { tofu: 400, bell-pepper-green: 60, wood-ear-soaked: 40, doubanjiang: 15, soy-sauce: 12, vegetable-oil: 30 }, yieldGrams: 480 }
@@ -972,7 +972,7 @@
     fr: [Poitrine de porc à la moutarde séchée]
     es: [Panceta al vapor con mostaza seca]
     de: [Gedämpfter Schweinebauch mit Senfgemüse]
-    zh-Hans: [梅菜扣肉, 扣肉, 梅干菜扣肉, 咸烧白, 烧白, 梅干菜烧肉, 梅菜烧肉, 霉干菜扣肉, 芽菜扣肉]
+    zh-Hans: [梅菜扣肉, 扣肉, 梅干菜扣肉, 咸烧白, 烧白, 梅干菜烧肉, 梅菜烧肉, 霉干菜扣肉, 芽菜扣肉, 芋头扣肉, 香芋扣肉]
     zh-Hant: [梅干扣肉, 梅菜扣肉, 扣肉, 梅干肉, 筍乾扣肉, 筍干扣肉, 梅乾扣肉, 芋頭扣肉]
   servings: { portion: 130, slice: 30, bowl: 350 }
   # The reference's 30 g of dried greens are counted soaked.
@@ -1069,7 +1069,7 @@
     fr: [Porc sauté aux shiitakés]
     es: [Cerdo salteado con setas]
     de: [Schweinefleisch mit Pilzen aus dem Wok]
-    zh-Hans: [香菇炒肉, 蘑菇炒肉, 香菇肉片, 平菇炒肉, 杏鲍菇炒肉, 金针菇炒肉, 口蘑炒肉, 平菇肉片, 蘑菇肉片, 杏鲍菇炒肉片, 香菇炒肉片, 香菇肉末, 香菇酿肉, 香菇烧肉, 海鲜菇炒肉, 香菇肉丝, 金针肉丝, 平菇炒肉片, 肉炒香菇, 香菇炒肉丝, 肉炒蘑菇, 蘑菇炒肉丝, 蘑菇炒肉片, 肉炒平菇, 肉炒口蘑, 肉末香菇, 香菇炖肉]
+    zh-Hans: [香菇炒肉, 蘑菇炒肉, 香菇肉片, 平菇炒肉, 杏鲍菇炒肉, 金针菇炒肉, 口蘑炒肉, 平菇肉片, 蘑菇肉片, 杏鲍菇炒肉片, 香菇炒肉片, 香菇肉末, 香菇酿肉, 香菇烧肉, 海鲜菇炒肉, 香菇肉丝, 金针肉丝, 平菇炒肉片, 肉炒香菇, 香菇炒肉丝, 肉炒蘑菇, 蘑菇炒肉丝, 蘑菇炒肉片, 肉炒平菇, 肉炒口蘑, 肉末香菇, 香菇炖肉, 茶树菇炒肉, 茶树菇炒肉丝, 茶树菇炒肉片]
     zh-Hant: [香菇炒肉片, 杏鮑菇炒肉]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { pork-cooked: 128, shiitake: 120, oyster-mushrooms: 100, soy-sauce: 12, vegetable-oil: 18 }, yieldGrams: 335 }
@@ -1101,7 +1101,7 @@
     fr: [Lard chinois sauté]
     es: [Panceta curada china salteada]
     de: [Gebratener chinesischer Speck]
-    zh-Hans: [炒腊肉, 蒜苗炒腊肉, 蒜苔炒腊肉, 萝卜干炒腊肉, 湘西腊肉, 冬笋炒腊肉, 芹菜炒腊肉, 青椒炒腊肉, 藜蒿炒腊肉, 笋干炒腊肉, 竹笋炒腊肉, 烟笋腊肉, 蒜薹炒腊肉, 腊肉炒蒜苗, 蕨菜炒腊肉, 荷兰豆炒腊肉, 香干炒腊肉, 莴笋炒腊肉, 花菜炒腊肉, 腊肉炒蒜苔, 腊肉炒萝卜干, 腊肉炒冬笋, 腊肉炒芹菜, 腊肉炒青椒, 腊肉炒藜蒿, 腊肉炒笋干, 腊肉炒竹笋, 腊肉炒蒜薹, 腊肉炒蕨菜, 腊肉炒荷兰豆, 腊肉炒香干, 腊肉炒莴笋, 腊肉炒花菜]
+    zh-Hans: [炒腊肉, 蒜苗炒腊肉, 蒜苔炒腊肉, 萝卜干炒腊肉, 湘西腊肉, 冬笋炒腊肉, 芹菜炒腊肉, 青椒炒腊肉, 藜蒿炒腊肉, 笋干炒腊肉, 竹笋炒腊肉, 烟笋腊肉, 蒜薹炒腊肉, 腊肉炒蒜苗, 蕨菜炒腊肉, 荷兰豆炒腊肉, 香干炒腊肉, 莴笋炒腊肉, 花菜炒腊肉, 腊肉炒蒜苔, 腊肉炒萝卜干, 腊肉炒冬笋, 腊肉炒芹菜, 腊肉炒青椒, 腊肉炒藜蒿, 腊肉炒笋干, 腊肉炒竹笋, 腊肉炒蒜薹, 腊肉炒蕨菜, 腊肉炒荷兰豆, 腊肉炒香干, 腊肉炒莴笋, 腊肉炒花菜, 茶树菇炒腊肉, 腊肉炒茶树菇]
     zh-Hant: [蒜苗炒臘肉, 炒臘肉, 蒜苗鹹豬肉, 客家鹹豬肉, 炒鹹豬肉]
   servings: { portion: 120, plate: 320 }
   recipe: { origin: project, ingredients: { chinese-cured-pork: 200, leek: 120, chili-pepper: 20, vegetable-oil: 10 }, yieldGrams: 330 }
@@ -1434,7 +1434,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Black pepper beef, beef with green peppers, beef stir-fry, pepper steak, beef and broccoli, stir-fry]
+    en: [Black pepper beef, beef with green peppers, beef stir-fry, pepper steak, stir-fry]
     fr: [Bœuf sauté au poivre noir]
     es: [Ternera a la pimienta negra]
     de: [Rindfleisch mit schwarzem Pfeffer]
@@ -1455,7 +1455,7 @@
     es: [Ternera con cebolleta, carne mongoliana]
     de: [Rindfleisch mit Zwiebeln]
     zh-Hans: [葱爆牛肉, 洋葱炒牛肉, 洋葱肥牛, 洋葱牛肉, 大葱炒牛肉, 葱爆肥牛, 洋葱炒肥牛, 牛肉炒洋葱, 牛肉炒大葱, 肥牛炒洋葱]
-    zh-Hant: [蔥爆牛肉, 洋蔥炒牛肉, 薑蔥牛肉, 沙茶牛肉]
+    zh-Hant: [蔥爆牛肉, 洋蔥炒牛肉, 薑蔥牛肉, 沙茶牛肉, 炒牛肉]
   servings: { portion: 150, plate: 350 }
   recipe: { origin: project, ingredients: { beef-cooked: 210, welsh-onion: 120, soy-sauce: 18, cornstarch: 6, vegetable-oil: 20 }, yieldGrams: 355 }
 
@@ -1534,7 +1534,7 @@
     fr: [Fondue mongole]
     es: [Olla mongola de cordero]
     de: [Mongolischer Feuertopf]
-    zh-Hans: [涮羊肉, 老北京涮肉, 铜锅涮肉, 羊肉火锅, 潮汕牛肉火锅, 涮肉, 涮肥牛]
+    zh-Hans: [涮羊肉, 老北京涮肉, 铜锅涮肉, 羊肉火锅, 潮汕牛肉火锅, 涮肉]
     zh-Hant: [涮羊肉]
   servings: { portion: 200, plate: 170 }
   recipe: { origin: project, ingredients: { lamb-cooked: 188, tahini: 15, soy-sauce: 5 }, yieldGrams: 210 }
@@ -2034,7 +2034,7 @@
     fr: [Brochettes de calmar épicées]
     es: [Brochetas de calamar picantes]
     de: [Scharfe Tintenfischspieße]
-    zh-Hans: [铁板鱿鱼, 鱿鱼串, 爆炒鱿鱼, 香辣鱿鱼须, 酱爆鱿鱼, 韭菜炒鱿鱼, 炒鱿鱼, 洋葱炒鱿鱼, 干锅鱿鱼, 青椒炒鱿鱼, 爆炒鱿鱼须, 爆炒墨鱼, 爆炒八爪鱼, 孜然鱿鱼, 香辣鱿鱼, 鱿鱼炒韭菜, 鱿鱼炒洋葱, 鱿鱼炒青椒, 鱿鱼炒芹菜]
+    zh-Hans: [铁板鱿鱼, 鱿鱼串, 爆炒鱿鱼, 香辣鱿鱼须, 酱爆鱿鱼, 韭菜炒鱿鱼, 炒鱿鱼, 洋葱炒鱿鱼, 干锅鱿鱼, 青椒炒鱿鱼, 爆炒鱿鱼须, 爆炒墨鱼, 爆炒八爪鱼, 孜然鱿鱼, 香辣鱿鱼, 鱿鱼炒韭菜, 鱿鱼炒洋葱, 鱿鱼炒青椒]
     zh-Hant: [鐵板魷魚, 魷魚串]
   servings: { portion: 120, skewer: 60 }
   recipe: { origin: project, ingredients: { squid-raw: 250, onion: 40, sweet-bean-sauce: 15, vegetable-oil: 12 }, yieldGrams: 265 }
@@ -2259,7 +2259,7 @@
     es: [Brotes de bambú estofados]
     de: [Geschmorte Bambussprossen]
     zh-Hans: [油焖笋, 油焖春笋, 油焖茭白, 炒竹笋, 炒笋, 雪菜冬笋, 炒茭白, 手剥笋]
-    zh-Hant: [油燜筍, 滷筍絲, 滷筍乾, 滷桂竹筍, 筍絲, 竹筍沙拉]
+    zh-Hant: [油燜筍, 滷筍絲, 滷筍乾, 滷桂竹筍, 筍絲]
   servings: { portion: 150, plate: 300 }
   recipe: { origin: project, ingredients: { bamboo-shoots: 350, soy-sauce: 20, sugar: 12, vegetable-oil: 25 }, yieldGrams: 360 }
 
@@ -2462,7 +2462,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Yangzhou fried rice, special fried rice, yeung chow fried rice, house fried rice, beef fried rice, combination fried rice]
+    en: [Yangzhou fried rice, special fried rice, yeung chow fried rice, house fried rice, combination fried rice]
     fr: [Riz cantonais, riz sauté de Yangzhou]
     es: [Arroz tres delicias, arroz frito de Yangzhou]
     de: [Gebratener Reis nach Yangzhou-Art]
@@ -2945,7 +2945,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Stir-fried rice cakes, chao nian gao, nian gao]
+    en: [Stir-fried rice cakes, chao nian gao]
     fr: [Gâteaux de riz sautés de Shanghai]
     es: [Pasteles de arroz salteados]
     de: [Gebratene Reiskuchen]
@@ -3297,7 +3297,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Egg drop soup, egg flower soup, chicken and sweetcorn soup]
+    en: [Egg drop soup, egg flower soup]
     fr: [Soupe chinoise aux œufs]
     es: [Sopa china de huevo]
     de: [Eierblumensuppe]
@@ -3726,7 +3726,7 @@
     fr: [Porc sauté aux oignons]
     es: [Cerdo salteado con cebolla]
     de: [Schweinefleisch mit Zwiebeln aus dem Wok]
-    zh-Hans: [洋葱炒肉, 洋葱炒肉丝, 洋葱炒肉片, 洋葱肉丝, 洋葱炒猪肉, 大葱炒肉, 葱爆肉, 肉炒洋葱, 肉炒大葱]
+    zh-Hans: [洋葱炒肉, 洋葱炒肉丝, 洋葱炒肉片, 洋葱肉丝, 洋葱炒猪肉, 肉炒洋葱]
     zh-Hant: [洋蔥炒肉絲, 洋蔥炒豬肉]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: howToCook, reference: 洋葱炒猪肉, ingredients: { pork-cooked: 188, onion: 200, vegetable-oil: 20, soy-sauce: 30, sugar: 15, ketchup: 15 }, yieldGrams: 420 }
@@ -3823,7 +3823,7 @@
     es: [Cerdo salteado con melón amargo]
     de: [Schweinefleisch mit Bittermelone]
     zh-Hans: [苦瓜炒肉, 苦瓜炒肉片, 苦瓜肉片, 苦瓜酿肉, 酿苦瓜, 肉炒苦瓜, 苦瓜炒肉丝]
-    zh-Hant: [苦瓜炒肉片, 苦瓜鑲肉]
+    zh-Hant: [苦瓜炒肉片, 苦瓜鑲肉, 苦瓜炒肉]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { bitter-melon: 250, pork-cooked: 110, vegetable-oil: 15, soy-sauce: 10 }, yieldGrams: 350 }
 
@@ -3947,8 +3947,8 @@
   frequency: common
   names:
     en: [Shredded pork with pickled greens]
-    fr: [Porc émincé à la moutarde marinée]
-    es: [Cerdo en tiras con mostaza encurtida]
+    fr: [Porc émincé aux feuilles de moutarde marinées]
+    es: [Cerdo en tiras con hojas de mostaza encurtidas]
     de: [Schweinefleisch mit eingelegtem Senfkohl]
     zh-Hans: [榨菜肉丝, 雪菜肉丝, 榨菜炒肉丝, 雪菜炒肉丝, 咸菜炒肉, 酸菜炒肉, 肉末酸菜, 雪里蕻炒肉末, 芽菜肉末, 萝卜干炒肉, 肉沫酸菜, 肉末雪里蕻, 酸菜炒肉丝, 肉炒咸菜, 肉炒酸菜, 肉末炒雪里蕻, 肉末芽菜]
     zh-Hant: [榨菜肉絲, 雪菜肉絲]
@@ -3967,7 +3967,7 @@
     es: [Cerdo picado con judías encurtidas]
     de: [Schweinehack mit sauren Bohnen]
     zh-Hans: [酸豆角炒肉末, 酸豆角炒肉, 肉末酸豆角, 酸豆角肉末, 酸豇豆炒肉, 烂肉豇豆, 豇豆炒肉, 肉末豇豆, 酸豆角炒肉沫, 肉沫酸豆角, 肉末炒酸豆角, 肉炒豇豆]
-    zh-Hant: [酸豆炒肉末, 酸豇豆炒肉末]
+    zh-Hant: [酸豇豆炒肉末, 酸豆炒肉末]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { long-beans-pickled: 200, pork-ground-cooked: 100, chili-pepper: 15, vegetable-oil: 15, soy-sauce: 5 }, yieldGrams: 310 }
 
@@ -4058,7 +4058,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Shanxi oil-blanched pork, guo you rou]
+    en: [Shanxi stir-fried pork, guo you rou]
     fr: [Porc sauté du Shanxi]
     es: [Cerdo salteado de Shanxi]
     de: [Schweinefleisch nach Shanxi-Art]
@@ -4094,7 +4094,7 @@
     fr: [Porc braisé aux pommes de terre à la chinoise]
     es: [Panceta estofada con patatas al estilo chino]
     de: [Rotgeschmorter Schweinebauch mit Kartoffeln]
-    zh-Hans: [土豆红烧肉, 红烧肉炖土豆, 土豆炖肉, 土豆焖肉, 五花肉炖土豆, 土豆炖猪肉, 芋头烧肉, 芋头扣肉, 香芋扣肉, 土豆烧肉, 土豆炖排骨, 排骨炖土豆, 土豆焖排骨, 土豆烧排骨, 土豆排骨, 芋头排骨, 芋头蒸排骨, 芋头烧排骨, 南瓜蒸排骨, 山药烧排骨, 芋头炖肉, 芋头炖排骨, 芋头焖排骨, 排骨炖芋头, 山药焖排骨]
+    zh-Hans: [土豆红烧肉, 红烧肉炖土豆, 土豆炖肉, 土豆焖肉, 五花肉炖土豆, 土豆炖猪肉, 芋头烧肉, 土豆烧肉, 土豆炖排骨, 排骨炖土豆, 土豆焖排骨, 土豆烧排骨, 土豆排骨, 芋头排骨, 芋头蒸排骨, 芋头烧排骨, 南瓜蒸排骨, 山药烧排骨, 芋头炖肉, 芋头炖排骨, 芋头焖排骨, 排骨炖芋头, 山药焖排骨]
     zh-Hant: [馬鈴薯燒肉, 薯仔炆豬肉]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { pork-belly-cooked: 300, potato: 300, soy-sauce: 30, sugar: 20, water: 60 }, yieldGrams: 650 }
@@ -4172,7 +4172,7 @@
   names:
     en: [Hunan pork and egg stir-fry]
     fr: [Porc et œufs sautés du Hunan]
-    es: [Cerdo salteado con huevo de Hunan]
+    es: [Cerdo salteado con huevo al estilo de Hunan]
     de: [Schweinefleisch mit Ei nach Hunan-Art]
     zh-Hans: [农家一碗香, 鸡蛋炒肉, 肉末炒蛋, 肉炒蛋, 荷包蛋炒肉, 肉末炒鸡蛋, 鸡蛋炒肉末, 肉沫炒蛋]
     zh-Hant: [農家一碗香, 肉末炒蛋]
@@ -4399,7 +4399,7 @@
     es: [Huevos salteados con tallos de ajo]
     de: [Knoblauchstängel mit Ei]
     zh-Hans: [蒜薹炒鸡蛋, 蒜苔炒鸡蛋, 蒜苔炒蛋, 蒜苗炒鸡蛋, 秋葵炒蛋, 秋葵炒鸡蛋, 豆角炒鸡蛋, 蒜薹炒蛋, 鸡蛋炒蒜薹, 鸡蛋炒蒜苔, 蒜苗炒蛋, 鸡蛋炒蒜苗, 鸡蛋炒秋葵, 豆角炒蛋, 鸡蛋炒豆角]
-    zh-Hant: [蒜薹炒蛋, 秋葵炒蛋]
+    zh-Hant: [蒜苔炒蛋, 秋葵炒蛋, 蒜薹炒蛋]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { garlic-scapes: 200, egg: 150, vegetable-oil: 20, soy-sauce: 5 }, yieldGrams: 340 }
 
@@ -4638,7 +4638,7 @@
     en: [Beef in oyster sauce]
     fr: [Bœuf à la sauce d’huître]
     es: [Ternera con salsa de ostras]
-    de: [Rindfleisch in Austernsauce]
+    de: [Rindfleisch in Austernsoße, Rindfleisch in Austernsauce]
     zh-Hans: [蚝油牛肉, 蚝油牛柳, 沙茶牛肉, 滑炒牛肉, 杏鲍菇牛肉粒, 口蘑炒牛肉, 香菇炒牛肉, 牛肉炒口蘑, 牛肉炒香菇]
     zh-Hant: [蠔油牛肉]
   servings: { portion: 130, plate: 300 }
@@ -4656,7 +4656,7 @@
     es: [Ternera con brócoli chino]
     de: [Rindfleisch mit Kai-lan]
     zh-Hans: [芥蓝牛肉, 芥兰牛肉, 芥兰炒牛肉, 芥蓝炒牛肉, 菜心炒牛肉, 苦瓜炒牛肉, 蒜苔炒牛肉, 胡萝卜炒牛肉, 酸菜炒牛肉, 牛肉炒芥兰, 牛肉炒芥蓝, 牛肉炒菜心, 牛肉炒苦瓜, 牛肉炒蒜苔, 牛肉炒胡萝卜, 牛肉炒酸菜]
-    zh-Hant: [芥蘭牛肉, 菜心炒牛肉, 空心菜炒牛肉, 空心菜牛肉, 涼瓜牛肉, 炒牛肉, 芥藍牛肉]
+    zh-Hant: [芥蘭牛肉, 菜心炒牛肉, 空心菜炒牛肉, 空心菜牛肉, 涼瓜牛肉, 芥藍牛肉]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { beef-cooked: 160, gai-lan: 220, oyster-sauce: 12, soy-sauce: 8, vegetable-oil: 18 }, yieldGrams: 380 }
 
@@ -4780,7 +4780,7 @@
   frequency: common
   names:
     en: [Red braised pomfret]
-    fr: [Stromatée braisée à la sauce soja]
+    fr: [Stromaté braisé à la sauce soja]
     es: [Palometa estofada en salsa de soja]
     de: [Rotgeschmorter Pomfret]
     zh-Hans: [红烧鲳鱼, 香煎鲳鱼, 干烧鲳鱼, 红烧金鲳鱼, 香煎金鲳鱼, 红烧平鱼]
@@ -4800,7 +4800,7 @@
     es: [Carite estofado]
     de: [Geschmorte Spanische Makrele]
     zh-Hans: [红烧鲅鱼, 家焖鲅鱼, 炖鲅鱼, 香煎马鲛鱼, 熏鲅鱼, 香煎鲅鱼]
-    zh-Hant: [紅燒馬鮫魚, 香煎土魠魚]
+    zh-Hant: [紅燒土魠魚, 香煎土魠魚, 紅燒馬鮫魚]
   servings: { portion: 130, plate: 300 }
   recipe: { origin: project, ingredients: { spanish-mackerel-raw: 350, soy-sauce: 20, sugar: 6, vegetable-oil: 20, spring-onion: 15 }, yieldGrams: 335 }
 
@@ -4815,7 +4815,7 @@
     fr: [Poisson mandarin fermenté de l’Anhui]
     es: [Pez mandarín fermentado de Anhui]
     de: [Fermentierter Mandarinfisch]
-    zh-Hans: [臭鳜鱼, 臭桂鱼, 红烧鳜鱼, 红烧桂鱼]
+    zh-Hans: [臭鳜鱼, 臭桂鱼]
     zh-Hant: [臭鱖魚]
   servings: { portion: 130, plate: 300 }
   recipe: { origin: project, ingredients: { mandarin-fish-raw: 350, pork-ground-cooked: 25, doubanjiang: 15, soy-sauce: 12, vegetable-oil: 25 }, yieldGrams: 350 }
@@ -5230,7 +5230,7 @@
     en: [Mushrooms in oyster sauce]
     fr: [Champignons à la sauce d’huître]
     es: [Setas con salsa de ostras]
-    de: [Pilze in Austernsauce]
+    de: [Pilze in Austernsoße, Pilze in Austernsauce]
     zh-Hans: [蚝油杏鲍菇, 炒杏鲍菇, 干煸杏鲍菇, 干锅杏鲍菇, 蚝油蘑菇, 蚝油平菇, 炒平菇, 炒杂菌, 蚝油香菇, 红烧香菇, 炒香菇, 红烧杏鲍菇, 青椒炒杏鲍菇, 青椒炒香菇, 青椒炒平菇, 煎杏鲍菇, 蚝油口蘑, 煎口蘑, 炒口蘑, 蚝油草菇, 杏鲍菇炒青椒, 香菇炒青椒, 平菇炒青椒]
     zh-Hant: [蠔油杏鮑菇, 蠔油鮮菇]
   servings: { portion: 150, plate: 300 }
@@ -5247,7 +5247,7 @@
     fr: [Pholiotes sautées au porc]
     es: [Setas de chopo salteadas con panceta]
     de: [Samthauben mit Schweinebauch]
-    zh-Hans: [干锅茶树菇, 茶树菇炒肉, 茶树菇炒腊肉, 茶树菇炒肉丝, 茶树菇炒肉片, 腊肉炒茶树菇]
+    zh-Hans: [干锅茶树菇]
     zh-Hant: [乾鍋茶樹菇]
   servings: { portion: 180, plate: 350 }
   recipe: { origin: project, ingredients: { tea-tree-mushrooms: 300, pork-belly-cooked: 80, chili-pepper: 30, doubanjiang: 15, vegetable-oil: 25 }, yieldGrams: 350 }
@@ -5278,7 +5278,7 @@
     en: [Enoki with garlic sauce]
     fr: [Enokis à l’ail]
     es: [Enoki con salsa de ajo]
-    de: [Enoki mit Knoblauchsauce]
+    de: [Enoki mit Knoblauchsoße, Enoki mit Knoblauchsauce]
     zh-Hans: [凉拌金针菇, 蒜蓉金针菇, 烤金针菇, 锡纸金针菇, 剁椒金针菇, 炒金针菇, 蚝油金针菇, 番茄金针菇]
     zh-Hant: [涼拌金針菇, 蒜蓉金針菇]
   servings: { portion: 150, plate: 300 }
@@ -5390,7 +5390,7 @@
     en: [Century egg with roasted peppers]
     fr: [Œuf de cent ans aux piments grillés]
     es: [Huevo centenario con pimientos asados]
-    de: [Hundertjähriges Ei mit Röstpaprika]
+    de: [Tausendjähriges Ei mit Röstpaprika]
     zh-Hans: [擂椒皮蛋, 烧椒皮蛋, 青椒皮蛋, 擂辣椒皮蛋, 姜汁皮蛋]
     zh-Hant: [擂椒皮蛋, 燒椒皮蛋]
   servings: { portion: 100, plate: 200 }
@@ -5422,7 +5422,7 @@
     en: [Chinese yam with blueberry sauce]
     fr: [Igname de Chine au coulis de myrtille]
     es: [Ñame chino con salsa de arándanos]
-    de: [Yamswurzel mit Heidelbeersauce]
+    de: [Yamswurzel mit Heidelbeersoße, Yamswurzel mit Heidelbeersauce]
     zh-Hans: [蓝莓山药, 桂花山药, 蓝莓山药泥]
     zh-Hant: [藍莓山藥]
   servings: { portion: 100, plate: 200 }
@@ -5439,7 +5439,7 @@
     fr: [Soupe de courge cireuse]
     es: [Sopa de calabaza china]
     de: [Wachskürbissuppe]
-    zh-Hans: [冬瓜汤, 冬瓜海带汤, 冬瓜薏米汤, 冬瓜虾皮汤, 海带汤]
+    zh-Hans: [冬瓜汤, 冬瓜海带汤, 冬瓜薏米汤]
     zh-Hant: [冬瓜湯]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { winter-melon: 300, kelp: 30, shrimp-tiny-dried: 3, spring-onion: 5, vegetable-oil: 5, water: 600 }, yieldGrams: 850 }
@@ -5519,7 +5519,7 @@
     fr: [Soupe aux trois délices]
     es: [Sopa tres delicias]
     de: [Suppe mit drei Köstlichkeiten]
-    zh-Hans: [三鲜汤, 三鲜砂锅, 什锦砂锅, 砂锅, 杂烩汤, 虾仁冬瓜汤, 冬瓜虾仁汤, 虾仁豆腐汤, 丝瓜虾仁汤]
+    zh-Hans: [三鲜汤, 三鲜砂锅, 什锦砂锅, 砂锅, 杂烩汤, 虾仁冬瓜汤, 冬瓜虾仁汤, 虾仁豆腐汤, 丝瓜虾仁汤, 冬瓜虾皮汤]
     zh-Hant: [三鮮湯, 什錦砂鍋]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { pork-cooked: 50, shrimp-cooked: 50, ham: 30, shiitake: 50, bok-choy: 80, chicken-broth: 500 }, yieldGrams: 720 }
@@ -5552,7 +5552,7 @@
     es: [Sopa china de rabo de buey]
     de: [Chinesische Ochsenschwanzsuppe]
     zh-Hans: [清炖牛尾汤, 牛尾汤, 番茄牛尾汤, 番茄牛肉汤, 萝卜牛肉汤, 西红柿牛腩汤, 牛腩汤, 萝卜牛腩汤, 西红柿牛尾汤]
-    zh-Hant: [清燉牛尾湯]
+    zh-Hant: [清燉牛尾湯, 牛尾湯]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { oxtail-cooked: 250, tomato: 150, daikon: 150, beef-broth: 800 } }
 
@@ -5616,7 +5616,7 @@
     es: [Empanadillas chinas de pescado]
     de: [Jiaozi mit Makrele]
     zh-Hans: [鲅鱼饺子, 鲅鱼水饺, 鱼肉饺子, 墨鱼饺子, 鱼肉水饺]
-    zh-Hant: [鮁魚水餃, 魚肉水餃]
+    zh-Hant: [土魠魚水餃, 魚肉水餃, 鮁魚水餃]
   servings: { plate: 250, piece: 30 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 80, spanish-mackerel-raw: 90, pork-ground-cooked: 15, garlic-chives: 20, vegetable-oil: 5 }, yieldGrams: 250 }
 
@@ -5632,7 +5632,7 @@
     es: [Sopa de wonton de gambas]
     de: [Wan-Tan-Suppe mit Garnelen]
     zh-Hans: [虾仁馄饨, 鲜虾馄饨, 三鲜馄饨, 鲜虾云吞]
-    zh-Hant: [鮮蝦餛飩湯, 鮮蝦雲吞]
+    zh-Hant: [鮮蝦餛飩湯, 鮮蝦雲吞, 鮮蝦餛飩, 淨雲吞]
   servings: { bowl: 400, smallBowl: 250 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 55, shrimp-cooked: 50, pork-ground-cooked: 30, chicken-broth: 250 }, yieldGrams: 400 }
 
@@ -5679,7 +5679,7 @@
     fr: [Brioche vapeur fourrée au sucre roux]
     es: [Bollo al vapor relleno de azúcar]
     de: [Dampfbrötchen mit Zuckerfüllung]
-    zh-Hans: [糖三角, 糖包, 红糖包, 红糖发糕]
+    zh-Hans: [糖三角, 糖包, 红糖包]
     zh-Hant: [糖三角]
   servings: { piece: 85 }
   fructoseFlag: true
@@ -5811,8 +5811,8 @@
     fr: [Crème de fécule de lotus]
     es: [Crema de almidón de loto]
     de: [Lotuswurzelstärke-Brei]
-    zh-Hans: [藕粉, 西湖藕粉, 桂花藕粉]
-    zh-Hant: [蓮藕粉, 藕粉]
+    zh-Hans: [藕粉（冲调）, 西湖藕粉, 桂花藕粉]
+    zh-Hant: [蓮藕粉（沖泡）, 藕粉]
   servings: { bowl: 250, smallBowl: 150 }
   recipe: { origin: project, ingredients: { potato-starch: 25, sugar: 10, water: 215 } }
 
@@ -5844,7 +5844,7 @@
     fr: [Sachima]
     es: [Sachima]
     de: [Sachima]
-    zh-Hans: [沙琪玛, 萨其马, 沙其马, 萨琪玛]
+    zh-Hans: [沙琪玛, 萨其马, 沙其马, 萨琪玛, 蜜三刀, 江米条]
     zh-Hant: [沙琪瑪, 薩其馬, 馬仔, 沙其馬, 蛋散]
   servings: { piece: 35 }
   fructoseFlag: true
@@ -5861,7 +5861,7 @@
     fr: [Gâteau de riz à l’osmanthe]
     es: [Pastel de arroz con osmanto]
     de: [Osmanthus-Reiskuchen]
-    zh-Hans: [桂花糕, 米糕, 定胜糕, 条头糕, 重阳糕, 松糕, 米发糕, 糯米糕, 茯苓糕, 山药糕, 梅花糕]
+    zh-Hans: [桂花糕, 米糕, 定胜糕, 条头糕, 重阳糕, 松糕, 糯米糕, 茯苓糕, 山药糕, 梅花糕]
     zh-Hant: [桂花米糕, 鬆糕]
   servings: { piece: 40 }
   recipe: { origin: project, ingredients: { rice-flour: 250, sugar: 60, water: 130 }, yieldGrams: 430 }
@@ -5927,7 +5927,7 @@
     fr: [Feuilleté chinois fourré]
     es: [Hojaldre chino con relleno dulce]
     de: [Chinesisches Blättergebäck mit süßer Füllung]
-    zh-Hans: [中式酥点, 糕点, 中式糕点, 枣花酥, 枣泥酥, 荷花酥, 豆沙饼, 绿豆饼, 绿豆酥, 板栗饼, 栗子饼, 牛舌饼, 京八件, 稻香村]
+    zh-Hans: [中式酥点, 糕点, 中式糕点, 枣花酥, 枣泥酥, 荷花酥, 豆沙饼, 板栗饼, 栗子饼, 牛舌饼, 京八件, 稻香村]
     zh-Hant: [中式酥餅, 棗泥酥, 豆沙酥]
   servings: { piece: 50 }
   fructoseFlag: true
@@ -5995,7 +5995,7 @@
     fr: [Lamelles de gâteau de riz]
     es: [Láminas de dulce de arroz]
     de: [Wolkenscheiben-Reiskonfekt]
-    zh-Hans: [云片糕, 桃片, 炒米糖]
+    zh-Hans: [云片糕, 桃片]
     zh-Hant: [雲片糕]
   servings: { portion: 30 }
   fructoseFlag: true
@@ -6127,7 +6127,7 @@
     fr: [Soupe de nouilles aux intestins de porc]
     es: [Sopa de fideos con intestino de cerdo]
     de: [Nudelsuppe mit Schweinedarm]
-    zh-Hans: [肥肠面, 大肠面, 肥肠粉, 肥肠米线, 牛杂粉, 鸡杂面, 羊杂面, 葫芦头, 肠旺面]
+    zh-Hans: [肥肠面, 大肠面, 肥肠粉, 肥肠米线, 鸡杂面, 葫芦头, 肠旺面]
     zh-Hant: [肥腸麵]
   servings: { bowl: 550, smallBowl: 350 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 220, pork-intestine-cooked: 75, bok-choy: 25, soy-sauce: 10, vegetable-oil: 10, pork-broth: 230 } }
@@ -6175,7 +6175,7 @@
     fr: [Soupe chinoise de nouilles au poulet]
     es: [Sopa china de fideos con pollo]
     de: [Chinesische Hühner-Nudelsuppe]
-    zh-Hans: [鸡汤面, 鸡丝面, 鸡肉面, 鸡腿面, 香菇鸡肉面, 老鸭面]
+    zh-Hans: [鸡汤面, 鸡丝面, 鸡肉面, 鸡腿面, 香菇鸡肉面]
     zh-Hant: [雞湯麵, 雞肉麵]
   servings: { bowl: 550, smallBowl: 350 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 220, chicken-cooked: 60, bok-choy: 30, chicken-broth: 250 } }
@@ -6319,7 +6319,7 @@
     fr: [Riz au poulet kung pao]
     es: [Arroz con pollo kung pao]
     de: [Reis mit Kung-Pao-Huhn]
-    zh-Hans: [宫保鸡丁盖饭, 鸡肉盖饭, 鸡丁盖饭, 香菇滑鸡饭, 辣子鸡盖饭, 烤肉饭, 烤肉拌饭, 宫保鸡丁盖浇饭, 鸡肉盖浇饭, 鸡丁盖浇饭]
+    zh-Hans: [宫保鸡丁盖饭, 鸡肉盖饭, 鸡丁盖饭, 香菇滑鸡饭, 辣子鸡盖饭, 宫保鸡丁盖浇饭, 鸡肉盖浇饭, 鸡丁盖浇饭]
     zh-Hant: [宮保雞丁飯]
   servings: { plate: 430 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, kung-pao-chicken: 180 } }
@@ -6367,7 +6367,7 @@
     fr: [Congee au bœuf]
     es: [Congee de ternera]
     de: [Reisbrei mit Rindfleisch]
-    zh-Hans: [牛肉粥, 滑蛋牛肉粥, 生滚牛肉粥, 排骨粥]
+    zh-Hans: [牛肉粥, 滑蛋牛肉粥, 生滚牛肉粥]
     zh-Hant: [牛肉粥, 滑蛋牛肉粥]
   servings: { bowl: 350, smallBowl: 220 }
   recipe: { origin: project, ingredients: { congee-plain: 305, beef-cooked: 40, spring-onion: 5 } }
@@ -6400,7 +6400,7 @@
     es: [Olla china de marisco (sin caldo)]
     de: [Meeresfrüchte-Feuertopf (ohne Brühe)]
     zh-Hans: [海鲜火锅（不喝汤）, 鱼火锅, 海鲜锅]
-    zh-Hant: [海鮮火鍋（不喝湯）, 海鮮鍋, 海鮮火鍋, 石狩鍋, 鮭魚鍋, 鮮魚鍋, 韓式辣魚湯, 海鮮湯]
+    zh-Hant: [海鮮火鍋（不喝湯）, 海鮮鍋, 海鮮火鍋, 石狩鍋, 鮭魚鍋, 鮮魚鍋]
   servings: { portion: 430 }
   recipe: { origin: project, ingredients: { shrimp-cooked: 90, clams-cooked: 50, squid-cooked: 50, grass-carp-cooked: 80, tofu: 60, napa-cabbage: 100 } }
 
@@ -6480,7 +6480,7 @@
     es: [Arroz con falda de ternera estofada]
     de: [Reis mit geschmorter Rinderbrust]
     zh-Hans: [牛腩饭, 牛腩盖饭, 土豆牛肉盖饭, 番茄牛腩饭, 红烧牛肉饭, 土豆牛腩饭, 咖喱牛肉饭, 咖喱牛腩饭, 牛腩盖浇饭, 土豆牛肉盖浇饭]
-    zh-Hant: [牛腩飯]
+    zh-Hant: [牛腩飯, 牛肉咖哩飯, 咖哩牛肉飯]
   servings: { plate: 440 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, beef-red-braised: 130, potato-boiled: 60 } }
 
@@ -6543,7 +6543,7 @@
     fr: [Poisson entier poêlé à la chinoise]
     es: [Pescado entero a la sartén al estilo chino]
     de: [Ganzer Fisch aus dem Wok]
-    zh-Hans: [煎鱼, 干煎鱼, 煎鱼块, 香煎鲫鱼, 煎鲫鱼, 炸小鱼, 干炸小鱼, 椒盐鱼块]
+    zh-Hans: [煎鱼, 干煎鱼, 煎鱼块, 香煎鲫鱼, 煎鲫鱼, 椒盐鱼块]
     zh-Hant: [家常煎魚, 煎午仔魚, 乾煎肉魚, 煎土魠魚, 乾煎鯧魚]
   servings: { portion: 130, plate: 300 }
   recipe: { origin: project, ingredients: { crucian-carp-cooked: 280, vegetable-oil: 20, soy-sauce: 8 }, yieldGrams: 300 }
@@ -6635,12 +6635,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chinese sweet corn soup]
+    en: [Chinese sweet corn soup, chicken and sweetcorn soup]
     fr: [Potage chinois au maïs]
     es: [Sopa china de maíz]
     de: [Chinesische Maissuppe]
     zh-Hans: [玉米羹, 玉米汤, 粟米羹, 鸡蓉玉米羹, 玉米鸡蛋汤]
-    zh-Hant: [粟米羹, 雞蓉粟米羹]
+    zh-Hant: [粟米羹, 雞蓉粟米羹, 玉米蛋花湯, 玉米羹]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { sweet-corn: 180, egg: 50, chicken-cooked: 30, cornstarch: 12, chicken-broth: 500 } }
 
@@ -6671,7 +6671,7 @@
     fr: [Soupe de rognons de porc]
     es: [Sopa de riñón de cerdo]
     de: [Schweinenierensuppe]
-    zh-Hans: [猪腰汤, 腰花汤, 腰片汤]
+    zh-Hans: [猪腰汤, 腰花汤, 腰片汤, 腰子汤]
     zh-Hant: [腰子湯, 豬腰湯]
   servings: { bowl: 300, smallBowl: 200 }
   recipe: { origin: project, ingredients: { pork-kidney-cooked: 140, ginger: 10, pork-broth: 450 } }

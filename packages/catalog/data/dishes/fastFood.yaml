@@ -87,7 +87,7 @@
     fr: [Poulet frit, poulet pané, KFC]
     es: [Pollo frito, pollo broaster, pollo crujiente, KFC, chicharrón de pollo, pica pollo, pollo apanado]
     de: [Frittiertes Hähnchen, Fried Chicken, KFC, Backhendl, Backhähnchen]
-    zh-Hans: [炸鸡, 美式炸鸡, 炸鸡腿, 肯德基, 德克士, 吮指原味鸡, 香酥鸡, 脆皮鸡, 葫芦鸡]
+    zh-Hans: [炸鸡, 美式炸鸡, 炸鸡腿, 肯德基, 德克士, 吮指原味鸡, 香酥鸡, 葫芦鸡]
     zh-Hant: [炸雞, 美式炸雞, 炸雞腿, 肯德基, 印尼炸雞, 炸雞髀, 家鄉雞, 脆皮炸雞]
   servings: { portion: 200, piece: 100 }
   recipe:
@@ -187,7 +187,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings, chicken schnitzel, chicken Kiev]
+    en: [Chicken tenders, chicken fingers, chicken strips, chicken goujons, breaded chicken, chicken patty, boneless wings]
     fr: [Tenders de poulet, aiguillettes de poulet panées]
     es: [Tiras de pollo empanado, fingers de pollo, pollo empanizado, milanesa de pollo, pechuga empanada, lagrimitas de pollo, pollo rebozado]
     de: [Panierte Hähnchenstreifen, Chicken Strips, Chicken Tenders]

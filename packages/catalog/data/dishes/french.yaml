@@ -69,7 +69,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Vegetable quiche, spinach quiche, leek tart, quiche Florentine, cheese and onion quiche, cheese quiche]
+    en: [Vegetable quiche, spinach quiche, leek tart, quiche Florentine, cheese and onion quiche]
     fr: [Quiche aux légumes, tarte aux légumes, tarte aux poireaux, quiche aux poireaux, tarte aux épinards, flamiche, tarte à l’oignon, tarte à la tomate, tarte aux courgettes, quiche aux épinards, quiche aux courgettes, tarte aux champignons, tarte provençale, tarte tomate moutarde]
     es: [Quiche de verduras, tarta de espinacas, tarta de verduras, pascualina, tarta de acelga, tarta de zapallitos, tarta de puerros, empanada de espinaca, empanada de verdura]
     de: [Gemüsequiche, Spinatquiche, Lauchkuchen, Gemüsewähe, Gemüsestrudel, Spinatstrudel, Spinatwähe, Gemüsekuchen, Krautstrudel]
@@ -522,7 +522,7 @@
     es: [Bullabesa, zarzuela de pescado, suquet, sopa de mariscos, paila marina, cazuela de mariscos, parihuela, caldereta de marisco, caldereta de langosta, caldo de siete mares, cataplana, zarzuela de mariscos, caldo de mariscos]
     de: [Bouillabaisse, Fischeintopf]
     zh-Hans: [马赛鱼汤]
-    zh-Hant: [馬賽魚湯, 法式海鮮湯]
+    zh-Hant: [馬賽魚湯, 法式海鮮湯, 海鮮湯]
   servings: { bowl: 450, cup: 240 }
   recipe: { origin: project, ingredients: { rockfish-raw: 100, gurnard-raw: 50, monkfish-raw: 40, mussels-raw: 25, fish-broth: 200, tomato: 60, onion: 30, fennel-bulb: 20, olive-oil: 12 }, yieldGrams: 450 }
 
@@ -843,7 +843,7 @@
     en: [Pain aux raisins, raisin swirl, Danish pastry, Danish, bear claw, cheese Danish, fruit Danish]
     fr: [Pain aux raisins, escargot aux raisins]
     es: [Caracola de pasas]
-    de: [Rosinenschnecke, Puddingschnecke, Plunder, Plundergebäck, Teilchen, Gebäck, Puddingbrezel, Puddingteilchen, Kopenhagener, Kirschplunder, süßes Stückchen, Kaffeestückchen, Plunderteilchen, Wienerbrød, Mehlspeise]
+    de: [Rosinenschnecke, Puddingschnecke, Plunder, Plundergebäck, Teilchen, Gebäck, Puddingbrezel, Puddingteilchen, Kopenhagener, Kirschplunder, süßes Stückchen, Kaffeestückchen, Plunderteilchen, Wienerbrød]
     zh-Hans: [葡萄干丹麦卷]
     zh-Hant: [葡萄乾丹麥捲, 丹麥麵包, 丹麥酥]
   servings: { piece: 100 }
@@ -936,7 +936,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Baguette with butter and jam, toast and jam, jam sandwich, jelly sandwich, toast with jelly, cinnamon toast, fairy bread]
+    en: [Bread with butter and jam, toast and jam, jam sandwich, jelly sandwich, toast with jelly, cinnamon toast, fairy bread, baguette with butter and jam]
     fr: [Tartine de confiture, tartine beurre confiture, pain confiture, pain beurre confiture, tartine de miel]
     es: [Baguette con mantequilla y mermelada, tostada con mermelada, pan con mermelada, pan con dulce de leche]
     de: [Baguette mit Butter und Marmelade, Marmeladenbrot, Marmeladenbrötchen, Marmeladentoast, Brot mit Marmelade, Brötchen mit Marmelade, Honigbrot, Honigbrötchen, Konfibrot]
@@ -1006,7 +1006,7 @@
     en: [Ham and cheese puff pastry, ham and cheese croissant]
     fr: [Feuilleté jambon-fromage, feuilleté au jambon, croissant au jambon, roulé au jambon]
     es: [Hojaldre de jamón y queso, croissant de jamón y queso, napolitana de jamón y queso, medialuna de jamón y queso]
-    de: [Schinken-Käse-Tasche, Schinkengipfeli]
+    de: [Schinken-Käse-Tasche, Schinkengipfeli, Schinkencroissant, Schinken-Käse-Croissant, Schinkenhörnchen, Schinkenkipferl]
     zh-Hans: [火腿奶酪酥]
     zh-Hant: [火腿起司酥]
   servings: { piece: 130 }
@@ -1198,7 +1198,7 @@
     en: [Salade lyonnaise, frisée salad with bacon]
     fr: [Salade lyonnaise, frisée aux lardons, salade aux lardons, salade de pissenlits aux lardons]
     es: [Ensalada lionesa]
-    de: [Lyoner Specksalat]
+    de: [Salade lyonnaise (mit Speck und Ei)]
     zh-Hans: [里昂沙拉]
     zh-Hant: [里昂沙拉]
   servings: { plate: 220 }
@@ -1342,7 +1342,7 @@
     en: [Eggs in red wine sauce]
     fr: [Œufs en meurette]
     es: [Huevos en salsa de vino tinto]
-    de: [Eier in Rotweinsauce]
+    de: [Eier in Rotweinsoße, Eier in Rotweinsauce]
     zh-Hans: [红酒水波蛋]
     zh-Hant: [紅酒水波蛋]
   servings: { portion: 260 }
@@ -1390,7 +1390,7 @@
   names:
     en: [Sausage in brioche]
     fr: [Saucisson brioché, saucisson en brioche]
-    es: [Salchichón en brioche]
+    es: [Salchicha en brioche]
     de: [Wurst im Briocheteig]
     zh-Hans: [里昂香肠面包]
     zh-Hant: [里昂香腸麵包]
@@ -1487,7 +1487,7 @@
     en: [Pork in mustard sauce]
     fr: [Porc à la moutarde, porc en sauce, filet mignon à la moutarde, filet mignon à la crème, ragoût de porc, palette à la diable, porc au curry, porc à la crème]
     es: [Cerdo a la mostaza]
-    de: [Schweinefleisch in Senfsauce]
+    de: [Schweinefleisch in Senfsoße, Schweinefleisch in Senfsauce]
     zh-Hans: [法式芥末炖猪肉]
     zh-Hant: [法式芥末燉豬肉]
   servings: { plate: 260 }
@@ -1564,7 +1564,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Welsh complet (with ham and egg)]
+    en: [Welsh rarebit with ham and egg, Welsh complet]
     fr: [Welsh, welsh complet, croûte au fromage, croûte savoyarde]
     es: [Welsh con jamón y huevo]
     de: [Käseschnitte mit Schinken]
@@ -1646,10 +1646,10 @@
   names:
     en: [Salami baguette]
     fr: [Sandwich au saucisson, sandwich rosette, saucisson-beurre]
-    es: [Baguette de salchichón]
+    es: [Bocadillo de salchichón, bocadillo de fuet]
     de: [Salamibaguette]
     zh-Hans: [萨拉米法棍三明治]
-    zh-Hant: [莎樂美腸法國麵包]
+    zh-Hant: [風乾臘腸法國麵包, 莎樂美腸法國麵包]
   servings: { piece: 165 }
   recipe: { origin: project, ingredients: { baguette: 105, salami: 45, butter: 10, pickles: 5 } }
 
@@ -1756,7 +1756,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Stoemp, stamppot]
+    en: [Stoemp]
     fr: [Stoemp, purée pommes de terre carottes]
     es: [Stoemp]
     de: [Stoemp]
@@ -1807,8 +1807,8 @@
     en: [White fish in cream sauce]
     fr: [Poisson en sauce, poisson à la crème, poisson au beurre blanc, blanquette de poisson, colin sauce citron, cabillaud en sauce, waterzooi de poisson, cassolette de poisson]
     es: [Pescado en salsa de nata]
-    de: [Fisch in Sahnesauce]
-    zh-Hans: [奶油汁白鱼]
+    de: [Fisch in Sahnesoße, Fisch in Sahnesauce]
+    zh-Hans: [奶油汁白肉鱼]
     zh-Hant: [奶油醬白肉魚]
   servings: { portion: 200 }
   recipe: { origin: project, ingredients: { pollock-cooked: 140, cream: 30, fish-broth: 20, wine-white: 5, butter: 5 } }
@@ -1823,7 +1823,7 @@
     en: [Fish à la bordelaise]
     fr: [Poisson à la bordelaise, colin à la bordelaise]
     es: [Pescado a la bordelesa]
-    de: [Fisch à la Bordelaise]
+    de: [Fisch à la Bordelaise, Schlemmerfilet Bordelaise]
     zh-Hans: [波尔多式焗鱼]
     zh-Hant: [波爾多式焗魚]
   servings: { portion: 200 }
@@ -1839,7 +1839,7 @@
     en: [Salmon with sorrel sauce]
     fr: [Saumon à l’oseille, saumon à la crème, blanquette de saumon]
     es: [Salmón con acedera]
-    de: [Lachs mit Sauerampfersauce]
+    de: [Lachs mit Sauerampfersoße, Lachs mit Sauerampfersauce]
     zh-Hans: [酸模酱三文鱼]
     zh-Hant: [酸模醬鮭魚]
   servings: { portion: 200 }
@@ -1917,9 +1917,9 @@
   frequency: rare
   names:
     en: [Squid à la sétoise]
-    fr: [Calamars à l’armoricaine, encornets farcis, calamars à la sétoise, rouille de seiche]
+    fr: [Calamars à l’armoricaine, calamars à la sétoise, rouille de seiche]
     es: [Calamares en salsa americana]
-    de: [Tintenfisch in Tomatensauce]
+    de: [Tintenfisch in Tomatensoße, Tintenfisch in Tomatensauce]
     zh-Hans: [法式番茄烩鱿鱼]
     zh-Hant: [法式番茄燴魷魚]
   servings: { plate: 260 }
@@ -1935,7 +1935,7 @@
     en: [Québec hot chicken sandwich]
     fr: [Hot chicken (québécois), sandwich chaud au poulet]
     es: [Sándwich de pollo de Quebec]
-    de: [Hähnchensandwich mit Bratensauce]
+    de: [Hähnchensandwich mit Bratensoße, Hähnchensandwich mit Bratensauce]
     zh-Hans: [魁北克肉汁鸡肉三明治]
     zh-Hant: [魁北克肉汁雞肉三明治]
   servings: { plate: 350 }
@@ -2169,7 +2169,7 @@
   frequency: rare
   names:
     en: [Almond tuiles]
-    fr: [Tuiles aux amandes, florentin]
+    fr: [Tuiles aux amandes]
     es: [Tejas de almendra]
     de: [Mandelhippen]
     zh-Hans: [杏仁瓦片]
@@ -2203,7 +2203,7 @@
   frequency: rare
   names:
     en: [Sugared almonds, Jordan almonds]
-    fr: [Dragées, pralines roses, amandes caramélisées, chouchous]
+    fr: [Dragées, pralines roses, amandes caramélisées]
     es: [Peladillas]
     de: [Zuckermandeln]
     zh-Hans: [糖衣杏仁]
@@ -2222,7 +2222,7 @@
     en: [Belgian rice tart]
     fr: [Tarte au riz]
     es: [Tarta belga de arroz]
-    de: [Reisfladen]
+    de: [Belgischer Reisfladen, Reisfladen]
     zh-Hans: [比利时米布丁派]
     zh-Hant: [比利時米布丁派]
   servings: { slice: 130 }
@@ -2304,7 +2304,7 @@
     en: [Tuna in tomato sauce]
     fr: [Thon à la catalane, thon à la tomate, thon à la provençale]
     es: [Atún con tomate]
-    de: [Thunfisch in Tomatensauce]
+    de: [Thunfisch in Tomatensoße, Thunfisch in Tomatensauce]
     zh-Hans: [茄汁金枪鱼]
     zh-Hant: [茄汁鮪魚]
   servings: { can: 135 }
@@ -2333,12 +2333,12 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Smoked salmon baguette]
-    fr: [Sandwich au saumon, sandwich au saumon fumé, toast au saumon, wrap au saumon]
-    es: [Bocadillo de salmón ahumado]
-    de: [Lachsbaguette]
-    zh-Hans: [烟熏三文鱼法棍]
-    zh-Hant: [燻鮭魚法國麵包]
+    en: [Smoked salmon baguette, Smoked salmon roll]
+    fr: [Sandwich au saumon, sandwich au saumon fumé, toast au saumon, wrap au saumon, Petit pain au saumon fumé]
+    es: [Bocadillo de salmón ahumado, Panecillo de salmón ahumado]
+    de: [Lachsbaguette, Lachsbrötchen, Lachsbrot, Lachssemmel]
+    zh-Hans: [烟熏三文鱼法棍, 烟熏三文鱼小面包]
+    zh-Hant: [燻鮭魚法國麵包, 煙燻鮭魚小麵包]
   servings: { piece: 180 }
   recipe: { origin: project, ingredients: { baguette: 100, salmon-smoked: 45, cream-cheese: 20, lettuce: 15 } }
 

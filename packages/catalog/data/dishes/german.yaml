@@ -597,7 +597,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Herring salad, herring in cream sauce, dressed herring]
+    en: [Herring salad, herring in cream sauce]
     fr: [Salade de harengs, harengs à la crème]
     es: [Ensalada de arenque]
     de: [Heringssalat, Matjes Hausfrauenart, Sahnehering, Heringsstipp, Matjessalat, Heringstopf, Matjestopf, Hering in Sahnesoße, Häckerle, Forschmak, Matjes mit Pellkartoffeln, Fischsalat]
@@ -972,7 +972,7 @@
     es: [Pan con salami]
     de: [Salamibrot, Salamibrötchen, Salamisemmel, Brot mit Salami, Brötchen mit Salami, Teewurstbrot, Mettwurstbrot]
     zh-Hans: [萨拉米面包]
-    zh-Hant: [莎樂美腸麵包]
+    zh-Hant: [義式臘腸麵包, 莎樂美腸麵包]
   servings: { slice: 80 }
   recipe: { origin: project, ingredients: { bread-sourdough: 45, butter: 8, salami: 27 } }
 
@@ -1065,7 +1065,7 @@
   names:
     en: [Schnitzel with fries]
     fr: [Escalope panée et frites]
-    es: [Escalope con patatas fritas]
+    es: [Escalope con patatas fritas, milanesa con papas fritas]
     de: [Schnitzel mit Pommes, Schnipo, Schnitzel mit Kartoffelsalat, Schnitzel mit Bratkartoffeln, Wiener Schnitzel mit Pommes]
     zh-Hans: [炸猪排配薯条]
     zh-Hant: [炸豬排配薯條]
@@ -1211,8 +1211,8 @@
     fr: [Labskaus]
     es: [Labskaus]
     de: [Labskaus]
-    zh-Hans: [汉堡咸牛肉土豆泥]
-    zh-Hant: [漢堡鹹牛肉馬鈴薯泥]
+    zh-Hans: [德式咸牛肉土豆泥]
+    zh-Hant: [德式鹹牛肉馬鈴薯泥]
   servings: { plate: 480 }
   recipe: { origin: project, ingredients: { beef-cooked: 100, potato-boiled: 190, beetroot: 50, onion: 30, pickles: 30, herring-pickled: 50, fried-egg: 45 }, yieldGrams: 480 }
 
@@ -1515,7 +1515,7 @@
     fr: [Soupe de cochonnaille]
     es: [Sopa de matanza]
     de: [Metzelsuppe, Wurstsuppe, Wurstbrühe, Kesselsuppe]
-    zh-Hans: [德式杀猪汤]
+    zh-Hans: [德式香肠肉汤]
     zh-Hant: [德式香腸肉湯]
   servings: { bowl: 330 }
   recipe: { origin: project, ingredients: { beef-broth: 260, liver-pate: 25, blood-sausage: 25, bread-sourdough: 20 } }
@@ -1690,7 +1690,7 @@
     en: [Pork medallions in cream sauce]
     fr: [Médaillons de porc à la crème]
     es: [Medallones de cerdo con nata]
-    de: [Filettopf, Schweinefilet in Rahmsoße, Lendentopf, Schwabentöpfle, Filetpfanne, Jägertopf, Schnitzelpfanne, Schweinemedaillons mit Spätzle]
+    de: [Schweinemedaillons in Rahmsoße, Schweinefilet in Rahmsoße, Lendentopf, Schwabentöpfle, Filetpfanne, Jägertopf, Schnitzelpfanne, Schweinemedaillons mit Spätzle, Filettopf]
     zh-Hans: [奶油烩猪里脊]
     zh-Hant: [奶油燴豬里肌]
   servings: { portion: 280 }
@@ -1865,10 +1865,10 @@
   names:
     en: [Hamburg pan-fried fish with potatoes, Pannfisch]
     fr: [Poêlée de poisson hambourgeoise]
-    es: [Pescado a la sartén de Hamburgo]
+    es: [Pescado a la sartén al estilo de Hamburgo]
     de: [Pannfisch, Hamburger Pannfisch, Fischpfanne]
-    zh-Hans: [汉堡芥末煎鱼配土豆]
-    zh-Hant: [漢堡芥末煎魚配馬鈴薯]
+    zh-Hans: [德式芥末煎鱼配土豆]
+    zh-Hant: [德式芥末煎魚配馬鈴薯]
   servings: { plate: 430 }
   recipe: { origin: project, ingredients: { pollock-cooked: 160, bratkartoffeln: 200, white-sauce: 60, mustard: 10 } }
 
@@ -1947,8 +1947,8 @@
     fr: [Sterz de sarrasin]
     es: [Sterz de alforfón]
     de: [Heidensterz, Sterz]
-    zh-Hans: [奥地利荞麦面团]
-    zh-Hant: [奧地利蕎麥麵糰]
+    zh-Hans: [奥地利炒荞麦面碎]
+    zh-Hant: [奧地利炒蕎麥麵碎]
   servings: { portion: 220 }
   recipe: { origin: project, ingredients: { buckwheat-flour: 75, water: 130, lard-with-cracklings: 15 } }
 
@@ -1991,12 +1991,12 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Breaded fried cheese, smažený sýr]
-    fr: [Camembert pané, malakoff]
-    es: [Camembert empanado]
-    de: [Gebackener Camembert, gebackener Emmentaler, panierter Käse, gebackener Käse, gebackener Feta]
-    zh-Hans: [炸卡芒贝尔奶酪]
-    zh-Hant: [炸卡門貝爾起司]
+    en: [Breaded fried cheese, smažený sýr, Malakoff]
+    fr: [Camembert pané, malakoff, Croquettes au fromage, beignet au fromage, fondue parmesan]
+    es: [Camembert empanado, Malakoff]
+    de: [Gebackener Camembert, gebackener Emmentaler, panierter Käse, gebackener Käse, gebackener Feta, Käsekroketten, Malakoff]
+    zh-Hans: [炸卡芒贝尔奶酪, 炸奶酪球]
+    zh-Hant: [炸卡門貝爾起司, 炸起司球]
   servings: { piece: 110 }
   recipe: { origin: project, ingredients: { camembert: 80, breadcrumbs: 15, egg: 10, vegetable-oil: 10 }, yieldGrams: 110 }
 
@@ -2128,7 +2128,7 @@
   names:
     en: [Banana cream dome cake]
     fr: [Gâteau taupinière]
-    es: [Tarta topo]
+    es: [Tarta topo (plátano y nata)]
     de: [Maulwurfkuchen, Maulwurftorte, Bananenschnitte]
     zh-Hans: [鼹鼠蛋糕]
     zh-Hant: [鼴鼠蛋糕]
@@ -2249,7 +2249,7 @@
     es: [Bollo de requesón, vatrushka]
     de: [Quarktasche, Topfengolatsche, Topfentascherl, Quarkplunder, Quarkteilchen, Watruschka, Kolatsche, Golatsche]
     zh-Hans: [夸克奶酪酥]
-    zh-Hant: [奎克乳酪酥]
+    zh-Hant: [夸克起司酥]
   servings: { piece: 110 }
   recipe: { origin: project, ingredients: { puff-pastry: 55, quark: 45, sugar: 12, egg: 8, raisins: 5 }, yieldGrams: 110 }
 
@@ -2312,7 +2312,7 @@
     fr: [Gratin sucré au fromage blanc]
     es: [Pudin de requesón al horno]
     de: [Quarkauflauf, Topfenauflauf, Topfensoufflé, Topfenschmarrn, Topfennockerl, Grießauflauf]
-    zh-Hans: [烤奶渣布丁]
+    zh-Hans: [烤夸克奶酪布丁]
     zh-Hant: [烤乳酪布丁]
   servings: { portion: 220 }
   recipe: { origin: project, ingredients: { quark: 500, egg: 150, semolina-dry: 60, sugar: 90, butter: 30, apple: 200 }, yieldGrams: 930 }
@@ -2358,7 +2358,7 @@
   frequency: rare
   names:
     en: [Battered apple rings]
-    fr: [Rondelles de pomme en beignet]
+    fr: [Beignets aux pommes]
     es: [Aros de manzana rebozados]
     de: [Apfelküchle, Apfelkücherl, Öpfelchüechli, gebackene Apfelringe, Apfelkrapfen]
     zh-Hans: [炸苹果圈]
@@ -2426,7 +2426,7 @@
     fr: [Vermicelles de marrons]
     es: [Vermicelles de castaña]
     de: [Vermicelles, Kastanienreis, Maronireis, Marronipüree]
-    zh-Hans: [瑞士栗子泥甜点]
+    zh-Hans: [瑞士栗子泥甜点, 蒙布朗]
     zh-Hant: [瑞士栗子泥甜點, 蒙布朗, 栗子蛋糕]
   servings: { portion: 140 }
   fructoseFlag: true
@@ -2440,7 +2440,7 @@
   frequency: rare
   names:
     en: [Linzer cookie]
-    fr: [Lunette à la confiture, miroir à la confiture]
+    fr: [Lunette à la confiture, miroir à la confiture, lunette de Romans]
     es: [Galleta Linzer]
     de: [Spitzbuben, Linzer Augen, Linzer Plätzchen, Hildabrötchen, Engelsaugen, Husarenkrapferl, Ischler Törtchen]
     zh-Hans: [林茨果酱饼干]
@@ -2655,8 +2655,8 @@
   frequency: rare
   names:
     en: [Silesian smoked pork with dried fruit]
-    fr: [Porc fumé aux fruits secs de Silésie]
-    es: [Cerdo ahumado con fruta seca de Silesia]
+    fr: [Porc fumé aux fruits secs à la silésienne]
+    es: [Cerdo ahumado con fruta seca al estilo de Silesia]
     de: [Schlesisches Himmelreich]
     zh-Hans: [西里西亚果干炖熏肉]
     zh-Hant: [西利西亞果乾燉燻肉]
@@ -2687,8 +2687,8 @@
   frequency: rare
   names:
     en: [Styrian boiled pork with root vegetables]
-    fr: [Porc bouilli aux racines à la styrienne]
-    es: [Cerdo cocido con raíces de Estiria]
+    fr: [Porc bouilli aux légumes racines à la styrienne]
+    es: [Cerdo cocido con hortalizas al estilo de Estiria]
     de: [Steirisches Wurzelfleisch, Krenfleisch, Klachelsuppe]
     zh-Hans: [奥地利根菜煮猪肉]
     zh-Hant: [奧地利根莖蔬菜煮豬肉]
@@ -2720,7 +2720,7 @@
   names:
     en: [Chestnut soup]
     fr: [Velouté de châtaignes]
-    es: [Crema de castañas]
+    es: [Sopa de castañas]
     de: [Maronensuppe, Kastaniensuppe, Maronisuppe, Marronisuppe]
     zh-Hans: [栗子浓汤]
     zh-Hant: [栗子濃湯]
@@ -2785,8 +2785,8 @@
     en: [Töttchen (veal and offal ragout)]
     fr: [Töttchen (ragoût d’abats de veau)]
     es: [Töttchen (ragú de casquería de ternera)]
-    de: [Töttchen]
-    zh-Hans: [明斯特小牛杂烩]
+    de: [Töttchen (Kalbsragout mit Innereien)]
+    zh-Hans: [明斯特炖小牛杂]
     zh-Hant: [明斯特燉小牛雜]
   servings: { portion: 300 }
   recipe: { origin: project, ingredients: { veal-cooked: 80, beef-tongue-cooked: 40, beef-heart-raw: 45, beef-broth: 120, onion: 25, wheat-flour: 7 }, yieldGrams: 300 }

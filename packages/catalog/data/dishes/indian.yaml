@@ -85,7 +85,7 @@
   preparation: cooked
   frequency: common
   names:
-    en: [Lamb curry, rogan josh, mutton curry, lamb vindaloo, goat curry, keema, lamb bhuna, lamb madras, lamb korma, lamb saag]
+    en: [Lamb curry, rogan josh, mutton curry, lamb vindaloo, goat curry, lamb bhuna, lamb madras, lamb korma, lamb saag]
     fr: [Curry d’agneau, rogan josh]
     es: [Curry de cordero, cordero al curry, rogan josh]
     de: [Lammcurry, rogan josh]
@@ -594,7 +594,7 @@
     es: [Cerdo vindaloo]
     de: [Schweinefleisch-Vindaloo]
     zh-Hans: [酸辣咖喱猪肉]
-    zh-Hant: [咖哩豬肉, 豬肉咖哩, 溫達盧咖哩, 酸辣咖哩, 咖哩豬, 咖喱豬肉, 豬肉咖喱]
+    zh-Hant: [印度酸辣咖哩豬肉, 豬肉咖哩, 溫達盧咖哩, 酸辣咖哩, 咖哩豬, 咖喱豬肉, 豬肉咖喱, 咖哩豬肉]
   servings: { portion: 250 }
   recipe: { origin: project, ingredients: { pork-cooked: 130, onion: 55, tomato: 45, vinegar: 15, vegetable-oil: 12, curry-powder: 6 }, yieldGrams: 250 }
 
@@ -605,7 +605,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Keema curry]
+    en: [Keema curry, keema]
     fr: [Curry de viande hachée]
     es: [Curry de carne picada]
     de: [Hackfleischcurry]
@@ -626,7 +626,7 @@
     es: [Momos]
     de: [Momos]
     zh-Hans: [尼泊尔饺子]
-    zh-Hant: [尼泊爾餃子, 饃饃, 西藏餃子, 藏式餃子]
+    zh-Hant: [尼泊爾餃子, 西藏餃子, 藏式餃子]
   servings: { plate: 240, piece: 30 }
   recipe: { origin: project, ingredients: { dumpling-wrapper: 85, beef-cooked: 85, onion: 35, cabbage: 25, vegetable-oil: 6 }, yieldGrams: 240 }
 

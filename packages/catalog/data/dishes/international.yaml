@@ -120,7 +120,7 @@
   names:
     en: [Cheese blintzes, blintz]
     fr: [Crêpes au fromage blanc, blintzes]
-    es: [Crepes de requesón, blintzes]
+    es: [Creps de requesón, blintzes, crepes de requesón]
     de: [Topfenpalatschinken, Quarkpfannkuchen, Blintzes]
     zh-Hans: [奶酪薄饼卷]
     zh-Hant: [乳酪薄餅捲]
@@ -151,7 +151,7 @@
   frequency: rare
   names:
     en: [Angel wings (fried pastry), faworki, chrusciki]
-    fr: [Merveilles de carnaval]
+    fr: [Merveilles de carnaval, merveilles, oreillettes, bugnes]
     es: [Faworki (masa frita)]
     de: [Fasnachtschüechli, Schneeballen, Räderkuchen, Faworki, Chworost, Polsterzipf, Öhrli]
     zh-Hans: [糖粉炸薄脆]
@@ -279,7 +279,7 @@
   frequency: rare
   names:
     en: [Karelian pasty]
-    fr: [Pirogue de Carélie]
+    fr: [Tartelette carélienne, pirogue de Carélie]
     es: [Pastel de Carelia]
     de: [Karelische Pirogge, Karjalanpiirakka]
     zh-Hans: [卡累利阿派]
@@ -362,7 +362,7 @@
     en: [Eastern European tripe soup, flaki, işkembe, ciorbă de burtă]
     fr: [Soupe de tripes d’Europe de l’Est, flaki, işkembe]
     es: [Sopa de callos de Europa del Este, flaki]
-    de: [Flecksuppe, Flaki, İşkembe, İşkembe Çorbası, Pansensuppe, Ciorbă de burtă, saure Flecke]
+    de: [Flecksuppe (mit Kutteln), Flaki, İşkembe, İşkembe Çorbası, Pansensuppe, Ciorbă de burtă, saure Flecke]
     zh-Hans: [东欧牛肚汤]
     zh-Hant: [東歐牛肚湯]
   servings: { bowl: 350 }
@@ -524,8 +524,8 @@
     fr: [Chtchi]
     es: [Shchi]
     de: [Schtschi, Sauerkrautsuppe, Krautsuppe, Kapustnica]
-    zh-Hans: [俄式酸菜汤]
-    zh-Hant: [俄式酸菜湯]
+    zh-Hans: [俄式酸菜牛肉汤, 俄式酸菜汤]
+    zh-Hant: [俄式酸菜牛肉湯, 俄式酸菜湯]
   servings: { bowl: 380 }
   recipe: { origin: project, ingredients: { beef-broth: 210, sauerkraut: 75, potato: 40, beef-cooked: 35, carrot: 10, onion: 10 } }
 
@@ -537,11 +537,11 @@
   frequency: rare
   names:
     en: [Rassolnik (pickle soup with kidney)]
-    fr: [Rassolnik]
-    es: [Rassolnik]
-    de: [Rassolnik]
-    zh-Hans: [俄式酸黄瓜汤]
-    zh-Hant: [俄式酸黃瓜湯]
+    fr: [Rassolnik (soupe aux rognons et cornichons)]
+    es: [Rassolnik (sopa de riñones y pepinillos)]
+    de: [Rassolnik (Gurkensuppe mit Nieren)]
+    zh-Hans: [俄式酸黄瓜腰子汤]
+    zh-Hant: [俄式酸黃瓜腰子湯]
   servings: { bowl: 380 }
   recipe: { origin: project, ingredients: { beef-broth: 220, beef-kidney-cooked: 25, beef-cooked: 20, barley-cooked: 30, potato: 45, pickles: 30, carrot: 10 } }
 
@@ -717,7 +717,7 @@
     fr: [Lobio]
     es: [Lobio]
     de: [Lobio]
-    zh-Hans: [格鲁吉亚炖红豆]
+    zh-Hans: [格鲁吉亚炖红腰豆]
     zh-Hant: [喬治亞燉紅腰豆]
   servings: { portion: 280 }
   recipe: { origin: project, ingredients: { kidney-beans-dry: 85, water: 160, onion: 35, walnuts: 12, cilantro: 4, vegetable-oil: 8 }, yieldGrams: 280 }
@@ -926,7 +926,7 @@
   frequency: rare
   names:
     en: [Matzo ball soup]
-    fr: [Bouillon aux kneidler]
+    fr: [Bouillon aux boulettes de matza, kneidler]
     es: [Sopa de bolas de matzá]
     de: [Matzeknödelsuppe, Kneidlach]
     zh-Hans: [犹太面丸汤]
@@ -1073,7 +1073,7 @@
   names:
     en: [Meat-filled crêpes, Hortobágyi palacsinta]
     fr: [Crêpes farcies à la viande]
-    es: [Crepes rellenas de carne]
+    es: [Creps con relleno de carne, crepes rellenas de carne]
     de: [Fleischpalatschinken, Hortobágyi Palatschinken, Pfannkuchen mit Hackfleisch]
     zh-Hans: [匈牙利肉馅薄饼]
     zh-Hant: [匈牙利肉餡薄餅]
@@ -1123,12 +1123,12 @@
   preparation: ready
   frequency: common
   names:
-    en: [Meat and cheese board, charcuterie board, antipasto, antipasti, Lunchables]
-    fr: [Planche mixte]
-    es: [Tabla de embutidos y quesos]
-    de: [Wurst-Käse-Platte]
-    zh-Hans: [冷切肉奶酪拼盘]
-    zh-Hant: [冷肉起司拼盤]
+    en: [Meat and cheese board, charcuterie board, antipasto, antipasti, Lunchables, Picada]
+    fr: [Planche mixte, Picada]
+    es: [Tabla de embutidos y quesos, Picada, entremeses]
+    de: [Wurst-Käse-Platte, Picada]
+    zh-Hans: [冷切肉奶酪拼盘, 阿根廷冷肉奶酪拼盘]
+    zh-Hant: [冷肉起司拼盤, 阿根廷冷肉起司拼盤]
   servings: { portion: 140 }
   recipe: { origin: project, ingredients: { salami: 45, prosciutto: 30, cheddar: 40, crackers: 10, olives: 15 } }
 
@@ -1197,9 +1197,9 @@
     en: [Broccoli with cheese sauce, broccoli and cheese, broccoli casserole]
     fr: [Brocoli sauce fromage]
     es: [Brócoli con salsa de queso]
-    de: [Brokkoli mit Käsesauce]
+    de: [Brokkoli mit Käsesoße, Brokkoli mit Käsesauce]
     zh-Hans: [芝士西兰花]
-    zh-Hant: [起司花椰菜]
+    zh-Hant: [起司醬青花菜, 起司花椰菜]
   servings: { portion: 120, cup: 228 }
   recipe:
     origin: project
@@ -1248,7 +1248,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Cereal with milk, granola with milk, muesli with milk]
+    en: [Cereal with milk]
     fr: [Céréales au lait]
     es: [Cereales con leche]
     de: [Cerealien mit Milch]

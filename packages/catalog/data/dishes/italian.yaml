@@ -26,7 +26,7 @@
     es: [Espaguetis a la boloñesa, macarrones a la boloñesa, pasta boloñesa, macarrones con carne, tallarines con tuco, fideos con tuco, tallarines rojos]
     de: [Spaghetti Bolognese, Nudeln mit Hackfleischsoße, Pasta asciutta, Nudeln Bolognese, Ghackets mit Hörnli]
     zh-Hans: [意大利肉酱面, 肉酱意面, 番茄肉酱意面]
-    zh-Hant: [義大利肉醬麵, 肉醬義大利麵, 肉醬意粉, 肉醬麵, 番茄肉醬麵, 波隆那肉醬麵]
+    zh-Hant: [義大利肉醬麵, 肉醬義大利麵, 肉醬意粉, 肉醬麵, 番茄肉醬麵, 波隆那肉醬麵, 焗肉醬意粉]
   servings: { plate: 400, cup: 250 }
   recipe: { origin: project, ingredients: { pasta-cooked: 230, bolognese-sauce: 160, parmesan: 10 } }
 
@@ -200,7 +200,7 @@
     en: [Calzone, stromboli]
     fr: [Calzone, pizza soufflée]
     es: [Calzone]
-    de: [Calzone, Pizzatasche]
+    de: [Calzone]
     zh-Hans: [意式披萨饺]
     zh-Hant: [披薩餃]
   servings: { piece: 424, half: 212 }
@@ -330,7 +330,7 @@
     es: [Macarrones gratinados, pasta al horno]
     de: [Nudelauflauf, Schinkennudeln, Schinkenfleckerl, Rigatoni al forno, Auflauf, Schinkenspätzle, Makkaroniauflauf]
     zh-Hans: [焗意面]
-    zh-Hant: [焗烤義大利麵, 焗意粉, 焗烤麵, 焗肉醬意粉]
+    zh-Hant: [焗烤義大利麵, 焗意粉, 焗烤麵]
   servings: { plate: 350, cup: 240 }
   recipe: { origin: project, ingredients: { pasta-cooked: 200, ham: 50, cream: 45, tomato-sauce: 45, cheese-grated: 40 }, yieldGrams: 350 }
 
@@ -858,7 +858,7 @@
     fr: [Pasta e fagioli]
     es: [Pasta con alubias]
     de: [Pasta e fagioli]
-    zh-Hans: [意式豆子面汤]
+    zh-Hans: [意式豆子通心粉汤]
     zh-Hant: [義式豆子麵湯]
   servings: { bowl: 400 }
   recipe: { origin: project, ingredients: { pinto-beans-cooked: 120, pasta-cooked: 90, chicken-broth: 140, tomato: 35, bacon-raw: 10, olive-oil: 5 } }
@@ -904,7 +904,7 @@
   names:
     en: [Caponata]
     fr: [Caponata]
-    es: [Caponata, berenjenas en escabeche, alboronía]
+    es: [Caponata, alboronía]
     de: [Caponata]
     zh-Hans: [西西里炖茄子]
     zh-Hant: [西西里燉茄子]
@@ -983,7 +983,7 @@
   frequency: rare
   names:
     en: [Zabaglione, zabaione]
-    fr: [Zabaione]
+    fr: [Sabayon, zabaione]
     es: [Sambayón, sabayón]
     de: [Zabaione]
     zh-Hans: [萨巴雍]

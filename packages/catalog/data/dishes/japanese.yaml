@@ -504,7 +504,7 @@
     en: [Nabeyaki udon, tempura udon]
     fr: [Udon nabeyaki, tempura udon]
     es: [Udon nabeyaki, tempura udon]
-    de: [Nabeyaki-Udon, tempura udon]
+    de: [Nabeyaki-Udon]
     zh-Hans: [锅烧乌冬面, 锅烧面, 海鲜乌冬面]
     zh-Hant: [鍋燒烏龍麵, 鍋燒麵, 鍋燒意麵, 海鮮烏龍麵, 鍋燒雞絲麵, 鍋燒冬粉, 鍋燒烏冬, 味噌烏龍麵]
   servings: { bowl: 650 }
@@ -858,7 +858,7 @@
     es: [Mochi, daifuku]
     de: [Mochi, daifuku]
     zh-Hans: [麻薯, 麻糬, 大福, 草莓大福, 糯米糍, 团子, 雪媚娘, 驴打滚]
-    zh-Hant: [麻糬, 大福, 草莓大福, 糯米糍, 櫻餅, 柏餅, 萩餅, 牡丹餅, 草餅, 八橋, 生八橋, 豆大福, 紅豆麻糬, 花生麻糬, 麻薯, 麻吉, 麻糍, 信玄餅, 赤福, 花蓮麻糬, 雪見大福, 羽二重餅, 安倍川餅, 菱餅, 花瓣餅, 鶯餅, 艾草麻糬, 雪莓娘, 麻糬冰淇淋, 烤麻糬, 心太軟, 櫻花麻糬, 紅豆大福, 抹茶大福, 芝麻麻糬, 黃豆粉麻糬]
+    zh-Hant: [麻糬, 大福, 草莓大福, 糯米糍, 櫻餅, 柏餅, 萩餅, 牡丹餅, 草餅, 八橋, 生八橋, 豆大福, 紅豆麻糬, 花生麻糬, 麻薯, 麻吉, 麻糍, 信玄餅, 赤福, 花蓮麻糬, 雪見大福, 羽二重餅, 安倍川餅, 菱餅, 花瓣餅, 鶯餅, 艾草麻糬, 雪莓娘, 麻糬冰淇淋, 烤麻糬, 櫻花麻糬, 紅豆大福, 抹茶大福, 芝麻麻糬, 黃豆粉麻糬]
   servings: { piece: 50 }
   fructoseFlag: true
   recipe: { origin: project, ingredients: { rice-flour: 13, water: 12, adzuki-beans-cooked: 12, sugar: 13 } }
@@ -971,8 +971,8 @@
     fr: [Bol de riz au porc grillé]
     es: [Bol de arroz con cerdo asado]
     de: [Reisschale mit Grillfleisch, Butadon]
-    zh-Hans: [烧肉盖饭, 豚丼]
-    zh-Hant: [燒肉丼, 豚丼, 豬肉丼, 燒肉飯, 烤肉飯, 燒肉便當, 豚肉飯, 米漢堡]
+    zh-Hans: [烧肉盖饭, 豚丼, 烤肉饭, 烤肉拌饭]
+    zh-Hant: [燒肉丼, 豚丼, 豬肉丼, 燒肉飯, 烤肉飯, 燒肉便當, 豚肉飯]
   servings: { bowl: 400 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, pork-cooked: 95, onion: 30, teriyaki-sauce: 25 } }
 
@@ -1258,7 +1258,7 @@
     en: [Breaded horse mackerel, aji fry]
     fr: [Chinchard pané]
     es: [Jurel empanado]
-    de: [Panierte Stachelmakrele]
+    de: [Panierter Stöcker, Aji Fry]
     zh-Hans: [炸竹荚鱼]
     zh-Hant: [炸竹筴魚, 吉列竹筴魚]
   servings: { piece: 90 }
@@ -1276,7 +1276,7 @@
     es: [Menchi katsu]
     de: [Menchi-Katsu]
     zh-Hans: [日式炸肉饼]
-    zh-Hant: [炸肉餅, 炸絞肉排, 吉列免治肉餅]
+    zh-Hant: [日式炸肉餅, 炸絞肉排, 吉列免治肉餅, 炸肉餅]
   servings: { piece: 100 }
   recipe: { origin: project, ingredients: { beef-cooked: 28, pork-cooked: 28, onion: 22, breadcrumbs: 14, egg: 8, vegetable-oil: 11 }, yieldGrams: 100 }
 
@@ -1308,7 +1308,7 @@
     es: [Olla japonesa de tripas]
     de: [Innereien-Feuertopf]
     zh-Hans: [牛肠锅]
-    zh-Hant: [牛腸鍋, 內臟鍋, 牛雜鍋, 牛雜火鍋, 燉內臟]
+    zh-Hant: [牛腸鍋, 內臟鍋, 牛雜鍋, 牛雜火鍋]
   servings: { portion: 550 }
   recipe: { origin: project, ingredients: { beef-intestine-raw: 110, pork-intestine-cooked: 40, cabbage: 140, garlic-chives: 30, tofu: 50, chicken-broth: 220, soy-sauce: 15 }, yieldGrams: 550 }
 
@@ -1324,7 +1324,7 @@
     es: [Chanko nabe]
     de: [Chanko-Nabe]
     zh-Hans: [相扑火锅]
-    zh-Hant: [相撲火鍋, 相撲鍋, 力士鍋, 水炊鍋, 雞肉鍋, 什錦火鍋, 寄世鍋, 豆乳鍋, 鍋物]
+    zh-Hant: [相撲火鍋, 相撲鍋, 力士鍋, 水炊鍋, 雞肉鍋, 寄世鍋, 豆乳鍋]
   servings: { portion: 600 }
   recipe: { origin: project, ingredients: { chicken-cooked: 120, napa-cabbage: 120, tofu: 70, shiitake: 30, welsh-onion: 25, chicken-broth: 225, soy-sauce: 10 } }
 
@@ -1404,7 +1404,7 @@
     es: [Arroz hayashi]
     de: [Hayashi-Reis]
     zh-Hans: [日式牛肉烩饭]
-    zh-Hant: [日式牛肉燴飯, 林氏飯, 香雅飯, 牛肉咖哩飯, 咖哩牛肉飯]
+    zh-Hant: [日式牛肉燴飯, 林氏飯, 香雅飯]
   servings: { plate: 480 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, beef-cooked: 60, onion: 55, mushrooms: 20, gravy: 70, tomato-sauce: 25 } }
 
@@ -1420,7 +1420,7 @@
     es: [Arroz gratinado japonés]
     de: [Japanisches Reisgratin]
     zh-Hans: [芝士焗饭]
-    zh-Hant: [焗烤飯, 焗飯, 多利亞焗飯, 芝士焗飯, 白汁雞皇飯]
+    zh-Hant: [焗烤飯, 焗飯, 多利亞焗飯, 芝士焗飯]
   servings: { portion: 400 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 200, white-sauce: 105, chicken-cooked: 50, onion: 20, cheese-grated: 25 } }
 
@@ -1513,7 +1513,7 @@
   names:
     en: [Salt-grilled saury, sanma shioyaki]
     fr: [Balaou grillé au sel]
-    es: [Paparda a la sal]
+    es: [Paparda a la parrilla]
     de: [Gegrillter Makrelenhecht]
     zh-Hans: [盐烤秋刀鱼]
     zh-Hant: [鹽烤秋刀魚, 烤秋刀魚, 鹽燒秋刀魚, 煎秋刀魚, 秋刀魚甘露煮]
@@ -1628,7 +1628,7 @@
     es: [Goya champuru]
     de: [Goya Champuru]
     zh-Hans: [冲绳炒苦瓜]
-    zh-Hant: [沖繩炒苦瓜, 苦瓜雜炒, 沖繩雜炒, 苦瓜炒肉]
+    zh-Hant: [沖繩炒苦瓜, 苦瓜雜炒, 沖繩雜炒]
   servings: { portion: 220 }
   recipe: { origin: project, ingredients: { bitter-melon: 85, tofu: 70, pork-belly-cooked: 35, egg: 35, vegetable-oil: 7, soy-sauce: 5, bonito-flakes: 1 }, yieldGrams: 220 }
 
@@ -1854,7 +1854,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Soufflé pancakes]
+    en: [Soufflé pancakes, Japanese pancakes]
     fr: [Pancakes soufflés]
     es: [Tortitas suflé]
     de: [Soufflé-Pancakes]
@@ -1902,7 +1902,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Matcha latte]
+    en: [Matcha latte, green tea latte]
     fr: [Matcha latte]
     es: [Matcha latte]
     de: [Matcha Latte]

@@ -314,7 +314,7 @@
     es: [Sopa coreana de hueso de res, seolleongtang, galbi-tang]
     de: [Koreanische Rinderknochensuppe, seolleongtang, galbi-tang]
     zh-Hans: [雪浓汤, 韩式牛骨汤, 韩式牛排骨汤]
-    zh-Hant: [雪濃湯, 韓式牛骨湯, 韓式牛排骨湯, 牛骨湯, 牛尾湯, 牛排骨湯, 先農湯]
+    zh-Hant: [雪濃湯, 韓式牛骨湯, 韓式牛排骨湯, 牛骨湯, 牛排骨湯, 先農湯]
   servings: { bowl: 500 }
   recipe: { origin: project, ingredients: { beef-broth: 400, beef-cooked: 60, wheat-noodles-cooked: 30, spring-onion: 10 } }
 
@@ -329,7 +329,7 @@
     fr: [Soupe coréenne aux algues, miyeok-guk]
     es: [Sopa coreana de algas, miyeok-guk]
     de: [Koreanische Algensuppe, miyeok-guk]
-    zh-Hans: [韩式海带汤, 韩式海带芽汤]
+    zh-Hans: [韩式海带汤, 韩式海带芽汤, 海带汤]
     zh-Hant: [韓式海帶湯, 韓式海帶芽湯]
   servings: { bowl: 300 }
   recipe: { origin: project, ingredients: { beef-broth: 140, water: 90, wakame-soaked: 42, beef-cooked: 20, soy-sauce: 5, sesame-oil: 3 } }
@@ -394,7 +394,7 @@
     es: [Yukgaejang]
     de: [Yukgaejang]
     zh-Hans: [韩式辣牛肉汤]
-    zh-Hant: [辣牛肉湯, 解酒湯, 醒酒湯, 香辣牛肉湯]
+    zh-Hant: [韓式辣牛肉湯, 解酒湯, 醒酒湯, 香辣牛肉湯, 辣牛肉湯]
   servings: { bowl: 500 }
   recipe: { origin: project, ingredients: { beef-cooked: 70, beef-broth: 330, spring-onion: 40, mung-bean-sprouts: 45, chili-powder: 5, soy-sauce: 10 } }
 
@@ -456,7 +456,7 @@
     en: [Spicy stir-fried octopus, nakji bokkeum]
     fr: [Poulpe sauté épicé]
     es: [Pulpo salteado picante]
-    de: [Scharf gebratener Oktopus]
+    de: [Scharfer Oktopus aus dem Wok]
     zh-Hans: [辣炒章鱼]
     zh-Hant: [辣炒章魚, 辣炒八爪魚, 辣炒魷魚, 辣炒小章魚]
   servings: { portion: 220 }
@@ -490,7 +490,7 @@
     es: [Tteokguk]
     de: [Tteokguk]
     zh-Hans: [韩式年糕汤]
-    zh-Hant: [年糕湯, 年糕餃子湯, 湯年糕]
+    zh-Hant: [韓式年糕湯, 年糕餃子湯, 湯年糕, 年糕湯]
   servings: { bowl: 520 }
   recipe: { origin: project, ingredients: { rice-cake-plain: 150, beef-broth: 305, beef-cooked: 32, egg: 25, spring-onion: 8 } }
 
@@ -506,7 +506,7 @@
     es: [Kalguksu]
     de: [Kalguksu]
     zh-Hans: [韩式刀切面]
-    zh-Hant: [刀切麵, 韓式刀削麵, 宴會麵, 韓式麵片湯]
+    zh-Hant: [韓式刀切麵, 韓式刀削麵, 宴會麵, 韓式麵片湯, 刀切麵]
   servings: { bowl: 620 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 230, fish-broth: 310, clams-cooked: 25, zucchini: 45, soy-sauce: 10 } }
 
@@ -586,7 +586,7 @@
     es: [Pan coreano de huevo]
     de: [Koreanisches Eierbrot]
     zh-Hans: [韩式鸡蛋面包]
-    zh-Hant: [雞蛋麵包, 韓式雞蛋糕]
+    zh-Hant: [韓式雞蛋麵包, 韓式雞蛋糕, 雞蛋麵包]
   servings: { piece: 100 }
   recipe: { origin: project, ingredients: { egg: 55, wheat-flour: 20, milk-whole: 20, sugar: 7, butter: 5 }, yieldGrams: 100 }
 
@@ -666,7 +666,7 @@
     en: [Grilled beef intestines, gopchang, horumonyaki]
     fr: [Tripes grillées à la coréenne]
     es: [Tripas asadas a la coreana]
-    de: [Koreanischer Grilldarm]
+    de: [Gopchang (gegrillter Rinderdarm)]
     zh-Hans: [韩式烤牛肠]
     zh-Hant: [烤牛腸, 韓式烤腸, 烤內臟, 烤牛小腸]
   servings: { portion: 150 }
@@ -683,7 +683,7 @@
     fr: [Lotte épicée à la coréenne]
     es: [Rape picante a la coreana]
     de: [Scharfer koreanischer Seeteufel]
-    zh-Hans: [辣炖安康鱼]
+    zh-Hans: [辣炖鮟鱇鱼, 辣炖安康鱼]
     zh-Hant: [辣燉鮟鱇魚, 辣燉安康魚]
   servings: { portion: 300 }
   recipe: { origin: project, ingredients: { monkfish-raw: 200, soybean-sprouts: 120, chili-powder: 8, soy-sauce: 10 }, yieldGrams: 300 }
@@ -700,6 +700,6 @@
     es: [Sopa coreana de abadejo]
     de: [Koreanische Seelachssuppe]
     zh-Hans: [明太鱼汤]
-    zh-Hant: [明太魚湯, 黃太魚湯, 乾明太魚湯]
+    zh-Hant: [明太魚湯, 黃太魚湯, 乾明太魚湯, 韓式辣魚湯]
   servings: { bowl: 400 }
   recipe: { origin: project, ingredients: { pollock-cooked: 65, fish-broth: 245, daikon: 40, tofu: 30, egg: 20 } }

@@ -176,7 +176,7 @@
   names:
     en: [Milanesa (beef), breaded steak]
     fr: [Milanesa de bœuf]
-    es: [Milanesa de res, milanesa, milanesa de carne, bistec empanizado, filete empanado, milanesa napolitana]
+    es: [Milanesa de res, milanesa, milanesa de carne, bistec empanizado, filete empanado, milanesa napolitana, milanesa con arroz, milanesa con puré, milanesa a caballo]
     de: [Milanesa vom Rind]
     zh-Hans: [阿根廷炸牛排]
     zh-Hant: [阿根廷炸牛排]
@@ -493,7 +493,7 @@
   names:
     en: [Chilean hot dog]
     fr: [Hot-dog chilien]
-    es: [Completo, completo italiano, shuco]
+    es: [Completo (hot dog chileno), completo italiano, shuco]
     de: [Chilenischer Hotdog]
     zh-Hans: [智利热狗]
     zh-Hant: [智利熱狗]
@@ -785,8 +785,8 @@
     fr: [Salchipapas]
     es: [Salchipapa]
     de: [Salchipapas]
-    zh-Hans: [香肠薯条]
-    zh-Hant: [香腸薯條]
+    zh-Hans: [拉美香肠薯条]
+    zh-Hant: [拉美香腸薯條]
   servings: { plate: 320 }
   recipe: { origin: project, ingredients: { french-fries: 190, frankfurter: 100, ketchup: 15, mayonnaise: 15 } }
 
@@ -830,9 +830,9 @@
   frequency: rare
   names:
     en: [Fritanga (fried meat and offal platter)]
-    fr: [Fritanga]
+    fr: [Fritanga (viandes et abats frits)]
     es: [Fritanga, picada colombiana]
-    de: [Fritanga]
+    de: [Fritanga (Fleisch- und Innereienplatte)]
     zh-Hans: [哥伦比亚炸肉杂拼盘]
     zh-Hant: [哥倫比亞炸肉雜拼盤]
   servings: { plate: 380 }
@@ -927,7 +927,7 @@
   names:
     en: [Mofongo]
     fr: [Mofongo]
-    es: [Mofongo, bolón de verde, bolón, tacacho, tacacho con cecina, fufú de plátano]
+    es: [Mofongo, bolón de verde, bolón, tacacho, fufú de plátano]
     de: [Mofongo]
     zh-Hans: [猪油渣大蕉泥]
     zh-Hant: [豬油渣大蕉泥]
@@ -1055,7 +1055,7 @@
   names:
     en: [Silpancho]
     fr: [Silpancho]
-    es: [Silpancho, milanesa con arroz, milanesa con puré, milanesa con papas fritas, milanesa a caballo]
+    es: [Silpancho]
     de: [Silpancho]
     zh-Hans: [玻利维亚炸牛排饭]
     zh-Hant: [玻利維亞炸牛排飯]
@@ -1073,8 +1073,8 @@
     fr: [Coxinha]
     es: [Coxinha, coxiña]
     de: [Coxinha]
-    zh-Hans: [巴西炸鸡肉包]
-    zh-Hant: [巴西炸雞肉包]
+    zh-Hans: [巴西炸鸡肉球]
+    zh-Hant: [巴西炸雞肉球]
   servings: { piece: 90 }
   recipe: { origin: project, ingredients: { wheat-flour: 25, chicken-broth: 35, chicken-cooked: 30, breadcrumbs: 6, vegetable-oil: 8 }, yieldGrams: 92 }
 

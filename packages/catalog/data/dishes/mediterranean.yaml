@@ -6,7 +6,7 @@
   frequency: everyday
   names:
     en: [Doner kebab, kebab, doner, donair, dürüm, halal snack pack, lamb doner]
-    fr: [Kebab, döner, sandwich grec, grec, sandwich kebab, dürüm, kebab frites]
+    fr: [Kebab, döner, sandwich grec, grec, sandwich kebab, dürüm]
     es: [Kebab, döner kebab, dürüm]
     de: [Döner, Döner Kebab, Kebap, Dürüm, Dönertasche, Yufka-Döner, Kalbsdöner]
     zh-Hans: [土耳其烤肉夹饼, 土耳其烤肉]
@@ -101,7 +101,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Greek salad, horiatiki, shopska salad]
+    en: [Greek salad, horiatiki]
     fr: [Salade grecque]
     es: [Ensalada griega]
     de: [Griechischer Salat, Bauernsalat, Hirtensalat]
@@ -426,7 +426,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Pelmeni, manti, khinkali]
+    en: [Pelmeni, manti]
     fr: [Pelmeni, raviolis russes, manti]
     es: [Pelmeni]
     de: [Pelmeni, Manti, Kreplach, Uszka]
@@ -443,7 +443,7 @@
   frequency: common
   names:
     en: [Doner meat with fries, kapsalon]
-    fr: [Barquette kebab-frites, kapsalon]
+    fr: [Barquette kebab-frites, kapsalon, kebab frites]
     es: [Kebab con patatas fritas, kapsalon]
     de: [Dönerbox, Pomm-Döner, Kapsalon, Döner mit Pommes, Gyros mit Pommes, Taxiteller]
     zh-Hans: [土耳其烤肉薯条盒]
@@ -587,9 +587,9 @@
   frequency: rare
   names:
     en: [Kokoreç (in bread), kokoretsi]
-    fr: [Kokoreç (en sandwich)]
-    es: [Kokoreç (en pan)]
-    de: [Kokoreç (im Brot), Kokoretsi]
+    fr: [Kokoreç (sandwich aux tripes)]
+    es: [Kokoreç (bocadillo de tripas)]
+    de: [Kokoreç (Lammdarm im Brot), Kokoretsi]
     zh-Hans: [土耳其烤羊肠夹饼]
     zh-Hant: [土耳其烤羊腸麵包]
   servings: { piece: 250 }
@@ -603,9 +603,9 @@
   frequency: rare
   names:
     en: [Midye dolma (rice-stuffed mussels)]
-    fr: [Midye dolma]
-    es: [Midye dolma]
-    de: [Midye Dolma, gefüllte Muscheln]
+    fr: [Midye dolma (moules farcies au riz)]
+    es: [Midye dolma (mejillones rellenos de arroz)]
+    de: [Midye Dolma (Muscheln mit Reisfüllung), gefüllte Muscheln]
     zh-Hans: [土耳其贻贝酿饭]
     zh-Hant: [土耳其淡菜鑲飯]
   servings: { portion: 160, piece: 20 }
@@ -881,7 +881,7 @@
     es: [Pastel de nata, pastel de Belém]
     de: [Pastel de Nata]
     zh-Hans: [葡式蛋挞, 葡挞]
-    zh-Hant: [葡式蛋塔, 葡撻]
+    zh-Hant: [葡式蛋塔, 葡撻, 葡式蛋撻]
   servings: { piece: 60 }
   recipe: { origin: project, ingredients: { puff-pastry: 280, milk-whole: 330, sugar: 160, egg-yolk: 100, wheat-flour: 30, water: 60 }, yieldGrams: 800 }
 
@@ -894,7 +894,7 @@
   names:
     en: [Brik (egg and tuna pastry)]
     fr: [Brick à l’œuf et au thon, brick, brick à l’œuf, brick au thon, brik]
-    es: [Brik de atún]
+    es: [Brik (empanadilla tunecina de atún y huevo), brik de atún]
     de: [Brik mit Thunfisch]
     zh-Hans: [突尼斯炸蛋饼]
     zh-Hant: [突尼西亞炸蛋餅]

@@ -763,7 +763,7 @@
   preparation: ready
   frequency: rare
   names:
-    en: [Basket tacos]
+    en: [Tacos de canasta, basket tacos]
     fr: [Tacos de canasta]
     es: [Tacos de canasta, tacos sudados, tacos de papa, tacos de frijol, tacos dorados de papa]
     de: [Tacos de canasta]
@@ -960,7 +960,7 @@
     es: [Romeritos, revoltijo]
     de: [Romeritos]
     zh-Hans: [莫莱酱虾干炖野菜]
-    zh-Hant: [混醬蝦乾燉野菜]
+    zh-Hant: [莫雷醬蝦乾燉野菜]
   servings: { plate: 300 }
   recipe: { origin: project, ingredients: { spinach-cooked: 110, mole-sauce: 100, potato-boiled: 50, shrimp-dried: 20, egg: 20 } }
 

@@ -4,7 +4,7 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Crackers, saltines, soda crackers, cream crackers, water biscuits, butter crackers, Ritz, matzo, pita chips, oyster crackers, Club crackers, Ritz crackers, saltine crackers, water crackers, Town House crackers, bagel chips, cheese and crackers, TUC, Jatz, reduced-fat crackers]
+    en: [Crackers, saltines, soda crackers, cream crackers, water biscuits, butter crackers, Ritz, pita chips, oyster crackers, Club crackers, Ritz crackers, saltine crackers, water crackers, Town House crackers, bagel chips, cheese and crackers, TUC, Jatz, reduced-fat crackers]
     fr: [Crackers, biscuits salés, biscuits apéritif, craquelins, gâteaux apéritifs, gâteaux apéro, Tuc, Belin, biscuits apéro]
     es: [Galletas saladas, galletas de soda, crackers, galletitas de agua, Saladitas, galletas Ritz, bizcochitos de grasa]
     de: [Cracker, Kräcker, Salzgebäck]
@@ -352,7 +352,7 @@
     es: [Aperitivo picante de konjac]
     de: [Scharfer Konjak-Snack]
     zh-Hans: [魔芋爽, 素毛肚]
-    zh-Hant: [魔芋爽, 蒟蒻條]
+    zh-Hant: [麻辣蒟蒻條, 蒟蒻條, 魔芋爽]
   servings: { packet: 18 }
   recipe: { origin: project, ingredients: { konjac: 85, vegetable-oil: 9, chili-powder: 3, sugar: 2, chicken-bouillon-powder: 1 } }
 

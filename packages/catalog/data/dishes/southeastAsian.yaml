@@ -327,7 +327,7 @@
   names:
     en: [Chicken satay, satay, sate ayam]
     fr: [Brochettes de poulet satay, satay]
-    es: [Satay de pollo, satay, brocheta de pollo]
+    es: [Satay de pollo, satay]
     de: [Saté-Spieße, Hähnchen-Saté, satay]
     zh-Hans: [沙爹鸡肉串, 沙嗲鸡肉串, 沙嗲, 沙爹串烧]
     zh-Hant: [沙嗲雞肉串, 沙嗲, 沙爹串燒, 沙爹, 沙嗲串燒, 沙嗲肉串]
@@ -614,9 +614,9 @@
   frequency: rare
   names:
     en: [Dinuguan (pork blood stew), sarrabulho]
-    fr: [Dinuguan]
-    es: [Dinuguan]
-    de: [Dinuguan]
+    fr: [Dinuguan (ragoût au sang de porc)]
+    es: [Dinuguan (guiso de sangre de cerdo)]
+    de: [Dinuguan (Schweineblut-Eintopf)]
     zh-Hans: [菲律宾猪血炖肉]
     zh-Hant: [菲律賓豬血燉肉]
   servings: { bowl: 280 }

@@ -279,7 +279,7 @@
   names:
     en: [Galician octopus, pulpo a la gallega]
     fr: [Poulpe à la galicienne]
-    es: [Pulpo a la gallega, pulpo a feira, pulpo con cachelos, pulpo a la brasa, pulpo cocido]
+    es: [Pulpo a la gallega, pulpo a feira, pulpo con cachelos, pulpo a la brasa]
     de: [Oktopus auf galicische Art]
     zh-Hans: [加利西亚章鱼]
     zh-Hant: [加利西亞章魚]
@@ -327,7 +327,7 @@
   names:
     en: [Broken eggs with ham and potatoes, huevos rotos]
     fr: [Œufs cassés au jambon, huevos rotos]
-    es: [Huevos rotos, huevos estrellados con jamón, huevos rotos con jamón, huevos fritos con patatas]
+    es: [Huevos rotos, huevos estrellados con jamón, huevos rotos con jamón]
     de: [Huevos rotos]
     zh-Hans: [西班牙火腿碎蛋薯条]
     zh-Hant: [西班牙火腿碎蛋薯條]
@@ -731,7 +731,7 @@
   names:
     en: [Chorizo sandwich]
     fr: [Sandwich au chorizo]
-    es: [Bocadillo de chorizo, bocata de chorizo, bollo preñao, bocadillo de salchichón, bocadillo de fuet, bocadillo de chistorra]
+    es: [Bocadillo de chorizo, bocata de chorizo, bollo preñao, bocadillo de chistorra]
     de: [Chorizo-Baguette]
     zh-Hans: [西班牙辣香肠三明治]
     zh-Hant: [西班牙臘腸三明治]
@@ -857,7 +857,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Manchego game stew]
+    en: [La Mancha game stew, gazpacho manchego]
     fr: [Galianos (ragoût de gibier)]
     es: [Gazpacho manchego, galianos, andrajos]
     de: [Wildeintopf aus La Mancha]
@@ -1419,10 +1419,10 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Mallorcan offal fry]
-    fr: [Frito mallorquin]
+    en: [Mallorcan fried offal, frito mallorquín]
+    fr: [Frito mallorquin (poêlée d’abats)]
     es: [Frito mallorquín, asadura encebollada]
-    de: [Frito mallorquín]
+    de: [Frito mallorquín (Innereienpfanne)]
     zh-Hans: [马略卡炒羊杂]
     zh-Hant: [馬約卡炒羊雜]
   servings: { plate: 320 }
@@ -1451,8 +1451,8 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Manchego pea-flour porridge with pork]
-    fr: [Gachas de la Manche]
+    en: [La Mancha pea-flour porridge with pork, gachas]
+    fr: [Gachas manchegas (bouillie de gesse au porc)]
     es: [Gachas manchegas, gachas de almorta]
     de: [Gachas manchegas]
     zh-Hans: [拉曼查猪肉豆粉糊]
@@ -1484,7 +1484,7 @@
   frequency: rare
   names:
     en: [Stuffed squid]
-    fr: [Calamars farcis]
+    fr: [Calamars farcis, encornets farcis]
     es: [Calamares rellenos, chipirones rellenos]
     de: [Gefüllte Calamari]
     zh-Hans: [西班牙酿鱿鱼]

@@ -113,8 +113,8 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Doughnut, donut, glazed donut, chocolate donut, Boston cream doughnut, cronut, beignet, funnel cake, apple fritter, Timbits, donut holes, doughnut holes, cruller, cake donut, Krispy Kreme, glazed doughnut, powdered donut, BeaverTails, fried dough, long john]
-    fr: [Donut, beigne, doughnut, beignet, bugnes, merveilles, oreillettes, queue de castor, sfenj, bambalouni, croustillons, beignet aux pommes, beignet au chocolat, pets-de-nonne]
+    en: [Doughnut, donut, glazed donut, chocolate donut, Boston cream doughnut, cronut, beignet, funnel cake, apple fritter, Timbits, donut holes, doughnut holes, cake donut, Krispy Kreme, glazed doughnut, powdered donut, BeaverTails, fried dough, long john]
+    fr: [Donut, beigne, doughnut, beignet, queue de castor, sfenj, bambalouni, beignet au chocolat, pets-de-nonne]
     es: [Dónut, dona, rosquilla glaseada, buñuelos, rosquillas, pestiños, buñuelos de viento, Donuts, calzones rotos, rosquillas de anís]
     de: [Donut, Doughnut, Quarkbällchen]
     zh-Hans: [甜甜圈, 多纳圈]
@@ -217,7 +217,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, Haribo, Skittles, Turkish delight, Starburst, Sour Patch Kids, Swedish Fish, gummy worms, gumdrops, Mike and Ike, Fruit Roll-Up, fruit leather, fruit chews, Airheads, Fruit Pastilles, Percy Pig, sour candy, Gushers, chewy candy, pick and mix, gummi worms, sour gummies, Hot Tamales candy]
+    en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, Haribo, Skittles, Starburst, Sour Patch Kids, Swedish Fish, gummy worms, gumdrops, Mike and Ike, Fruit Roll-Up, fruit leather, fruit chews, Airheads, Fruit Pastilles, Percy Pig, sour candy, Gushers, chewy candy, pick and mix, gummi worms, sour gummies, Hot Tamales candy]
     fr: [Bonbons gélifiés, oursons gélifiés, Haribo, Dragibus, fraise Tagada, cuberdon]
     es: [Gominolas, gomitas, chuches, ositos de goma]
     de: [Gummibärchen, Fruchtgummi, Weingummi, Haribo, Maoam, Kaubonbon, Geleefrüchte, Katjes, Goldbären, Geleebananen, saure Schlangen]
@@ -1166,10 +1166,10 @@
   names:
     en: [Gelatin dessert, Jell-O, jello, fruit jelly dessert]
     fr: [Dessert en gelée]
-    es: [Gelatina de sabores, gelatina de fresa, gelatina de limón]
+    es: [Gelatina de sabores, gelatina de fresa, gelatina de limón, gelatina]
     de: [Götterspeise, Wackelpudding]
     zh-Hans: [果冻]
-    zh-Hant: [果凍, 啫喱, 蒟蒻果凍, 菜燕, 大菜糕, 寒天凍]
+    zh-Hant: [果凍, 啫喱, 蒟蒻果凍, 菜燕, 大菜糕, 寒天凍, 果凍粉]
   servings: { container: 95, cup: 240 }
   # Beef tendon, which is mostly collagen, substitutes for gelatin, which has no measurement.
   isRedMeat: false
@@ -1757,7 +1757,7 @@
   names:
     en: [Ambrosia salad, Watergate salad, Jell-O salad]
     fr: [Salade ambroisie]
-    es: [Ensalada de bombones]
+    es: [Ensalada ambrosía, ensalada de bombones]
     de: [Ambrosia-Salat]
     zh-Hans: [棉花糖水果沙拉]
     zh-Hant: [棉花糖水果沙拉]
@@ -1926,7 +1926,7 @@
   frequency: common
   names:
     en: [Chocolate-topped butter biscuit]
-    fr: [Biscuit nappé de chocolat, Petit Écolier, Mikado, Granola (biscuit), Finger, petit-beurre au chocolat]
+    fr: [Biscuit nappé de chocolat, Petit Écolier, Mikado, Finger, petit-beurre au chocolat, biscuit Granola]
     es: [Galleta con tableta de chocolate]
     de: [Butterkeks mit Schokolade]
     zh-Hans: [巧克力涂层饼干]
@@ -1942,7 +1942,7 @@
   frequency: common
   names:
     en: [Jam-filled sponge biscuit]
-    fr: [Biscuit aux fruits, barquette, barquette à la fraise, Pim’s, Paille d’Or, Chamonix, biscuit à la confiture, lunette de Romans]
+    fr: [Biscuit aux fruits, barquette, barquette à la fraise, Pim’s, Paille d’Or, Chamonix, biscuit à la confiture]
     es: [Galleta con mermelada]
     de: [Keks mit Fruchtfüllung, Soft Cake]
     zh-Hans: [果酱饼干]
@@ -1981,7 +1981,7 @@
     es: [Cerezas confitadas, cerezas al marrasquino]
     de: [Belegkirschen, Cocktailkirschen, Amarenakirschen]
     zh-Hans: [糖渍樱桃]
-    zh-Hant: [糖漬櫻桃, 酒漬櫻桃]
+    zh-Hant: [糖漬櫻桃]
   servings: { piece: 5, handful: 30 }
   fructoseFlag: true
   recipe:

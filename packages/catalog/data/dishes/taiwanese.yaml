@@ -106,7 +106,7 @@
     es: [Arroz con chuleta de cerdo]
     de: [Reis mit Schweinekotelett]
     zh-Hans: [排骨饭, 排骨便当, 便当, 铁路便当, 卤排骨饭, 炸排骨饭, 池上便当]
-    zh-Hant: [排骨飯, 排骨便當, 便當, 鐵路便當, 滷排骨飯, 炸排骨飯, 池上便當, 台鐵便當, 豬扒飯, 豬排便當, 福隆便當, 飯盒, 自助餐]
+    zh-Hant: [排骨飯, 排骨便當, 便當, 鐵路便當, 滷排骨飯, 炸排骨飯, 池上便當, 台鐵便當, 豬扒飯, 豬排便當, 福隆便當, 飯盒]
   servings: { container: 530 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 250, pork-chop: 100, cabbage: 80, egg-boiled: 50, tofu-pressed: 20, tapioca-dry: 10, vegetable-oil: 12, soy-sauce: 8 } }
 
@@ -300,7 +300,7 @@
     es: [Fideos finos con ostras, mee sua]
     de: [Fadennudelsuppe mit Austern, mee sua]
     zh-Hans: [蚵仔面线, 蚵仔大肠面线, 大肠蚵仔面线, 面线糊, 面线羹]
-    zh-Hant: [蚵仔麵線, 蚵仔大腸麵線, 大腸蚵仔麵線, 麵線糊, 麵線羹, 紅麵線, 蚵仔麵]
+    zh-Hant: [蚵仔麵線, 蚵仔大腸麵線, 大腸蚵仔麵線, 麵線糊, 麵線羹, 蚵仔麵]
   servings: { bowl: 400, smallBowl: 280 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 110, oysters-raw: 40, pork-intestine-cooked: 20, pork-broth: 215, tapioca-dry: 8, bonito-flakes: 2, soy-sauce: 5 } }
 
@@ -1533,7 +1533,7 @@
     es: [Pastel salado de taro]
     de: [Herzhafter Tarokuchen]
     zh-Hans: [芋头糕]
-    zh-Hant: [芋頭糕, 芋粿, 芋粿巧, 芋頭粿, 芋籤粿]
+    zh-Hant: [芋頭糕, 芋粿, 芋粿巧, 芋頭粿, 芋籤粿, 芋丸]
   servings: { piece: 100 }
   recipe: { origin: project, ingredients: { taro: 45, rice-flour: 22, water: 30, pork-cooked: 6, shrimp-dried: 1.5, vegetable-oil: 4 }, yieldGrams: 100 }
 
@@ -1562,8 +1562,8 @@
   names:
     en: [Red tortoise cake, ang ku kueh]
     fr: [Gâteau tortue rouge]
-    es: [Pastel de tortuga roja]
-    de: [Roter Schildkrötenkuchen]
+    es: [Ang ku kueh (pastel de arroz glutinoso)]
+    de: [Ang Ku Kueh (Klebreiskuchen)]
     zh-Hans: [红龟粿]
     zh-Hant: [紅龜粿, 紅粄, 茶粿, 紅龜糕, 新丁粄]
   servings: { piece: 100 }
@@ -1580,7 +1580,7 @@
     fr: [Gâteau de riz levé à la vapeur]
     es: [Pastel de arroz al vapor]
     de: [Gedämpfter Glückskuchen]
-    zh-Hans: [大米发糕]
+    zh-Hans: [大米发糕, 米发糕, 红糖发糕]
     zh-Hant: [發糕, 發粿, 發粄, 黑糖糕, 澎湖黑糖糕, 白糖糕, 倫教糕, 狀元糕, 茯苓糕]
   servings: { piece: 80 }
   recipe: { origin: project, ingredients: { rice-flour: 30, wheat-flour: 6, sugar: 16, water: 32 }, yieldGrams: 80 }
@@ -1788,7 +1788,7 @@
     en: [Fried chicken broth custard, gao zha]
     fr: [Crème de bouillon frite]
     es: [Crema de caldo frita]
-    de: [Frittierte Brühecreme]
+    de: [Gao Zha (frittierte Creme aus Hühnerbrühe)]
     zh-Hans: [糕渣]
     zh-Hant: [糕渣, 宜蘭糕渣]
   servings: { portion: 120 }
@@ -1870,7 +1870,7 @@
     fr: [Soupe de nouilles au canard]
     es: [Sopa de fideos con pato]
     de: [Nudelsuppe mit Ente]
-    zh-Hans: [鸭肉面]
+    zh-Hans: [鸭肉面, 老鸭面]
     zh-Hant: [鴨肉麵, 鵝肉麵, 鴨肉冬粉, 當歸鴨麵線, 鴨肉米粉, 燒鵝瀨粉, 鴨腿麵]
   servings: { bowl: 500 }
   recipe: { origin: project, ingredients: { ramen-noodles-cooked: 170, duck-cooked: 60, chicken-broth: 245, mung-bean-sprouts: 25 } }
@@ -1902,7 +1902,7 @@
     fr: [Mantou frit]
     es: [Mantou frito]
     de: [Frittiertes Mantou]
-    zh-Hans: [炸馒头]
+    zh-Hans: [炸馒头, 炸馒头片, 煎馒头片]
     zh-Hant: [炸饅頭, 炸銀絲卷, 炸銀絲捲, 黃金小饅頭]
   servings: { piece: 60 }
   recipe: { origin: project, ingredients: { mantou: 55, vegetable-oil: 8 }, yieldGrams: 60 }
@@ -2062,7 +2062,7 @@
     fr: [Soupe de riz taïwanaise]
     es: [Sopa de arroz taiwanesa]
     de: [Taiwanische Reissuppe]
-    zh-Hans: [咸粥]
+    zh-Hans: [咸粥, 排骨粥]
     zh-Hant: [鹹粥, 肉粥, 芋頭粥, 芋頭鹹粥, 香菇肉粥, 飯湯, 割稻飯, 排骨粥, 竹筍粥, 高麗菜粥]
   servings: { bowl: 400 }
   recipe: { origin: project, ingredients: { rice-white-cooked: 120, pork-broth: 210, pork-cooked: 30, taro: 30, shrimp-dried: 3, shiitake-dried: 2, celery: 5 } }
@@ -2315,7 +2315,7 @@
   frequency: common
   names:
     en: [Fried red yeast pork]
-    fr: [Porc frit à la levure rouge]
+    fr: [Porc frit au riz rouge fermenté]
     es: [Cerdo frito con arroz rojo fermentado]
     de: [Frittiertes Rotreis-Schweinefleisch]
     zh-Hans: [红糟肉]
@@ -2399,7 +2399,7 @@
     es: [Ostras con salsa de soja negra]
     de: [Austern in Schwarze-Bohnen-Soße]
     zh-Hans: [豆豉海蛎]
-    zh-Hant: [蔭豉蚵, 豆豉鮮蚵, 蔭豉蚵仔, 蒜泥鮮蚵, 蒜泥蚵, 乾蚵, 薑蔥生蠔, 蚵仔豆腐]
+    zh-Hant: [蔭豉蚵, 豆豉鮮蚵, 蔭豉蚵仔, 蒜泥鮮蚵, 蒜泥蚵, 薑蔥生蠔, 蚵仔豆腐]
   servings: { portion: 130 }
   recipe: { origin: project, ingredients: { oysters-raw: 125, soybean-paste: 8, spring-onion: 15, soy-sauce: 5, vegetable-oil: 5 }, yieldGrams: 130 }
 
@@ -2430,7 +2430,7 @@
     fr: [Tofu au jaune d’œuf salé]
     es: [Tofu con yema salada]
     de: [Tofu mit Salzeigelb]
-    zh-Hans: [咸蛋黄豆腐]
+    zh-Hans: [咸蛋黄豆腐, 蛋黄豆腐]
     zh-Hant: [金沙豆腐, 鹹蛋豆腐]
   servings: { portion: 150 }
   recipe: { origin: project, ingredients: { tofu: 140, duck-egg-salted: 20, tapioca-dry: 8, vegetable-oil: 10 }, yieldGrams: 150 }
@@ -2495,7 +2495,7 @@
     es: [Tofu prensado con anchoas secas]
     de: [Presstofu mit getrockneten Sardellen]
     zh-Hans: [小鱼干炒豆干]
-    zh-Hant: [小魚豆干, 小魚豆乾, 丁香豆干, 小魚乾炒豆干]
+    zh-Hant: [小魚豆乾, 丁香豆干, 小魚乾炒豆干, 小魚豆干]
   servings: { portion: 100 }
   recipe: { origin: project, ingredients: { tofu-pressed: 78, anchovy-dried: 10, chili-pepper: 5, soy-sauce: 5, vegetable-oil: 6 }, yieldGrams: 100 }
 
@@ -2751,7 +2751,7 @@
     fr: [Feuilleté aux haricots mungo]
     es: [Hojaldre de judía mungo]
     de: [Mungbohnengebäck]
-    zh-Hans: [绿豆椪]
+    zh-Hans: [绿豆椪, 绿豆饼, 绿豆酥]
     zh-Hant: [綠豆椪, 綠豆凸, 台式月餅, 綠豆酥, 綠豆餅, 漢餅, 喜餅, 竹塹餅]
   servings: { piece: 80 }
   recipe: { origin: project, ingredients: { wheat-flour: 18, lard: 10, mung-beans-cooked: 42, sugar: 15, pork-cooked: 3 }, yieldGrams: 80 }
@@ -2767,7 +2767,7 @@
     fr: [Riz soufflé caramélisé]
     es: [Dulce de arroz inflado]
     de: [Puffreiskonfekt]
-    zh-Hans: [米花糖]
+    zh-Hans: [米花糖, 炒米糖]
     zh-Hant: [米香, 爆米香, 麻荖, 米荖, 麻粩, 米通, 寸棗, 雷粔籹, 油果, 韓菓]
   servings: { piece: 30 }
   fructoseFlag: true
@@ -2801,7 +2801,7 @@
     es: [Puré dulce de taro]
     de: [Süßes Taropüree]
     zh-Hans: [芋泥]
-    zh-Hant: [芋泥, 蜜芋頭, 芋泥球, 芋棗, 芋丸, 反沙芋, 八寶芋泥]
+    zh-Hant: [芋泥, 蜜芋頭, 芋泥球, 芋棗, 反沙芋, 八寶芋泥]
   servings: { portion: 100 }
   recipe: { origin: project, ingredients: { taro-cooked: 76, sugar: 18, lard: 6 } }
 
@@ -2867,7 +2867,7 @@
     fr: [Thé au yuzu]
     es: [Té de yuzu]
     de: [Yuzu-Tee]
-    zh-Hans: [蜂蜜柚子茶]
+    zh-Hans: [蜂蜜柚子茶, 柚子茶]
     zh-Hant: [柚子茶, 蜂蜜柚子茶, 柚子蜜, 桔茶, 金桔茶, 五味子茶, 梅子茶]
   servings: { mug: 250 }
   fructoseFlag: true
@@ -2934,7 +2934,7 @@
     en: [Sweet potato dessert soup]
     fr: [Soupe sucrée de patate douce]
     es: [Sopa dulce de boniato]
-    de: [Süße Süßkartoffelsuppe]
+    de: [Süßkartoffel-Dessertsuppe]
     zh-Hans: [番薯糖水]
     zh-Hant: [地瓜湯, 番薯糖水, 地瓜甜湯, 地瓜薑湯, 芋頭湯]
   servings: { bowl: 300 }
@@ -3096,7 +3096,7 @@
     fr: [Petite friture à la taïwanaise]
     es: [Pescaditos fritos taiwaneses]
     de: [Knusprig frittierte Fischchen]
-    zh-Hans: [酥炸小鱼]
+    zh-Hans: [酥炸小鱼, 炸小鱼, 干炸小鱼]
     zh-Hant: [炸溪魚, 炸溪哥, 炸小魚, 炸柳葉魚, 炸喜相逢, 炸銀魚, 炸水晶魚, 椒鹽多春魚]
   servings: { portion: 100 }
   recipe: { origin: project, ingredients: { shishamo: 105, tapioca-dry: 15, vegetable-oil: 14 }, yieldGrams: 100 }
@@ -3112,7 +3112,7 @@
     fr: [Calmars sautés au céleri]
     es: [Calamar salteado con apio]
     de: [Tintenfisch mit Sellerie]
-    zh-Hans: [芹菜炒鱿鱼]
+    zh-Hans: [芹菜炒鱿鱼, 鱿鱼炒芹菜]
     zh-Hant: [芹菜炒花枝, 炒花枝, 炒魷魚, 芹菜炒魷魚, 宮保魷魚, 炒中卷, 豉椒鮮魷, 小炒皇]
   servings: { portion: 160 }
   recipe: { origin: project, ingredients: { squid-cooked: 90, celery: 60, soy-sauce: 5, vegetable-oil: 8 }, yieldGrams: 160 }
@@ -3161,7 +3161,7 @@
     es: [Tofu prensado frito]
     de: [Frittierter Presstofu]
     zh-Hans: [炸豆干]
-    zh-Hant: [炸豆干, 炸豆乾, 烤豆干, 蘭花干, 蜜汁豆干]
+    zh-Hant: [炸豆乾, 烤豆干, 蘭花干, 蜜汁豆干, 炸豆干]
   servings: { portion: 100 }
   recipe: { origin: project, ingredients: { tofu-pressed: 108, vegetable-oil: 8 }, yieldGrams: 100 }
 
@@ -3208,7 +3208,7 @@
     fr: [Soupe de nouilles aux abats de bœuf]
     es: [Sopa de fideos con casquería de ternera]
     de: [Nudelsuppe mit Rinderinnereien]
-    zh-Hans: [牛杂面]
+    zh-Hans: [牛杂面, 牛杂粉, 羊杂面]
     zh-Hant: [牛雜麵, 牛肚麵, 牛三寶麵, 牛雜河]
   servings: { bowl: 620 }
   recipe: { origin: project, ingredients: { wheat-noodles-cooked: 200, beef-tripe-cooked: 60, beef-tendon: 25, beef-cooked: 25, beef-broth: 300, soy-sauce: 10 } }
@@ -3273,7 +3273,7 @@
     fr: [Porc sauté à la ciboule]
     es: [Cerdo salteado con cebolleta]
     de: [Schweinefleisch mit Lauchzwiebeln]
-    zh-Hans: [葱爆猪肉]
+    zh-Hans: [葱爆猪肉, 葱爆肉, 大葱炒肉, 肉炒大葱, 炒肉片]
     zh-Hant: [蔥爆豬肉, 蔥爆肉絲, 沙茶豬肉, 黑胡椒豬柳, 炒肉片, 蒜苗炒肉]
   servings: { portion: 150 }
   recipe: { origin: project, ingredients: { pork-cooked: 100, spring-onion: 40, soy-sauce: 8, vegetable-oil: 8 }, yieldGrams: 150 }

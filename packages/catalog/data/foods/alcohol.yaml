@@ -7,7 +7,7 @@
     en: [Beer, lager, pilsner, draft beer, light beer, Budweiser, Bud Light, Heineken, Corona, Coors, Stella Artois, malt liquor, draught beer, Miller Lite, Michelob Ultra, Coors Light, Modelo, Carling, Foster’s, Molson, Peroni, low carb beer, pint of lager]
     fr: [Bière, bière blonde, bière pression, pils, demi de bière, pinte de bière, Heineken, Kronenbourg, bière Corona, Picon bière, Desperados, "1664", Jupiler, Stella Artois, demi, canette de bière, Pelforth]
     es: [Cerveza, caña, cerveza rubia, chela, birra, caguama, botellín de cerveza, cerveza Corona, chopp, jarra de cerveza, michelada, cheve, cerveza de barril, cerveza tostada, cerveza de lata, litrona, tercio de cerveza, quinto de cerveza, schop, Mahou, Cruzcampo, Estrella Galicia, Quilmes, cerbeza, cerveza sin gluten]
-    de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager, Pilsner, Pilsener, helles Bier, Kellerbier, Zwickl, Lagerbier, Fassbier, Festbier, Landbier, Gose, Maß Bier, Halbe, Seidl, Krügerl, Stange Bier, Dosenbier, Flaschenbier, Oktoberfestbier, Exportbier, Zoigl, Krombacher, Bitburger, Warsteiner, Beck’s, Augustiner, Gösser, Feldschlösschen, Jever]
+    de: [Bier, Pils, Helles, Export, Kölsch, Märzen, Lager, Pilsner, Pilsener, helles Bier, Kellerbier, Zwickl, Lagerbier, Fassbier, Festbier, Landbier, Gose, Maß Bier, Halbe, Seidl, Krügerl, Stange Bier, Dosenbier, Flaschenbier, Oktoberfestbier, Exportbier, Zoigl, Krombacher, Bitburger, Warsteiner, Beck’s, Augustiner, Gösser, Feldschlösschen, Jever, Stange]
     zh-Hans: [啤酒, 生啤, 扎啤, 青岛啤酒, 雪花啤酒, 燕京啤酒, 百威, 纯生, 冰啤, 哈尔滨啤酒, 哈啤, 乌苏, 乌苏啤酒, 珠江啤酒, 重庆啤酒, 勇闯天涯, 喜力, 科罗娜, 嘉士伯, 乐堡, 崂山啤酒, 百威啤酒, 鲜啤, 雪花]
     zh-Hant: [啤酒, 生啤酒, 台啤, 台灣啤酒, 海尼根, 百威, 金牌啤酒, 臺灣啤酒, 生力啤, 拉格, 皮爾森, 淡啤酒, 青島啤酒, 嘉士伯, 喜力, 藍妹, 可樂娜, 朝日啤酒, 麒麟啤酒]
   servings: { bottle: 360, can: 360, pint: 480, glass: 250, fluidOunce: 30 }
@@ -224,8 +224,8 @@
   frequency: common
   names:
     en: [Vodka, spirits, liquor, vodka soda, hard liquor, alcohol, Smirnoff, Tito’s, vodka and water]
-    fr: [Vodka, spiritueux, alcool fort]
-    es: [Vodka]
+    fr: [Vodka, spiritueux, alcool fort, alcool]
+    es: [Vodka, alcohol]
     de: [Wodka, Vodka, Spirituosen, Alkohol]
     zh-Hans: [伏特加, 烈酒]
     zh-Hant: [伏特加, 烈酒, 伏特加酒]
@@ -271,7 +271,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Tequila, mezcal, ranch water]
+    en: [Tequila, mezcal, tequila ranch water]
     fr: [Tequila, mezcal]
     es: [Tequila, mezcal, tequila reposado, tequila blanco]
     de: [Tequila]
@@ -407,7 +407,7 @@
   frequency: common
   names:
     en: [Fortified wine, port, sherry, vermouth, madeira, Marsala]
-    fr: [Porto ou vin doux, porto, vermouth, xérès, vin doux naturel, vin muté, pineau, muscat de Rivesaltes, banyuls, madère, Martini blanc, Martini rouge, vin apéritif, pommeau, chouchen, hydromel, vin cuit, Lillet, pineau des Charentes, floc de Gascogne, ratafia, macvin, apéritif, muscat]
+    fr: [Porto ou vin doux, porto, vermouth, xérès, vin doux naturel, vin muté, pineau, muscat de Rivesaltes, banyuls, madère, Martini blanc, Martini rouge, vin apéritif, pommeau, vin cuit, Lillet, pineau des Charentes, floc de Gascogne, ratafia, macvin, apéritif, muscat]
     es: [Jerez u oporto, jerez, oporto, vermut, vino generoso, vermú, vino fino, vino moscatel, vino dulce, Pedro Ximénez, vermut rojo, vermut blanco]
     de: [Likörwein, Portwein, Sherry, Wermut]
     zh-Hans: [加强葡萄酒, 波特酒, 雪利酒]
@@ -558,10 +558,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Rum and cola, Cuba libre, rum and Coke, mixed drink, Jack and Coke, whiskey and Coke, vodka and Coke, Long Island iced tea, Moscow mule, hard lemonade, alcopop, whiskey and ginger, dark and stormy, vodka Red Bull, Jägerbomb, Smirnoff Ice, Twisted Tea, seven and seven, bourbon and Coke, hard iced tea, vodka and Sprite]
+    en: [Rum and cola, Cuba libre, rum and Coke, mixed drink, vodka and Coke, Long Island iced tea, Moscow mule, hard lemonade, alcopop, whiskey and ginger, dark and stormy, vodka Red Bull, Jägerbomb, Smirnoff Ice, Twisted Tea, seven and seven, hard iced tea, vodka and Sprite]
     fr: [Rhum-coca, Cuba libre]
     es: [Cubalibre, cubata, ron con cola, piscola, fernet con coca, cuba libre, fernet con cola]
-    de: [Cuba Libre, Rum-Cola, Longdrink, Whisky-Cola, Wodka Lemon, Alkopop, Wodka Energy, Jacky Cola, Asbach Cola]
+    de: [Cuba Libre, Rum-Cola, Longdrink, Wodka Lemon, Alkopop, Wodka Energy, Asbach Cola]
     zh-Hans: [自由古巴]
     zh-Hant: [自由古巴]
   servings: { glass: 225, fluidOunce: 30 }
@@ -577,7 +577,7 @@
   names:
     en: [Margarita (cocktail), cocktail, cosmopolitan]
     fr: [Margarita (cocktail), cocktail]
-    es: [Margarita (cóctel), cóctel, paloma (cóctel), chilcano]
+    es: [Margarita (cóctel), cóctel, chilcano, cóctel paloma]
     de: [Margarita (Cocktail), Cocktail]
     zh-Hans: [玛格丽特鸡尾酒, 鸡尾酒]
     zh-Hant: [瑪格麗特調酒, 調酒, 雞尾酒]
@@ -678,7 +678,7 @@
     en: [Coffee with rum and cream, Pharisäer]
     fr: [Café au rhum]
     es: [Café con ron y nata]
-    de: [Pharisäer, Rüdesheimer Kaffee, Kafi Luz, Kaffee fertig, Kaffee mit Schuss, Schümli Pflümli]
+    de: [Pharisäer (Kaffee mit Rum), Rüdesheimer Kaffee, Kafi Luz, Kaffee fertig, Kaffee mit Schuss, Schümli Pflümli]
     zh-Hans: [朗姆奶油咖啡]
     zh-Hant: [蘭姆鮮奶油咖啡]
   servings: { mug: 210 }
@@ -727,7 +727,7 @@
   frequency: rare
   names:
     en: [Mead]
-    fr: [Hydromel]
+    fr: [Hydromel, chouchen]
     es: [Hidromiel]
     de: [Met, Honigwein]
     zh-Hans: [蜂蜜酒]
@@ -782,7 +782,7 @@
     es: [Rumtopf (frutas al ron)]
     de: [Rumtopf, Rumfrüchte]
     zh-Hans: [朗姆酒渍水果]
-    zh-Hant: [蘭姆酒漬水果]
+    zh-Hant: [蘭姆酒漬水果, 酒漬櫻桃]
   servings: { portion: 80 }
   alcoholType: spirits
   fructoseFlag: true
@@ -811,7 +811,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Spirits with fruit juice, screwdriver, vodka cranberry, rum punch, mai tai, tequila sunrise, sex on the beach, paloma, sea breeze, fuzzy navel, hurricane cocktail, Singapore sling, vodka and orange, gin and juice, vodka lemonade, pornstar martini, Bahama mama, greyhound cocktail]
+    en: [Fruit juice cocktail (alcoholic), screwdriver, vodka cranberry, rum punch, mai tai, tequila sunrise, sex on the beach, paloma, sea breeze, fuzzy navel, hurricane cocktail, Singapore sling, vodka and orange, gin and juice, vodka lemonade, pornstar martini, Bahama mama, greyhound cocktail, spirits with fruit juice]
     fr: [Cocktail au jus de fruits, vodka orange]
     es: [Combinado con zumo, vodka con naranja]
     de: [Longdrink mit Saft, Wodka-O]
@@ -915,10 +915,10 @@
   preparation: ready
   frequency: common
   names:
-    en: [Whisky and cola, Jack and Coke]
+    en: [Whisky and cola, Jack and Coke, whiskey and Coke, bourbon and Coke]
     fr: [Whisky-coca, whisky cola]
     es: [Whisky con cola]
-    de: [Whisky-Cola]
+    de: [Whisky-Cola, Jacky Cola]
     zh-Hans: [威士忌可乐]
     zh-Hant: [威士忌可樂]
   servings: { glass: 225 }
@@ -949,7 +949,7 @@
   frequency: rare
   names:
     en: [Chinese herbal liquor]
-    fr: [Alcool chinois aux plantes]
+    fr: [Liqueur chinoise aux plantes]
     es: [Licor chino de hierbas]
     de: [Chinesischer Kräuterschnaps]
     zh-Hans: [药酒, 劲酒, 保健酒, 竹叶青酒, 枸杞酒, 人参酒, 五加皮酒, 泡酒]

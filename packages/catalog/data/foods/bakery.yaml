@@ -225,7 +225,7 @@
     es: [Brioche, pan de leche, medianoche, bollo, bollo suizo, roscón de Reyes, rosca de Reyes, mona de Pascua, rosca de Pascua, coca de San Juan]
     de: [Hefezopf, Brioche, Milchbrötchen, Zopf, Striezel, Butterzopf, Stuten, Osterbrot, Osterzopf, Weckmann, Stutenkerl, Grittibänz, Hefekranz, Osterpinze, Milchbrot, Einback, Martinsbrezel, Sonntagszopf, Kulitsch, Briochekipferl, Challa, Hefegebäck, Quarkbrötchen, Kürbisbrot]
     zh-Hans: [布里欧修, 牛奶面包, 黄油面包, 手撕面包, 老面包, 毛毛虫面包, 盼盼小面包, 奶油面包, 软面包, 椰蓉面包, 甜面包, 麻薯面包]
-    zh-Hant: [布里歐, 牛奶麵包, 奶油麵包, 北海道牛奶麵包, 生吐司, 牛奶吐司, 手撕麵包, 排包, 湯種麵包, 起司麵包, 芝士包, 布里歐修, 布莉歐, 布里歐麵包]
+    zh-Hant: [布里歐, 牛奶麵包, 奶油麵包, 北海道牛奶麵包, 手撕麵包, 排包, 湯種麵包, 起司麵包, 芝士包, 布里歐修, 布莉歐, 布里歐麵包]
   servings: { slice: 35, piece: 60 }
   recipe: { origin: project, ingredients: { wheat-flour: 52, egg: 20, butter: 18, milk-whole: 12, sugar: 8, yeast-dry: 0.7 }, yieldGrams: 100 }
 
@@ -266,7 +266,7 @@
   frequency: common
   names:
     en: [Rusk, melba toast, breadsticks]
-    fr: [Biscotte, gressin, Cracotte, Krisprolls, pain azyme, petit pain grillé, Heudebert, biscotte beurrée, tartine craquante, longuet]
+    fr: [Biscotte, gressin, Cracotte, Krisprolls, petit pain grillé, Heudebert, biscotte beurrée, tartine craquante, longuet]
     es: [Biscote, picos, colines, palitos de pan, regañás, rosquilletas, grisines, pan tostado de paquete, crostones, taralli]
     de: [Zwieback, Grissini, Brotchips]
     zh-Hans: [面包干]
@@ -374,8 +374,8 @@
     fr: [Pain vapeur chinois, mantou]
     es: [Pan chino al vapor, mantou]
     de: [Mantou, gedämpftes Brötchen]
-    zh-Hans: [馒头, 馍, 白馒头, 馍馍, 杂粮馒头, 玉米馒头, 全麦馒头, 红糖馒头, 烤馒头, 馒头片, 炸馒头片, 蒸馍, 刀切馒头, 奶香馒头, 南瓜馒头, 荞麦馒头, 紫薯馒头, 白面馒头, 饽饽, 荷叶饼, 馍片, 煎馒头片]
-    zh-Hant: [饅頭, 白饅頭, 銀絲卷, 黑糖饅頭, 全麥饅頭, 山東饅頭, 芋頭饅頭, 鮮奶饅頭, 雜糧饅頭, 小饅頭]
+    zh-Hans: [馒头, 馍, 白馒头, 馍馍, 杂粮馒头, 玉米馒头, 全麦馒头, 红糖馒头, 烤馒头, 馒头片, 蒸馍, 刀切馒头, 奶香馒头, 南瓜馒头, 荞麦馒头, 紫薯馒头, 白面馒头, 饽饽, 荷叶饼, 馍片]
+    zh-Hant: [饅頭, 白饅頭, 銀絲卷, 黑糖饅頭, 全麥饅頭, 山東饅頭, 芋頭饅頭, 鮮奶饅頭, 雜糧饅頭, 小饅頭, 饃饃]
   servings: { piece: 100, small: 50 }
   measurements:
     - [nhc-2024, 馒头, 27]
@@ -580,7 +580,7 @@
     fr: [Muffin au son]
     es: [Muffin de salvado]
     de: [Kleiemuffin]
-    zh-Hans: [麦麸松饼]
+    zh-Hans: [麦麸玛芬, 麦麸松饼]
     zh-Hant: [麥麩瑪芬]
   servings: { piece: 113 }
   fructoseFlag: true
@@ -632,7 +632,7 @@
   frequency: rare
   names:
     en: [Cassava flatbread]
-    fr: [Cassave]
+    fr: [Cassave (galette de manioc)]
     es: [Casabe, cazabe, beiju]
     de: [Maniokfladen]
     zh-Hans: [木薯薄饼]

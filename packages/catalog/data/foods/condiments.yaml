@@ -24,7 +24,7 @@
     es: [Azúcar, azúcar blanco, azúcar glas, azúcar de caña, azúcar glass, azúcar impalpable, azúcar flor, azúcar blanca, azúcar en polvo, azúcar refinada, azúcar granulada, azúcar de mesa, terrón de azúcar, azúcar avainillado, azúcar de vainilla, azúcar estándar]
     de: [Zucker, Puderzucker, Vanillezucker, Kristallzucker, Kandis, Gelierzucker, Vanillinzucker, Staubzucker, Würfelzucker, Haushaltszucker, Kandiszucker, Fruchtzucker, Fruktose, Traubenzucker, Hagelzucker, Rübenzucker, Zimtzucker, Dextro Energy]
     zh-Hans: [白糖, 糖, 白砂糖, 冰糖, 糖粉, 绵白糖]
-    zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖, 二砂, 細砂糖, 白砂糖, 方糖, 上白糖, 三溫糖, 幼砂糖, 特砂, 香草糖, 果糖, 二號砂糖, 二砂糖, 紅冰糖]
+    zh-Hant: [砂糖, 糖, 白糖, 冰糖, 糖粉, 蔗糖, 二砂, 細砂糖, 白砂糖, 方糖, 上白糖, 三溫糖, 幼砂糖, 特砂, 香草糖, 二號砂糖, 二砂糖, 紅冰糖]
   servings: { teaspoon: 4, tablespoon: 13, cup: 200 }
   fructoseFlag: true
   assumedZero: true
@@ -39,7 +39,7 @@
     fr: [Huile végétale, huile, huile de tournesol, huile de colza, huile d’arachide, huile de palme, huile de noix, huile de lin, huile de pépins de raisin, huile de canola, huile neutre]
     es: [Aceite vegetal, aceite, aceite de girasol, aceite de maíz, aceite de canola, aceite de palma, aceite de soya, aceite de soja, aceite para freír, aceite de cocina, aceite para cocinar, aceite de colza, aceite de semillas, aceite en aerosol, aceite de cacahuete, aceite de maravilla, aceite de aguacate, aceite de linaza, aceite de pepita de uva, aceite de nuez]
     de: [Pflanzenöl, Öl, Rapsöl, Sonnenblumenöl, Speiseöl, Erdnussöl, Palmöl, Leinöl, Kürbiskernöl, Walnussöl, Distelöl, Maiskeimöl, Sojaöl, Bratöl, Frittierfett, Pflanzenfett]
-    zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油, 调和油, 色拉油, 菜油, 豆油, 茶油, 山茶油, 亚麻籽油, 稻米油, 花椒油, 辣椒油, 红油, 胡麻油, 核桃油, 葱油, 藤椒油, 菜子油]
+    zh-Hans: [植物油, 油, 食用油, 菜籽油, 花生油, 大豆油, 玉米油, 葵花籽油, 棕榈油, 调和油, 色拉油, 菜油, 豆油, 茶油, 山茶油, 亚麻籽油, 稻米油, 花椒油, 胡麻油, 核桃油, 葱油, 藤椒油, 菜子油]
     zh-Hant: [植物油, 油, 沙拉油, 葵花油, 芥花油, 花生油, 大豆油, 棕櫚油, 食用油, 苦茶油, 葡萄籽油, 玄米油, 亞麻仁油, 粟米油, 辣油, 辣椒油, 菜籽油, 芥花籽油, 葵花籽油, 玉米油, 酪梨油, 牛油果油, 米糠油, 蔬菜油, 生油, 白油, 起酥油, 核桃油, 亞麻籽油, 花椒油, 蔥油]
   servings: { tablespoon: 14, teaspoon: 5 }
   assumedZero: true
@@ -106,7 +106,7 @@
     en: [Ketchup, tomato ketchup, catsup, cocktail sauce]
     fr: [Ketchup]
     es: [Kétchup, cátsup]
-    de: [Ketchup, Tomatenketchup, Curryketchup, Gewürzketchup, Currysoße, Ketschup]
+    de: [Ketchup, Tomatenketchup, Curryketchup, Gewürzketchup, Ketschup]
     zh-Hans: [番茄酱, 番茄沙司]
     zh-Hant: [番茄醬, 茄汁, 蕃茄醬]
   servings: { tablespoon: 17, packet: 9 }
@@ -183,7 +183,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Creamy salad dressing, salad dressing, ranch dressing, Caesar dressing, thousand island, salad cream, blue cheese dressing, French dressing, light ranch dressing, fat-free dressing, light salad dressing, low-fat salad dressing, Russian dressing, green goddess dressing, creamy Italian dressing, thousand island dressing, yogurt dressing, fry sauce, burger sauce, Marie Rose sauce, yum yum sauce, fat-free ranch, light Caesar dressing, buttermilk ranch dressing, chipotle ranch, ranch salad dressing, low-fat ranch dressing, Caesar salad dressing, French salad dressing]
+    en: [Creamy salad dressing, salad dressing, ranch dressing, Caesar dressing, thousand island, salad cream, blue cheese dressing, French dressing, light ranch dressing, fat-free dressing, light salad dressing, low-fat salad dressing, Russian dressing, green goddess dressing, creamy Italian dressing, thousand island dressing, yogurt dressing, fry sauce, burger sauce, Marie Rose sauce, yum yum sauce, fat-free ranch, light Caesar dressing, buttermilk ranch dressing, chipotle ranch, ranch salad dressing, low-fat ranch dressing, Caesar salad dressing, French salad dressing, ranch]
     fr: [Sauce crudités, sauce salade, sauce César, sauce au yaourt]
     es: [Aderezo para ensalada, salsa César, salsa rosa, salsa golf, aderezo ranch, aderezo mil islas, salsa de yogur, salsa cóctel]
     de: [Salatdressing, Salatsoße, Dressing, Cocktailsoße, Joghurtdressing, Joghurtsoße, Salatsauce, Cocktailsauce]
@@ -325,7 +325,7 @@
     en: [White sauce, béchamel, cheese sauce, Alfredo sauce, cream sauce, bread sauce, parsley sauce]
     fr: [Béchamel, sauce blanche, sauce Mornay, sauce béchamel]
     es: [Bechamel, salsa blanca]
-    de: [Béchamelsoße, helle Soße, Béchamelsauce, Sahnesoße, Sahnesauce, Käsesoße, Käsesauce, Senfsoße, weiße Soße, Meerrettichsoße, Dillsoße, Kräutersoße, Petersiliensoße, Mehlschwitze, Einbrenn, Gorgonzolasoße, Kapernsoße, Senfsauce]
+    de: [Béchamelsoße, helle Soße, Béchamelsauce, Sahnesoße, Sahnesauce, Käsesoße, Käsesauce, Senfsoße, weiße Soße, Meerrettichsoße, Dillsoße, Kräutersoße, Petersiliensoße, Mehlschwitze, Einbrenn, Kapernsoße]
     zh-Hans: [白酱, 白汁]
     zh-Hant: [白醬, 白汁, 奶油白醬, 起司醬, 芝士汁, 忌廉汁, 貝夏梅醬]
   servings: { portion: 60, cup: 250 }
@@ -452,7 +452,7 @@
     es: [Jarabe, almíbar, sirope, jarabe de maíz, jarabe de glucosa, melaza, miel de caña]
     de: [Zuckersirup, Sirup, Glukosesirup, Maissirup, Zuckerrübensirup, Rübenkraut, Reissirup, Melasse, Apfelkraut, Birnendicksaft, Birnel, Goldsaft, Pekmez, Rübensirup]
     zh-Hans: [糖浆, 果葡糖浆, 玉米糖浆, 麦芽糖, 秋梨膏, 枇杷膏]
-    zh-Hant: [糖漿, 高果糖糖漿, 玉米糖漿, 麥芽糖, 轉化糖漿, 葡萄糖漿, 水飴, 糖蜜, 金黃糖漿, 粟膠, 黑糖漿]
+    zh-Hant: [糖漿, 高果糖糖漿, 玉米糖漿, 麥芽糖, 轉化糖漿, 葡萄糖漿, 水飴, 糖蜜, 金黃糖漿, 粟膠, 黑糖漿, 果糖]
   servings: { tablespoon: 21, teaspoon: 7 }
   fructoseFlag: true
   similarFoodId: honey
@@ -985,7 +985,7 @@
     es: [Pastilla de caldo, consomé en polvo, cubito de caldo, Avecrem, caldo Knorr, Starlux, caldo en cubos, caldo en polvo, caldito, cubito Maggi]
     de: [Brühwürfel, Brühpulver, gekörnte Brühe, Suppenwürfel, Bouillonwürfel, Instantbrühe, Suppenpulver, Fondor, Aromat, Vegeta, Streuwürze, Gemüsebrühpulver, Gemüsebrühwürfel]
     zh-Hans: [高汤块, 清汤粉, 浓汤宝]
-    zh-Hant: [高湯塊, 湯粒, 雞湯塊, 牛肉湯塊, 高湯粉]
+    zh-Hant: [高湯塊, 湯粒, 雞湯塊, 牛肉湯塊]
   servings: { teaspoon: 3, piece: 10 }
   measurements:
     - [usda-2025, 'Soup, consommé type, powdered', 179.8]
@@ -1018,7 +1018,7 @@
     es: [Caldo chino en polvo]
     de: [Chinesisches Brühpulver]
     zh-Hans: [中式高汤粉]
-    zh-Hant: [中式高湯粉]
+    zh-Hant: [中式高湯粉, 高湯粉]
   servings: { teaspoon: 3 }
   measurements:
     - [usda-2025, 'Soup, stock, Chinese, dried', 508.9]
@@ -1248,7 +1248,7 @@
     fr: [Tartinade de jambon]
     es: [Ensalada de jamón]
     de: [Schinkensalat]
-    zh-Hans: [火腿沙拉酱]
+    zh-Hans: [火腿沙拉抹酱]
     zh-Hant: [火腿沙拉抹醬]
   servings: { portion: 60, tablespoon: 15, cup: 253 }
   recipe:
@@ -1264,7 +1264,7 @@
     en: [Honey mustard, honey mustard dressing, honey mustard sauce, honey mustard dip, Chick-fil-A sauce]
     fr: [Sauce moutarde au miel]
     es: [Salsa de mostaza y miel]
-    de: [Honig-Senf-Sauce, Honig-Senf-Dressing]
+    de: [Honig-Senf-Soße, Honig-Senf-Dressing, Honig-Senf-Sauce]
     zh-Hans: [蜂蜜芥末酱]
     zh-Hant: [蜂蜜芥末醬]
   servings: { tablespoon: 15, packet: 28 }
@@ -1302,7 +1302,7 @@
     en: [Peanut sauce, satay sauce]
     fr: [Sauce cacahuète, sauce satay]
     es: [Salsa de cacahuete, salsa de maní]
-    de: [Erdnusssauce, Satésauce]
+    de: [Erdnusssoße, Satésauce, Erdnusssauce]
     zh-Hans: [沙嗲酱, 花生蘸酱]
     zh-Hant: [沙嗲醬, 花生沾醬]
   servings: { portion: 48, tablespoon: 16 }
@@ -1319,7 +1319,7 @@
     en: [Curry sauce, chip shop curry sauce, tikka masala sauce, korma sauce]
     fr: [Sauce curry]
     es: [Salsa de curry]
-    de: [Currysauce, Currysoße]
+    de: [Currysoße, Currysauce]
     zh-Hans: [咖喱汁]
     zh-Hant: [咖哩醬汁]
   servings: { portion: 100, tablespoon: 16 }
@@ -1336,7 +1336,7 @@
     en: [Mint sauce]
     fr: [Sauce à la menthe]
     es: [Salsa de menta]
-    de: [Minzsauce]
+    de: [Minzsoße, Minzsauce]
     zh-Hans: [薄荷酱]
     zh-Hant: [薄荷醬]
   servings: { tablespoon: 15 }
@@ -1371,7 +1371,7 @@
     en: [Caramel sauce, butterscotch sauce, toffee sauce, caramel topping, caramel dip, ice cream topping]
     fr: [Sauce caramel]
     es: [Salsa de caramelo, sirope de chocolate, caramelo líquido]
-    de: [Karamellsauce]
+    de: [Karamellsoße, Karamellsauce]
     zh-Hans: [焦糖酱]
     zh-Hant: [焦糖醬]
   servings: { portion: 40, tablespoon: 20 }
@@ -1471,7 +1471,7 @@
     es: [Salsa de mole, mole en pasta, mole Doña María]
     de: [Mole-Soße]
     zh-Hans: [墨西哥莫莱酱]
-    zh-Hant: [墨西哥混醬]
+    zh-Hant: [墨西哥莫雷醬, 墨西哥混醬]
   servings: { portion: 70, tablespoon: 17 }
   recipe: { origin: project, ingredients: { chicken-broth: 400, chili-powder: 60, tomato: 100, peanuts: 30, sesame-seeds: 25, dark-chocolate: 45, raisins: 25, lard: 30 }, yieldGrams: 620 }
 
@@ -1503,7 +1503,7 @@
     fr: [Tarama]
     es: [Taramosalata]
     de: [Taramas]
-    zh-Hans: [希腊鱼子酱泥]
+    zh-Hans: [希腊鱼子抹酱]
     zh-Hant: [希臘魚卵抹醬]
   servings: { portion: 30, tablespoon: 15 }
   recipe: { origin: project, ingredients: { fish-roe: 30, vegetable-oil: 50, bread-white: 8, water: 8, lemon: 4 } }
@@ -1547,7 +1547,7 @@
     en: [Mustard cream sauce]
     fr: [Sauce à la crème, sauce moutarde, sauce normande, sauce suprême, sauce à l’oseille, sauce au vin blanc]
     es: [Salsa de nata y mostaza]
-    de: [Senf-Sahne-Sauce]
+    de: [Senf-Sahne-Soße, Senfsauce, Senf-Sahne-Sauce]
     zh-Hans: [芥末奶油酱]
     zh-Hant: [芥末奶油醬]
   servings: { portion: 50, tablespoon: 15 }
@@ -1562,7 +1562,7 @@
     en: [Roquefort sauce]
     fr: [Sauce roquefort, sauce au bleu, sauce au fromage, sauce maroilles]
     es: [Salsa roquefort]
-    de: [Roquefortsauce]
+    de: [Roquefortsoße, Gorgonzolasoße, Roquefortsauce]
     zh-Hans: [蓝纹奶酪酱]
     zh-Hant: [藍紋起司醬]
   servings: { portion: 50, tablespoon: 15 }
@@ -1865,7 +1865,7 @@
     fr: [Huile pimentée, chili crisp]
     es: [Aceite de chile, salsa macha]
     de: [Chiliöl, Chili Crisp]
-    zh-Hans: [油辣椒, 油泼辣子, 老干妈, 油辣子, 香辣酱]
+    zh-Hans: [油辣椒, 油泼辣子, 老干妈, 油辣子, 香辣酱, 辣椒油, 红油]
     zh-Hant: [油辣椒, 油潑辣子, 老乾媽, 辣渣, 潮州辣椒油]
   servings: { teaspoon: 5, tablespoon: 15 }
   recipe:
@@ -2036,7 +2036,7 @@
     fr: [Pesto rosso, pesto rouge]
     es: [Pesto rojo]
     de: [Pesto rosso, rotes Pesto]
-    zh-Hans: [番茄干红酱]
+    zh-Hans: [风干番茄酱]
     zh-Hant: [風乾番茄醬]
   servings: { tablespoon: 16, portion: 50 }
   recipe:
@@ -2050,7 +2050,7 @@
   frequency: common
   names:
     en: [Chutney (sweet), mango chutney, onion chutney, Branston pickle, sweet relish, sweet pickle relish, sweet pickles, bread and butter pickles]
-    fr: [Chutney, confit d’oignons]
+    fr: [Chutney]
     es: [Chutney, chutney de mango]
     de: [Chutney, Mango-Chutney]
     zh-Hans: [印度甜酸酱, 芒果酸辣酱]
@@ -2201,7 +2201,7 @@
     es: [Agar-agar]
     de: [Agar-Agar, Agartine]
     zh-Hans: [琼脂, 寒天]
-    zh-Hant: [洋菜, 洋菜粉, 寒天, 大菜, 寒天粉, 吉利T, 果凍粉]
+    zh-Hant: [洋菜, 洋菜粉, 寒天, 大菜, 寒天粉, 吉利T]
   servings: { teaspoon: 2, packet: 4 }
   similarFoodId: kombu-dried
 
@@ -2332,7 +2332,7 @@
     es: [Base picante para olla china]
     de: [Scharfe Feuertopf-Würzpaste]
     zh-Hans: [火锅底料, 牛油火锅底料, 麻辣底料]
-    zh-Hant: [火鍋底料, 麻辣鍋底]
+    zh-Hant: [麻辣鍋底醬, 麻辣鍋底, 火鍋底料]
   servings: { portion: 40, packet: 200 }
   recipe: { origin: project, ingredients: { lard: 55, doubanjiang: 22, chili-powder: 12, spices: 4, garlic: 4, chicken-bouillon-powder: 3 } }
 

@@ -377,7 +377,7 @@
   frequency: rare
   names:
     en: [Washed-rind cheese, Muenster, Limburger, taleggio, Muenster cheese]
-    fr: [Fromage à croûte lavée, reblochon, munster, maroilles, époisses, mont d’or, pont-l’évêque, livarot, vacherin Mont-d’Or, Herve, langres, boulette d’Avesnes, roblochon, Chaumes, Vieux Pané, vieux-lille, boîte chaude]
+    fr: [Fromage à croûte lavée, reblochon, munster, maroilles, époisses, mont d’or, pont-l’évêque, livarot, vacherin Mont-d’Or, Herve, langres, boulette d’Avesnes, roblochon, Chaumes, Vieux Pané, vieux-lille, boîte chaude, vacherin]
     es: [Queso de corteza lavada, munster]
     de: [Rotschmierkäse, Limburger, Romadur, Münsterkäse, Harzer Käse, Harzer Roller, Handkäse, Handkäs mit Musik, Sauermilchkäse, Quargel, Schabziger, Graukäse, Weißlacker, Bierkäse, Mainzer Käse, Korbkäse, Backsteinkäse, Steirerkas, Olmützer Quargel]
     zh-Hans: [洗浸奶酪]
@@ -755,7 +755,7 @@
     es: [Manteca de cerdo, manteca, grasa de cerdo, grasa vacuna, unto, sebo]
     de: [Schmalz, Schweineschmalz, Gänseschmalz, Hühnerschmalz, Entenschmalz]
     zh-Hans: [猪油, 猪板油, 荤油, 动物油]
-    zh-Hant: [豬油, 鴨油, 鵝油, 雞油, 牛脂, 豬板油, 肥豬肉]
+    zh-Hant: [豬油, 鴨油, 鵝油, 雞油, 牛脂, 豬板油]
   servings: { tablespoon: 12, teaspoon: 4 }
   similarFoodId: butter
 
@@ -1006,7 +1006,7 @@
     en: [Non-dairy cream, plant cream, whipped topping, Cool Whip, soy cream, oat cream]
     fr: [Crème végétale, crème de soja, soja cuisine]
     es: [Nata vegetal, crema vegetal]
-    de: [Pflanzliche Sahne, Pflanzencreme, Hafersahne, Hafercuisine]
+    de: [Pflanzliche Sahne, Pflanzencreme, Hafersahne, Hafercuisine, Sojasahne, Sojacuisine]
     zh-Hans: [植物奶油, 植脂奶油]
     zh-Hant: [植物性鮮奶油, 甜忌廉, 植物鮮奶油]
   servings: { tablespoon: 15, halfCup: 120 }

@@ -4,10 +4,10 @@
   preparation: ready
   frequency: everyday
   names:
-    en: [Water, tap water, still water, mineral water, bottled water, lemon water, ice water, spring water, filtered water, unsweetened flavored water]
-    fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source, Évian, Volvic, Contrex, Vittel, Cristaline, Hépar, Courmayeur, Thonon, Mont Roucous, Wattwiller, Spa, Henniez, eau en bouteille, eau minérale plate, eau citronnée, glaçons, eau filtrée, Cristalline, eau d’Évian, eau Cristaline, carafe d’eau]
+    en: [Water, tap water, still water, mineral water, bottled water, ice water, spring water, filtered water, unsweetened flavored water]
+    fr: [Eau, eau du robinet, eau plate, eau minérale, eau de source, Évian, Volvic, Contrex, Vittel, Cristaline, Hépar, Courmayeur, Thonon, Mont Roucous, Wattwiller, Spa, Henniez, eau en bouteille, eau minérale plate, glaçons, eau filtrée, Cristalline, eau d’Évian, eau Cristaline, carafe d’eau]
     es: [Agua, agua del grifo, agua mineral, agua sin gas, agua embotellada, agua potable, agua purificada, botella de agua, garrafón de agua, hielo, cubitos de hielo, agua de la llave]
-    de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser, Tafelwasser, Heilwasser, Zitronenwasser, stilles Mineralwasser]
+    de: [Wasser, Leitungswasser, stilles Wasser, Trinkwasser, Tafelwasser, Heilwasser, stilles Mineralwasser]
     zh-Hans: [水, 白开水, 矿泉水, 纯净水, 饮用水, 温水, 热水, 开水, 温开水, 凉白开, 清水, 冰水, 农夫山泉, 怡宝, 百岁山, 白水, 凉水, 自来水, 凉开水]
     zh-Hant: [水, 白開水, 礦泉水, 開水, 蒸餾水, 溫開水, 溫水, 熱水, 冰水, 白水, 清水, 滾水]
   servings: { glass: 240, bottle: 500, fluidOunce: 30 }
@@ -103,7 +103,7 @@
   names:
     en: [Cola, Coke, Coca-Cola, Pepsi, soda, soft drink, pop, fizzy drink, Dr Pepper, Cherry Coke, cola soft drink, caffeine-free cola, RC Cola]
     fr: [Cola, Coca, Coca-Cola, Pepsi, soda, boisson gazeuse, boisson sucrée]
-    es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco, Inca Kola, bebida gaseosa, cocacola, Kola Real]
+    es: [Refresco de cola, cola, Coca-Cola, Pepsi, refresco, Inca Kola, bebida gaseosa, cocacola, Kola Real, soda]
     de: [Cola, Coca-Cola, Pepsi, Spezi, Softdrink, Mezzo Mix, Cola-Mix, Fritz-Kola, Afri-Cola, Vita Cola, Schwip Schwap, Kofola]
     zh-Hans: [可乐, 可口可乐, 百事可乐, 碳酸饮料, 含糖饮料, 甜饮料, 饮料, 肥宅水]
     zh-Hant: [可樂, 可口可樂, 百事可樂, 碳酸飲料, 含糖飲料, 檸樂]
@@ -136,7 +136,7 @@
   names:
     en: [Sparkling water, soda water, club soda, seltzer, carbonated water, LaCroix, Perrier, fizzy water, flavored sparkling water, Bubly, Topo Chico, San Pellegrino, seltzer water]
     fr: [Eau gazeuse, eau pétillante, Perrier, Badoit, eau de Vichy, San Pellegrino, St-Yorre, Salvetat, Quézac, Rozana, Vichy Célestins, Saint-Yorre, eau minérale gazeuse, eau de Seltz, Perrier citron, Badoit rouge]
-    es: [Agua con gas, agua carbonatada, agua de seltz, sifón, soda, agua mineral con gas, Topo Chico, Vichy Catalán]
+    es: [Agua con gas, agua carbonatada, agua de seltz, sifón, agua mineral con gas, Topo Chico, Vichy Catalán, agua de soda]
     de: [Sprudelwasser, Mineralwasser, Sprudel, Sodawasser, Selters, Wasser mit Kohlensäure, Soda Zitron, Gerolsteiner, Mineralwasser medium, Selterswasser, Mineral]
     zh-Hans: [气泡水, 苏打水]
     zh-Hant: [氣泡水, 蘇打水, 梳打水]
@@ -196,7 +196,7 @@
   frequency: common
   names:
     en: [Sweet coffee drink, mocha, frappuccino, caramel latte, bottled coffee, pumpkin spice latte, vanilla latte, flavored latte, caramel macchiato, iced mocha, white chocolate mocha, frozen coffee drink, Iced Capp, caffè mocha, sweetened iced coffee, French vanilla cappuccino, cafe mocha, caramel frappuccino, mocha frappuccino, iced caramel latte, iced vanilla latte]
-    fr: [Café lacté sucré, café frappé, café moka, frappuccino, café viennois, café au lait sucré]
+    fr: [Café lacté sucré, café frappé, café moka, frappuccino, café au lait sucré]
     es: [Bebida de café azucarada, café moca, frappé, frappuccino, café bombón, café de olla]
     de: [Kaffeegetränk (gesüßt), Eiskaffee, Frappuccino]
     zh-Hans: [含糖咖啡, 摩卡, 星冰乐, 三合一咖啡, 生椰拿铁, 雀巢咖啡, 焦糖玛奇朵, 香草拿铁, 瑞幸, 星巴克]
@@ -286,7 +286,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Milk tea (sweetened), chai latte, masala chai, Thai tea, chai, matcha latte, London Fog, chai tea latte, green tea latte, dirty chai]
+    en: [Milk tea (sweetened), chai latte, masala chai, Thai tea, chai, London Fog, chai tea latte, dirty chai]
     fr: [Thé au lait sucré, chai latte]
     es: [Té con leche azucarado, té chai]
     de: [Milchtee (gesüßt), Chai Latte]
@@ -1033,7 +1033,7 @@
     en: [Viennese coffee]
     fr: [Café viennois]
     es: [Café vienés]
-    de: [Einspänner, Kaffee mit Sahne, Franziskaner Kaffee]
+    de: [Einspänner (Kaffee mit Schlagsahne), Kaffee mit Sahne, Franziskaner Kaffee]
     zh-Hans: [维也纳咖啡]
     zh-Hant: [維也納咖啡]
   servings: { cup: 120 }
@@ -1232,7 +1232,7 @@
   frequency: common
   names:
     en: [Coffee with sugar, coffee with cream and sugar, coffee with milk and sugar, sweetened coffee, double double, Cuban coffee]
-    fr: [Café avec du sucre, café avec sucre, expresso sucré]
+    fr: [Café sucré, café avec sucre, expresso sucré, café avec du sucre]
     es: [Café con azúcar]
     de: [Kaffee mit Zucker]
     zh-Hans: [加糖咖啡]
@@ -1267,7 +1267,7 @@
   frequency: common
   names:
     en: [Tea with sugar, tea with honey, tea with milk and sugar]
-    fr: [Thé avec du sucre]
+    fr: [Thé sucré, thé avec du sucre, thé au miel]
     es: [Té con azúcar]
     de: [Tee mit Zucker, Tee mit Honig, Tee mit Kandis]
     zh-Hans: [加糖红茶]
@@ -1287,8 +1287,8 @@
     fr: [Lait d’amande (sucré)]
     es: [Leche de almendras (azucarada)]
     de: [Mandeldrink (gesüßt)]
-    zh-Hans: [巴旦木奶（加糖）]
-    zh-Hant: [杏仁奶（加糖）]
+    zh-Hans: [巴旦木奶（含糖）]
+    zh-Hant: [杏仁奶（含糖）]
   servings: { cup: 244, fluidOunce: 30 }
   fructoseFlag: true
   recipe:
@@ -1396,8 +1396,8 @@
   frequency: common
   names:
     en: [Moroccan mint tea (sweetened)]
-    fr: [Thé à la menthe (sucré), thé marocain, atay, thé sucré, thé au miel]
-    es: [Té moruno, té marroquí]
+    fr: [Thé à la menthe (sucré), thé marocain, atay]
+    es: [Té moruno (azucarado), té marroquí]
     de: [Marokkanischer Minztee (gesüßt)]
     zh-Hans: [摩洛哥薄荷甜茶]
     zh-Hant: [摩洛哥薄荷甜茶]
@@ -1508,7 +1508,7 @@
     fr: [Eau au miel]
     es: [Agua con miel]
     de: [Honigwasser]
-    zh-Hans: [蜂蜜水, 柚子茶]
+    zh-Hans: [蜂蜜水]
     zh-Hant: [蜂蜜水]
   servings: { glass: 250, bottle: 500 }
   fructoseFlag: true

@@ -327,7 +327,7 @@
     es: [Tilapia (cocinada), mojarra, mojarra frita]
     de: [Tilapia (gegart)]
     zh-Hans: [罗非鱼（熟）, 非洲鲫]
-    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉, 臺灣鯛, 煎魚, 魚片, 鹽烤台灣鯛, 鹽烤魚, 乾煎吳郭魚, 烤鯛魚]
+    zh-Hant: [吳郭魚（熟）, 台灣鯛, 鯛魚片, 魚, 魚肉, 臺灣鯛, 煎魚, 魚片, 鹽烤台灣鯛, 鹽烤魚, 乾煎吳郭魚, 烤鯛魚, 烤魚]
   servings: { fillet: 87, portion: 120 }
   waterContent: { foodId: tilapia-raw, fromPercent: 78.08, toPercent: 71.59, reference: sr26 15261 15262 }
 
@@ -436,7 +436,7 @@
     en: [Pollock (cooked), coley, saithe, Alaska pollock, pollack]
     fr: [Lieu (cuit), lieu noir, colin d’Alaska, lieu jaune, dos de lieu]
     es: [Abadejo (cocinado), carbonero]
-    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs, Schlemmerfilet, Köhler, Seelachsschnitzel, Lachsersatz, Schlemmerfilet Bordelaise, Kochfisch]
+    de: [Seelachs (gegart), Seelachsfilet, Alaska-Seelachs, Schlemmerfilet, Köhler, Seelachsschnitzel, Lachsersatz, Kochfisch]
     zh-Hans: [狭鳕（熟）, 明太鱼]
     zh-Hant: [明太魚（熟）, 狹鱈]
   servings: { fillet: 150 }
@@ -566,7 +566,7 @@
     es: [Panga (crudo), basa]
     de: [Pangasius (roh), Pangasiusfilet]
     zh-Hans: [巴沙鱼（生）]
-    zh-Hant: [巴沙魚（生）, 多利魚, 魴魚片, 鯰魚片]
+    zh-Hant: [巴沙魚（生）, 多利魚, 魴魚片, 鯰魚片, 魴魚]
   servings: { fillet: 150 }
   similarFoodId: catfish-raw
 
@@ -877,7 +877,7 @@
     es: [Cazón (crudo), tiburón, tollo]
     de: [Hai (roh), Dornhai, Schillerlocken]
     zh-Hans: [鲨鱼肉（生）]
-    zh-Hant: [鯊魚肉（生）, 鯊魚, 鯊魚煙]
+    zh-Hant: [鯊魚肉（生）, 鯊魚]
   servings: { portion: 150 }
   similarFoodId: swordfish-raw
 
@@ -2133,7 +2133,7 @@
     es: [Huevas de pescado, huevas de salmón, huevas de merluza, huevas de bacalao, huevas aliñadas]
     de: [Fischrogen, Rogen, Lachskaviar, Seehasenrogen, Forellenkaviar]
     zh-Hans: [鱼子, 鱼籽, 三文鱼籽]
-    zh-Hant: [魚卵, 鮭魚卵, 三文魚籽, 鯡魚卵, 辛子明太子, 魚子, 鱈魚卵, 魚春]
+    zh-Hant: [魚卵, 鮭魚卵, 三文魚籽, 鯡魚卵, 魚子, 鱈魚卵, 魚春]
   servings: { portion: 30, tablespoon: 14 }
   measurements:
     - [usda-2025, 'Roe, mixed species, raw', 80.79]
@@ -2476,7 +2476,7 @@
     es: [Pez de San Pedro (crudo)]
     de: [Petersfisch (roh)]
     zh-Hans: [海鲂（生）]
-    zh-Hant: [魴魚（生）, 海魴]
+    zh-Hant: [海魴（生）, 海魴, 日本的鯛]
   servings: { fillet: 150 }
   similarFoodId: flounder-raw
 
@@ -2671,7 +2671,7 @@
     es: [Mentaiko]
     de: [Mentaiko]
     zh-Hans: [明太子]
-    zh-Hant: [明太子, 鱈魚子]
+    zh-Hant: [明太子, 鱈魚子, 辛子明太子]
   servings: { piece: 30, tablespoon: 14 }
   similarFoodId: fish-roe
 
@@ -2686,7 +2686,7 @@
     es: [Platija seca]
     de: [Getrocknete Flunder]
     zh-Hans: [大地鱼干]
-    zh-Hant: [扁魚, 大地魚, 扁魚酥]
+    zh-Hant: [扁魚（乾）, 大地魚, 扁魚酥, 扁魚乾]
   servings: { portion: 5 }
   waterContent: { foodId: flounder-raw, fromPercent: 84.63, toPercent: 20.59, reference: sr26 15028 35165 }
 
@@ -2759,7 +2759,7 @@
     en: [Bombay duck fish (raw)]
     fr: [Bumalo (cru)]
     es: [Bumalo (crudo)]
-    de: [Bombay-Ente (Fisch roh)]
+    de: [Bombay-Duck-Fisch (roh)]
     zh-Hans: [龙头鱼（生）, 豆腐鱼, 九肚鱼, 水潺]
     zh-Hant: [九肚魚（生）, 那個魚]
   servings: { portion: 150 }

@@ -748,7 +748,7 @@
   frequency: common
   names:
     en: [Applesauce, apple sauce, stewed apple, apple purée, unsweetened applesauce]
-    fr: [Compote de pommes, compote, compote de fruits, Pom’Potes, compote pomme poire, compote sans sucre ajouté, compote pomme banane, compote pomme fraise, compote de poires, compote d’abricots, compote de pêches, compote de rhubarbe, compote en gourde, purée de fruits]
+    fr: [Compote de pommes, compote, compote de fruits, Pom’Potes, compote pomme poire, compote sans sucre ajouté, compote pomme banane, compote pomme fraise, compote de poires, compote d’abricots, compote de pêches, compote en gourde, purée de fruits]
     es: [Compota de manzana, puré de manzana, compota]
     de: [Apfelmus, Apfelkompott, Apfelmark, Kompott]
     zh-Hans: [苹果泥]
@@ -1160,7 +1160,7 @@
     en: [Elderberries]
     fr: [Baies de sureau]
     es: [Bayas de saúco]
-    de: [Holunderbeeren, Fliederbeeren]
+    de: [Holunderbeeren, Fliederbeeren, Holunder]
     zh-Hans: [接骨木莓]
     zh-Hant: [接骨木莓]
   servings: { halfCup: 73 }
@@ -1235,9 +1235,9 @@
     en: [Sapodilla, chikoo, sapote, mamey]
     fr: [Sapotille]
     es: [Zapote, chicozapote, mamey, lúcuma]
-    de: [Sapote, Breiapfel]
-    zh-Hans: [人心果, 蛋黄果]
-    zh-Hant: [人心果, 仙桃, 黃金果, 牛奶果]
+    de: [Sapodilla, Breiapfel, Sapote]
+    zh-Hans: [人心果]
+    zh-Hant: [人心果]
   servings: { medium: 170 }
   similarFoodId: mango
 

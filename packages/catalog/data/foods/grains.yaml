@@ -89,7 +89,7 @@
     es: [Fideos de trigo (cocidos), fideos, fideos chinos, noodles]
     de: [Weizennudeln (gekocht), Mie-Nudeln, Woknudeln, Suppennudeln, Fadennudeln]
     zh-Hans: [面条（熟）, 面, 手擀面, 刀削面, 切面, 面食, 白面条, 宽面, 细面, 煮面条, 猫耳朵, 面片, 碱面, 菠菜面, 杂粮面, 蔬菜面, 玉米面条]
-    zh-Hant: [麵條（熟）, 麵, 白麵條, 麵線, 刀削麵, 關廟麵, 麪, 麪條, 細麵, 寬麵, 家常麵, 素麵, 上海麵]
+    zh-Hant: [麵條（熟）, 麵, 白麵條, 麵線, 刀削麵, 關廟麵, 麪, 麪條, 細麵, 寬麵, 家常麵, 素麵, 上海麵, 紅麵線]
   servings: { bowl: 220, cup: 176 }
   waterContent: { foodId: wheat-noodles-dry, fromPercent: 9.21, toPercent: 67.91, reference: sr26 20116 20117 }
 
@@ -115,7 +115,7 @@
   frequency: common
   names:
     en: [Muesli, granola, granola cereal, low-fat granola, Alpen, Fruit ’n Fibre, oat clusters]
-    fr: [Muesli, granola, muesli croustillant, muesli aux fruits, muesli au chocolat, Cruesli, All-Bran, céréales complètes]
+    fr: [Muesli, granola, muesli croustillant, muesli aux fruits, muesli au chocolat, Cruesli]
     es: [Muesli, granola]
     de: [Müsli, Knuspermüsli, Granola, Müesli, Früchtemüsli, Schokomüsli, Nussmüsli, Hafermüsli, Beerenmüsli]
     zh-Hans: [什锦麦片, 格兰诺拉, 坚果麦片]
@@ -580,7 +580,7 @@
     es: [Fécula de patata, almidón de papa, chuño, fécula de papa]
     de: [Kartoffelstärke, Kartoffelmehl]
     zh-Hans: [土豆淀粉, 马铃薯淀粉, 红薯淀粉]
-    zh-Hant: [太白粉, 馬鈴薯澱粉, 生粉, 地瓜粉, 番薯粉, 片栗粉, 蓮藕粉, 馬蹄粉]
+    zh-Hant: [太白粉, 馬鈴薯澱粉, 生粉, 地瓜粉, 番薯粉, 片栗粉, 馬蹄粉]
   servings: { tablespoon: 8, cup: 128 }
   measurements:
     - [nhc-2024, 土豆淀粉, 5]
@@ -929,7 +929,7 @@
   preparation: ready
   frequency: common
   names:
-    en: [Muesli with milk]
+    en: [Muesli with milk, granola with milk]
     fr: [Muesli au lait]
     es: [Muesli con leche]
     de: [Müsli mit Milch, Haferflocken mit Milch]
@@ -981,7 +981,7 @@
   frequency: common
   names:
     en: [Whole wheat cereal, Weetabix, Weet-Bix, shredded wheat, Wheaties, Grape-Nuts, Shreddies, Wheat Chex, puffed wheat, wheat flakes, Total cereal, whole grain cereal, Kashi cereal, shredded wheat cereal]
-    fr: [Céréales au blé complet]
+    fr: [Céréales au blé complet, céréales complètes]
     es: [Cereales de trigo integral]
     de: [Vollkornweizen-Cerealien]
     zh-Hans: [全麦早餐麦片]
@@ -1154,7 +1154,7 @@
     en: [Fresh egg pasta (uncooked), pasta dough]
     fr: [Pâtes fraîches (crues)]
     es: [Pasta fresca (cruda)]
-    de: [Nudelteig, frische Pasta]
+    de: [Frische Eiernudeln (roh), frische Pasta, Nudelteig]
     zh-Hans: [鲜意面（生）]
     zh-Hant: [生義大利麵, 義大利麵麵團]
   servings: { portion: 125, sheet: 40 }
@@ -1352,7 +1352,7 @@
   frequency: common
   names:
     en: [Chinese rice cake, nian gao]
-    fr: [Pâte de riz chinoise]
+    fr: [Gâteau de riz chinois (nian gao)]
     es: [Pastel de arroz chino]
     de: [Chinesischer Reiskuchen]
     zh-Hans: [年糕, 水磨年糕, 宁波年糕, 年糕片, 饵块, 汤年糕]

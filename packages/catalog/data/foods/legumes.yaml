@@ -78,8 +78,8 @@
     en: [Soy milk, soya milk, soymilk, unsweetened soy milk, light soy milk]
     fr: [Lait de soja, boisson au soja, lait végétal]
     es: [Bebida de soja, leche de soja, leche de soya, leche vegetal, bebida vegetal]
-    de: [Sojadrink, Sojamilch, Sojasahne, Sojacuisine]
-    zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆, 五谷豆浆, 现磨豆浆, 红枣豆浆, 淡豆浆]
+    de: [Sojadrink, Sojamilch]
+    zh-Hans: [豆浆, 无糖豆浆, 豆奶, 黑豆浆, 五谷豆浆, 现磨豆浆, 淡豆浆]
     zh-Hant: [豆漿, 無糖豆漿, 豆奶, 黑豆漿]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   measurements:
@@ -100,7 +100,7 @@
     fr: [Lait de soja sucré, boisson au soja sucrée]
     es: [Bebida de soja azucarada]
     de: [Gesüßter Sojadrink]
-    zh-Hans: [甜豆浆, 维他奶, 豆本豆, 维维豆奶, 唯怡]
+    zh-Hans: [甜豆浆, 维他奶, 豆本豆, 维维豆奶, 唯怡, 红枣豆浆]
     zh-Hant: [甜豆漿, 含糖豆漿, 維他奶, 豆漿紅茶, 紅茶豆漿, 豆米漿, 冰豆漿]
   servings: { glass: 243, bowl: 300, fluidOunce: 30 }
   fructoseFlag: true
@@ -972,8 +972,8 @@
     fr: [Pâtes de lentilles (cuites)]
     es: [Pasta de lentejas (cocida)]
     de: [Linsennudeln (gekocht)]
-    zh-Hans: [扁豆意面（熟）]
-    zh-Hant: [扁豆義大利麵（熟）]
+    zh-Hans: [小扁豆意面（熟）]
+    zh-Hant: [小扁豆義大利麵（熟）]
   servings: { cup: 140, plate: 250 }
   waterContent: { foodId: lentils-dry, fromPercent: 10.4, toPercent: 62.13, reference: sr26 16069 20121 }
 
@@ -1110,7 +1110,7 @@
     es: [Tofu baiye]
     de: [Baiye-Tofu]
     zh-Hans: [千页豆腐, 千叶豆腐, 干锅千页豆腐, 干锅千叶豆腐]
-    zh-Hant: [百頁豆腐, 百葉豆腐, 千頁豆腐]
+    zh-Hant: [百頁豆腐, 百葉豆腐, 千頁豆腐, 百頁]
   servings: { portion: 100, slice: 20 }
   similarFoodId: tofu-fried
 

@@ -9,7 +9,7 @@
     fr: [Bœuf (cuit), viande, viande rouge, viande de bœuf, bœuf braisé, paleron, macreuse, joue de bœuf, gîte, basse côte, jarret de bœuf]
     es: [Carne de res (cocinada), carne, carne roja, ternera, vacuno, res, buey, carne de vaca, morcillo, falda de res, aguja de ternera, añojo, carne para guisar, posta de res, sobrebarriga, chambarete, diezmillo, aguayón, matambre, carrilleras de ternera, carnaza, posta negra, posta rosada, plateada, huachalomo, pulpa de res, carne para deshebrar, carne para estofar, carne para guiso, jarrete, roast beef de aguja, paleta de res, pecho de res, suadero, maciza de res, cachete de res, osobuco de res, tapapecho, marucha, tortuguita, lagarto de res, carne de ternera, carne de vacuno]
     de: [Rindfleisch (gegart), Fleisch, Rind, rotes Fleisch, Suppenfleisch, Rinderbrust, Gulaschfleisch, Beinscheibe, Tafelspitz, Siedfleisch, Ochsenbäckchen, Ochsenfleisch, Rinderbäckchen, Kochfleisch, Schulterscherzel, Rinderwade, Wadschinken, Tellerfleisch, Rinderschulter, Ochsenbrust, Rindsfleisch, Rouladenfleisch, Rindergeschnetzeltes, Ochsenbacke, falsches Filet, Bürgermeisterstück, Kruspelspitz, Rinderbeinscheibe]
-    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条, 牦牛肉, 雪花牛肉, 吊龙, 牛上脑, 黄牛肉, 牛柳, 和牛, 牛肉卷, 牛肉粒]
+    zh-Hans: [牛肉（熟）, 红肉, 牛腩, 牛腱, 肥牛, 牛肉片, 牛腱子, 肥牛卷, 瘦牛肉, 牛肋条, 牦牛肉, 雪花牛肉, 吊龙, 牛上脑, 黄牛肉, 牛柳, 和牛, 牛肉卷, 牛肉粒, 涮肥牛]
     zh-Hant: [牛肉（熟）, 紅肉, 牛腩, 牛腱, 牛肋條, 肥牛, 牛肉片, 牛五花, 板腱, 牛展, 骰子牛, 牛頰, 牛頰肉, 牛面頰, 牛腱心, 牛肩肉, 牛胸肉, 牛腿肉, 牛肉絲, 牛肉塊, 雪花牛, 牛梅花, 和牛, 坑腩, 金錢展, 牛火鍋片, 牛胸腹, 牛後腿肉, 牛腱肉, 牛五花肉片, 牛腱子]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
@@ -28,7 +28,7 @@
   frequency: everyday
   names:
     en: [Beef steak (cooked), steak, sirloin, ribeye, rump steak, filet mignon, beef fillet, beef tenderloin, T-bone, flank steak, New York strip, strip steak, porterhouse, skirt steak, round steak, sirloin steak, ribeye steak, fillet steak, tri-tip, London broil, cube steak, steak tips, flat iron steak, hanger steak, picanha]
-    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, brochette de bœuf, tende de tranche, bavette à l’échalote, bavette d’aloyau, aloyau, contre-filet, pièce du boucher, beefsteak, steack, romsteck]
+    fr: [Steak de bœuf (cuit), steak, bifteck, entrecôte, faux-filet, rumsteck, bavette, onglet, filet de bœuf, tournedos, côte de bœuf, hampe, pavé de bœuf, chateaubriand, tende de tranche, bavette à l’échalote, bavette d’aloyau, aloyau, contre-filet, pièce du boucher, beefsteak, steack, romsteck]
     es: [Filete o bistec (cocinado), filete de ternera, bife, entrecot, chuletón, solomillo de ternera, churrasco, arrachera, bistec, vacío de res, entraña, bife de chorizo, lomo de res, lomo fino, lomo vetado, picaña, cuadril, nalga, bola de lomo, rib eye, sirloin, bistec encebollado, filete de res, bisté, colita de cuadril, tapa de asado, tapa de nalga, babilla, cadera de ternera, carne para asar, lomo alto, lomo bajo, lomo liso, ojo de bife, bife angosto, bife ancho, punta de anca, punta trasera, bistec de res, T-bone, chuleta de ternera, txuleta, cecina de res asada, costeleta, cuadrada, entrecot de ternera, chuletón de buey, bistec de ternera, solomillo de res]
     de: [Rindersteak (gebraten), Steak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Beiried, Filetsteak, Rib-Eye-Steak, Lungenbraten, Rostbraten, Zwiebelrostbraten, Rindsfilet, Beefsteak, Rinderhüfte, Rindssteak, Rinderlende, Rindermedaillons, Vanillerostbraten, Rindsschnitzel, Huft]
     zh-Hans: [牛排（熟）, 牛扒, 西冷, 菲力, 眼肉, 牛里脊, 黑椒牛排, 煎牛排, 西冷牛排, 菲力牛排, 战斧牛排]
@@ -62,7 +62,7 @@
     fr: [Porc (cuit), rôti de porc, viande de porc, échine de porc, épaule de porc, cochon, rouelle de porc, sauté de porc, palette de porc, rôti de porc froid, paupiette de porc, carré de porc, émincé de porc, cochon de lait, porcelet]
     es: [Carne de cerdo (cocinada), cerdo, puerco, chancho, cerdo asado, pernil, magro de cerdo, cochinillo, secreto ibérico, presa ibérica, pluma ibérica, carrilleras, lechón, cabeza de lomo, pierna de cerdo, carne de puerco, marrano, lagarto ibérico, abanico ibérico, espinazo, aguja de cerdo, paleta de cerdo, maciza de cerdo, matambrito de cerdo, bondiola de cerdo, raxo, zorza, carne al pastor, carne adobada, cecina enchilada, poc chuc, cochifrito, hornado]
     de: [Schweinefleisch (gegart), Schwein, Schweinenacken, Schweineschulter, Spanferkel, Schweinekamm, Schopfbraten, Rollbraten, Schweinegeschnetzeltes, Nackenbraten, Bratenaufschnitt, kalter Braten, Mutzbraten, Schopf, Schweinehals, Kümmelbraten, Flæskesteg, Schweinskopf, Schnitzelfleisch, Oberschale, Schweinsschulter, Schweinerollbraten]
-    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 肉类, 荤菜, 白肉, 大肉, 夹心肉, 腱子肉, 黑猪肉, 卤猪头肉, 炖肉, 猪腿肉, 护心肉]
+    zh-Hans: [猪肉（熟）, 肉, 瘦肉, 肉丝, 肉片, 梅花肉, 猪瘦肉, 瘦猪肉, 前腿肉, 后腿肉, 猪颈肉, 肉类, 荤菜, 白肉, 大肉, 夹心肉, 腱子肉, 黑猪肉, 炖肉, 猪腿肉, 护心肉]
     zh-Hant: [豬肉（熟）, 肉, 瘦肉, 肉絲, 肉片, 梅花肉, 松阪豬, 梅花豬, 胛心肉, 後腿肉, 豬頸肉, 嘴邊肉, 梅頭, 梅頭肉, 豬梅花, 豬肩肉, 前腿肉, 豬腱, 豬展, 老鼠肉, 二層肉, 豬肉片, 豬肉絲, 黑豬肉, 伊比利豬, 豬肩胛肉, 霜降豬, 松阪肉, 松坂豬, 豬後腿肉, 豬前腿肉, 梅花肉片, 豬梅花肉, 豬瘦肉, 瘦豬肉, 豬腱肉, 豬腿肉]
   servings: { portion: 120, slice: 30, cup: 135 }
   isRedMeat: true
@@ -127,7 +127,7 @@
     es: [Panceta de cerdo (cocinada), panceta, torreznos, chicharrón, chicharrón prensado]
     de: [Schweinebauch (gegart), Bauchfleisch, Wammerl, Wellfleisch, Kesselfleisch, Grillfackeln, Bauchscheiben, Krustenbauch, Grieben, Grammeln]
     zh-Hans: [五花肉（熟）, 猪五花, 三层肉, 肥肉, 烤五花肉, 煎五花肉]
-    zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉, 五花腩, 腩肉, 帶皮五花肉, 五花肉片]
+    zh-Hant: [五花肉（熟）, 豬五花, 三層肉, 豬腩肉, 五花腩, 腩肉, 帶皮五花肉, 五花肉片, 肥豬肉]
   servings: { portion: 90, slice: 30 }
   similarFoodId: pork-cooked
 
@@ -428,7 +428,7 @@
   frequency: rare
   names:
     en: [Lamb (raw), raw mutton]
-    fr: [Agneau (cru), agneau haché cru]
+    fr: [Agneau (cru)]
     es: [Cordero (crudo)]
     de: [Lammfleisch (roh)]
     zh-Hans: [羊肉（生）]
@@ -658,7 +658,7 @@
   names:
     en: [Pork skin (cooked)]
     fr: [Couenne (cuite)]
-    es: [Cueritos, piel de cerdo]
+    es: [Piel de cerdo (cocida), piel de cerdo, cueritos]
     de: [Schweineschwarte (gekocht), Schwarte]
     zh-Hans: [猪皮（熟）, 肉皮, 炒猪皮, 卤猪皮]
     zh-Hant: [豬皮（熟）, 滷豬皮]
@@ -676,7 +676,7 @@
     fr: [Joue de porc (cuite)]
     es: [Carrillada de cerdo (cocida)]
     de: [Schweinebäckchen (gegart), Schweinebacke]
-    zh-Hans: [猪脸肉（熟）, 猪头肉]
+    zh-Hans: [猪脸肉（熟）, 猪头肉, 卤猪头肉]
     zh-Hant: [豬頰肉（熟）, 菊花肉, 豬面肉, 豬頭皮, 豬頭肉]
   servings: { portion: 120 }
   isRedMeat: true
@@ -692,7 +692,7 @@
     fr: [Queue de porc (cuite)]
     es: [Rabo de cerdo (cocido)]
     de: [Schweineschwanz (gekocht)]
-    zh-Hans: [猪尾巴（熟）, 猪尾, 猪尾（熟）, 卤猪尾, 红烧猪尾]
+    zh-Hans: [猪尾巴（熟）, 猪尾, 卤猪尾, 红烧猪尾]
     zh-Hant: [豬尾巴（熟）, 豬尾]
   servings: { portion: 85 }
   isRedMeat: true
@@ -705,7 +705,7 @@
   frequency: common
   names:
     en: [Ground beef and pork (raw), mixed mince, meatloaf mix]
-    fr: [Haché porc et bœuf (cru)]
+    fr: [Viande hachée porc et bœuf (crue)]
     es: [Carne picada mixta (cruda)]
     de: [Gemischtes Hackfleisch (roh), Hack halb und halb]
     zh-Hans: [猪牛混合肉馅（生）]

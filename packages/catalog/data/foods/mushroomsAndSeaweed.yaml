@@ -830,7 +830,7 @@
   frequency: rare
   names:
     en: [Cordyceps flower (fresh)]
-    fr: [Cordyceps militaire (frais)]
+    fr: [Fleur de cordyceps (fraîche)]
     es: [Cordyceps militaris (fresco)]
     de: [Puppenkernkeule (frisch)]
     zh-Hans: [虫草花（鲜）, 蛹虫草]

@@ -342,7 +342,7 @@
   frequency: common
   names:
     en: [Coconut (fresh), coconut meat]
-    fr: [Noix de coco (fraîche)]
+    fr: [Noix de coco (fraîche), coco]
     es: [Coco (fresco)]
     de: [Kokosnuss (frisch), Kokos]
     zh-Hans: [椰肉, 椰子]
@@ -465,12 +465,12 @@
   preparation: ready
   frequency: common
   names:
-    en: [Candied nuts, honey roasted peanuts, honey roasted nuts, honey roasted cashews, honey roasted almonds, candied pecans, glazed walnuts]
-    fr: [Cacahuètes caramélisées, chouchous]
-    es: [Frutos secos garrapiñados]
-    de: [Gebrannte Nüsse, Gebrannte Mandeln, Krokant, Wiener Mandeln]
-    zh-Hans: [糖衣坚果, 琥珀花生]
-    zh-Hant: [蜜汁堅果]
+    en: [Candied nuts, honey roasted peanuts, honey roasted nuts, honey roasted cashews, honey roasted almonds, candied pecans, glazed walnuts, Candied walnuts]
+    fr: [Cacahuètes caramélisées, chouchous, Noix caramélisées]
+    es: [Frutos secos garrapiñados, Nueces caramelizadas]
+    de: [Gebrannte Nüsse, Gebrannte Mandeln, Krokant, Wiener Mandeln, Kandierte Walnüsse]
+    zh-Hans: [糖衣坚果, 琥珀花生, 琥珀核桃, 琥珀桃仁]
+    zh-Hant: [蜜汁堅果, 琥珀核桃]
   servings: { handful: 28 }
   fructoseFlag: true
   recipe:
@@ -487,7 +487,7 @@
     fr: [Graines de lotus (séchées)]
     es: [Semillas de loto (secas)]
     de: [Lotussamen (getrocknet)]
-    zh-Hans: [莲子（干）, 莲子（熟）, 莲蓬, 莲米]
+    zh-Hans: [莲子（干）, 莲蓬, 莲米]
     zh-Hant: [蓮子（乾）]
   servings: { handful: 20, cup: 32 }
   similarFoodId: cashews
@@ -502,7 +502,7 @@
     fr: [Graines d’euryale (séchées), makhana]
     es: [Semillas de euryale (secas), makhana]
     de: [Makhana (getrocknet)]
-    zh-Hans: [芡实（干）, 芡实（熟）, 鸡头米]
+    zh-Hans: [芡实（干）, 鸡头米]
     zh-Hant: [芡實（乾）, 茨實]
   servings: { handful: 20 }
   similarFoodId: cashews

@@ -189,6 +189,7 @@
     - [nhc-2024, 猪血, 40]
 
 - id: duck-blood
+  isRedMeat: false
   category: organMeat
   mealRole: protein
   preparation: ready
@@ -834,9 +835,9 @@
   frequency: rare
   names:
     en: [Lamb kidney (cooked)]
-    fr: [Rognon d’agneau (cuit)]
-    es: [Riñón de cordero (cocido)]
-    de: [Lammniere (gegart)]
+    fr: [Rognons d’agneau (cuits)]
+    es: [Riñones de cordero (cocidos)]
+    de: [Lammnieren (gegart)]
     zh-Hans: [羊腰（熟）, 烤羊腰, 羊肾]
     zh-Hant: [羊腰（熟）]
   servings: { portion: 80 }

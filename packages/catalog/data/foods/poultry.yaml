@@ -7,7 +7,7 @@
     en: [Chicken (cooked), poultry, roast chicken, rotisserie chicken, grilled chicken, boiled chicken, shredded chicken, whole chicken, baked chicken, roasted chicken, Cornish hen, jerk chicken, peri-peri chicken, canned chicken, capon, poussin]
     fr: [Poulet (cuit), volaille, poulet rôti, poulet grillé, poule, chapon, coquelet, viande blanche, poularde, poule au pot, poulet frites, poulet fermier]
     es: [Pollo (cocinado), pollo asado, pollo a la plancha, pollo rostizado, gallina, carne de ave, carne blanca, pollo a la brasa, pollo al horno, pollo hervido, pollo deshebrado, pollo guisado, tinga de pollo, picantón, pollo de corral, pollo campero, pollo al spiedo, pollo a l’ast, pollo en salsa, pollo desmenuzado, pollo al limón, pollo al disco, pollo a la cerveza, pollo sudado, capón, pollo relleno, pollo pibil, seco de pollo, pollo entero]
-    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Grillhähnchen, halbes Hähnchen, Suppenhuhn, Poularde, Geflügelfleisch, Broiler, Brathendl, Hähnchenspieß, Hähnchenpfanne, Stubenküken, Maishähnchen, Grillhendl, Mistkratzerli, Güggeli, Brathuhn, Hühnchenfleisch, Pouletfleisch, Ofenhähnchen, Kapaun]
+    de: [Hähnchen (gegart), Huhn, Hühnchen, Hühnerfleisch, Hähnchenfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Grillhähnchen, halbes Hähnchen, Suppenhuhn, Poularde, Geflügelfleisch, Broiler, Brathendl, Hähnchenpfanne, Stubenküken, Maishähnchen, Grillhendl, Mistkratzerli, Güggeli, Brathuhn, Hühnchenfleisch, Pouletfleisch, Ofenhähnchen, Kapaun]
     zh-Hans: [鸡肉（熟）, 鸡, 烤鸡, 鸡丝, 土鸡, 三黄鸡, 老母鸡, 家禽, 禽肉, 公鸡, 母鸡, 走地鸡, 童子鸡, 清远鸡, 窑鸡, 蒸鸡, 水煮鸡, 奥尔良烤鸡]
     zh-Hant: [雞肉（熟）, 雞, 烤雞, 雞絲, 土雞, 鷄肉, 放山雞, 桶仔雞, 全雞, 春雞, 仿土雞, 肉雞, 走地雞, 三黃雞, 雞丁, 雞肉丁, 光雞, 閹雞, 玉米雞, 土雞肉, 雞肉絲, 雞肉塊]
   servings: { portion: 120, cup: 135, slice: 30 }
@@ -25,7 +25,7 @@
   frequency: everyday
   names:
     en: [Chicken breast (cooked), chicken fillet, grilled chicken breast, chicken cutlet, chicken tenderloin, boneless skinless chicken breast]
-    fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet, poitrine de poulet, émincé de poulet, suprême de volaille, brochette de poulet, escalope]
+    fr: [Blanc de poulet (cuit), filet de poulet, escalope de poulet, aiguillettes de poulet, poitrine de poulet, émincé de poulet, suprême de volaille, escalope]
     es: [Pechuga de pollo (cocinada), pechuga, filete de pollo, pechuga a la plancha, solomillo de pollo, suprema de pollo, bistec de pollo, pechuga rellena]
     de: [Hähnchenbrust (gegart), Hähnchenbrustfilet, Hühnerbrust, Hähnchenfilet, Pouletbrust, Hühnchenbrust, Hühnerbrustfilet, Hühnerfilet, Hähncheninnenfilet, Hähnchenschnitzel, Hähnchensteak, Hähnchenstreifen, Hendlbrust, Hendlfilet, Pouletgeschnetzeltes]
     zh-Hans: [鸡胸肉（熟）, 鸡胸, 鸡脯肉, 煎鸡胸肉, 水煮鸡胸肉, 即食鸡胸肉, 鸡里脊, 鸡小胸, 鸡大胸, 烤鸡胸, 烤鸡胸肉, 黑椒鸡胸肉]
@@ -507,7 +507,7 @@
   names:
     en: [Ostrich (cooked), emu]
     fr: [Autruche (cuite)]
-    es: [Avestruz (cocinada)]
+    es: [Avestruz (cocinado)]
     de: [Straußenfleisch (gegart), Straußensteak]
     zh-Hans: [鸵鸟肉（熟）]
     zh-Hant: [鴕鳥肉（熟）]
@@ -521,7 +521,7 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Chicken frame (cooked)]
+    en: [Chicken frame (cooked), chicken carcass]
     fr: [Carcasse de poulet (cuite)]
     es: [Carcasa de pollo (cocida)]
     de: [Hühnerkarkasse (gegart)]

@@ -22,7 +22,7 @@
   frequency: everyday
   names:
     en: [Plain biscuits, tea biscuits, Marie biscuits, digestives, rich tea, digestive biscuit, malted milk biscuit, Nice biscuit, arrowroot biscuit, rich tea biscuit]
-    fr: [Biscuit sec, biscuit, petit-beurre, boudoir, biscuit à la cuillère, langue de chat, Petit Lu, gâteau sec, petit gâteau, navette, biscuit rose de Reims, Petit Brun]
+    fr: [Biscuit sec, biscuit, petit-beurre, langue de chat, Petit Lu, gâteau sec, petit gâteau, navette, biscuit rose de Reims, Petit Brun]
     es: [Galletas María, galletas, galletitas, galletas digestive, galletas dulces, galletas integrales, galletas de vainilla, galletas de desayuno]
     de: [Butterkeks, Keks, Vollkornkeks, Leibniz, Dinkelkeks]
     zh-Hans: [饼干, 玛丽饼干, 消化饼干, 旺仔小馒头, 压缩饼干, 早餐饼干, 钙奶饼干]
@@ -122,12 +122,12 @@
   preparation: cooked
   frequency: rare
   names:
-    en: [Fried sticky rice cake, zhagao]
-    fr: [Beignet de riz gluant]
-    es: [Buñuelo de arroz glutinoso]
-    de: [Frittierter Klebreiskuchen]
-    zh-Hans: [油炸糕, 炸糕]
-    zh-Hant: [炸糕]
+    en: [Fried sticky rice cake, zhagao, Fried sugar cake]
+    fr: [Beignet de riz gluant, Beignet chinois au sucre]
+    es: [Buñuelo de arroz glutinoso, Buñuelo chino de azúcar]
+    de: [Frittierter Klebreiskuchen, Frittierter Zuckerfladen]
+    zh-Hans: [油炸糕, 炸糕, 糖糕, 炸糖糕, 糖油饼, 糖饼, 糖火烧, 糖油粑粑, 糖油果子, 开口笑]
+    zh-Hant: [炸糕, 炸糖糕, 糖油粑粑, 豆沙鍋餅, 棗泥鍋餅, 高力豆沙]
   servings: { piece: 70 }
   measurements:
     - [nhc-2024, 油炸糕, 21]
@@ -194,7 +194,7 @@
     es: [Galletas de arroz, tortitas de arroz, tortitas de maíz]
     de: [Reiscracker, Reiswaffeln, Maiswaffeln, Mehrkornwaffeln]
     zh-Hans: [米饼, 雪饼, 仙贝, 旺旺雪饼, 旺旺仙贝, 米果]
-    zh-Hant: [米果, 仙貝, 雪餅, 煎餅, 日式煎餅, 霰餅, 柿種, 柿之種, 醬油仙貝, 米菓, 米餅, 旺旺, 海苔仙貝, 御欠, 南部煎餅, 草加煎餅, 小米果, 歌舞伎揚]
+    zh-Hant: [米果, 仙貝, 雪餅, 日式煎餅, 霰餅, 柿種, 柿之種, 醬油仙貝, 米菓, 米餅, 旺旺, 海苔仙貝, 御欠, 南部煎餅, 草加煎餅, 小米果, 歌舞伎揚]
   servings: { portion: 28, piece: 7 }
   measurements:
     - [usda-2025, Rice crackers, 14.2]
@@ -244,7 +244,7 @@
     es: [Empanadillas chinas tres delicias]
     de: [Jiaozi mit drei Köstlichkeiten]
     zh-Hans: [三鲜水饺, 三鲜饺子, 虾仁饺子, 虾仁水饺, 海鲜饺子]
-    zh-Hant: [三鮮水餃]
+    zh-Hant: [三鮮水餃, 蝦仁水餃, 鮮蝦水餃]
   servings: { plate: 240, piece: 20 }
   measurements:
     - [nhc-2024, 水饺(三鲜馅), 145]

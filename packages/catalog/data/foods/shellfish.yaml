@@ -1098,7 +1098,7 @@
     es: [Ostras secas]
     de: [Getrocknete Austern]
     zh-Hans: [蚝豉, 生蚝干, 牡蛎干, 海蛎干]
-    zh-Hant: [蠔豉, 蚵乾]
+    zh-Hant: [蠔豉, 蚵乾, 乾蚵]
   servings: { portion: 25 }
   waterContent: { foodId: oysters-raw, fromPercent: 82.06, toPercent: 39.62, reference: sr26 15171 fndds 26319170 }
 

@@ -965,7 +965,7 @@
     es: [Brotes de bambú]
     de: [Bambussprossen]
     zh-Hans: [竹笋, 笋, 春笋, 冬笋, 雷笋, 毛笋, 笋尖, 罗汉笋, 鲜笋]
-    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍, 麻竹筍, 箭筍, 筍絲, 烏殼綠, 春筍, 沙拉筍, 脆筍, 筍片, 娃娃筍, 劍筍, 玉筍]
+    zh-Hant: [竹筍, 筍, 綠竹筍, 桂竹筍, 冬筍, 麻竹筍, 箭筍, 筍絲, 烏殼綠, 春筍, 沙拉筍, 脆筍, 筍片, 娃娃筍, 劍筍, 玉筍, 竹筍沙拉]
   servings: { halfCup: 76, smallBowl: 100 }
   # USDA publishes only the mean of the two Kaneko rows.
   measurements:
@@ -1444,7 +1444,7 @@
     en: [Mixed vegetables, vegetables, veggies, frozen vegetables, veg, steamed vegetables, stir-fry vegetables, peas and carrots, mixed veg, vegetable blend, stir-fry blend, Asian vegetable blend, canned mixed vegetables, peas and corn, Italian blend vegetables, peas and onions]
     fr: [Légumes variés, légumes, jardinière de légumes, légumes surgelés, macédoine, macédoine de légumes, légumes vapeur, julienne de légumes, printanière de légumes, purée de légumes, légumes verts]
     es: [Verduras mixtas, verduras, vegetales, hortalizas, menestra, menestra de verduras, verduras al vapor, verduras hervidas, verduras para sopa, mezcla de verduras, jardinera, panaché de verduras, macedonia de verduras, hervido valenciano]
-    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Kaisergemüse, Wurzelgemüse, Leipziger Allerlei, Buttergemüse, Wokgemüse, Pfannengemüse, Gemüsemischung, Erbsen und Möhren]
+    de: [Mischgemüse, Gemüse, Tiefkühlgemüse, Wurzelgemüse, Leipziger Allerlei, Buttergemüse, Wokgemüse, Pfannengemüse, Gemüsemischung, Erbsen und Möhren]
     zh-Hans: [什锦蔬菜, 蔬菜, 素菜]
     zh-Hant: [綜合蔬菜, 蔬菜, 雜菜, 三色豆]
   servings: { portion: 120, halfCup: 65 }
@@ -2338,7 +2338,7 @@
     es: [Brotes de helecho]
     de: [Farnspitzen]
     zh-Hans: [蕨菜, 蕨苔]
-    zh-Hant: [過貓, 過溝菜蕨, 蕨菜]
+    zh-Hant: [過貓, 過溝菜蕨, 蕨菜, 炒過貓, 過貓沙拉]
   servings: { portion: 100 }
   similarFoodId: asparagus
 
@@ -2398,7 +2398,7 @@
     es: [Espinaca de Okinawa]
     de: [Okinawa-Spinat]
     zh-Hans: [紫背天葵, 红凤菜, 血皮菜]
-    zh-Hant: [紅鳳菜, 白鳳菜]
+    zh-Hant: [紅鳳菜, 白鳳菜, 麻油紅鳳菜]
   servings: { portion: 100 }
   similarFoodId: garland-chrysanthemum
 
@@ -2411,9 +2411,9 @@
     en: [Madeira vine leaves]
     fr: [Feuilles de boussingaultie]
     es: [Hojas de parra de Madeira]
-    de: [Madeirawein-Blätter]
+    de: [Basellkartoffel-Blätter]
     zh-Hans: [藤三七]
-    zh-Hant: [川七, 川七葉, 藤三七]
+    zh-Hant: [川七, 川七葉, 藤三七, 炒川七, 麻油川七]
   servings: { portion: 100 }
   similarFoodId: spinach
 
@@ -2611,7 +2611,7 @@
   names:
     en: [Pickled vegetables, giardiniera, mixed pickles, piccalilli]
     fr: [Légumes au vinaigre, achards]
-    es: [Verduras encurtidas, verduras en escabeche]
+    es: [Verduras encurtidas, verduras en escabeche, berenjenas en escabeche]
     de: [Mixed Pickles, eingelegtes Gemüse]
     zh-Hans: [什锦泡菜]
     zh-Hant: [醃漬蔬菜, 醬菜, 漬物, 醃菜]
@@ -2666,7 +2666,7 @@
     fr: [Feuilles de moutarde séchées]
     es: [Hojas de mostaza secas]
     de: [Getrockneter Senfkohl]
-    zh-Hans: [梅干菜, 梅菜, 霉干菜, 芽菜, 冬菜]
+    zh-Hans: [梅干菜, 梅菜, 霉干菜, 冬菜, 宜宾芽菜, 碎米芽菜]
     zh-Hant: [梅乾菜, 梅干菜, 梅菜]
   servings: { portion: 15 }
   recipe:
@@ -2894,7 +2894,7 @@
     fr: [Flocons de pommes de terre]
     es: [Copos de patata]
     de: [Kartoffelflocken, Püreepulver]
-    zh-Hans: [马铃薯雪花粉]
+    zh-Hans: [马铃薯雪花粉, 土豆泥粉]
     zh-Hant: [馬鈴薯泥粉, 薯蓉粉]
   servings: { portion: 25, cup: 60 }
   waterContent: { foodId: potato, fromPercent: 79.34, toPercent: 6.58, reference: sr26 11352 11378 }
@@ -2908,7 +2908,7 @@
     en: [Fish mint, houttuynia]
     fr: [Houttuynie]
     es: [Houttuynia]
-    de: [Molchschwanz]
+    de: [Houttuynia (Chamäleonpflanze), Molchschwanz]
     zh-Hans: [折耳根, 鱼腥草]
     zh-Hant: [魚腥草, 折耳根]
   servings: { portion: 60 }

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@gout/domain';
 import type { Food, Frequency } from '../food';
+import { isUncookedForm } from '../isUncookedForm';
 import { matchTerm, type MatchType } from './matchTerm';
 import { parseQuery, type Query } from './parseQuery';
 import type { SearchDocument } from './searchDocument';
@@ -40,6 +41,7 @@ const OTHER_SCRIPT_PENALTIES: MatchPenalties = {
 
 const FREQUENCY_PENALTIES: Record<Frequency, number> = { everyday: 0, common: 10, rare: 25 };
 const ALIAS_PENALTY = 11;
+const UNCOOKED_PENALTY = 0.5;
 
 const MIN_OTHER_LANGUAGE_QUERY_LENGTH = 3;
 
@@ -58,6 +60,10 @@ function getDocumentPenalty(
   return minPenalty;
 }
 
+function getFoodPenalty(food: Food): number {
+  return FREQUENCY_PENALTIES[food.frequency] + (isUncookedForm(food) ? UNCOOKED_PENALTY : 0);
+}
+
 function rankFoods(
   { getFood, index }: IndexedCatalog,
   searches: { query: Query; matchPenalties: MatchPenalties }[],
@@ -68,7 +74,7 @@ function rankFoods(
       const penalty = getDocumentPenalty(document, query, matchPenalties);
       if (penalty === Infinity) continue;
       const food = getFood(document.foodId);
-      matches.push({ food, penalty: penalty + FREQUENCY_PENALTIES[food.frequency] });
+      matches.push({ food, penalty: penalty + getFoodPenalty(food) });
     }
   }
   matches.sort((left, right) => left.penalty - right.penalty);
