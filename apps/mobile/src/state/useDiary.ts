@@ -1,5 +1,6 @@
 import { groupEpisodes, type Episode, type LocalDate } from '@gout/domain';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { DiaryStatus } from './diary/Diary';
 import type { DiaryView } from './diary/DiaryView';
@@ -9,6 +10,18 @@ import { useAppStores } from './useAppStores';
 export function useDiaryView<Value>(readValue: (view: DiaryView) => Value): Value {
   const { view } = useAppStores().diary;
   return useSyncExternalStore(view.subscribe, () => readValue(view));
+}
+
+/**
+ * Like `useDiaryView`, but an unfocused screen keeps its last value. Tabs stay mounted, so without
+ * this a tap on Log would also render every tab that reads the whole diary.
+ */
+export function useFocusedDiaryView<Value>(readValue: (view: DiaryView) => Value): Value {
+  const isFocused = useIsFocused();
+  const [lastRead, setLastRead] = useState<{ value: Value }>();
+  const value = useDiaryView((view) => (isFocused || !lastRead ? readValue(view) : lastRead.value));
+  if (!lastRead || value !== lastRead.value) setLastRead({ value });
+  return value;
 }
 
 export function useDiaryLoadState(): DiaryStatus['loadState'] {
@@ -25,6 +38,6 @@ export function useIsDayLoaded(date: LocalDate): boolean {
 
 /** In ascending date order, including those that the free tier hides. */
 export function useEpisodes(): Episode[] {
-  const flareLogs = useDiaryView((view) => view.listFlareLogs());
+  const flareLogs = useFocusedDiaryView((view) => view.listFlareLogs());
   return useMemo(() => groupEpisodes(flareLogs), [flareLogs]);
 }

@@ -10,7 +10,7 @@ import { Section } from '../../ui/Section';
 import { LabResultRow } from './LabResultRow';
 
 /** A home meter produces hundreds of results, and each row has its own gesture handlers. */
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 interface LabResultListProps {
   series: UrateSeries;

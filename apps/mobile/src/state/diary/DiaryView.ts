@@ -138,8 +138,8 @@ export class DiaryView {
 
   private addRecord(record: StoredRecord): void {
     const [tableId, rowId, cellId] = getCellAddress(record);
-    this.invalidateRow(tableId, rowId);
     this.store.setCell(tableId, rowId, cellId, record.value as Cell);
+    this.invalidateRow(tableId, rowId);
     if (tableId === 'dayLog') {
       this.store.setCell(tableId, rowId, 'updatedAt', (updatedAt = 0) =>
         Math.max(Number(updatedAt), record.updatedAt),
@@ -156,7 +156,7 @@ export class DiaryView {
   private invalidateRow(tableId: string, rowId: string): void {
     this.cache.delete(`${tableId}/${rowId}`);
     this.cache.delete(tableId);
-    if (tableId === 'dayLog') this.cache.delete('flare');
+    if (this.store.hasCell(tableId, rowId, 'flare')) this.cache.delete('flare');
   }
 
   private memoize<Value>(cacheKey: string, computeValue: () => Value): Value {
