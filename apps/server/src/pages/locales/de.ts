@@ -21,7 +21,7 @@ export const de: PageTexts = {
       },
       photos: {
         heading: 'Fotos',
-        body: 'Ein gescanntes Foto wird an unseren Server gesendet, ausgewertet und verworfen. Wir bewahren es nicht auf und trainieren keine Modelle damit.',
+        body: 'Ein gescanntes Foto wird an unseren Server gesendet, ausgewertet und verworfen. Wir bewahren es nicht auf und trainieren keine Modelle damit. Barcodes werden auf dem Telefon mit Googles ML Kit gelesen, das Geräteinformationen, Nutzungsdiagnosen und eine Installationskennung an Google sendet.',
       },
       logs: {
         heading: 'Sicherheitsprotokolle',

@@ -19,7 +19,7 @@ export const en = {
       },
       photos: {
         heading: 'Photos',
-        body: 'A photo you scan is sent to our server, analysed and discarded. We don’t keep it or use it for training.',
+        body: 'A photo you scan is sent to our server, analysed and discarded. We don’t keep it or use it for training. Barcodes are read on your phone by Google’s ML Kit, which sends Google device information, usage diagnostics and an installation identifier.',
       },
       logs: {
         heading: 'Security logs',

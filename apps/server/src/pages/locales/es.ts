@@ -21,7 +21,7 @@ export const es: PageTexts = {
       },
       photos: {
         heading: 'Fotos',
-        body: 'La foto que escaneas se envía a nuestro servidor, se analiza y se descarta. No la guardamos ni la usamos para entrenar modelos.',
+        body: 'La foto que escaneas se envía a nuestro servidor, se analiza y se descarta. No la guardamos ni la usamos para entrenar modelos. Los códigos de barras se leen en el teléfono con ML Kit de Google, que envía a Google datos del dispositivo, diagnósticos de uso y un identificador de instalación.',
       },
       logs: {
         heading: 'Registros de seguridad',

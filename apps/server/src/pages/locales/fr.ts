@@ -21,7 +21,7 @@ export const fr: PageTexts = {
       },
       photos: {
         heading: 'Photos',
-        body: 'Une photo scannée est envoyée à notre serveur, analysée, puis effacée. Elle n’est ni conservée ni utilisée pour entraîner un modèle.',
+        body: 'Une photo scannée est envoyée à notre serveur, analysée, puis effacée. Elle n’est ni conservée ni utilisée pour entraîner un modèle. Les codes-barres sont lus sur votre téléphone par ML Kit de Google, qui transmet à Google des informations sur l’appareil, des diagnostics d’utilisation et un identifiant d’installation.',
       },
       logs: {
         heading: 'Journaux de sécurité',

@@ -21,7 +21,7 @@ export const zhHans: PageTexts = {
       },
       photos: {
         heading: '照片',
-        body: '您扫描的照片会发送到我们的服务器，分析后即丢弃。我们不保存照片，也不用于训练模型。',
+        body: '您扫描的照片会发送到我们的服务器，分析后即丢弃。我们不保存照片，也不用于训练模型。条形码由 Google ML Kit 在手机上识别，它会向 Google 发送设备信息、使用诊断数据和安装标识符。',
       },
       logs: {
         heading: '安全日志',

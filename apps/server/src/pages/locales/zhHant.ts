@@ -21,7 +21,7 @@ export const zhHant: PageTexts = {
       },
       photos: {
         heading: '照片',
-        body: '您掃描的照片會傳送到我們的伺服器，分析後即捨棄。我們不保留照片，也不用於訓練模型。',
+        body: '您掃描的照片會傳送到我們的伺服器，分析後即捨棄。我們不保留照片，也不用於訓練模型。條碼由 Google ML Kit 在手機上辨識，它會向 Google 傳送裝置資訊、使用診斷資料與安裝識別碼。',
       },
       logs: {
         heading: '安全紀錄',
