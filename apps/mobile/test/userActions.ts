@@ -1,7 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 /** Does not await the handler, which stays pending for as long as a dialog is open. */
-function pressElement(element) {
+export function pressElement(element) {
   return act(async () => void fireEvent.press(element));
 }
 
@@ -17,8 +17,19 @@ export function pressDialogButton(name) {
   return pressElement(within(screen.getByTestId('dialog')).getByRole('button', { name }));
 }
 
+export function getTab(name) {
+  return within(screen.getByTestId('tabBar')).getByRole(/^(tab|button)$/, { name });
+}
+
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressElement(getTab(name));
+}
+
+/** Emits the event of the native back button, which Jest does not render. */
+export function navigateBack() {
+  return fireEventAsync(screen.getByTestId('screen'), 'dismissed', {
+    nativeEvent: { dismissCount: 1 },
+  });
 }
 
 export function enterText(label, text) {

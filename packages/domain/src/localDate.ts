@@ -18,8 +18,9 @@ export function fromEpochDay(epochDay: number): LocalDate {
 }
 
 export function isLocalDate(text: string): boolean {
+  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
   const epochDay = toEpochDay(text);
-  return text.length === 10 && Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
+  return Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
 }
 
 /** Returns the calendar date at `epochMs` in a zone `utcOffsetMinutes` ahead of UTC. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp';
-import { enterText, openTab, pressButton } from '../../test/userActions';
+import { getTab, enterText, openTab, pressButton } from '../../test/userActions';
 
 /** Opens a date field whose picker throws while rendering. */
 async function triggerRenderError(services) {
@@ -22,7 +22,7 @@ it('shows a message when a screen throws while rendering', async () => {
 it('returns to the first tab on retry', async () => {
   await triggerRenderError(await renderApp());
   await pressButton('Try again');
-  expect(screen.getByRole('tab', { name: 'Check' })).toBeSelected();
+  expect(getTab('Check')).toBeSelected();
 });
 
 it('keeps a record that was saved before the error', async () => {

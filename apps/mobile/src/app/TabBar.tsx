@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { TabParams } from '../routes';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/icons';
@@ -18,6 +18,9 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'settings',
 };
 
+/** iOS has no trait for `tab`, so VoiceOver would not announce it as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Unlike the default bar, it grows with the text size and marks the selected tab with a shape. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View testID="tabBar" role="tablist" style={[styles.bar, barStyle]}>
       {(state.routeNames as (keyof TabParams)[]).map((name, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@gout/domain';
 import type { ComponentType } from 'react';
 
-export interface DialogButton<Id extends string> {
+interface DialogButton<Id extends string> {
   id: Id;
   label: string;
   style?: 'cancel' | 'destructive';

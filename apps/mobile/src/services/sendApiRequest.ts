@@ -33,7 +33,10 @@ export async function sendApiRequest<Value>(
   try {
     const init = { ...encodeRequest(request), signal: controller.signal };
     const response = await network.fetch(`${network.serverUrl}${path}`, init);
-    return parseResponse(response, await response.text(), responseSchema);
+    const text = await response.text();
+    // On Android, an abort during the download resolves `text` with the part received so far.
+    if (controller.signal.aborted) throw new Error(`${path} was aborted`);
+    return parseResponse(response, text, responseSchema);
   } catch {
     if (signal?.aborted) return { isOk: false, error: 'cancelled' };
     return { isOk: false, error: controller.signal.aborted ? 'timeout' : 'offline' };

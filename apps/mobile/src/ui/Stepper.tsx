@@ -63,7 +63,7 @@ export function Stepper({
           variant="heading"
           isCentered
           aria-label={`${label}: ${valueText}`}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.value}
         >
           {valueText}

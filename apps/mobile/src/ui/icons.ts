@@ -12,7 +12,6 @@ import camera from 'lucide-react-native/icons/camera';
 import carrot from 'lucide-react-native/icons/carrot';
 import check from 'lucide-react-native/icons/check';
 import chefHat from 'lucide-react-native/icons/chef-hat';
-import cherry from 'lucide-react-native/icons/cherry';
 import chevronDown from 'lucide-react-native/icons/chevron-down';
 import chevronLeft from 'lucide-react-native/icons/chevron-left';
 import chevronRight from 'lucide-react-native/icons/chevron-right';
@@ -31,10 +30,8 @@ import fish from 'lucide-react-native/icons/fish';
 import flame from 'lucide-react-native/icons/flame';
 import flashlight from 'lucide-react-native/icons/flashlight';
 import flaskConical from 'lucide-react-native/icons/flask-conical';
-import glassWater from 'lucide-react-native/icons/glass-water';
 import ham from 'lucide-react-native/icons/ham';
 import hamburger from 'lucide-react-native/icons/hamburger';
-import heart from 'lucide-react-native/icons/heart';
 import history from 'lucide-react-native/icons/history';
 import image from 'lucide-react-native/icons/image';
 import info from 'lucide-react-native/icons/info';
@@ -68,7 +65,6 @@ import table from 'lucide-react-native/icons/table';
 import target from 'lucide-react-native/icons/target';
 import trash from 'lucide-react-native/icons/trash-2';
 import triangleAlert from 'lucide-react-native/icons/triangle-alert';
-import upload from 'lucide-react-native/icons/upload';
 import user from 'lucide-react-native/icons/user';
 import utensils from 'lucide-react-native/icons/utensils';
 import wheat from 'lucide-react-native/icons/wheat';
@@ -90,7 +86,6 @@ export const ICONS = {
   carrot,
   check,
   chefHat,
-  cherry,
   chevronDown,
   chevronLeft,
   chevronRight,
@@ -109,10 +104,8 @@ export const ICONS = {
   flame,
   flashlight,
   flaskConical,
-  glassWater,
   ham,
   hamburger,
-  heart,
   history,
   image,
   info,
@@ -146,7 +139,6 @@ export const ICONS = {
   target,
   trash,
   triangleAlert,
-  upload,
   user,
   utensils,
   wheat,

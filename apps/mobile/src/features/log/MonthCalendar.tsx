@@ -43,7 +43,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
           label={t('log.calendar.previousMonth')}
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
-        <Heading variant="label" isCentered aria-live="polite" style={layout.fill}>
+        <Heading variant="label" isCentered accessibilityLiveRegion="polite" style={layout.fill}>
           {formatter.formatDate(monthStart, 'month')}
         </Heading>
         <Button

@@ -35,7 +35,7 @@ interface ChartSize {
 }
 
 /** `x`, `y` and `textAnchor` are the attributes of an SVG text element. */
-export interface ChartLabel {
+interface ChartLabel {
   text: string;
   x: number;
   y: number;
