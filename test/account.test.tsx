@@ -1,6 +1,12 @@
 import { buildLabResult } from '@gout/domain/test/builders';
 import { TODAY } from '@gout/mobile/test/createTestServices';
-import { enterText, openTab, pressButton, pressDialogButton } from '@gout/mobile/test/userActions';
+import {
+  enterText,
+  navigateBack,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from '@gout/mobile/test/userActions';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../apps/server/src/time';
 import {
@@ -9,7 +15,6 @@ import {
   EMAIL,
   findText,
   giveConsent,
-  navigateBack,
   openAccount,
   requestCode,
   signIn,

@@ -1,11 +1,10 @@
-import { openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
+import { navigateBack, openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../apps/server/src/time';
 import {
   addSyncedPhone,
   findButton,
   findText,
-  navigateBack,
   signIn,
   signOut,
   waitForSync,

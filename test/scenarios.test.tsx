@@ -2,6 +2,7 @@ import { createSampleDiary } from '@gout/mobile/dev/sampleDiary';
 import { TODAY } from '@gout/mobile/test/createTestServices';
 import {
   enterText,
+  navigateBack,
   openFood,
   openTab,
   pressButton,
@@ -17,7 +18,6 @@ import {
   downloadRecordKeys,
   findButton,
   findText,
-  navigateBack,
   openAccount,
   signIn,
   waitForSync,

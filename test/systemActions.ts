@@ -1,5 +1,11 @@
-import { enterText, openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  enterText,
+  navigateBack,
+  openTab,
+  pressButton,
+  pressControl,
+} from '@gout/mobile/test/userActions';
+import { screen } from '@testing-library/react-native';
 
 export const EMAIL = 'first@example.com';
 
@@ -12,13 +18,6 @@ export function findText(text) {
 
 export function findButton(name) {
   return screen.findByRole('button', { name }, WAIT_OPTIONS);
-}
-
-/** Emits the event of the native back button, which Jest does not render. */
-export function navigateBack() {
-  return fireEventAsync(screen.getByTestId('screen'), 'dismissed', {
-    nativeEvent: { dismissCount: 1 },
-  });
 }
 
 export async function addLabResult(valueText) {

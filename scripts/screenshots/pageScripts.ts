@@ -33,6 +33,8 @@ export function listLayoutFaults(): string[] {
     const { left, right, width, height } = element.getBoundingClientRect();
     const isInApp = element.closest('[data-testid=screen], [role=tablist]') !== null;
     if (!isInApp || width === 0 || element.closest('[aria-hidden=true]')) continue;
+    // A swiped row leaves the screen by design.
+    if (element.closest('[style*="translateX(-"]')) continue;
     const name = element.ariaLabel ?? element.textContent;
     const parentRight = element.parentElement?.getBoundingClientRect().right ?? right;
     const isClipped = element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1;
