@@ -2,7 +2,7 @@ import type { Language } from '@gout/domain';
 
 export type CodePurpose = 'signIn' | 'deleteAccount';
 
-export interface CodeMail {
+interface CodeMail {
   email: string;
   language: Language;
   purpose: CodePurpose;
