@@ -1,6 +1,6 @@
 import { groupEpisodes, type Episode, type LocalDate } from '@gout/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { DiaryStatus } from './diary/Diary';
 import type { DiaryView } from './diary/DiaryView';
@@ -13,15 +13,25 @@ export function useDiaryView<Value>(readValue: (view: DiaryView) => Value): Valu
 }
 
 /**
- * Like `useDiaryView`, but an unfocused screen keeps its last value. Tabs stay mounted, so without
- * this a tap on Log would also render every tab that reads the whole diary.
+ * Like `useDiaryView`, but an edit renders an unfocused screen only when it regains focus. Tabs stay
+ * mounted, so otherwise a tap on Log would also render every tab that reads the whole diary.
  */
 export function useFocusedDiaryView<Value>(readValue: (view: DiaryView) => Value): Value {
-  const isFocused = useIsFocused();
-  const [lastRead, setLastRead] = useState<{ value: Value }>();
-  const value = useDiaryView((view) => (isFocused || !lastRead ? readValue(view) : lastRead.value));
-  if (!lastRead || value !== lastRead.value) setLastRead({ value });
-  return value;
+  const { view } = useAppStores().diary;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        navigation.addListener('focus', listener),
+        view.subscribe(() => {
+          if (navigation.isFocused()) listener();
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [navigation, view],
+  );
+  return useSyncExternalStore(subscribe, () => readValue(view));
 }
 
 export function useDiaryLoadState(): DiaryStatus['loadState'] {

@@ -14,9 +14,8 @@ interface TriggerAnalysis extends TriggerProgress {
 
 /** Returns null until the whole diary has loaded. */
 export function useTriggerAnalysis(): TriggerAnalysis | null {
-  const currentDate = useToday();
+  const today = useToday();
   const isLoaded = useDiaryLoadState() === 'loaded';
-  const today = useFocusedDiaryView(() => currentDate);
   const dayLogs = useFocusedDiaryView((view) => (isLoaded ? view.listDayLogs() : null));
   const foodEntries = useFocusedDiaryView((view) => (isLoaded ? view.listFoodEntries() : null));
   return useMemo(() => {
