@@ -5,11 +5,8 @@ import rootPackage from '../../../package.json';
 import { ServerFixture, type ServerOptions } from './ServerFixture';
 
 const SERVER_DIRECTORY = path.join(__dirname, '..');
-/** `npm start` without its entry path, so tests and benchmarks use its memory settings. */
-const NODE_COMMAND = rootPackage.scripts.start
-  .replace(/^exec /, '')
-  .split(' ')
-  .slice(0, -1);
+/** The Node options of `npm start`, so that tests and benchmarks use its memory setting. */
+const NODE_OPTIONS = rootPackage.scripts.start.replace('exec node ', '').split(' ').slice(0, -1);
 
 interface EntryProcess {
   child: ChildProcess;
@@ -23,7 +20,7 @@ export function spawnEntry(
   commandArguments: string[],
   variables: Record<string, string>,
 ): EntryProcess {
-  const child = spawn('env', [...NODE_COMMAND, ...commandArguments], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, ...commandArguments], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, NODE_ENV: 'production', ...variables },
   });
