@@ -9,6 +9,7 @@ it.each([
   'Avoine. Peut contenir des traces de crustacés, miel.',
   "Avoine* issue de l'agriculture biologique",
   '<span class="allergen">Oats</span>&nbsp;',
+  'Avoine¹',
   'Avena. Puede contener moluscos.',
   '_Hafer_. Kann Spuren von Krebstieren enthalten.',
   '配料：燕麦。可能含有虾、蟹。',
@@ -32,12 +33,16 @@ it.each(['without honey', 'sans alcool', 'sin fructosa', 'ohne Hefeextrakt', '�
   },
 );
 
-it.each(['yeast\nextract', 'Hefe-\nextrakt', '酵 母 抽\n提 物', 'yeast extraot', 'Hefeextrakl'])(
-  'reads the OCR text %j as yeast extract',
-  (text) => {
-    expect(analyzeIngredients(`water, ${text}`).flags).toEqual(['yeastExtract']);
-  },
-);
+it.each([
+  'yeast\nextract',
+  'Hefe- |\n| extrakt',
+  'Hefe-\nextrakt',
+  '酵 母 抽\n提 物',
+  'yeast extraot',
+  'Hefeextrakl',
+])('reads the OCR text %j as yeast extract', (text) => {
+  expect(analyzeIngredients(`water, ${text}`).flags).toEqual(['yeastExtract']);
+});
 
 it('reads one ingredient per line if the list has no separators', () => {
   expect(analyzeIngredients('water\nsalt\noats\nsugar').verdict).toBe('safe');

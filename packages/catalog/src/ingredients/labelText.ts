@@ -39,15 +39,19 @@ const getPatterns = createLazyValue(() => {
   };
 });
 
-/** Removes Open Food Facts' markup, and corrects OCR's hyphens, spaces and misread characters. */
+/**
+ * Removes Open Food Facts' markup and footnote numbers, and corrects OCR's hyphens, spaces and
+ * misread characters. OCR reads the frame around a text as vertical bars.
+ */
 function normalizeTypography(text: string): string {
   return text
+    .replace(/[¹²³⁴]/g, '')
     .normalize('NFKC')
     .replace(/_([^_]*)_/g, '$1')
     .replace(/&[a-z]{2,6};|<\/?(?:span|strong|em|br|[bipu])\b[^<>]{0,40}>/g, ' ')
     .replace(/[[{【〔]/g, '(')
     .replace(/[\]}】〕]/g, ')')
-    .replace(/(?:[^\S\n]|_)+/g, ' ')
+    .replace(/(?:[^\S\n]|[_|])+/g, ' ')
     .replace(/ ?\n\s*/g, '\n')
     .replace(/(\p{L})[-\u00ad]\n/gu, '$1')
     .replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1')

@@ -1,6 +1,5 @@
 import type { Language } from '@gout/domain';
 import { PSM, type Worker } from 'tesseract.js';
-import { cleanOcrText } from './cleanOcrText';
 import { detectLayout } from './detectLayout';
 import { activateLanguages, startTesseract } from './startTesseract';
 
@@ -20,7 +19,11 @@ export default async function readText({ images, language }: OcrJob): Promise<st
   if (layout === undefined) return '';
 
   await activateLanguages(tesseract, layout.languageCodes);
-  await tesseract.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  // Without preserve_interword_spaces, Tesseract inserts spaces between Chinese characters.
+  await tesseract.setParameters({
+    tessedit_pageseg_mode: PSM.AUTO,
+    preserve_interword_spaces: '1',
+  });
   const { data } = await tesseract.recognize(layout.uprightImage);
-  return cleanOcrText(data.text);
+  return data.text.replace(/ +/g, ' ').trim();
 }
