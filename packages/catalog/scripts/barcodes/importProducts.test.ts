@@ -25,6 +25,7 @@ async function importNames(content, maxProductCount?) {
 it.each([
   ['comma-separated', 'export.csv', SODA_CSV],
   ['tab-separated', 'export.csv', SODA_TSV],
+  ['quoted tab-separated', 'export.csv', SODA_TSV.replace(/[^\t\n]+/g, '"$&"')],
   ['gzipped', 'export.csv.gz', gzipSync(SODA_TSV)],
   ['spreadsheet', 'export.csv', `\ufeffProducts\n\n${SODA_CSV}`.replaceAll('\n', '\r\n')],
 ])('imports the facts of a %s export', async (_layout, fileName, content) => {
@@ -44,12 +45,15 @@ it('reads a quotation mark in a tab-separated export as text', async () => {
   expect(await importNames(content)).toEqual(['"Best oats', 'Rice']);
 });
 
-it.each(['9.64E+7,Oats,oats', '96385074,,oats', '96385074,Oats,'])(
-  'skips the incomplete or invalid row "%s"',
-  async (row) => {
-    expect(await importNames(SODA_CSV + row)).toEqual(['Soda pétillant']);
-  },
-);
+it.each([
+  '9.64E+7,Oats,oats',
+  '96385074,,oats',
+  '96385074,(未命名),oats',
+  '96385074,Oats,',
+  '96385074,Oats, rolled,oats',
+])('skips the incomplete or invalid row "%s"', async (row) => {
+  expect(await importNames(SODA_CSV + row)).toEqual(['Soda pétillant']);
+});
 
 it('keeps the most scanned products', async () => {
   const content = `${SODA_TSV}96385074\tOats\toats\t9\n04252614\tRice\trice\t5\n`;

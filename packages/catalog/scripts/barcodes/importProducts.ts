@@ -5,6 +5,8 @@ import { readExport, type ExportRow } from './readExport';
 
 /** Keeps the table under 3 MB. */
 const MAX_PRODUCT_COUNT = 30_000;
+/** Some exports write "(unnamed)" in Chinese for an empty `product_name`. */
+const MISSING_NAMES = ['', '(未命名)'];
 
 function keepMostScanned(rows: Map<string, ExportRow>, rowCount: number): Map<string, ExportRow> {
   const sortedEntries = [...rows].sort((left, right) => right[1].scanCount - left[1].scanCount);
@@ -24,7 +26,8 @@ export async function importProducts(
   let rowsByCode = new Map<string, ExportRow>();
   await readExport(exportPath, (row) => {
     const [code] = listEquivalentCodes(row.code);
-    if (code === undefined || row.name === '' || row.ingredientsText === '') return;
+    if (code === undefined || MISSING_NAMES.includes(row.name) || row.ingredientsText === '')
+      return;
     // A parsed cell is a slice that retains its whole input chunk; the clone releases the chunk.
     rowsByCode.set(code, structuredClone(row));
     if (rowsByCode.size === 2 * maxProductCount) {

@@ -14,6 +14,8 @@ export interface ExportRow {
 interface ExportLayout {
   delimiter: string;
   columnNames: string[];
+  /** False for Open Food Facts' own tab-separated export, where a quotation mark is text. */
+  hasQuotedFields: boolean;
 }
 
 const REQUIRED_COLUMN_NAMES = ['code', 'product_name', 'ingredients_text'];
@@ -28,7 +30,8 @@ function openExport(exportPath: string): Readable {
 function parseLayout(line: string): ExportLayout {
   const { data, meta } = Papa.parse<string[]>(line);
   const columnNames = data.flat().map((name) => name.trim().toLowerCase().replace(/ /g, '_'));
-  return { delimiter: meta.delimiter, columnNames };
+  const hasQuotedFields = meta.delimiter !== '\t' || line.includes('"');
+  return { delimiter: meta.delimiter, columnNames, hasQuotedFields };
 }
 
 async function readLayout(exportPath: string): Promise<ExportLayout> {
@@ -58,24 +61,26 @@ function toExportRow(cells: string[], columnNames: string[]): ExportRow {
   };
 }
 
-/** Streams the rows of an Open Food Facts export, the header included, to `onRow`. */
+/**
+ * Streams the rows of an Open Food Facts export, the header included, to `onRow`. Skips a row with
+ * more cells than the header, because an unescaped delimiter has shifted its columns.
+ */
 export async function readExport(
   exportPath: string,
   onRow: (row: ExportRow) => void,
 ): Promise<void> {
-  const { delimiter, columnNames } = await readLayout(exportPath);
+  const { delimiter, columnNames, hasQuotedFields } = await readLayout(exportPath);
   const input = openExport(exportPath);
   let rowNumber = 0;
   await new Promise((resolve, reject) => {
     Papa.parse<string[]>(input, {
       delimiter,
       newline: '\n',
-      // The tab-separated export does not quote its fields, so a quotation mark is ordinary text.
-      fastMode: delimiter === '\t',
+      fastMode: !hasQuotedFields,
       step: ({ data, errors: [error] }) => {
         rowNumber += 1;
         if (error) reject(new Error(`row ${rowNumber} of "${exportPath}": ${error.message}`));
-        else onRow(toExportRow(data, columnNames));
+        else if (data.length <= columnNames.length) onRow(toExportRow(data, columnNames));
       },
       complete: resolve,
       error: reject,
