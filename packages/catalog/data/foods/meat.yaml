@@ -185,8 +185,8 @@
   names:
     en: [Lamb (cooked), mutton, roast lamb, leg of lamb, lamb shank, lamb shoulder, lamb mince, ground lamb, minced lamb, lamb neck, lamb loin]
     fr: [Agneau (cuit), mouton, gigot, gigot d’agneau, épaule d’agneau, souris d’agneau, collier d’agneau, méchoui, agneau haché, selle d’agneau]
-    es: [Cordero (cocinado), borrego, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido, mixiote de carnero, cordero lechal, cordero al palo]
-    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack, Lammlachse, Lammhaxe, Lammrücken, Hammelfleisch, Lammhackfleisch, Lammschulter, Lammsteak, Lammstelze, Schaffleisch, Heidschnucke, Schöpsernes, Hammelbraten, Lammhüfte, Pinnekjøtt, Kavurma]
+    es: [Cordero (cocinado), borrego, oveja, carnero, pierna de cordero, paletilla de cordero, lechazo, ternasco, cordero picado, cordero molido, mixiote de carnero, cordero lechal, cordero al palo]
+    de: [Lammfleisch (gegart), Lamm, Hammel, Lammkeule, Lammbraten, Lammfilet, Lammhack, Lammlachse, Lammhaxe, Lammrücken, Hammelfleisch, Lammhackfleisch, Lammschulter, Lammsteak, Lammstelze, Schaf, Schaffleisch, Heidschnucke, Schöpsernes, Hammelbraten, Lammhüfte, Pinnekjøtt, Kavurma]
     zh-Hans: [羊肉（熟）, 羊腿, 羊肉片, 肥羊, 羊肉卷, 手抓羊肉, 烤全羊, 烤羊腿, 手把肉, 羊头肉, 羊蹄, 白切羊肉, 羊腩, 羊羔肉, 肥羊卷, 烤羊肉]
     zh-Hant: [羊肉（熟）, 羊腿, 羊肉片, 羊腩, 羊膝, 羊肩, 羊腱, 羔羊肉, 小羔羊, 羊腿肉, 羊絞肉, 羊小腿]
   servings: { portion: 120, slice: 30, cup: 135 }
@@ -464,8 +464,8 @@
   names:
     en: [Goat meat (cooked), goat, kid goat]
     fr: [Chevreau (cuit), cabri, viande de chèvre]
-    es: [Cabrito (cocinado), chivo, carne de cabra, chivito asado, choto, seco de chivo]
-    de: [Ziegenfleisch (gegart), Zicklein, Gitzi]
+    es: [Cabrito (cocinado), chivo, cabra, carne de cabra, chivito asado, choto, seco de chivo]
+    de: [Ziegenfleisch (gegart), Ziege, Zicklein, Gitzi]
     zh-Hans: [山羊肉（熟）]
     zh-Hant: [山羊肉（熟）]
   servings: { portion: 120, cup: 135 }
@@ -509,8 +509,8 @@
   names:
     en: [Horse meat (cooked)]
     fr: [Viande de cheval (cuite), cheval, steak de cheval]
-    es: [Carne de caballo (cocinada), potro]
-    de: [Pferdefleisch (gegart)]
+    es: [Carne de caballo (cocinada), caballo, potro]
+    de: [Pferdefleisch (gegart), Pferd]
     zh-Hans: [马肉（熟）]
     zh-Hant: [馬肉（熟）]
   servings: { portion: 120, steak: 160 }

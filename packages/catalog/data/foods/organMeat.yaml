@@ -231,7 +231,7 @@
     en: [Sweetbreads (cooked)]
     fr: [Ris de veau (cuit), ris d’agneau]
     es: [Mollejas de ternera (cocinadas), mollejas, lechecillas]
-    de: [Kalbsbries (gegart), Bries, Milken]
+    de: [Bries (gegart), Kalbsbries, Milken]
     zh-Hans: [小牛胸腺（熟）]
     zh-Hant: [小牛胸腺（熟）]
   servings: { portion: 85 }

@@ -43,6 +43,12 @@ const FREQUENCY_PENALTIES: Record<Frequency, number> = { everyday: 0, common: 10
 const ALIAS_PENALTY = 11;
 const UNCOOKED_PENALTY = 0.5;
 
+/**
+ * A weak match is part of a name in another language, or the middle of a Chinese name. The three
+ * penalties above cannot raise a better match type to these values.
+ */
+const MIN_WEAK_MATCH_PENALTIES = { latin: 220, han: 180 };
+
 const MIN_OTHER_LANGUAGE_QUERY_LENGTH = 3;
 
 function getDocumentPenalty(
@@ -67,7 +73,7 @@ function getFoodPenalty(food: Food): number {
 function rankFoods(
   { getFood, index }: IndexedCatalog,
   searches: { query: Query; matchPenalties: MatchPenalties }[],
-): Food[] {
+): { foods: Food[]; minPenalty: number } {
   const matches: { food: Food; penalty: number }[] = [];
   for (const { query, matchPenalties } of searches) {
     for (const document of findDocuments(index, query.language, [query.requiredText])) {
@@ -78,17 +84,21 @@ function rankFoods(
     }
   }
   matches.sort((left, right) => left.penalty - right.penalty);
-  return [...new Set(matches.map(({ food }) => food))];
+  return {
+    foods: [...new Set(matches.map(({ food }) => food))],
+    minPenalty: matches[0]?.penalty ?? Infinity,
+  };
 }
 
 export function findDirectMatches(
   catalog: IndexedCatalog,
   words: string[],
   primaryLanguage: Language,
-): Food[] {
+): { foods: Food[]; hasStrongMatch: boolean } {
   const text = words.join('');
-  const isSpecific = containsHan(text) || text.length >= MIN_OTHER_LANGUAGE_QUERY_LENGTH;
-  const otherPenalties = containsHan(text) ? OTHER_SCRIPT_PENALTIES : OTHER_LANGUAGE_PENALTIES;
+  const isHan = containsHan(text);
+  const isSpecific = isHan || text.length >= MIN_OTHER_LANGUAGE_QUERY_LENGTH;
+  const otherPenalties = isHan ? OTHER_SCRIPT_PENALTIES : OTHER_LANGUAGE_PENALTIES;
   const searches = (isSpecific ? LANGUAGES : [primaryLanguage]).map((language) => {
     const isPrimaryLanguage = language === primaryLanguage;
     return {
@@ -96,7 +106,8 @@ export function findDirectMatches(
       matchPenalties: isPrimaryLanguage ? PRIMARY_LANGUAGE_PENALTIES : otherPenalties,
     };
   });
-  return rankFoods(catalog, searches);
+  const { foods, minPenalty } = rankFoods(catalog, searches);
+  return { foods, hasStrongMatch: minPenalty < MIN_WEAK_MATCH_PENALTIES[isHan ? 'han' : 'latin'] };
 }
 
 /** Finds the foods that have `words` as a complete name or alias. */
@@ -106,9 +117,9 @@ export function findFullNameMatches(
   language: Language,
 ): Food[] {
   const query = parseQuery(words, language, false);
-  return rankFoods(catalog, [{ query, matchPenalties: FULL_NAME_PENALTIES }]);
+  return rankFoods(catalog, [{ query, matchPenalties: FULL_NAME_PENALTIES }]).foods;
 }
 
 export function findWholeWordMatches(catalog: IndexedCatalog, query: Query): Food[] {
-  return rankFoods(catalog, [{ query, matchPenalties: WHOLE_WORD_PENALTIES }]);
+  return rankFoods(catalog, [{ query, matchPenalties: WHOLE_WORD_PENALTIES }]).foods;
 }

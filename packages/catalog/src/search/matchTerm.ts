@@ -42,6 +42,13 @@ function matchWords(text: string, query: Query): MatchType | undefined {
   return matchType;
 }
 
+/** Rejects a complete word plus one letter, which is a typo: `salmonn` for `salmon nigiri`. */
+function canCrossSpace(term: string, prefix: string): boolean {
+  return (
+    prefix.length >= MIN_UNSPACED_PREFIX_LENGTH && !term.startsWith(padText(prefix.slice(0, -1)))
+  );
+}
+
 function getMatchType(term: string, qualifier: string, query: Query): MatchType | undefined {
   const { unspacedText, unspacedForms, words } = query;
   const unspacedTerm = removeSpaces(term);
@@ -56,7 +63,7 @@ function getMatchType(term: string, qualifier: string, query: Query): MatchType 
   }
   const isPrefix =
     unspacedTerm.startsWith(unspacedText) &&
-    (wordMatchType !== undefined || unspacedText.length >= MIN_UNSPACED_PREFIX_LENGTH);
+    (wordMatchType !== undefined || canCrossSpace(term, unspacedText));
   return isPrefix ? 'prefix' : wordMatchType;
 }
 

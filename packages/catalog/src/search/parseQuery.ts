@@ -35,11 +35,12 @@ const MIN_SUFFIX_LENGTH = 3;
 
 /**
  * Regular expression sources for the first part of a closed compound. Fewer than four letters
- * precede a word by chance (`maggi` in `formaggi`), unless they are listed here.
+ * precede a word by chance (`maggi` in `formaggi`), unless they are listed here. A German compound
+ * is never split inside an expanded umlaut (`euter` in `wildkraeuter`).
  */
 const COMPOUND_MODIFIERS: Partial<Record<Language, string>> = {
   en: '[a-z]{4}| (?:cat|cup|egg|ham|oat|pan|pea|pop|sea|soy)',
-  de: '[a-z]{4}| (?:aal|alt|bio|eis|kuh|reh|roh|rot|see|tee|wal)',
+  de: '[a-z]{3}(?![aou]e)[a-z]| (?:aal|alt|bio|eis|kuh|reh|roh|rot|see|tee|wal)',
 };
 
 /** Returns the normalized words of `text`, or none if it exceeds `MAX_QUERY_LENGTH`. */

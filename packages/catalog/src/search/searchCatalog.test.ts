@@ -83,6 +83,7 @@ describe('direct matching', () => {
 
   it.each([
     ['de', 'Maggi', 'Pizza Quattro Formaggi'],
+    ['de', 'Euter', 'Wildkräuter'],
     ['fr', 'oseille', 'Groseilles'],
     ['es', 'mote', 'Camote'],
   ])('in %s does not match %p to the end of %p', (language, query, name) => {
@@ -157,6 +158,14 @@ describe('ranking', () => {
     expect(listDirectNames(items, 'lait de riz', 'fr')[0]).toBe('Lait de riz');
   });
 
+  it('ranks a rare food first for an alias in the typed word order', () => {
+    const items = [
+      'Chicken gravy',
+      buildFood('Fricassee', { aliases: ['gravy chicken'], frequency: 'rare' }),
+    ];
+    expect(listDirectNames(items, 'gravy chicken')[0]).toBe('Fricassee');
+  });
+
   it('ranks a Chinese head noun before a prefix', () => {
     expect(listDirectNames(['酒粕', '啤酒'], '酒', 'zh-Hans')).toEqual(['啤酒', '酒粕']);
   });
@@ -179,6 +188,19 @@ describe('approximate matching', () => {
     ['chiken brest', 'Chicken breast'],
   ])('corrects %p to %p', (query, name) => {
     expect(listApproximateNames([name], query)).toEqual([name]);
+  });
+
+  it('ranks a corrected typo before a prefix in another language', () => {
+    const items = [buildFood('Bierrettich', { language: 'de' }), 'Bière'];
+    expect(listApproximateNames(items, 'bierre', 'fr')).toEqual(['Bière', 'Bierrettich']);
+  });
+
+  it('corrects a doubled last letter that also starts a following word', () => {
+    expect(listApproximateNames(['Salmon nigiri', 'Salmon'], 'salmonn')[0]).toBe('Salmon');
+  });
+
+  it('includes a match in the middle of a Chinese name', () => {
+    expect(listApproximateNames(['鲮鱼油麦菜'], '鱼油', 'zh-Hans')).toEqual(['鲮鱼油麦菜']);
   });
 
   it('does not correct a four-letter word to another', () => {

@@ -13,7 +13,7 @@ import { containsHan } from './words';
 
 export interface SearchResult {
   food: Food;
-  /** True for a typo or partial-phrase match. These occur only if nothing matches directly. */
+  /** True for a typo, weak or partial-phrase match. These occur only if nothing matches directly. */
   isApproximate: boolean;
 }
 
@@ -30,15 +30,15 @@ function guessLanguages(text: string, language: Language): [Language, Language] 
 }
 
 /**
- * A complete display name ranks its food first. Otherwise accents and punctuation, when typed,
- * decide between the best matches: `pâté` or `pâtes`.
+ * A complete display name ranks its food first. Otherwise the typed accents, punctuation and word
+ * order decide between the best matches: `pâté` or `pâtes`.
  */
 function promoteLiteralMatch(foods: Food[], query: string, language: Language): Food[] {
   const text = query.trim().toLowerCase().replace(/'/g, '’');
   const isLiteral = (name: string): boolean => name.toLowerCase() === text;
   const candidates = foods.slice(0, LITERAL_MATCH_CANDIDATE_COUNT);
   let literalMatch = candidates.find(({ names }) => isLiteral(names[language]));
-  if (!literalMatch && /[^a-z\d ]/.test(text) && !containsHan(text)) {
+  if (!literalMatch && /[^a-z\d]/.test(text) && !containsHan(text)) {
     literalMatch = candidates.find(({ names, aliases }) =>
       [removeQualifier(names[language]), ...aliases[language]].some(isLiteral),
     );
@@ -46,10 +46,8 @@ function promoteLiteralMatch(foods: Food[], query: string, language: Language): 
   return literalMatch ? [...new Set([literalMatch, ...foods])] : foods;
 }
 
-/** The query as typed takes precedence over its variants, which must equal a complete name. */
-function findNamedFoods(catalog: IndexedCatalog, words: string[], language: Language): Food[] {
-  const directMatches = findDirectMatches(catalog, words, language);
-  if (directMatches.length > 0) return directMatches;
+/** A variant must equal a complete name. */
+function findVariantMatches(catalog: IndexedCatalog, words: string[], language: Language): Food[] {
   for (const variant of listQueryVariants(words, language)) {
     const variantMatches = findFullNameMatches(catalog, variant, language);
     if (variantMatches.length > 0) return variantMatches;
@@ -61,10 +59,12 @@ function findApproximateMatches(
   catalog: IndexedCatalog,
   words: string[],
   language: Language,
+  weakMatches: Food[],
 ): Food[] {
   const correctedWords = words.map((word) => correctTypo(catalog.index, word, language));
   const typoMatches = findWholeWordMatches(catalog, parseQuery(correctedWords, language, false));
-  if (typoMatches.length > 0) return typoMatches;
+  const nameMatches = [...new Set([...typoMatches, ...weakMatches])];
+  if (nameMatches.length > 0) return nameMatches;
   // A phrase has words that are not foods, and correcting those would turn `lunch` into `punch`.
   const query = parseQuery(words, language, false);
   const compounds =
@@ -84,14 +84,19 @@ export function searchCatalog(
   if (words.length === 0) return [];
 
   const languages = guessLanguages(words.join(''), language);
-  const directMatches = findNamedFoods(catalog, words, languages[0]);
+  const matches = findDirectMatches(catalog, words, languages[0]);
+  // A single word can match weakly by chance: the French typo `bierre` starts `Bierrettich`.
+  const isReliable = matches.hasStrongMatch || (words.length > 1 && matches.foods.length > 0);
+  const directMatches = isReliable
+    ? matches.foods
+    : findVariantMatches(catalog, words, languages[0]);
   if (directMatches.length > 0 || words.length > MAX_APPROXIMATE_WORD_COUNT) {
     const foods = promoteLiteralMatch(directMatches, query, languages[0]);
     return foods.map((food) => ({ food, isApproximate: false }));
   }
 
   for (const candidateLanguage of new Set(languages)) {
-    const foods = findApproximateMatches(catalog, words, candidateLanguage);
+    const foods = findApproximateMatches(catalog, words, candidateLanguage, matches.foods);
     if (foods.length === 0) continue;
     return foods
       .slice(0, MAX_APPROXIMATE_RESULT_COUNT)
