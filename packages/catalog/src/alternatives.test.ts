@@ -83,3 +83,15 @@ it('offers only a leavening agent for yeast', () => {
 it('does not offer chewing gum for a cookie', () => {
   expect(listAlternativeIds('sugar-cookie')).not.toContain('chewing-gum-sugar-free');
 });
+
+it('does not offer roast duck with rice for steamed fish', () => {
+  expect(listAlternativeIds('fish-steamed-cantonese')).not.toContain('roast-duck-rice');
+});
+
+it('offers alcohol-free wine for wine', () => {
+  expect(listAlternativeIds('wine-red')).toContain('wine-alcohol-free');
+});
+
+it('never offers cooking fat', () => {
+  expect(listIdsWithAlternative(({ id }) => ['vegetable-oil', 'lard'].includes(id))).toEqual([]);
+});

@@ -1,4 +1,9 @@
-import { calculateServingPurineMg, compareVerdicts, isHighPurineServing } from '@gout/domain';
+import {
+  calculateServingPurineMg,
+  compareVerdicts,
+  isHighPurineServing,
+  type FoodCategory,
+} from '@gout/domain';
 import { getFood, listFoods } from './catalog';
 import { ASIAN_CUISINES, type Food, type Frequency, type MealRole } from './food';
 import { ANIMAL_CATEGORIES, isUncookedForm } from './isUncookedForm';
@@ -42,6 +47,21 @@ const SUBSTITUTIONS: { foodIds: string[]; substituteIds: string[] }[] = [
     foodIds: ['bran', 'rice-bran', 'soy-flour', 'okara'],
     substituteIds: ['wheat-flour-whole', 'flaxseed'],
   },
+  {
+    foodIds: ['porcini-dried', 'morels-dried', 'bamboo-fungus-dried', 'almond-mushrooms-dried'],
+    substituteIds: ['mushrooms-canned', 'wood-ear-soaked'],
+  },
+  {
+    foodIds: ['mincemeat-sweet', 'fruit-pie-filling', 'citrus-peel-candied', 'cherries-candied'],
+    substituteIds: ['apple', 'cherries', 'orange'],
+  },
+  {
+    foodIds: ['fondant-icing', 'sprinkles', 'ganache'],
+    substituteIds: ['whipped-cream', 'cocoa-powder', 'almonds'],
+  },
+  { foodIds: ['cake-mix'], substituteIds: ['wheat-flour'] },
+  { foodIds: ['gelatin'], substituteIds: ['agar', 'pectin'] },
+  { foodIds: ['coffee-creamer-flavored'], substituteIds: ['milk-low-fat', 'half-and-half'] },
   { foodIds: ['nutritional-yeast'], substituteIds: ['parmesan'] },
   { foodIds: ['mirin'], substituteIds: ['vinegar-rice'] },
   { foodIds: ['green-tea-leaves-dried'], substituteIds: ['green-tea'] },
@@ -54,7 +74,9 @@ const FREQUENCY_SCORES: Record<Frequency, number> = { everyday: 3, common: 1, ra
 const GENERIC_ID_WORDS = new Set([
   ...'raw cooked dry dried fresh canned soaked smoked salted powder'.split(' '),
   ...'fried boiled grilled roast roasted steamed braised stir fry pot'.split(' '),
-  ...'white black red green sweet hot kidney sugar scallion sauce and with'.split(' '),
+  ...'white black red green sweet hot kidney sugar scallion sauce soup alcohol free and with'.split(
+    ' ',
+  ),
 ]);
 
 function listIdWords({ id }: Food): string[] {
@@ -77,11 +99,11 @@ function isProcessed({ category, preparation }: Food): boolean {
   );
 }
 
-function hasShellfish(food: Food): boolean {
-  if (food.category === 'shellfish') return true;
+function containsCategory(food: Food, categories: FoodCategory[]): boolean {
+  if (categories.includes(food.category)) return true;
   return (
     food.valueMethod === 'calculated' &&
-    food.ingredients.some(({ foodId }) => hasShellfish(getFood(foodId)))
+    food.ingredients.some(({ foodId }) => containsCategory(getFood(foodId), categories))
   );
 }
 
@@ -107,12 +129,14 @@ function scoreCandidate(candidate: Food, food: Food): number {
     [candidate.preparation === food.preparation, 1],
     [candidate.servings[0].unitKey === food.servings[0].unitKey, 1],
     [candidate.verdict === 'safe', 2],
+    // Meat or fish is Safe only by dilution or by a single low figure: roast duck with rice.
+    [candidate.verdict === 'safe' && containsCategory(candidate, ANIMAL_CATEGORIES), -4],
     [candidate.fructoseFlag, -4],
     [isProcessed(candidate), -3],
     [candidate.category === 'fastFood', -3],
     [isHighPurineServing(getServingPurineMg(candidate)), -3],
     [candidate.servings[0].grams < food.servings[0].grams * MIN_SERVING_WEIGHT_RATIO, -4],
-    [candidate.isRedMeat || hasShellfish(candidate), -8],
+    [candidate.isRedMeat || containsCategory(candidate, ['shellfish']), -8],
   ];
   return criteria.reduce(
     (total, [isMet, score]) => (isMet ? total + score : total),
