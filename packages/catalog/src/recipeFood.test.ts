@@ -43,6 +43,26 @@ it('does not flag a stew cooked with beer as alcoholic', () => {
 });
 
 it.each([
+  [{ rum: 50, 'pineapple-juice': 110, 'coconut-milk': 45 }, true],
+  [{ onion: 400, 'wine-white': 100, water: 1000 }, false],
+])('for %j sets alcoholFlag to %p', (gramsByFoodId, expected) => {
+  expect(buildRecipeFood(gramsByFoodId).alcoholFlag).toBe(expected);
+});
+
+it.each([
+  [{ rum: 50, cola: 150 }, 'socialDrink'],
+  [{ water: 90, sugar: 10 }, 'drink'],
+  [{ 'wheat-flour': 70, sugar: 30 }, 'dessert'],
+  [{ 'beef-raw': 500 }, 'mainDish'],
+])('for %j sets mealRole to %s', (gramsByFoodId, expected) => {
+  expect(buildRecipeFood(gramsByFoodId).mealRole).toBe(expected);
+});
+
+it.each([
+  [{ 'milk-whole': 228, 'cocoa-powder': 7, sugar: 15 }, true],
+  [{ 'milk-whole': 250, 'oats-dry': 40, honey: 20 }, false],
+  [{ 'wheat-flour': 60, sugar: 20, jam: 20 }, true],
+  [{ 'chicken-wing-cooked': 250, cola: 330 }, false],
   [{ 'wheat-flour': 70, sugar: 30 }, true],
   [{ 'wheat-flour': 90, sugar: 10 }, false],
   [{ water: 90, sugar: 10 }, true],

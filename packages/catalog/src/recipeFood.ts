@@ -4,36 +4,65 @@ import {
   getVerdict,
   sumGrams,
   type AlcoholType,
+  type FoodCategory,
   type Recipe,
 } from '@gout/domain';
 import { getFood } from './catalog';
 import type { Food, MealRole } from './food';
+import { ANIMAL_CATEGORIES } from './isUncookedForm';
 import { mapLanguages } from './mapLanguages';
 import { calculateMixture, type FoodAmount } from './mixture';
 
 const DRINK_ROLES: MealRole[] = ['drink', 'socialDrink'];
 const DRINK_INGREDIENT_ROLES: MealRole[] = [...DRINK_ROLES, 'fruit', 'sweetener', 'seasoning'];
+/** The rest can be cream, egg or a garnish. */
+const MIN_DRINK_INGREDIENT_SHARE = 2 / 3;
+/** Any amount of a solid food from these categories makes a recipe a dish. */
+const DISH_CATEGORIES: FoodCategory[] = [...ANIMAL_CATEGORIES, 'organMeat', 'grains', 'legumes'];
 
 /** The free sugar shares from which the catalog sets `fructoseFlag`. */
 const MIN_DRINK_SUGAR_SHARE = 0.05;
 const MIN_FOOD_SUGAR_SHARE = 0.225;
-/** The share from which a flagged ingredient of unknown sugar content flags the recipe. */
-const MIN_FLAGGED_SHARE = 0.5;
+/** The catalog has no sugar contents, so these shares are assumed for a food with `fructoseFlag`. */
+const ASSUMED_SUGAR_SHARES = { sweetener: 1, drink: 0.1, other: 0.5 };
+
+function isLiquid({ mealRole }: Food): boolean {
+  return DRINK_ROLES.includes(mealRole);
+}
 
 function isDrink(amounts: FoodAmount[], addedWaterGrams: number): boolean {
-  return (
-    (addedWaterGrams > 0 || amounts.some(({ food }) => DRINK_ROLES.includes(food.mealRole))) &&
-    amounts.every(({ food }) => DRINK_INGREDIENT_ROLES.includes(food.mealRole))
+  const foods = amounts.map(({ food }) => food);
+  if (addedWaterGrams === 0 && !foods.some(isLiquid)) return false;
+  if (foods.some((food) => DISH_CATEGORIES.includes(food.category) && !isLiquid(food)))
+    return false;
+  // Water is excluded because it is also most of a soup.
+  const otherAmounts = amounts.filter(({ food }) => food.id !== 'water');
+  const drinkAmounts = otherAmounts.filter(({ food }) =>
+    DRINK_INGREDIENT_ROLES.includes(food.mealRole),
   );
+  return sumGrams(drinkAmounts) >= sumGrams(otherAmounts) * MIN_DRINK_INGREDIENT_SHARE;
+}
+
+function estimateSugarGrams({ food, grams }: FoodAmount): number {
+  if (!food.fructoseFlag) return 0;
+  if (food.mealRole === 'sweetener') return grams * ASSUMED_SUGAR_SHARES.sweetener;
+  return grams * (isLiquid(food) ? ASSUMED_SUGAR_SHARES.drink : ASSUMED_SUGAR_SHARES.other);
 }
 
 function isSweet(amounts: FoodAmount[], yieldGrams: number, minSugarShare: number): boolean {
-  const flagged = amounts.filter(({ food }) => food.fructoseFlag);
-  const sugars = flagged.filter(({ food }) => food.mealRole === 'sweetener');
-  return (
-    sumGrams(sugars) / yieldGrams >= minSugarShare ||
-    sumGrams(flagged) / yieldGrams >= MIN_FLAGGED_SHARE
-  );
+  const sugarGrams = amounts.reduce((total, amount) => total + estimateSugarGrams(amount), 0);
+  return sugarGrams / yieldGrams >= minSugarShare;
+}
+
+/** The result selects the alternatives that Food Detail offers. */
+function classifyRecipe(
+  isDrinkRecipe: boolean,
+  { fructoseFlag, alcoholType }: Pick<Food, 'fructoseFlag' | 'alcoholType'>,
+): Pick<Food, 'category' | 'mealRole'> {
+  if (alcoholType !== 'none') return { category: 'alcohol', mealRole: 'socialDrink' };
+  if (isDrinkRecipe) return { category: 'drinks', mealRole: 'drink' };
+  if (fructoseFlag) return { category: 'sweets', mealRole: 'dessert' };
+  return { category: 'dishes', mealRole: 'mainDish' };
 }
 
 /** `ALCOHOL_TYPES` lists beer and spirits before the milder types. */
@@ -62,8 +91,7 @@ export function createRecipeFood(recipe: Recipe): Food {
     id: recipe.id,
     names: mapLanguages(() => recipe.name),
     aliases: mapLanguages(() => []),
-    category: 'dishes',
-    mealRole: 'mainDish',
+    ...classifyRecipe(isDrinkRecipe, { fructoseFlag, alcoholType }),
     frequency: 'everyday',
     preparation: 'cooked',
     valueMethod: 'calculated',
