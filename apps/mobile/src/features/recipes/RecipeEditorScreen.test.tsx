@@ -55,6 +55,13 @@ it('concentrates the value to the finished weight', async () => {
   expect(screen.getByText('High-risk')).toBeOnTheScreen();
 });
 
+it('does not reuse the added water as the finished weight', async () => {
+  await startRecipe(FISH_ID, '400');
+  await enterText('Added water', '100');
+  await pressControl('radio', 'Finished weight');
+  expect(screen.getByText('150 mg per 100 g')).toBeOnTheScreen();
+});
+
 it('rejects a finished weight typed in kilograms', async () => {
   await startRecipe(FISH_ID, '1000');
   await pressControl('radio', 'Finished weight');

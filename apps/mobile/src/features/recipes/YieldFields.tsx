@@ -40,13 +40,15 @@ export function YieldFields({ form, parsedForm, onChange }: YieldFieldsProps): R
           hint={t(`recipes.${form.yieldMode}Hint`)}
           unit={t('recipes.gramUnit')}
           inputMode="decimal"
-          value={form.yieldText}
+          value={form.yieldTextByMode[form.yieldMode]}
           error={
             isFinishedWeightTooLow
               ? t('recipes.finishedWeightTooLow')
               : formatAmountError(t, yieldGrams)
           }
-          onChangeText={(yieldText) => onChange({ yieldText })}
+          onChangeText={(text) =>
+            onChange({ yieldTextByMode: { ...form.yieldTextByMode, [form.yieldMode]: text } })
+          }
         />
         <Stepper
           label={t('recipes.portions')}

@@ -1,5 +1,5 @@
 import { getFood, type Food } from '@gout/catalog';
-import { parseAmount, sumGrams, type ParsedAmount, type Recipe } from '@gout/domain';
+import { parseAmount, parseDecimal, sumGrams, type ParsedAmount, type Recipe } from '@gout/domain';
 import type { Formatter } from '../../i18n/Formatter';
 
 export const MAX_NAME_LENGTH = 80;
@@ -11,12 +11,14 @@ const MIN_YIELD_SHARE = 0.1;
 /** Below this share of the ingredients, a dry one absorbs too little water to matter. */
 const MIN_DRY_SHARE = 0.1;
 
+type YieldMode = 'addedWater' | 'finishedWeight';
+
 export interface RecipeForm {
   name: string;
   /** An ingredient without an entry has the weight of its default serving. */
   gramsTextByFoodId: Record<string, string>;
-  yieldMode: 'addedWater' | 'finishedWeight';
-  yieldText: string;
+  yieldMode: YieldMode;
+  yieldTextByMode: Record<YieldMode, string>;
   portionCount: number;
 }
 
@@ -28,7 +30,7 @@ export interface ParsedIngredient {
 
 export interface ParsedRecipeForm {
   ingredients: ParsedIngredient[];
-  /** Null if the field is empty or 0. */
+  /** Null if the field is empty or states 0 g of added water. */
   yieldGrams: ParsedAmount | null;
   isFinishedWeightTooLow: boolean;
   /** Dry ingredients for which the form states neither a liquid nor a finished weight. */
@@ -38,17 +40,18 @@ export interface ParsedRecipeForm {
 }
 
 export function createRecipeForm(recipe: Recipe | undefined, formatter: Formatter): RecipeForm {
-  const yieldGrams = recipe?.finishedGrams ?? recipe?.addedWaterGrams;
+  const formatGrams = (grams?: number | null): string =>
+    grams ? formatter.formatNumber(grams) : '';
   return {
     name: recipe?.name ?? '',
     gramsTextByFoodId: Object.fromEntries(
-      (recipe?.ingredients ?? []).map(({ foodId, grams }) => [
-        foodId,
-        formatter.formatNumber(grams),
-      ]),
+      (recipe?.ingredients ?? []).map(({ foodId, grams }) => [foodId, formatGrams(grams)]),
     ),
     yieldMode: recipe?.finishedGrams ? 'finishedWeight' : 'addedWater',
-    yieldText: yieldGrams ? formatter.formatNumber(yieldGrams) : '',
+    yieldTextByMode: {
+      addedWater: formatGrams(recipe?.addedWaterGrams),
+      finishedWeight: formatGrams(recipe?.finishedGrams),
+    },
     portionCount: recipe?.portionCount ?? 2,
   };
 }
@@ -62,6 +65,12 @@ function listUnhydratedFoods(amounts: Recipe['ingredients']): Food[] {
   return foods.filter(({ preparation }) => preparation === 'dry' || preparation === 'dried');
 }
 
+function parseYieldGrams(text: string, yieldMode: YieldMode): ParsedAmount | null {
+  const decimal = parseDecimal(text);
+  const hasNoAddedWater = yieldMode === 'addedWater' && decimal.isValid && decimal.value === 0;
+  return text === '' || hasNoAddedWater ? null : parseAmount(text, MAX_GRAMS);
+}
+
 export function parseRecipeForm(id: string, foodIds: string[], form: RecipeForm): ParsedRecipeForm {
   const ingredients = foodIds.map(getFood).map((food) => {
     const gramsText = form.gramsTextByFoodId[food.id] ?? String(Math.ceil(food.servings[0].grams));
@@ -71,9 +80,8 @@ export function parseRecipeForm(id: string, foodIds: string[], form: RecipeForm)
     grams.isValid ? { foodId: food.id, grams: grams.value } : [],
   );
 
-  const yieldText = form.yieldText.trim();
-  const yieldGrams =
-    yieldText === '' || yieldText === '0' ? null : parseAmount(yieldText, MAX_GRAMS);
+  const yieldText = form.yieldTextByMode[form.yieldMode].trim();
+  const yieldGrams = parseYieldGrams(yieldText, form.yieldMode);
   const yieldValue = yieldGrams?.isValid ? yieldGrams.value : null;
   const finishedGrams = form.yieldMode === 'finishedWeight' ? yieldValue : null;
   const addedWaterGrams = form.yieldMode === 'addedWater' ? (yieldValue ?? 0) : 0;
