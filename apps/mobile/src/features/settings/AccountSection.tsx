@@ -33,7 +33,7 @@ export function AccountSection(): ReactElement {
           <ListRow
             icon="refreshCw"
             title={t('account.sync.title')}
-            subtitle={t(isPremium ? 'account.signIn' : 'account.sync.offer')}
+            subtitle={t(isPremium ? 'account.signIn' : 'labs.withPremium')}
             onPress={() => navigation.navigate(isPremium ? 'Account' : 'Paywall')}
           />
         )}

@@ -69,7 +69,6 @@ export const account: Messages['account'] = {
   },
   sync: {
     title: 'Abgleich',
-    offer: 'Mit Premium verfügbar',
     now: 'Jetzt abgleichen',
     inProgress: 'Abgleich läuft…',
     paused: 'Abgleich pausiert',

@@ -65,7 +65,6 @@ export const account = {
   },
   sync: {
     title: 'Sync',
-    offer: 'Available with Premium',
     now: 'Sync now',
     inProgress: 'Syncing…',
     paused: 'Sync paused',

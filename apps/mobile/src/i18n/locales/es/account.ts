@@ -67,7 +67,6 @@ export const account: Messages['account'] = {
   },
   sync: {
     title: 'Sincronizar',
-    offer: 'Disponible con Premium',
     now: 'Sincronizar ahora',
     inProgress: 'Sincronizando…',
     paused: 'Sincronización en pausa',

@@ -67,7 +67,6 @@ export const account: Messages['account'] = {
   },
   sync: {
     title: 'Synchro',
-    offer: 'Disponible avec Premium',
     now: 'Synchroniser',
     inProgress: 'Synchro en cours…',
     paused: 'Synchro en pause',

@@ -63,7 +63,6 @@ export const account: ChineseMessages['account'] = {
   },
   sync: {
     title: '同步',
-    offer: '高级版功能',
     now: '立即同步',
     inProgress: '正在同步…',
     paused: '同步已暂停',

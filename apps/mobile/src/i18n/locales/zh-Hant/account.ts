@@ -62,7 +62,6 @@ export const account: ChineseMessages['account'] = {
   },
   sync: {
     title: '同步',
-    offer: '進階版功能',
     now: '立即同步',
     inProgress: '正在同步…',
     paused: '同步已暫停',
