@@ -4,8 +4,12 @@ import type { Network } from './device';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
-/** `offline` is any failure to reach the server. `cancelled` means that `signal` was aborted. */
-export type ApiError = 'offline' | 'timeout' | 'cancelled' | 'invalidResponse' | ErrorCode;
+/**
+ * `offline` is any failure to reach the server. `cancelled` means that `signal` was aborted.
+ * `storageFailed` means that device storage, which holds the token and the diary, threw.
+ */
+export type ApiError =
+  'offline' | 'timeout' | 'cancelled' | 'invalidResponse' | 'storageFailed' | ErrorCode;
 export type ApiResult<Value> = { isOk: true; value: Value } | { isOk: false; error: ApiError };
 
 export interface ApiRequest<Value> {

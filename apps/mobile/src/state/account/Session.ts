@@ -52,27 +52,32 @@ export class Session {
   /** Returns the discarded token, if one was stored. */
   async endSession(): Promise<string | undefined> {
     this.state.setState(SIGNED_OUT);
-    const credentials = await this.readCredentials();
+    const credentials = await this.readCredentials().catch(() => null);
     await this.removeCredentials();
     return credentials?.token;
   }
 
   /** Removes a token without state, and expires state without a token. */
   async reconcileStorage(): Promise<void> {
-    await (this.isSignedIn() ? this.readToken() : this.removeCredentials());
+    await (this.isSignedIn() ? this.readToken().catch(() => null) : this.removeCredentials());
   }
 
   /** Calls `sendRequest` with the token, and expires the session if the server refuses it. */
   async authorizeRequest<Value>(
     sendRequest: (token: string) => Promise<ApiResult<Value>>,
   ): Promise<ApiResult<Value>> {
-    const token = await this.readToken();
-    if (token === null) return { isOk: false, error: 'invalidToken' };
-    const result = await sendRequest(token);
-    const isRefused = !result.isOk && result.error === 'invalidToken';
-    // A late refusal of an earlier token must not end the session that replaced it.
-    if (isRefused && token === (await this.readToken())) this.expireSession();
-    return result;
+    try {
+      const token = await this.readToken();
+      if (token === null) return { isOk: false, error: 'invalidToken' };
+      const result = await sendRequest(token);
+      const isRefused = !result.isOk && result.error === 'invalidToken';
+      // A late refusal of an earlier token must not end the session that replaced it.
+      if (isRefused && token === (await this.readToken())) this.expireSession();
+      return result;
+    } catch {
+      // The iOS keychain is unreadable while the phone is locked, so the session must not expire.
+      return { isOk: false, error: 'storageFailed' };
+    }
   }
 
   private async readToken(): Promise<string | null> {
@@ -85,8 +90,7 @@ export class Session {
   }
 
   private async readCredentials(): Promise<Credentials | null> {
-    // Android throws for a value whose encryption key stayed on the previous phone.
-    const text = await this.services.secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
+    const text = await this.services.secureStorage.getItem(CREDENTIALS_KEY);
     return text === null ? null : JSON.parse(text);
   }
 

@@ -42,7 +42,9 @@ export class PurchaseValidator {
     const sendRequest = (token: string | null): Promise<EntitlementResult> =>
       this.apiClient.registerPurchase({ platform: this.billing.platform, receipt }, token);
     const result = await this.session.authorizeRequest(sendRequest);
-    // A purchase needs no account, so a missing or expired session must not block it.
-    return !result.isOk && result.error === 'invalidToken' ? sendRequest(null) : result;
+    // A purchase needs no account, so an unusable session token must not block it.
+    const isTokenUnusable =
+      !result.isOk && (result.error === 'invalidToken' || result.error === 'storageFailed');
+    return isTokenUnusable ? sendRequest(null) : result;
   }
 }

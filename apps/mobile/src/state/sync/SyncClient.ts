@@ -6,7 +6,7 @@ import { applyDataDeletion, applySyncResponse } from './applyResponse';
 import { selectBatch } from './syncQueue';
 import { bindDiary, readSyncState } from './syncState';
 
-export type SyncError = Exclude<ApiError, 'cancelled'> | 'storageFailed';
+export type SyncError = Exclude<ApiError, 'cancelled'>;
 export type SyncOutcome = 'complete' | 'hasMore' | 'cancelled' | SyncError;
 
 /** Performs single `/sync` requests. `SyncScheduler` decides when. */
