@@ -36,7 +36,7 @@ export class SyncScheduler {
   constructor(private readonly dependencies: SchedulerDependencies) {}
 
   startScheduling(): Unsubscribe {
-    const { diary, entitlements, syncClient } = this.dependencies;
+    const { diary, entitlements, session, syncClient } = this.dependencies;
     this.isStarted = true;
     const unsubscribeFromDiary = diary.status.subscribe((current, previous) => {
       if (current.loadState !== previous.loadState) this.scheduleSync(0);
@@ -45,12 +45,16 @@ export class SyncScheduler {
     const unsubscribeFromEntitlement = entitlements.state.subscribe((current, previous) => {
       if (current.premium !== previous.premium) this.scheduleSync(0);
     });
+    const unsubscribeFromSession = session.state.subscribe((current, previous) => {
+      if (current.status !== previous.status) this.status.setState({ error: null });
+    });
     return () => {
       this.isStarted = false;
       clearTimeout(this.timer);
       syncClient.cancelRequest();
       unsubscribeFromDiary();
       unsubscribeFromEntitlement();
+      unsubscribeFromSession();
     };
   }
 
