@@ -53,6 +53,15 @@ describe('sign-in', () => {
     expect(system.server.log).not.toContain('/auth');
   });
 
+  it('requests no Apple credential without consent', async () => {
+    const { appleSignIn } = await system.addPhone();
+    appleSignIn.isSupported = true;
+    const requestCredential = jest.spyOn(appleSignIn, 'requestCredential');
+    await openAccount();
+    await pressButton('Sign in with Apple');
+    expect(requestCredential).not.toHaveBeenCalled();
+  });
+
   it('accepts a pasted code after a wrong one', async () => {
     await system.addPhone();
     await requestCode(' First@Example.com ');
@@ -140,6 +149,19 @@ describe('deletion', () => {
     expect(await downloadRecordKeys(system.server)).toEqual([]);
   });
 
+  it('tells a signed-out user that the server copy remains', async () => {
+    await system.addPhone();
+    await openTab('Settings');
+    await pressButton('Delete all data');
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/server’s copy remains/);
+  });
+
+  it('removes the diary of a signed-out free user', async () => {
+    await system.addPhone({ diary: { labResults: [LAB_RESULT] } });
+    await confirmDataDeletion();
+    expect(await hasLabResult()).toBe(false);
+  });
+
   it('keeps the diary if the server is unreachable and the user cancels', async () => {
     const phone = await addPhoneWithLabResult();
     phone.network.setOnline(false);
@@ -170,5 +192,15 @@ describe('deletion', () => {
     await waitForSync();
     expect(await downloadRecordKeys(system.server)).toEqual([]);
     expect(await downloadRecordKeys(system.server, OTHER_EMAIL)).toEqual([LAB_RESULT_KEY]);
+  });
+
+  it('of the account on another device keeps the diary when its address signs in again', async () => {
+    await addPhoneWithLabResult();
+    const { token } = await system.server.signIn(EMAIL);
+    await system.server.request('DELETE /account', { token });
+    await pressButton('Sync now');
+    await findText(/^Please sign in again/);
+    await signIn(system.server);
+    expect(await hasLabResult()).toBe(true);
   });
 });

@@ -29,7 +29,7 @@ export function useCompleteSignIn(): CompleteSignIn {
 
   return async (response, email) => {
     const isConfirmed =
-      !account.requiresSeparateDiary(response.userId) || (await confirmDiarySwitch());
+      !account.requiresSeparateDiary(response.userId, email) || (await confirmDiarySwitch());
     if (isConfirmed) await account.signIn(response, email);
     else void apiClient.deleteSession(response.token);
   };

@@ -24,7 +24,8 @@ export class Account {
   constructor(private readonly dependencies: AccountDependencies) {}
 
   /** Returns whether a sign-in of `userId` replaces the open diary with another one. */
-  requiresSeparateDiary(userId: string): boolean {
+  requiresSeparateDiary(userId: string, email: string | null): boolean {
+    if (this.isRecreatedAccount(userId, email)) return false;
     const ownerId = this.getDiaryOwnerId();
     if (ownerId === null) return this.dependencies.diaryFiles.hasInactiveFile(userId);
     return ownerId !== userId;
@@ -34,7 +35,8 @@ export class Account {
     const { diary, diaryFiles, session, syncClient } = this.dependencies;
     const { userId, dataDeletedAt } = response;
     syncClient.cancelRequest();
-    if (this.requiresSeparateDiary(userId)) {
+    if (this.isRecreatedAccount(userId, email)) unbindDiary(diary);
+    if (this.requiresSeparateDiary(userId, email)) {
       diaryFiles.switchAccount(this.getDiaryOwnerId(), userId);
       await this.deleteDerivedData();
     }
@@ -79,6 +81,17 @@ export class Account {
     await this.signOut();
     this.dependencies.diaryFiles.deleteAllFiles();
     await this.deleteDerivedData();
+  }
+
+  /** An address gets a new `userId` only after its account was deleted, perhaps on another device. */
+  private isRecreatedAccount(userId: string, email: string | null): boolean {
+    const previousSession = this.dependencies.session.state.getState();
+    return (
+      email !== null &&
+      email === previousSession.email &&
+      userId !== previousSession.userId &&
+      previousSession.userId === this.getDiaryOwnerId()
+    );
   }
 
   private getDiaryOwnerId(): string | null {
