@@ -4,6 +4,7 @@ import { seedSession } from '../../dev/seedDevice';
 import { createTestServices, TODAY } from '../../test/createTestServices';
 import { createAppStores, startAppStores } from './appStores';
 import { countQueuedRecords } from './sync/syncQueue';
+import { readSyncState, updateSyncState } from './sync/syncState';
 
 const EMPTY_PAGE = { records: [], syncedAt: 1, hasMore: false, rejectedKeys: [] };
 
@@ -27,10 +28,18 @@ async function startSignedInStores({ diary, responseBody = EMPTY_PAGE } = {}) {
   const batches = [];
   services.network.connectToServer('', async (path, { body }) => {
     if (path === '/sync') batches.push(JSON.parse(body).changes);
-    return { ok: true, text: async () => JSON.stringify(responseBody) };
+    return buildResponse(responseBody);
   });
   await seedSession(services);
   return { ...(await startStores(services)), services, batches };
+}
+
+function buildResponse(body, status = 200) {
+  return { status, ok: status === 200, text: async () => JSON.stringify(body) };
+}
+
+function buildSession(userId, dataDeletedAt = 0) {
+  return { token: 'token', userId, dataDeletedAt };
 }
 
 function buildMedications(count, customName = 'name') {
@@ -91,13 +100,66 @@ describe('sync', () => {
     expect(batches).toHaveLength(4);
   });
 
+  it.each([
+    ['the app enters the foreground', ({ device }) => device.foreground.emitEvent(true)],
+    ['the app leaves the foreground', ({ device }) => device.foreground.emitEvent(false)],
+    ['the connection returns', ({ network }) => network.setOnline(true)],
+  ])('starts at once when %s', async (_description, emitEvent) => {
+    const { services, batches } = await startSignedInStores();
+    emitEvent(services);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(batches).toHaveLength(2);
+  });
+
+  it('ignores a response that arrives after a sign-out', async () => {
+    const { account, diary, services, syncScheduler } = await startSignedInStores();
+    const [value] = buildMedications(1);
+    const records = [{ key: `medication/${value.id}`, value, updatedAt: 1, deleted: false }];
+    jest.spyOn(services.network, 'fetch').mockImplementationOnce(async () => {
+      await account.signOut();
+      return buildResponse({ ...EMPTY_PAGE, records });
+    });
+    await syncScheduler.syncDiary();
+    expect(diary.view.listMedications()).toEqual([]);
+  });
+
+  it('clears the error of an expired session at the next sign-in', async () => {
+    const { account, services, session, syncScheduler } = await startSignedInStores();
+    jest
+      .spyOn(services.network, 'fetch')
+      .mockResolvedValueOnce(buildResponse({ code: 'invalidToken', message: '' }, 401))
+      .mockReturnValue(new Promise(() => {}));
+    await syncScheduler.syncDiary();
+    await account.signIn(buildSession(session.state.getState().userId), null);
+    expect(syncScheduler.status.getState().error).toBeNull();
+  });
+
+  it('does not upload a diary that is bound to another account', async () => {
+    const { diary, syncScheduler, batches } = await startSignedInStores();
+    updateSyncState(diary.getDatabase(), { userId: 'other-user' });
+    diary.setDayLogFields(TODAY, { waterGlasses: 1 });
+    await syncScheduler.syncDiary();
+    expect(batches.flat()).toEqual([]);
+  });
+
+  it('uploads a record again if it was edited after a data deletion', async () => {
+    const { services, syncScheduler, batches } = await startSignedInStores({
+      diary: { medications: buildMedications(1) },
+    });
+    const serverTime = services.clock.getNowMs();
+    const response = buildResponse({ dataDeletedAt: serverTime - 60_000, serverTime }, 409);
+    jest.spyOn(services.network, 'fetch').mockResolvedValueOnce(response);
+    await syncScheduler.syncDiary();
+    expect(batches.flat().map(({ key }) => key)).toEqual(['medication/id-0', 'medication/id-0']);
+  });
+
   it('uploads everything again after a sign-in', async () => {
     const { account, session, batches } = await startSignedInStores({
       diary: { medications: buildMedications(1) },
     });
     const { userId } = session.state.getState();
     await account.signOut();
-    await account.signIn({ token: 'token', userId, dataDeletedAt: 0 }, null);
+    await account.signIn(buildSession(userId), null);
     await jest.advanceTimersByTimeAsync(100);
     expect(batches.flat().map(({ key }) => key)).toEqual(['medication/id-0', 'medication/id-0']);
   });
@@ -122,12 +184,20 @@ describe('session', () => {
     });
     expect(session.state.getState().status).toBe('expired');
   });
+
+  it('resumes sync after the keychain was unreadable once', async () => {
+    const { services, syncScheduler, batches } = await startSignedInStores();
+    jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+    await syncScheduler.syncDiary();
+    await jest.advanceTimersByTimeAsync(5_000);
+    expect(batches).toHaveLength(2);
+  });
 });
 
 describe('account', () => {
   async function signIn({ account }, userId) {
     await account.signOut();
-    await account.signIn({ token: 'token', userId, dataDeletedAt: 0 }, null);
+    await account.signIn(buildSession(userId), null);
   }
 
   async function switchToSecondAccount() {
@@ -138,6 +208,27 @@ describe('account', () => {
     await signIn(stores, 'second');
     return stores;
   }
+
+  it("adopts the account's dataDeletedAt at the first sign-in", async () => {
+    const { account, diary } = await startStores(createTestServices());
+    await account.signIn(buildSession('first', 7), null);
+    expect(readSyncState(diary.getDatabase()).dataDeletedAt).toBe(7);
+  });
+
+  it.each([
+    ['first@example.com', 'second@example.com'],
+    [null, null],
+  ])(
+    'keeps the diary of an expired session with email %s from an account with email %s',
+    async (previousEmail, email) => {
+      const { account, diary, session } = await startSignedInStores({
+        diary: { medications: buildMedications(1) },
+      });
+      session.state.setState({ status: 'expired', email: previousEmail });
+      await account.signIn(buildSession('other-user'), email);
+      expect(diary.view.listMedications()).toEqual([]);
+    },
+  );
 
   it('reopens the unsynced diary of a returning account', async () => {
     const stores = await switchToSecondAccount();
