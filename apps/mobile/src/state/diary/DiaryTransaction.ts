@@ -29,12 +29,18 @@ export class DiaryTransaction {
     this.editRecord(key, null, true);
   }
 
-  /** Stores `record` and returns true if it wins the merge. An imported record is also queued. */
-  mergeRecord(record: DiaryRecord, origin: 'server' | 'import'): boolean {
+  /** Stores `record` if it wins the merge. An imported record is also queued. */
+  mergeRecord(record: DiaryRecord, origin: 'server' | 'import'): void {
     const previous = findRecord(this.database, record.key);
-    if (!isNewerRecord(record, previous)) return false;
-    this.storeRecord(record, previous, origin === 'import');
-    return true;
+    if (isNewerRecord(record, previous)) {
+      this.storeRecord(record, previous, origin === 'import');
+    } else if (origin === 'import') {
+      // An earlier "Delete all data" on another device, not yet synced here, must not purge the key.
+      this.database.runStatement('UPDATE records SET editedAt = ? WHERE key = ?', [
+        this.nowMs,
+        record.key,
+      ]);
+    }
   }
 
   /** Removes `record` and its queue entry without leaving a tombstone. */

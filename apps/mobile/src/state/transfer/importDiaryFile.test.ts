@@ -3,6 +3,8 @@ import { createSampleDiary } from '../../../dev/sampleDiary';
 import { blockDiaryWrites, TODAY } from '../../../test/createTestServices';
 import { buildPickedFile, exportText, openTestDiary } from '../../../test/diaryTransfer';
 import { selectRecords } from '../diary/recordTable';
+import { applyDataDeletion } from '../sync/applyResponse';
+import { countQueuedRecords } from '../sync/syncQueue';
 import { importDiaryFile } from './importDiaryFile';
 
 const WATER_RECORD = {
@@ -57,6 +59,25 @@ it('restores the same diary after export and deletion', async () => {
   expect(phone.diary.view.listDayLogs()).toHaveLength(100);
   expect(readView(phone)).toEqual(expected);
   expect(await exportText(phone, 'json')).toBe(text);
+});
+
+it('queues an imported record for upload', async () => {
+  const phone = openTestDiary();
+  await importText(phone, buildFileText());
+  expect(countQueuedRecords(phone.diary.getDatabase())).toBe(1);
+});
+
+it('keeps an imported record when an earlier deletion on another device is synced', async () => {
+  const phone = openTestDiary({ diary: { dayLogs: [{ date: TODAY, waterGlasses: 8 }] } });
+  const dataDeletedAt = Date.parse(`${TODAY}T13:00:00Z`);
+  phone.services.clock.setTime(`${TODAY}T14:00:00Z`);
+  await importText(phone, await exportText(phone, 'json'));
+
+  const nowMs = phone.services.clock.getNowMs();
+  phone.diary.runTransaction((transaction) =>
+    applyDataDeletion(transaction, { dataDeletedAt, serverTime: nowMs }, nowMs),
+  );
+  expect(phone.diary.view.getDayLog(TODAY).waterGlasses).toBe(8);
 });
 
 it('changes nothing when a file is imported twice', async () => {
