@@ -73,6 +73,8 @@ export interface LabResult {
   valueMgDl: number;
   enteredValue: number;
   enteredUnit: LabUnit;
+  /** Orders the results of one date. A result without it comes first. */
+  createdAt?: number;
 }
 
 export interface DoseChange {

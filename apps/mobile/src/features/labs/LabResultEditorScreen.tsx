@@ -20,7 +20,7 @@ export function LabResultEditorScreen({
 }: StackScreenProps<'LabResultEditor'>): ReactElement {
   const { t } = useTranslation();
   const { formatter } = useLocale();
-  const { device, dialogs } = useServices();
+  const { clock, device, dialogs } = useServices();
   const { diary } = useAppStores();
   const today = useToday();
   const labUnit = useSetting('labUnit');
@@ -32,7 +32,7 @@ export function LabResultEditorScreen({
   const [storedResult] = useState(() =>
     diary.view.listLabResults().find((result) => result.id === id),
   );
-  const initialDate = storedResult?.date ?? today;
+  const [initialDate] = useState(storedResult?.date ?? today);
   const [date, setDate] = useState(initialDate);
   const input = useUrateInput(storedResult?.enteredValue, storedResult?.enteredUnit ?? labUnit);
   const closeScreen = useDiscardPrompt(
@@ -42,7 +42,8 @@ export function LabResultEditorScreen({
 
   async function saveResult(): Promise<void> {
     const value = await input.submitValue();
-    if (value === null || !diary.saveEntity('labResult', { id, date, ...value })) return;
+    const createdAt = storedResult ? storedResult.createdAt : clock.getNowMs();
+    if (value === null || !diary.saveEntity('labResult', { id, date, createdAt, ...value })) return;
     device.playHaptic('success');
     const visibleResults = filterVisibleLabResults(diary.view.listLabResults(), isDateVisible);
     if (!visibleResults.some((result) => result.id === id)) {

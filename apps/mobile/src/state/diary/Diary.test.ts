@@ -146,6 +146,14 @@ describe('merging', () => {
     expect(diary.view.getDayLog(TODAY).waterGlasses).toBe(5);
   });
 
+  it('does not count a day as logged after its last field is purged', () => {
+    const diary = openDiary(createTestServices());
+    diary.setDayLogFields(TODAY, { flare: true });
+    const record = findRecord(diary.getDatabase(), `dayLog/${TODAY}/flare`);
+    diary.runTransaction((transaction) => transaction.purgeRecord(record));
+    expect(diary.view.isDayLogged(TODAY)).toBe(false);
+  });
+
   it('moves a food entry whose date changed', () => {
     const entry = buildFoodEntry(TODAY);
     const diary = openDiary(createTestServices({ diary: { foodEntries: [entry] } }));

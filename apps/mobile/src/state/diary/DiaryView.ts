@@ -51,11 +51,6 @@ export class DiaryView {
     return () => this.store.delListener(listenerId);
   };
 
-  /** Returns undefined if no field of `date` has been recorded. */
-  findDayLog(date: LocalDate): DayLog | undefined {
-    return this.store.hasRow('dayLog', date) ? this.getDayLog(date) : undefined;
-  }
-
   /** Unrecorded fields have their empty values. */
   getDayLog(date: LocalDate): DayLog {
     return this.memoize(`dayLog/${date}`, () => ({
@@ -83,6 +78,11 @@ export class DiaryView {
     return this.store.hasRow('dayLog', date) || this.store.hasRow('foodEntry', date);
   }
 
+  /** Returns a new, unsorted array on each call, so it is not valid in `useDiaryView`. */
+  listLoggedDates(): LocalDate[] {
+    return [...new Set([...this.store.getRowIds('dayLog'), ...this.store.getRowIds('foodEntry')])];
+  }
+
   /** In order of creation. */
   listFoodEntriesOn(date: LocalDate): FoodEntry[] {
     return this.memoize(`foodEntry/${date}`, () =>
@@ -100,10 +100,13 @@ export class DiaryView {
     });
   }
 
-  /** In ascending date order. */
+  /** In ascending date order, then in order of creation. */
   listLabResults(): LabResult[] {
     return this.memoize('undated/labResult', () =>
-      this.listCells<LabResult>('undated', 'labResult').sort(compareByDate),
+      this.listCells<LabResult>('undated', 'labResult').sort(
+        (left, right) =>
+          compareByDate(left, right) || (left.createdAt ?? 0) - (right.createdAt ?? 0),
+      ),
     );
   }
 
@@ -151,6 +154,10 @@ export class DiaryView {
     const [tableId, rowId, cellId] = getCellAddress(record);
     this.invalidateRow(tableId, rowId);
     this.store.delCell(tableId, rowId, cellId);
+    // A row with only its derived `updatedAt` cell would still count as a logged day.
+    if (tableId === 'dayLog' && this.store.getCellIds(tableId, rowId).length === 1) {
+      this.store.delRow(tableId, rowId);
+    }
   }
 
   private invalidateRow(tableId: string, rowId: string): void {

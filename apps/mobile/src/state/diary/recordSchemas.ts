@@ -75,6 +75,7 @@ const ENTITY_SCHEMAS: Schemas<EntityByType> = {
     valueMgDl: urateSchema,
     enteredValue: z.number().positive(),
     enteredUnit: z.enum(LAB_UNITS),
+    createdAt: z.int().optional(),
   }),
   medication: z.object({
     id: z.string(),
