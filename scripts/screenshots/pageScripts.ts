@@ -1,7 +1,7 @@
 // These functions run inside the page, so they cannot refer to anything outside their own body.
 
 /** Imitates the phone's text size setting. The tab bar and navigation bar limit it on a phone. */
-export function scaleText(scale: number): void {
+export function scaleText(scaleByFontSize: Record<number, number>): void {
   const elements = [
     ...document.querySelectorAll<HTMLElement>('[data-testid=screen] :is([dir=auto], input)'),
   ];
@@ -10,6 +10,9 @@ export function scaleText(scale: number): void {
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
+    const scale = scaleByFontSize[fontSize] ?? 1;
+    // Unlike CSS, the phone's layout engine lets text shrink below its longest word.
+    element.style.overflowWrap = 'anywhere';
     element.style.fontSize = `${fontSize * scale}px`;
     element.style.lineHeight = `${lineHeight * scale}px`;
   }

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@gout/domain';
 import { createI18n } from '@gout/mobile/src/i18n/createI18n';
+import { getMaxFontScale, TYPOGRAPHY } from '@gout/mobile/src/ui/tokens';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '../launchChromium';
@@ -23,6 +24,13 @@ const { values: options, positionals: namePrefixes } = parseArgs({
     'preview-url': { type: 'string' },
   },
 });
+
+const SCALE_BY_FONT_SIZE = Object.fromEntries(
+  Object.values(TYPOGRAPHY).map(({ fontSize }) => [
+    fontSize,
+    Math.min(Number(options['text-scale']), getMaxFontScale(fontSize)),
+  ]),
+);
 
 /** Writes one PNG and returns the faults found on the screen. */
 async function takeScreenshot(
@@ -53,7 +61,7 @@ async function takeScreenshot(
       .evaluate((html, lang) => html.setAttribute('lang', lang), i18n.language);
     await scenario.openScreen?.(new PreviewDriver(page, language, i18n.t), i18n.t);
     await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.evaluate(scaleText, Number(options['text-scale']));
+    await page.evaluate(scaleText, SCALE_BY_FONT_SIZE);
     if (options['full-height']) {
       await page.setViewportSize({
         width,

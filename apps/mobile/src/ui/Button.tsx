@@ -61,6 +61,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minWidth: TOUCH_TARGET.button,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './tokens';
+import { getMaxFontScale, TYPOGRAPHY, type ColorName } from './tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -19,7 +19,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(TYPOGRAPHY[variant].fontSize)}
       android_hyphenationFrequency="normal"
       style={[
         TYPOGRAPHY[variant],

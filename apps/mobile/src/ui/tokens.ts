@@ -58,3 +58,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 export const RADIUS = { control: 12, card: 16, round: 999 } as const;
 export const TOUCH_TARGET = { minimum: 48, button: 56 } as const;
 export const MAX_FONT_SCALE = 2;
+
+/** As in the system's own styles, a heading grows by no more points than body text does. */
+export function getMaxFontScale(fontSize: number): number {
+  const maxGrowth = TYPOGRAPHY.body.fontSize * (MAX_FONT_SCALE - 1);
+  return Math.min(MAX_FONT_SCALE, 1 + maxGrowth / fontSize);
+}
