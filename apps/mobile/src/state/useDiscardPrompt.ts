@@ -31,6 +31,8 @@ export function useDiscardPrompt(
   });
 
   return (screenCount = 1) => {
+    // A second call, from a double tap, would also pop the screen below.
+    if (isSavedRef.current) return;
     isSavedRef.current = true;
     navigation.dispatch(StackActions.pop(screenCount));
   };
