@@ -1,0 +1,31 @@
+import { renderApp } from '../../../../test/renderApp';
+import {
+  enterText,
+  openTab,
+  pickValue,
+  pressButton,
+  pressControl,
+} from '../../../../test/userActions';
+import { DEFAULT_DATABASE_NAME } from '../../../state/diary/DiaryFiles';
+import { selectRecords } from '../../../state/diary/recordTable';
+
+export async function openLabs({ isPremium = false, ...diary } = {}) {
+  const services = await renderApp({ isPremium, diary, settings: { labUnit: 'mg/dL' } });
+  await openTab('Labs');
+  return services;
+}
+
+export async function addResult(text, { unit = 'mg/dL', date = undefined } = {}) {
+  await pressButton('Add result');
+  await enterText('Uric acid value', text);
+  await pressControl('radio', unit);
+  if (date) await pickValue(/^Date of the test/, date);
+  await pressButton('Save');
+}
+
+export function listStoredResults({ databases }) {
+  const database = databases.openDatabase(DEFAULT_DATABASE_NAME);
+  const records = selectRecords(database, "WHERE key LIKE 'labResult/%' AND deleted = 0", []);
+  database.close();
+  return records.map(({ value }) => value);
+}
