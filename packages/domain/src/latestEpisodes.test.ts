@@ -1,12 +1,14 @@
 import { buildFlareLog } from '../test/builders';
-import { listLatestEpisodes } from './latestEpisodes';
+import { listLatestFlareLogs } from './latestEpisodes';
 
-const FLARE_LOGS = ['01', '04', '06', '10', '11'].map((day) => buildFlareLog(`2026-03-${day}`));
+function buildFlareLogs(daysOfMonth) {
+  return daysOfMonth.map((day) => buildFlareLog(`2026-03-${day}`));
+}
 
 it.each([
-  [2, ['2026-03-10', '2026-03-04']],
-  [5, ['2026-03-10', '2026-03-04', '2026-03-01']],
-])('returns at most %i complete episodes, latest first', (maxCount, expected) => {
-  const episodes = listLatestEpisodes(FLARE_LOGS, maxCount);
-  expect(episodes.map(({ startDate }) => startDate)).toEqual(expected);
+  [2, ['04', '06', '10', '11']],
+  [5, ['01', '04', '06', '10', '11']],
+])('returns the logs of at most %i complete episodes', (maxEpisodeCount, expectedDays) => {
+  const flareLogs = buildFlareLogs(['01', '04', '06', '10', '11']);
+  expect(listLatestFlareLogs(flareLogs, maxEpisodeCount)).toEqual(buildFlareLogs(expectedDays));
 });

@@ -19,12 +19,9 @@ function countHiddenHistory(
   view: DiaryView,
   isDateVisible: (date: LocalDate) => boolean,
 ): HiddenCounts {
-  const loggedDates = new Set(
-    [...view.listDayLogs(), ...view.listFoodEntries()].map(({ date }) => date),
-  );
   const episodes = groupEpisodes(view.listFlareLogs());
   return {
-    dayCount: [...loggedDates].filter((date) => !isDateVisible(date)).length,
+    dayCount: view.listLoggedDates().filter((date) => !isDateVisible(date)).length,
     episodeCount: episodes.filter(({ endDate }) => !isDateVisible(endDate)).length,
   };
 }

@@ -1,4 +1,4 @@
-import { groupEpisodes, listLatestEpisodes, type DayLog } from '@gout/domain';
+import { groupEpisodes, listLatestFlareLogs, type DayLog } from '@gout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,11 +19,7 @@ export function LatestEpisodes(): ReactElement {
   const isLoaded = useDiaryLoadState() === 'loaded';
   // An unedited day log keeps its identity, so only an edit within these episodes re-renders.
   const flareLogs = useDiaryView<DayLog[]>(
-    useShallow((view) =>
-      listLatestEpisodes(view.listFlareLogs(), MAX_EPISODE_COUNT).flatMap(
-        (episode) => episode.flareLogs,
-      ),
-    ),
+    useShallow((view) => listLatestFlareLogs(view.listFlareLogs(), MAX_EPISODE_COUNT)),
   );
   const episodes = groupEpisodes(flareLogs)
     .filter(({ endDate }) => isDateVisible(endDate))

@@ -1,5 +1,6 @@
 import { buildDayLog, buildFlareLog, buildFoodEntry } from '@gout/domain/test/builders';
 import { act, screen } from '@testing-library/react-native';
+import { seedPremium } from '../../../dev/seedDevice';
 import { blockDiaryWrites, TODAY } from '../../../test/createTestServices';
 import { openLog } from '../../../test/logActions';
 import { restartApp } from '../../../test/renderApp';
@@ -67,6 +68,18 @@ describe('controls', () => {
     expect(screen.getByLabelText(/20 March 2026, Logged$/)).toBeOnTheScreen();
   });
 
+  it('marks a flare day in the calendar', async () => {
+    await openLog({ diary: { dayLogs: [buildFlareLog('2026-03-10')] } });
+    await pressButton(/^Calendar/);
+    expect(screen.getByLabelText(/10 March 2026, Flare day$/)).toBeOnTheScreen();
+  });
+
+  it('stops both steppers at 20', async () => {
+    await openLog({ diary: { dayLogs: [{ date: TODAY, waterGlasses: 20, alcoholDrinks: 20 }] } });
+    for (const name of ['Increase: Water', 'Increase: Alcohol'])
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
   it('plays a haptic for a stored edit', async () => {
     const { device } = await openLog();
     await pressButton('Increase: Water');
@@ -108,8 +121,10 @@ describe('free tier, whose first visible day is 18 February', () => {
   const dates = ['2026-01-05', '2026-02-16', '2026-02-18'];
   const diary = { dayLogs: dates.map((date) => buildFlareLog(date)) };
 
+  let services;
+
   beforeEach(async () => {
-    await openLog({ diary });
+    services = await openLog({ diary });
     await finishHistoryLoad();
   });
 
@@ -130,6 +145,14 @@ describe('free tier, whose first visible day is 18 February', () => {
     await pressButton('All episodes');
     await layOutList('episodeList');
     expect(screen.getByText(/ 2026$/)).toHaveTextContent('16 Feb – 18 Feb 2026');
+  });
+
+  it('shows the older episode again with premium', async () => {
+    seedPremium(services);
+    await restartApp(services);
+    await openTab('Log');
+    await finishHistoryLoad();
+    expect(screen.getByText('5 Jan 2026')).toBeOnTheScreen();
   });
 
   it('renders no controls before the first visible day', async () => {
@@ -161,8 +184,11 @@ describe('Episode Detail', () => {
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 
-  it('lists the joints and medications of all days', () => {
+  it('lists the joints of all days', () => {
     expect(screen.getByText('Right big toe, Left knee')).toBeOnTheScreen();
+  });
+
+  it('lists the medications taken', () => {
     expect(screen.getByText('Colchicine')).toBeOnTheScreen();
   });
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { getRegionCode } from '../../services/device';
 import { useServices } from '../../services/services';
-import type { DiaryView } from '../../state/diary/DiaryView';
 import { useAppStores, useToday } from '../../state/useAppStores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,11 +12,6 @@ import { layout } from '../../ui/layout';
 import { Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { CalendarDay, DayMark } from './CalendarDay';
-
-function hasLoggedDayFrom(view: DiaryView, fromDate: LocalDate): boolean {
-  const lastRecords = [view.listDayLogs().at(-1), view.listFoodEntries().at(-1)];
-  return lastRecords.some((record) => record !== undefined && record.date >= fromDate);
-}
 
 interface MonthCalendarProps {
   selectedDate: LocalDate;
@@ -32,6 +26,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
   const nextMonthStart = addMonths(monthStart, 1);
+  const hasNextMonth = [today, ...view.listLoggedDates()].some((date) => date >= nextMonthStart);
   const weeks = listCalendarWeeks(monthStart, getRegionCode(device));
   return (
     <Card style={styles.calendar}>
@@ -51,7 +46,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
           icon="chevronRight"
           isIconOnly
           label={t('log.calendar.nextMonth')}
-          isDisabled={nextMonthStart > today && !hasLoggedDayFrom(view, nextMonthStart)}
+          isDisabled={!hasNextMonth}
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </View>
