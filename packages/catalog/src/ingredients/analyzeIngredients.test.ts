@@ -22,6 +22,8 @@ describe('main ingredients', () => {
     ['skips the source of a fat', 'potatoes, duck fat, salt', 'safe'],
     ['skips the source of a flavouring', 'potatoes, oil, chicken flavour', 'safe'],
     ['counts meat beside its fat', 'viande et gras de porc, sel', 'moderate'],
+    ['counts lean meat beside its fat', 'maigre et gras de porc, sel', 'moderate'],
+    ['skips the source of milk', 'leche entera de cabra, Ziegenmolke', 'safe'],
     ['skips the bird that laid an egg', 'œufs de poules', 'safe'],
     ['skips tea leaves', 'green tea leaves', 'safe'],
     ['counts a fish in oil', 'tuna in sunflower oil', 'moderate'],
@@ -69,6 +71,10 @@ describe('drinks', () => {
     ['Wasser, Gerstenmalz, Hopfenextrakt', 'Pils alkoholfrei', 'safe'],
     ['water, barley, hops', 'Lager 0.0', 'safe'],
     ['water, barley, hops. Fat 0.0', '', 'high'],
+    ['water, barley, hops. No alcohol during pregnancy', '', 'high'],
+    ['Wasser, Gerstenmalz, Hopfen. 4,9 % vol. Auch alkoholfrei erhältlich', '', 'high'],
+    ['water, barley, hops. Alcohol free, 0.5% vol', '', 'safe'],
+    ['Contains: water, barley malt, hops', '', 'high'],
     ['grapes, sulphites. 12,5% vol', '', 'moderate'],
     ['grapes, sulphites', 'Red wine', 'moderate'],
     ['water, alcohol, juniper', 'Dry gin', 'high'],
@@ -99,6 +105,7 @@ describe('catalog aliases', () => {
   it.each([
     ['carottes en julienne', 'carrot'],
     ['Kokosnussfruchtfleisch', 'coconut'],
+    ['Paranusskerne', 'brazil-nuts'],
     ['date paste', 'dates'],
     ['地下水', 'water'],
   ])('matches "%s" to %s only', (text, expectedFoodId) => {
@@ -120,6 +127,16 @@ describe('unmatched ingredients', () => {
 
   it('keeps a verdict that is worse than Safe', () => {
     expect(getVerdict('zorblat, sugar')).toBe('moderate');
+  });
+
+  it('does not list the text after the ingredient list', () => {
+    const text = 'oats, rice, salt. Valeurs moyennes: 1985 kJ. Gardena, CA 90248';
+    expect(analyzeIngredients(text).unmatchedTerms).toEqual([]);
+  });
+
+  it('lists a term in a later sentence of the ingredient list', () => {
+    const text = 'oats, rice, salt. Milk, zorblat, cocoa';
+    expect(analyzeIngredients(text).unmatchedTerms).toEqual(['zorblat']);
   });
 
   it('does not list additives, flavourings or vitamins', () => {

@@ -1,7 +1,7 @@
 import type { Verdict } from '@gout/domain';
 import { findAlcoholicDrinks, isNamedSweetJuice } from './drinks';
 import { INGREDIENT_FLAGS, type IngredientFlag } from './ingredientFlags';
-import { extractIngredientLists } from './labelText';
+import { extractIngredientLists, hasComponentHeading } from './labelText';
 import { selectMainIngredients } from './mainIngredients';
 import {
   flattenIngredients,
@@ -49,6 +49,12 @@ function listUnrecognized(ingredient: MatchedIngredient): MatchedIngredient[] {
   return [...(isUnrecognized ? [ingredient] : []), ...children.flatMap(listUnrecognized)];
 }
 
+/** A later sentence that is mostly unmatched is other label text, such as an address or a table. */
+function isListSentence(sentence: MatchedIngredient[], index: number): boolean {
+  const ingredients = flattenIngredients(sentence);
+  return index === 0 || ingredients.filter(isUnmatched).length < ingredients.length / 2;
+}
+
 function isFullyMatched(mainIngredients: MatchedIngredient[]): boolean {
   return (
     !mainIngredients.some(isUnmatched) && mainIngredients.some(({ foods }) => foods.length > 0)
@@ -58,9 +64,10 @@ function isFullyMatched(mainIngredients: MatchedIngredient[]): boolean {
 /** Analyzes an ingredient list, or the OCR text of a whole label, in any of the six languages. */
 export function analyzeIngredients(text: string, productName = ''): IngredientAnalysis {
   const labelText = text.slice(0, MAX_TEXT_LENGTH);
-  const lists = extractIngredientLists(labelText).map((listText) =>
-    parseIngredientList(listText).map(matchIngredient),
+  const sentencesByList = extractIngredientLists(labelText).map((listText) =>
+    parseIngredientList(listText).map((sentence) => sentence.map(matchIngredient)),
   );
+  const lists = sentencesByList.map((sentences) => sentences.flat());
   const label = {
     text: labelText,
     list: lists.flat(),
@@ -78,12 +85,16 @@ export function analyzeIngredients(text: string, productName = ''): IngredientAn
   const findings = listFindings(mainIngredients, allIngredients, findAlcoholicDrinks(label));
   const causes = findings.map(({ cause }) => cause);
 
-  // A label repeats its list in several languages, so one fully matched list is enough for Safe.
-  const hasVerdict =
-    findings.length > 0 || (mainLists.some(isFullyMatched) && text.length <= MAX_TEXT_LENGTH);
+  // Several lists are either components of the product or translations of one list.
+  const isLabelMatched =
+    mainLists.length > 1 && hasComponentHeading(labelText)
+      ? mainLists.every(isFullyMatched)
+      : mainLists.some(isFullyMatched);
+  const hasVerdict = findings.length > 0 || (isLabelMatched && text.length <= MAX_TEXT_LENGTH);
+  const listSentences = sentencesByList.flatMap((sentences) => sentences.filter(isListSentence));
   const unmatchedIngredients = [
     ...(hasVerdict ? [] : mainIngredients.filter(isUnmatched)),
-    ...label.list.flatMap(listUnrecognized),
+    ...listSentences.flat().flatMap(listUnrecognized),
   ];
   const foundFlags = new Set([
     ...allIngredients.flatMap(({ flags }) => flags),

@@ -8,7 +8,7 @@ import {
   SOLID_FOOD_PATTERN,
 } from './data/drinkPatterns';
 import { findAlcoholType } from './ingredientFlags';
-import { flattenIngredients, type MatchedIngredient } from './matchIngredient';
+import { flattenIngredients, isUnmatched, type MatchedIngredient } from './matchIngredient';
 import { isMeatOrFish } from './resolveFoods';
 
 export interface AlcoholicDrink {
@@ -24,6 +24,8 @@ interface DrinkLabel {
 }
 
 const DRINK_BASE_CATEGORIES: FoodCategory[] = ['drinks', 'alcohol', 'fruit', 'grains'];
+/** A printed strength of at least 1%, such as "4,9 % vol". */
+const ALCOHOLIC_STRENGTH_PATTERN = /(?<!\d[.,]?)[1-9]\d?(?:[.,]\d+)? ?% ?(?:vol|abv)\b/i;
 
 const getPatterns = createLazyValue(() => ({
   malt: new RegExp(MALT_PATTERN),
@@ -37,8 +39,12 @@ function findByPattern(list: MatchedIngredient[], pattern: RegExp): MatchedIngre
 }
 
 function findBeer(list: MatchedIngredient[]): AlcoholicDrink[] {
-  const malt = findByPattern(list, getPatterns().malt);
-  const hops = findByPattern(list, getPatterns().hops);
+  // In "Brewed with: water, malt, hops", the ingredients are the children of the first entry.
+  const [first] = list;
+  const isHeading = first !== undefined && isUnmatched(first) && first.percent === undefined;
+  const ingredients = isHeading ? [...first.children, ...list] : list;
+  const malt = findByPattern(ingredients, getPatterns().malt);
+  const hops = findByPattern(ingredients, getPatterns().hops);
   return malt && hops ? [{ alcoholType: 'beer', evidenceTexts: [malt.text, hops.text] }] : [];
 }
 
@@ -65,6 +71,7 @@ function findNamedDrinks(label: DrinkLabel): AlcoholicDrink[] {
 /** Lists each indication that the product itself is an alcoholic drink. */
 export function findAlcoholicDrinks(label: DrinkLabel): AlcoholicDrink[] {
   const drinks = [...findBeer(label.list), ...findNamedDrinks(label)];
+  if (ALCOHOLIC_STRENGTH_PATTERN.test(label.text)) return drinks;
   const isAlcoholFree = [label.productName.text, label.text].some((text) =>
     getPatterns().alcoholFree.test(normalizeText(text)),
   );

@@ -15,6 +15,11 @@ it.each([
   '配料：燕麦。可能含有虾、蟹。',
   '成分：燕麥。本產品生產線亦處理蝦、蟹。',
   'Great with honey!\nINGREDIENTS: oats\nNutrition per 100 g\nSugars 1.1 g\nSalt 0 g',
+  'Ingredients: oats\nContains: shrimp, milk',
+  'Lemon, lime\nINGREDIENTS. oats',
+  'Oats.\nManufactured by Acme, 12 Oyster Bay Road',
+  'Hafer.\nMüller GmbH, Hauptstraße 5, 12345 Berlin',
+  '配料：燕麦\n地址：北京市建国路88号',
   'Honey lovers choice Ingredients oats. Store in a cool, dry place.',
 ])('reads %j as oats only', (text) => {
   expect(analyzeIngredients(text)).toEqual({
@@ -59,8 +64,18 @@ it('uses the list in a supported language on a multilingual label', () => {
   expect(analyzeIngredients('Ingredienti: farro spezzato. Zutaten: Dinkel.').verdict).toBe('safe');
 });
 
+it('reads the list before the heading of a component', () => {
+  expect(analyzeIngredients('Sardines, salt. Sauce ingredients: water').verdict).toBe('high');
+});
+
+it('gives no verdict if only one component is matched', () => {
+  expect(analyzeIngredients('Ingredients: zorblat. Sauce ingredients: water').verdict).toBeNull();
+});
+
 it.each([
   'trace minerals',
+  'Spurenelemente',
+  'allergen-free oats',
   'tomatoes packed in juice',
   'avena libre de gluten',
   'rice product of Peru',

@@ -1,9 +1,13 @@
 import { createLazyValue } from './createLazyValue';
 import {
+  ALLERGEN_SUMMARY,
+  COMPANY_SUFFIXES,
+  COMPONENT_NAMES,
   INGREDIENT_HEADINGS,
   INGREDIENT_NOTES,
   MINOR_INGREDIENT_MARKERS,
   NEGATIONS,
+  PRODUCER_LABELS,
   SENTENCE_STATEMENTS,
   STATEMENTS,
   TRAILING_SECTIONS,
@@ -26,10 +30,24 @@ function joinSources(sources: string[]): string {
 const getPatterns = createLazyValue(() => {
   const heading = joinSources(INGREDIENT_HEADINGS);
   const sentenceStart = joinSources(SENTENCE_STATEMENTS);
+  const producer = joinSources(PRODUCER_LABELS);
+  const component = `[.,;]\\s${joinSources(COMPONENT_NAMES)} `;
   return {
-    heading: new RegExp(`(?<![*养養]|\\* )${heading} ?[:;]|^ ?${heading}(?: |$)(?!issu|in )`, 'im'),
-    lineStartHeading: new RegExp(`^ ?${heading}`, 'im'),
+    heading: new RegExp(
+      `(?<![*养養]|\\* )${heading} ?[:;]|^ ?${heading}(?![a-zà-ÿ]| issu| in )`,
+      'im',
+    ),
+    componentHeading: new RegExp(component + heading, 'i'),
+    trailingComponentName: new RegExp(`${component}$`, 'i'),
     unpunctuatedHeading: new RegExp(`^[^,*]{0,200}?${heading}[. ](?!issu|in |from|agri|d)`, 'i'),
+    lineBreakAfterList: new RegExp(
+      `(?<![,;、(])\\n(?=${producer}|${joinSources([ALLERGEN_SUMMARY])} ?:)`,
+      'gi',
+    ),
+    producerSection: new RegExp(
+      `[.。] ?(?:${producer}|[^.。,:()]{0,40}${joinSources(COMPANY_SUFFIXES)}).*`,
+      'i',
+    ),
     trailingSection: new RegExp(`${joinSources(TRAILING_SECTIONS)}.*`, 'i'),
     statement: new RegExp(joinSources(STATEMENTS) + SENTENCE_REST, 'gi'),
     sentenceStatement: new RegExp(`[.。][ *(]*${sentenceStart}${SENTENCE_REST}`, 'gi'),
@@ -59,16 +77,19 @@ function normalizeTypography(text: string): string {
 }
 
 /** A line break separates ingredients only in a list that has no other separator. */
-function joinLines(text: string): string {
+function joinLines(listText: string): string {
+  const text = listText.replace(getPatterns().lineBreakAfterList, '.').replace(/([.。])\n/g, '$1 ');
   if (!/[,;、]/.test(text)) return text.replace(/\n/g, ',');
   return text.replace(/\n(?=[\u3400-\u9fff])/g, '').replace(/\n/g, ' ');
 }
 
 function removeStatements(text: string): string {
-  const { trailingSection, minorMarker, sentenceStatement, statement, note } = getPatterns();
+  const { trailingSection, producerSection, minorMarker, sentenceStatement, statement, note } =
+    getPatterns();
   return (
     text
       .replace(trailingSection, '')
+      .replace(producerSection, '')
       // The parser reads a bare percentage as the upper limit of the ingredients after it.
       .replace(minorMarker, ', 2%, ')
       .replace(sentenceStatement, '.')
@@ -79,17 +100,22 @@ function removeStatements(text: string): string {
 
 /** Returns the text under each ingredient heading of a label, or all of it if it has no heading. */
 export function extractIngredientLists(labelText: string): string[] {
-  const { heading, unpunctuatedHeading } = getPatterns();
+  const { heading, unpunctuatedHeading, trailingComponentName } = getPatterns();
   const [preamble = '', ...sections] = normalizeTypography(labelText).split(heading);
-  const headedLists = sections.filter((section) => section.trim() !== '');
+  const isPreambleList = trailingComponentName.test(preamble);
+  const headedLists = [...(isPreambleList ? [preamble] : []), ...sections]
+    .map((section) => section.replace(trailingComponentName, ''))
+    .filter((section) => /\p{L}/u.test(section));
   const lists = headedLists.length > 0 ? headedLists : [preamble.replace(unpunctuatedHeading, '')];
   return lists.map(joinLines).map(removeStatements);
 }
 
 export function hasIngredientHeading(labelText: string): boolean {
-  const { heading, lineStartHeading } = getPatterns();
-  const text = normalizeTypography(labelText);
-  return heading.test(text) || lineStartHeading.test(text);
+  return getPatterns().heading.test(normalizeTypography(labelText));
+}
+
+export function hasComponentHeading(labelText: string): boolean {
+  return getPatterns().componentHeading.test(normalizeTypography(labelText));
 }
 
 export function removeNegation(ingredientText: string): string {

@@ -24,6 +24,8 @@ const DELIMITER_PATTERN = /([():;、。•·●]|[,.](?!\d)|(?<!\d)[,.]| [-–�
 /** Matches a share of the product, but not a fat or alcohol content. */
 const PERCENT_PATTERN =
   /(\d{1,3}(?:[.,]\d{1,3})?) ?%(?! ?(?:de )?(?:milk ?(?:fat|$)|reduced|low|fat|lean|fett|m\.?g|mati|gras|vol\b))/i;
+/** The period of an abbreviated genus, as in "L. casei", does not end a sentence. */
+const GENUS_ABBREVIATION_PATTERN = /([,(:] ?[bls])\.(?= ?[a-z]{4})/gi;
 const FOOTNOTE_MARK_PATTERN = /[*†‡°"<>≥≤]/g;
 
 function createIngredient(): LabelIngredient {
@@ -67,11 +69,13 @@ function closeGroups(group: Group, kinds: GroupKind[]): Group {
   return kinds.includes(group.kind) ? closeGroups(closeGroup(group), kinds) : group;
 }
 
-/** Parses one list into a tree. A missing closing bracket is implied by the end of the text. */
-export function parseIngredientList(listText: string): LabelIngredient[] {
+/** Returns the ingredient trees of each sentence. The end of the text closes any open bracket. */
+export function parseIngredientList(listText: string): LabelIngredient[][] {
+  const sentences: LabelIngredient[][] = [];
+  const tokens = listText.replace(GENUS_ABBREVIATION_PATTERN, '$1 ').split(DELIMITER_PATTERN);
   let group: Group = { kind: 'root', ingredients: [], current: createIngredient(), depth: 0 };
   let isSentenceStart = true;
-  listText.split(DELIMITER_PATTERN).forEach((token, index) => {
+  tokens.forEach((token, index) => {
     const isDelimiter = index % 2 === 1;
     if (!isDelimiter) {
       appendText(group.current, token);
@@ -85,7 +89,9 @@ export function parseIngredientList(listText: string): LabelIngredient[] {
       isSentenceStart = token === '.' || token === '。';
       group = closeGroups(group, isSentenceStart ? ['class', 'section'] : ['class']);
       endIngredient(group);
+      if (isSentenceStart && group.kind === 'root') sentences.push(group.ingredients.splice(0));
     }
   });
-  return closeGroup(closeGroups(group, ['bracket', 'section', 'class'])).ingredients;
+  sentences.push(closeGroup(closeGroups(group, ['bracket', 'section', 'class'])).ingredients);
+  return sentences.filter((sentence) => sentence.length > 0);
 }

@@ -29,7 +29,7 @@ export interface Term {
 /** The label's language is unknown, so one rule removes the inflections of all four languages. */
 export function stemWord(word: string): string {
   return word
-    .replace(/(...)[sx]$/, '$1')
+    .replace(/(..[^s])[sx]$/, '$1')
     .replace(/(....[elr])n$/, '$1')
     .replace(/(....)e$/, '$1')
     .replace(/(...)y$/, '$1i');

@@ -37,5 +37,6 @@ export const ADDITIVE_WORD_PATTERNS = [
   '(glutam|inosin|guan[iy]l|[ij]od|stear|palmit|glucon|tartr|erythorb|pantothen|casein|ole)at[eo]?$',
   '(chlorid|chlorur|cloruro|ox[iy]do?|gl[iy]cerido?|nucleotido?|amid|itol|saur|cellulos)$',
   '(mittel|kultur|cobalamin|calciferol|saccharid|ylas|lacton|cystein|leucin|sterol)$',
-  '^(e\\d{3,4}[a-z]{0,3}|lactobacill.*|bifidobact.*|streptococc.*|.*ophilu|bulgaricu|casei)$',
+  '^(e\\d{3,4}[a-z]{0,3}|lactobacill.*|bifidobact.*|streptococc.*|.*ophilu)$',
+  '^(bulgaricu|(para)?casei|rhamnosu|delbrueckii|bifidum|lacti|subsp)$',
 ];

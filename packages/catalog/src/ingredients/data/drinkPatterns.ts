@@ -5,7 +5,7 @@ export const MALT_PATTERN =
 export const HOPS_PATTERN = '\\bhops?\\b|houblon|lupulo|hopfen|酒花|蛇麻';
 
 export const ALCOHOL_FREE_PATTERN =
-  '(alcohol free|non ?alcoholic|no alcohol|de ?alcoholi|sans alcool|desalco|sin alcohol|cerveza sin$' +
+  '(alcohol free|non ?alcoholic|no alcohol(?! (during|wh|in preg))|de ?alcoholi|sans alcool|desalco|sin alcohol|cerveza sin$' +
   '|alkoholfrei|ohne alkohol|\\b0 0 (vol|al[ck]|abv)|[无無](醇|酒精)|不含酒精)';
 
 /** Words that show a product to be a food, a sweet or a vinegar instead of a drink. */

@@ -20,7 +20,7 @@ export const FOOD_TERMS: Record<string, string> = {
   'oats-dry': 'oat, oatmeal, avoine, avena, Hafer, 燕麦, 燕麥',
   cornmeal: 'maize',
   'buckwheat-dry': 'sarraceno, trigo de sarraceno',
-  'mixed-nuts': 'Nusskern',
+  'mixed-nuts': 'Nuss',
   'soybeans-cooked': 'soy, soya, soja, soybean, fèves de soja, Sojabohne, 大豆',
   'milk-whole': `milk, goat milk, lait, lait caillé, leche, leche de vaca,
     leche pasteurizada de vaca, Milch, 乳, 奶, 牛乳`,
@@ -36,18 +36,17 @@ export const FOOD_TERMS: Record<string, string> = {
   'chia-seeds': 'chia',
   'hemp-seeds': 'hemp, chanvre, cáñamo, Hanf',
   'poppy-seeds': 'poppy, pavot',
-  'brazil-nuts': 'Paranusskern',
   coconut: 'coconut meat, Kokos, 椰肉',
   'rice-white-cooked': 'basmati, jasmine rice, carnaroli, arborio',
   'quinoa-cooked': 'amaranth',
   'millet-cooked': 'teff',
   'bulgur-cooked': 'boulghour',
   'pasta-cooked': 'pasta alimenticia, Muschelnudel',
-  'white-beans-cooked': 'haricot, judía, lingot',
+  'white-beans-cooked': 'haricot, judía, lingot, kidney and pinto bean, kidney and black bean',
   breadcrumbs: 'crumb, panure, Panade',
   lettuce: 'salade, lollo, escarola lisa, romaine heart',
   sauerkraut: 'choucroute',
-  raisins: 'currant',
+  raisins: 'currant, seedless raisin',
   dates: 'date paste, pâte de dattes, pasta de dátiles, Dattelpaste',
   cherries: 'dried cherry',
   blueberries: 'dried blueberry',
@@ -81,7 +80,7 @@ export const FOOD_TERMS: Record<string, string> = {
 
 /** Words that stand for a typical food unless the ingredient names another source: "rice flour". */
 export const DEFAULT_FOOD_TERMS: Record<string, string> = {
-  'beef-cooked': 'meat, viande, carne, Fleisch, 肉',
+  'beef-cooked': 'meat, viande, maigre et gras, gras et maigre, carne, Fleisch, 肉',
   'wheat-flour': 'flour, farine, harina, Mehl',
   'black-pepper': 'pepper',
   'semolina-dry': 'semolina, semoule, sémola, Grieß',
@@ -91,7 +90,7 @@ export const DEFAULT_FOOD_TERMS: Record<string, string> = {
 /** Products that lack the purines of their source, which the word beside them names. */
 export const DERIVATIVE_TERMS: Record<string, string> = {
   'vegetable-oil': `oil, fat, shortening, palm, palmolein, olein, shea, canola, rapeseed,
-    safflower, cottonseed, cocoa butter, huile, graisse, grasse, gras, palme, palmiste, colza,
+    safflower, cottonseed, cocoa butter, huile, graisse, matière grasse, gras, palme, palmiste, colza,
     karité, coprah, beurre de cacao, aceite, grasa, palma, manteca de cacao, Öl, Öle, Fett, Raps,
     Kakaobutter, 油, 油脂, 棕榈, 棕櫚, 起酥油, 可可脂`,
   vinegar: 'vinegar, spirit vinegar, vinaigre, vinagre, Essig, 醋',

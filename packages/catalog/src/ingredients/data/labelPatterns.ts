@@ -8,6 +8,25 @@ export const INGREDIENT_HEADINGS = [
   '配料表?|成分|成份|原材?料|內容物名稱',
 ];
 
+/** A word that limits the heading after it to one component: "Sauce ingredients". */
+export const COMPONENT_NAMES = [
+  'other|sauce|seasoning|flavou?ring|filling|dressing|topping|coating|dip|soup|sachet|packet',
+];
+
+/** The start of a producer's name and address, but only at the start of a sentence or line. */
+export const PRODUCER_LABELS = [
+  '(?:distributed|manufactured|imported|made|produced|packed|packaged) (?:by|for)\\b',
+  '(?:distribue|importe|fabrique|conditionne|emballe)e?s? (?:par|pour)\\b',
+  '(?:distribuid|importad|fabricad|elaborad|envasad)(?:o|a) (?:por|para)\\b',
+  'hergestellt (?:fur|von)\\b|hersteller|vertrieb',
+  '(?:生[产產]|[制製]造|[经經][销銷]|[进進]口|委[托託])[厂廠]?商|地址|[电電][话話]',
+];
+
+export const COMPANY_SUFFIXES = [
+  '(?:gmbh|inc\\.|ltd|llc|sarl|sas|s\\.a\\.|s\\.l\\.)(?!\\w)',
+  '有限公司',
+];
+
 /** A section that follows the list and lasts until the next ingredient heading. */
 export const TRAILING_SECTIONS = [
   'nutrition(?:al)? ?(?:facts|information|declaration|values?|per|:)|typical values|serving size',
@@ -20,13 +39,13 @@ export const TRAILING_SECTIONS = [
 export const STATEMENTS = [
   // Allergen warnings
   '(?:this product )?(?:may|might|can|could) (?:also )?contain(?! one or more)',
-  'allerg(?!en?e?s?\\))|alerg|for allerg|(?:not |un)?suitable for|traces? ?(?:of|d|event|possi|:)|trazas',
+  'allerg(?!en?e?s?\\)|en.?fre)|alerg|for allerg|(?:not |un)?suitable for|traces? ?(?:of|d|event|possi|:)|trazas',
   '(?:made|produced|processed|packed|packaged|manufactured|prepared) (?:in|on) (?:\\S{1,20} ){0,3}' +
     '(?:facilit|factor|plant |equipment|line|environment|bakery)',
   '(?:ce produit )?(?:peut|peuvent|pourrait|susceptibles? de) (?:\\S+ )?contenir|presence ',
   '(?:fabrique|elabore|conditionne|produit|emballe|prepare)e?s? (?:dans|sur) (?:une?|des) ',
   '(?:este producto )?pueden? contener|(?:elaborad|fabricad|envasad|procesad|hech)(?:o|a) en (?:una? |instalac|equipo|linea)',
-  '(?:das produkt )?kann |(?:enthalt )?spuren|in einem betrieb',
+  '(?:das produkt )?kann |(?:enthalt )?spuren(?!element)|in einem betrieb',
   '可能含|[过過致]敏|(?:本|此|该|該)(?:[产產]品|品|生?[产產][线線]|食品)(?:亦|也|还|還)?(?:含|可能|与|與|生[产產]|加工|[处處]理|[制製]程)',
   '生[产產](?:此|本|[线線]|[设設][备備]|[制製]程|[厂廠]房)',
   // Storage, dates, weights and addresses
@@ -52,9 +71,11 @@ export const INGREDIENT_NOTES = [
   'hergestellt (?:in|fur|von)|unter schutz|添加量',
 ];
 
+export const ALLERGEN_SUMMARY = '(?:contains?|contient|contiene|enthalt)\\b(?! al[ck]o)|含有';
+
 /** An allergen summary or a list of absent ingredients, but only at the start of a sentence. */
 export const SENTENCE_STATEMENTS = [
-  '(?:contains?|contient|contiene|enthalt)\\b(?! al[ck]o)|含有',
+  ALLERGEN_SUMMARY,
   'does not contain|free (?:from|of)|made without|no |ne contient|sans |libre de|sin |frei von|ohne ',
 ];
 
