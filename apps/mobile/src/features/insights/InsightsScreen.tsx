@@ -16,11 +16,11 @@ export function InsightsScreen(): ReactElement {
     <Button
       variant="secondary"
       icon="fileText"
-      label={t('insights.openReport')}
+      label={t('labs.report')}
       onPress={() => navigation.navigate('Report')}
     />
   ) : (
-    <Button label={t('insights.offer.action')} onPress={() => navigation.navigate('Paywall')} />
+    <Button label={t('report.seePremium')} onPress={() => navigation.navigate('Paywall')} />
   );
   return (
     <Screen title={t('common.tabs.Insights')} footer={footer}>

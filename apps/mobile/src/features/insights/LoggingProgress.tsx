@@ -23,7 +23,7 @@ export function LoggingProgress({ loggedDayCount }: { loggedDayCount: number }):
         <Text variant="label">{label}</Text>
         <ProgressBar label={label} fraction={loggedDayCount / requiredCount} />
         <Button
-          label={t('insights.progress.openLog')}
+          label={t('report.openLog')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Log' })}
         />
       </Card>

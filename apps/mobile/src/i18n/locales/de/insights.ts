@@ -38,7 +38,6 @@ export const insights: Messages['insights'] = {
     title: 'Hier entstehen Ihre Muster',
     message: 'Tragen Sie gute wie schlechte Tage ein. Muster zeigen sich im Vergleich.',
     loggedDays: '{{loggedDayCount, number}} von {{requiredCount, number}} Tagen erfasst',
-    openLog: 'Tagebuch öffnen',
   },
   tooFewFlares: {
     title: 'Weniger als zwei Anfälle erfasst',
@@ -58,7 +57,5 @@ export const insights: Messages['insights'] = {
     report: 'Fasst alles in einem PDF für Ihre Arztpraxis zusammen',
     requirement:
       'Braucht {{requiredCount, number}} erfasste Tage und zwei Anfälle. Kostenlos erfasste Tage zählen mit.',
-    action: 'Premium ansehen',
   },
-  openReport: 'Bericht für die Praxis',
 };

@@ -36,7 +36,6 @@ export const insights = {
     title: 'Your patterns start here',
     message: 'Log good days as well as bad ones. Patterns come from comparing the two.',
     loggedDays: '{{loggedDayCount, number}} of {{requiredCount, number}} days logged',
-    openLog: 'Open the log',
   },
   tooFewFlares: {
     title: 'Fewer than two flares logged',
@@ -55,7 +54,5 @@ export const insights = {
     report: 'Puts the findings in a PDF for your doctor',
     requirement:
       'Needs {{requiredCount, number}} logged days and two flares. Days you log for free count too.',
-    action: 'See Premium',
   },
-  openReport: 'Report for your doctor',
 };

@@ -38,7 +38,6 @@ export const insights: Messages['insights'] = {
     title: 'Tus patrones empiezan aquí',
     message: 'Anota los días buenos y los malos. Los patrones salen de compararlos.',
     loggedDays: '{{loggedDayCount, number}} de {{requiredCount, number}} días anotados',
-    openLog: 'Abrir el diario',
   },
   tooFewFlares: {
     title: 'Menos de dos ataques anotados',
@@ -58,7 +57,5 @@ export const insights: Messages['insights'] = {
     report: 'Reúne los resultados en un PDF para tu médico',
     requirement:
       'Requiere {{requiredCount, number}} días anotados y dos ataques. Los días que anotas gratis también cuentan.',
-    action: 'Ver Premium',
   },
-  openReport: 'Informe para tu médico',
 };

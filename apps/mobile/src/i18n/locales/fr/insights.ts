@@ -38,7 +38,6 @@ export const insights: Messages['insights'] = {
     title: 'Vos pistes commencent ici',
     message: 'Notez les bons jours comme les mauvais. Les pistes viennent de leur comparaison.',
     loggedDays: 'Jours notés : {{loggedDayCount, number}} sur {{requiredCount, number}}',
-    openLog: 'Ouvrir le journal',
   },
   tooFewFlares: {
     title: 'Moins de deux crises notées',
@@ -57,7 +56,5 @@ export const insights: Messages['insights'] = {
     report: 'Réunit les résultats dans un PDF pour votre médecin',
     requirement:
       'Nécessite {{requiredCount, number}} jours notés et deux crises. Les jours notés gratuitement comptent aussi.',
-    action: 'Découvrir Premium',
   },
-  openReport: 'Rapport pour le médecin',
 };

@@ -34,7 +34,6 @@ export const insights: ChineseMessages['insights'] = {
     title: '从记录开始找规律',
     message: '没有发作的日子也请记录，对比之下才能看出规律。',
     loggedDays: '已记录 {{loggedDayCount, number}} 天，共需 {{requiredCount, number}} 天',
-    openLog: '打开日记',
   },
   tooFewFlares: {
     title: '记录的发作不足两次',
@@ -50,7 +49,5 @@ export const insights: ChineseMessages['insights'] = {
     strength: '区分明显的规律和可能的巧合',
     report: '将结果整理成 PDF 给医生看',
     requirement: '需要 {{requiredCount, number}} 天记录和两次发作。免费版的记录也会计入。',
-    action: '了解高级版',
   },
-  openReport: '给医生的报告',
 };

@@ -34,7 +34,6 @@ export const insights: ChineseMessages['insights'] = {
     title: '從記錄開始找規律',
     message: '沒有發作的日子也請記錄，比較之後才看得出規律。',
     loggedDays: '已記錄 {{loggedDayCount, number}} 天，共需 {{requiredCount, number}} 天',
-    openLog: '開啟日記',
   },
   tooFewFlares: {
     title: '記錄的發作不到兩次',
@@ -50,7 +49,5 @@ export const insights: ChineseMessages['insights'] = {
     strength: '區分明顯的規律和可能的巧合',
     report: '將結果整理成 PDF 給醫師看',
     requirement: '需要 {{requiredCount, number}} 天紀錄和兩次發作。免費版的紀錄也會計入。',
-    action: '了解進階版',
   },
-  openReport: '給醫師的報告',
 };
