@@ -1,4 +1,4 @@
-import type { DoseChange } from '@gout/domain';
+import type { DoseChange, LocalDate } from '@gout/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,10 +12,10 @@ import { formatDose } from './formatDose';
 
 interface DoseHistoryProps {
   doseHistory: DoseChange[];
-  onChange(doseHistory: DoseChange[]): void;
+  onRemove(date: LocalDate): void;
 }
 
-export function DoseHistory({ doseHistory, onChange }: DoseHistoryProps): ReactElement {
+export function DoseHistory({ doseHistory, onRemove }: DoseHistoryProps): ReactElement {
   const { t } = useTranslation();
   const { formatter } = useLocale();
   return (
@@ -32,7 +32,7 @@ export function DoseHistory({ doseHistory, onChange }: DoseHistoryProps): ReactE
               icon="x"
               isIconOnly
               label={t('medications.removeDoseChange', { date: formatter.formatDate(change.date) })}
-              onPress={() => onChange(doseHistory.filter(({ date }) => date !== change.date))}
+              onPress={() => onRemove(change.date)}
             />
           </View>
         ))}

@@ -13,10 +13,10 @@ import { FieldError } from '../../ui/TextField';
 import { DoseFields } from './DoseFields';
 import { DoseHistory } from './DoseHistory';
 import {
-  createDoseFields,
   createEditForm,
   createEmptyForm,
   parseMedicationForm,
+  removeDoseChange,
   type MedicationForm,
 } from './medicationForm';
 import { NameFields } from './NameFields';
@@ -97,7 +97,7 @@ export function MedicationEditorScreen({
       {form.doseHistory.length > 0 && (
         <DoseHistory
           doseHistory={form.doseHistory}
-          onChange={(doseHistory) => updateForm(createDoseFields(doseHistory, formatter))}
+          onRemove={(date) => setForm(removeDoseChange(form, date, today, formatter))}
         />
       )}
       {storedMedication && (

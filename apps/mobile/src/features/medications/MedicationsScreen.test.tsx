@@ -85,6 +85,14 @@ describe('editor', () => {
     expect(screen.getByText(/^A rash while taking allopurinol/)).toBeOnTheScreen();
   });
 
+  it('keeps a corrected dose when the mistyped history entry is removed', async () => {
+    await openStoredMedication();
+    await enterText('Total dose per day', '100');
+    await pressButton('Remove the entry of 1 Mar 2026');
+    await pressButton('Save');
+    expect(screen.getByText(/^100.mg a day/)).toBeOnTheScreen();
+  });
+
   it('offers no removal of a medication that a day log references', async () => {
     await openStoredMedication([TAKEN_LOG]);
     expect(screen.queryByRole('button', { name: 'Remove medicine' })).toBeNull();

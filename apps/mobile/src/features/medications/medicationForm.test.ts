@@ -1,7 +1,12 @@
 import { buildMedication } from '@gout/domain/test/builders';
 import { createI18n } from '../../i18n/createI18n';
 import { Formatter } from '../../i18n/Formatter';
-import { createEditForm, createEmptyForm, parseMedicationForm } from './medicationForm';
+import {
+  createEditForm,
+  createEmptyForm,
+  parseMedicationForm,
+  removeDoseChange,
+} from './medicationForm';
 
 const TODAY = '2026-03-20';
 const FIRST_DOSE = { date: '2026-03-01', dailyDoseMg: 100 };
@@ -56,4 +61,18 @@ it('moves the start of an unchanged dose to an earlier date', () => {
 it('rejects a stop date before the last dose change', () => {
   const { dateError } = parseEditForm({ schedule: 'stopped', changeDate: '2026-02-01' });
   expect(dateError).toBe('beforeLastChange');
+});
+
+describe('removing the last dose change', () => {
+  const doseHistory = [FIRST_DOSE, { date: '2026-03-10', dailyDoseMg: 200 }];
+  const form = createEditForm({ ...ALLOPURINOL, doseHistory }, TODAY, formatter);
+
+  it.each([
+    [{}, { doseText: '100' }],
+    [{ changeDate: '2026-03-15' }, { doseText: '200' }],
+    [{ schedule: 'stopped' }, { schedule: 'stopped' }],
+  ])('after the edit %j leaves %j', (fields, expected) => {
+    const editedForm = { ...form, ...fields };
+    expect(removeDoseChange(editedForm, '2026-03-10', TODAY, formatter)).toMatchObject(expected);
+  });
 });

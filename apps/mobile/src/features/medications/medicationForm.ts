@@ -40,7 +40,7 @@ export interface ParsedMedicationForm {
 }
 
 /** `doseText` is the user's own last dose or empty: the app never suggests a dose. */
-export function createDoseFields(
+function createDoseFields(
   doseHistory: DoseChange[],
   formatter: Formatter,
 ): Pick<MedicationForm, 'doseHistory' | 'schedule' | 'doseText'> {
@@ -80,6 +80,22 @@ export function createEditForm(
     changeDate: lastChangeDate > today ? lastChangeDate : today,
     reminderTime,
   };
+}
+
+/** Untouched dose fields follow the remaining history. Edited ones keep the user's input. */
+export function removeDoseChange(
+  form: MedicationForm,
+  removedDate: LocalDate,
+  today: LocalDate,
+  formatter: Formatter,
+): MedicationForm {
+  const doseHistory = form.doseHistory.filter(({ date }) => date !== removedDate);
+  const { schedule, doseText } = createDoseFields(form.doseHistory, formatter);
+  const isEdited =
+    form.schedule !== schedule || form.doseText !== doseText || form.changeDate < today;
+  return isEdited
+    ? { ...form, doseHistory }
+    : { ...form, ...createDoseFields(doseHistory, formatter) };
 }
 
 function parseIdentity(
