@@ -6,7 +6,7 @@ import { MESSAGES } from '../apps/mobile/src/i18n/createI18n';
 import { launchChromium } from './launchChromium';
 
 const PERIOD = { startDate: '2025-03-21', endDate: '2026-03-20' };
-const EPISODE_INTERVAL_DAYS = 24;
+const EPISODE_INTERVAL_DAYS = 25;
 const FLARE_FIELDS = {
   flare: true,
   pain: 8,
@@ -14,12 +14,12 @@ const FLARE_FIELDS = {
   meds: ['allopurinol', 'colchicine', 'nsaid', 'steroid'],
 };
 const FIELDS_BY_CYCLE_DAY = {
-  9: { alcoholDrinks: 3, redMeat: true, waterGlasses: 2 },
-  10: FLARE_FIELDS,
-  11: FLARE_FIELDS,
+  0: FLARE_FIELDS,
+  1: FLARE_FIELDS,
+  24: { alcoholDrinks: 3, redMeat: true, waterGlasses: 2 },
 };
 
-/** 12 months with 15 episodes, three trigger candidates, four medications and three dose changes. */
+/** 12 months with 15 episodes, three trigger candidates, seven medications and nine dose changes. */
 const DIARY = {
   dayLogs: Array.from({ length: 365 }, (_, index) =>
     buildDayLog(addDays(PERIOD.startDate, index), {
@@ -40,6 +40,18 @@ const DIARY = {
         { date: '2025-10-01', dailyDoseMg: 300 },
       ],
     }),
+    ...[
+      ['febuxostat', '2025-05-01'],
+      ['benzbromarone', '2025-07-15'],
+      ['probenecid', '2025-11-01'],
+    ].map(([id, date]) =>
+      buildMedication(id, {
+        doseHistory: [
+          { date, dailyDoseMg: 80 },
+          { date: addDays(date, 30), dailyDoseMg: 0 },
+        ],
+      }),
+    ),
   ],
   profile: { targetMgDl: 6, patientName: 'Test Patient' },
 };
@@ -145,4 +157,17 @@ it('prints a medication name that contains markup as typed', async () => {
 it('replaces the chart with a message if there are no lab results', async () => {
   const [text] = extractPageTexts(await printReport({ ...DIARY, labResults: [] }));
   expect(text).toContain('Urate, flares and dose changes No results recorded');
+});
+
+it('prints the last dose of a stopped medication', async () => {
+  const [text] = extractPageTexts(await printReport(DIARY));
+  expect(text).toContain('Febuxostat stopped since 31 May 2025 (was 80 mg/day)');
+});
+
+it.each([
+  ['a band for each episode', '.chart .flare', 15],
+  ['one label for dose changes that are a week apart', '.chart .dose-label', 8],
+])('draws %s', async (_description, selector, expectedCount) => {
+  await printReport(DIARY);
+  expect(await page.$$(selector)).toHaveLength(expectedCount);
 });

@@ -15,6 +15,8 @@ it('describes an insight', () => {
     factorName: 'Alcohol',
     sentence: '7 of your 9 flares came within 48 hours of alcohol',
     counts: '7 of 9',
+    flareRate: '78%',
+    baseRate: '24%',
     comparison: 'Logged before 78% of flares and 24% of ordinary days',
     strength: 'Strong pattern',
     exclusionNote: null,

@@ -14,6 +14,10 @@ export interface InsightDescription {
   sentence: string;
   /** "7 of 9" */
   counts: string;
+  /** "78%" */
+  flareRate: string;
+  /** "24%" */
+  baseRate: string;
   /** "Logged before 78% of flares and 24% of ordinary days" */
   comparison: string;
   /** "Strong pattern" */
@@ -37,14 +41,15 @@ function formatExposure(t: TFunction, factor: TriggerFactor): string {
 export function describeInsight(t: TFunction, insight: TriggerInsight): InsightDescription {
   const { factor, flaresAfter, totalFlares, windowHours, excludedEpisodeCount } = insight;
   const exposure = formatExposure(t, factor);
+  const flarePercent = Math.round((flaresAfter / totalFlares) * 100);
+  const basePercent = Math.round(insight.baseRate * 100);
   return {
     factorName: formatFactorName(t, factor),
     sentence: t('insights.sentence', { flaresAfter, totalFlares, windowHours, exposure }),
     counts: t('insights.counts', { flaresAfter, totalFlares }),
-    comparison: t('insights.comparison', {
-      flarePercent: Math.round((flaresAfter / totalFlares) * 100),
-      basePercent: Math.round(insight.baseRate * 100),
-    }),
+    flareRate: t('insights.percent', { percent: flarePercent }),
+    baseRate: t('insights.percent', { percent: basePercent }),
+    comparison: t('insights.comparison', { flarePercent, basePercent }),
     strength: t(`insights.strength.${insight.evidenceStrength}`),
     exclusionNote:
       excludedEpisodeCount > 0

@@ -6,13 +6,15 @@ import {
   buildMedication,
 } from '@gout/domain/test/builders';
 import { createReportData } from './reportData';
-import { getReportPeriod } from './reportPeriod';
+import { getReportPeriod, listDates } from './reportPeriod';
+
+const MARCH = { startDate: '2026-03-01', endDate: '2026-03-31' };
 
 function createMarchReport(diary) {
   const profile = { targetMgDl: 6, patientName: '' };
   return createReportData(
     { dayLogs: [], foodEntries: [], labResults: [], medications: [], profile, ...diary },
-    { startDate: '2026-03-01', endDate: '2026-03-31' },
+    MARCH,
     'mg/dL',
   );
 }
@@ -65,7 +67,7 @@ it('marks a result that follows a flare from before the period', () => {
 it('compares the days taken with the days between the start and the stop', () => {
   const { medicationSummaries } = createMarchReport({
     medications: [buildDailyMedication('allopurinol', { '2026-03-11': 100, '2026-03-21': 0 })],
-    dayLogs: [buildDayLog('2026-03-12', { meds: ['allopurinol'] })],
+    dayLogs: [buildDayLog('2026-03-01'), buildDayLog('2026-03-12', { meds: ['allopurinol'] })],
   });
   expect(medicationSummaries).toMatchObject([{ takenDayCount: 1, totalDayCount: 10 }]);
 });
@@ -98,4 +100,49 @@ it('orders medications as current, stopped, without a daily dose', () => {
 it('omits a medication that was stopped before the period', () => {
   const medications = [buildDailyMedication('allopurinol', { '2026-01-01': 100, '2026-02-01': 0 })];
   expect(createMarchReport({ medications }).medicationSummaries).toEqual([]);
+});
+
+it('does not count the days before the first diary entry as unmarked', () => {
+  const { medicationSummaries } = createMarchReport({
+    medications: [buildDailyMedication('allopurinol', { '2020-01-01': 300 })],
+    dayLogs: [buildDayLog('2026-03-30', { meds: ['allopurinol'] })],
+  });
+  expect(medicationSummaries).toMatchObject([{ takenDayCount: 1, totalDayCount: 2 }]);
+});
+
+it('lists a medication that was stopped in the period before the first diary entry', () => {
+  const { medicationSummaries } = createMarchReport({
+    medications: [buildDailyMedication('allopurinol', { '2026-01-01': 300, '2026-03-10': 0 })],
+    dayLogs: [buildDayLog('2026-03-30')],
+  });
+  expect(medicationSummaries).toMatchObject([{ id: 'allopurinol' }]);
+});
+
+it('orders daily medications as urate-lowering, anti-inflammatory, custom', () => {
+  const medications = ['custom-1', 'colchicine', 'febuxostat'].map((id) =>
+    buildDailyMedication(id, { '2026-01-01': 1 }),
+  );
+  const { medicationSummaries } = createMarchReport({ medications });
+  expect(medicationSummaries.map(({ id }) => id)).toEqual(['febuxostat', 'colchicine', 'custom-1']);
+});
+
+it('keeps the three trigger candidates with the highest lift', () => {
+  const exposures = { alcoholDrinks: 1, redMeat: true, waterGlasses: 2 };
+  const fieldsByIndex = {
+    2: { redMeat: true },
+    9: exposures,
+    10: { flare: true },
+    19: exposures,
+    20: { flare: true },
+  };
+  const dayLogs = listDates(MARCH).map((date, index) =>
+    buildDayLog(date, { waterGlasses: 8, ...fieldsByIndex[index] }),
+  );
+  const foodEntries = dayLogs.map(({ date, alcoholDrinks }) =>
+    buildFoodEntry(date, {
+      snapshot: { category: 'fish', verdict: alcoholDrinks ? 'high' : 'safe' },
+    }),
+  );
+  const { triggers } = createMarchReport({ dayLogs, foodEntries });
+  expect(triggers.map(({ factor }) => factor)).toEqual(['alcohol', 'lowWater', 'fish']);
 });

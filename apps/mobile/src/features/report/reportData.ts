@@ -31,13 +31,10 @@ export interface ReportDiary {
   profile: Profile;
 }
 
-interface TriggerSummary {
-  period: ReportPeriod;
-  insights: TriggerInsight[];
-}
-
 export interface ReportData {
   period: ReportPeriod;
+  /** Of the whole diary. */
+  firstLoggedDate: LocalDate;
   patientName: string;
   urateSeries: UrateSeries;
   /** Can be older than `period`. */
@@ -49,25 +46,25 @@ export interface ReportData {
   flareDayCount: number;
   loggedDayCount: number;
   /** Null if the diary has too few logged days or episodes for the analysis. */
-  triggers: TriggerSummary | null;
+  triggers: TriggerInsight[] | null;
 }
 
 /** Covers the whole diary, so that the report agrees with the Insights screen. */
-function summarizeTriggers(
+function findTopTriggers(
   { dayLogs, foodEntries }: ReportDiary,
   today: LocalDate,
-): TriggerSummary | null {
+): TriggerInsight[] | null {
   const input = { dayLogs, foodEntries, today };
   const { loggedDayCount, episodeCount } = getTriggerProgress(input);
   if (loggedDayCount < MIN_TRIGGER_LOGGED_DAYS || episodeCount < MIN_TRIGGER_EPISODES) return null;
-  const startDate = [...dayLogs, ...foodEntries].reduce(
+  return findTriggers(input).slice(0, MAX_TRIGGER_COUNT);
+}
+
+function getFirstLoggedDate({ dayLogs, foodEntries }: ReportDiary, today: LocalDate): LocalDate {
+  return [...dayLogs, ...foodEntries].reduce(
     (earliestDate, { date }) => (date < earliestDate ? date : earliestDate),
     today,
   );
-  return {
-    period: { startDate, endDate: today },
-    insights: findTriggers(input).slice(0, MAX_TRIGGER_COUNT),
-  };
 }
 
 export function createReportData(
@@ -80,16 +77,18 @@ export function createReportData(
   const foodEntries = filterByPeriod(diary.foodEntries, period);
   const episodes = groupEpisodes(diary.dayLogs.filter(({ date }) => date <= period.endDate));
   const series = createUrateSeries({ labResults, episodes, targetMgDl: profile.targetMgDl, unit });
+  const firstLoggedDate = getFirstLoggedDate(diary, period.endDate);
   return {
     period,
+    firstLoggedDate,
     patientName: profile.patientName,
     urateSeries: { ...series, readings: filterByPeriod(series.readings, period) },
     latestReading: series.readings.at(-1),
     medications,
-    medicationSummaries: summarizeMedications(medications, dayLogs, period),
+    medicationSummaries: summarizeMedications(medications, dayLogs, period, firstLoggedDate),
     episodes: episodes.filter(({ endDate }) => endDate >= period.startDate),
     flareDayCount: dayLogs.filter(({ flare }) => flare).length,
     loggedDayCount: new Set([...dayLogs, ...foodEntries].map(({ date }) => date)).size,
-    triggers: summarizeTriggers(diary, period.endDate),
+    triggers: findTopTriggers(diary, period.endDate),
   };
 }

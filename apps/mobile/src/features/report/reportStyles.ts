@@ -51,7 +51,7 @@ export function renderStyles(paperSize: PaperSize): Html {
     }
     th,
     td {
-      padding: 2pt 10pt 2pt 0;
+      padding: 1.5pt 10pt 1.5pt 0;
       border-bottom: 0.5pt solid #bbb;
       text-align: left;
       vertical-align: top;

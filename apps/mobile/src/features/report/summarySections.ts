@@ -40,32 +40,41 @@ export function renderLatestUrate(
 }
 
 export function renderMedications(
-  { medications, medicationSummaries }: ReportData,
+  { medications, medicationSummaries, firstLoggedDate, period }: ReportData,
   locale: ReportLocale,
 ): Html {
   const { t, formatter } = locale;
   const title = t('report.pdf.medications');
   if (medicationSummaries.length === 0) return renderSection(title, t('report.pdf.noneRecorded'));
 
-  const rows = medicationSummaries.map(({ id, currentDose, takenDayCount, totalDayCount }) => {
+  const rows = medicationSummaries.map(({ id, doseHistory, takenDayCount, totalDayCount }) => {
     const name = html`<span class="name">${formatter.formatMedicationName(id, medications)}</span>`;
+    const currentDose = doseHistory.at(-1);
     if (currentDose === undefined) return [name, t('report.pdf.noDailyDose'), takenDayCount];
     const since = t('report.pdf.since', { date: formatter.formatDate(currentDose.date) });
+    const previousDoseMg = doseHistory.at(-2)?.dailyDoseMg ?? 0;
+    const previous =
+      previousDoseMg > 0 &&
+      renderNoWrap(t('report.pdf.previousDose', { dose: formatDose(previousDoseMg, locale) }));
     const taken = t('report.pdf.countOfTotal', {
       dayCount: takenDayCount,
       totalCount: totalDayCount,
     });
     return [
       html`<b>${name}</b>`,
-      html`<b>${formatDose(currentDose.dailyDoseMg, locale)}</b> ${renderNoWrap(since)}`,
+      html`<b>${formatDose(currentDose.dailyDoseMg, locale)}</b> ${renderNoWrap(since)} ${previous}`,
       html`<b>${taken}</b>`,
     ];
   });
   const headers = [t('report.pdf.medication'), t('report.pdf.dose'), t('report.pdf.daysTaken')];
-  const hasDailyMedication = medicationSummaries.some(({ currentDose }) => currentDose);
+  const hasDailyMedication = medicationSummaries.some(({ doseHistory }) => doseHistory.length > 0);
+  const notes = [t('report.pdf.unmarkedDays')];
+  if (firstLoggedDate > period.startDate) {
+    notes.push(t('report.pdf.countedFrom', { date: formatter.formatDate(firstLoggedDate) }));
+  }
   return renderSection(title, [
     renderTable(headers, rows),
-    hasDailyMedication && renderNote(t('report.pdf.unmarkedDays')),
+    hasDailyMedication && renderNote(notes.join(' ')),
   ]);
 }
 
@@ -81,7 +90,10 @@ export function renderCounts(data: ReportData, { t }: ReportLocale): Html {
   </div>`;
 }
 
-export function renderTriggers({ triggers }: ReportData, { t, formatter }: ReportLocale): Html {
+export function renderTriggers(
+  { triggers, firstLoggedDate, period }: ReportData,
+  { t, formatter }: ReportLocale,
+): Html {
   const title = t('report.pdf.triggers');
   if (triggers === null) {
     const minimums = { dayCount: MIN_TRIGGER_LOGGED_DAYS, episodeCount: MIN_TRIGGER_EPISODES };
@@ -90,22 +102,19 @@ export function renderTriggers({ triggers }: ReportData, { t, formatter }: Repor
 
   const headers = [
     t('report.pdf.factor'),
-    t('report.pdf.flaresAfter', { windowHours: TRIGGER_WINDOW_HOURS }),
-    t('report.pdf.comparison'),
+    t('report.pdf.beforeFlares', { windowHours: TRIGGER_WINDOW_HOURS }),
+    t('report.pdf.beforeOrdinaryDays'),
     t('report.pdf.strength'),
   ];
-  const rows = triggers.insights.map((insight) => {
-    const { factorName, counts, comparison, strength, exclusionNote } = describeInsight(t, insight);
-    return [
-      factorName,
-      counts,
-      [comparison, exclusionNote !== null && renderNote(exclusionNote)],
-      renderNoWrap(strength),
-    ];
+  const rows = triggers.map((insight) => {
+    const { factorName, counts, flareRate, baseRate, strength } = describeInsight(t, insight);
+    return [factorName, `${counts} (${flareRate})`, baseRate, renderNoWrap(strength)];
   });
-  const dateRange = formatter.formatDateRange(triggers.period.startDate, triggers.period.endDate);
+  const dateRange = formatter.formatDateRange(firstLoggedDate, period.endDate);
   return renderSection(title, [
     rows.length > 0 ? renderTable(headers, rows) : t('report.pdf.noPattern'),
     renderNote(t('report.pdf.triggerPeriod', { dateRange })),
+    triggers.some(({ excludedEpisodeCount }) => excludedEpisodeCount > 0) &&
+      renderNote(t('report.pdf.excludedEpisodes')),
   ]);
 }

@@ -10,7 +10,7 @@ import type { ReportData } from './reportData';
 import { formatDose, renderSection, type ReportLocale } from './reportElements';
 import { filterByPeriod } from './reportPeriod';
 
-const CHART_SIZE = { width: 690, height: 190, fontSize: 12 };
+const CHART_SIZE = { width: 690, height: 170, fontSize: 12 };
 const MIN_FLARE_WIDTH = 4;
 const DOSE_LABEL_WIDTH = 16;
 const DOSE_LABEL_Y = 9;
