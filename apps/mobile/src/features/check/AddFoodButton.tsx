@@ -1,6 +1,6 @@
 import type { Food } from '@gout/catalog';
 import type { FoodEntry, LocalDate } from '@gout/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useStackNavigation } from '../../routes';
@@ -10,6 +10,8 @@ import { useAppStores, useToday } from '../../state/useAppStores';
 import { Button } from '../../ui/Button';
 import { useShowToast } from '../../ui/Toast';
 import type { ServingSelection } from '../../ui/useServingSelection';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface AddFoodButtonProps {
   food: Food;
@@ -26,21 +28,25 @@ export function AddFoodButton({ food, selection, logDate }: AddFoodButtonProps):
   const { diary } = useAppStores();
   const showToast = useShowToast();
   const today = useToday();
+  const lastAddedAtRef = useRef(0);
   const date = logDate ?? today;
   const { serving, quantity } = selection;
 
   function addFoodEntry(): void {
-    if (!quantity.isValid) return;
+    const createdAt = clock.getNowMs();
+    const isDoubleTap = Math.abs(createdAt - lastAddedAtRef.current) < DOUBLE_TAP_INTERVAL_MS;
+    if (!quantity.isValid || isDoubleTap) return;
     const entry: FoodEntry = {
       id: device.createUuid(),
       date,
       foodId: food.id,
       unitKey: serving.unitKey,
       quantity: quantity.value,
-      createdAt: clock.getNowMs(),
+      createdAt,
       snapshot: createFoodSnapshot(food, serving, language),
     };
     if (!diary.saveEntity('foodEntry', entry)) return;
+    lastAddedAtRef.current = createdAt;
     device.playHaptic('success');
     showToast({
       message: t('check.added', { name: entry.snapshot.name }),

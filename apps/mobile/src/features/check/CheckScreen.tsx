@@ -2,7 +2,7 @@ import type { Food } from '@gout/catalog';
 import type { LocalDate } from '@gout/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useStackNavigation, type StackScreenProps } from '../../routes';
 import { useIsPremium } from '../../state/useAppStores';
@@ -14,6 +14,8 @@ import { Screen } from '../../ui/Screen';
 import { SearchResults } from '../../ui/SearchResults';
 import { FoodBrowser } from './FoodBrowser';
 import { useFoodSearch } from './useFoodSearch';
+
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 function FoodSearch({ title, logDate }: { title: string; logDate?: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +65,9 @@ function FoodSearch({ title, logDate }: { title: string; logDate?: LocalDate }):
 
 export function CheckScreen(): ReactElement {
   const { t } = useTranslation();
-  return <FoodSearch title={t('check.title')} />;
+  // At large text sizes, the title and the keyboard would leave no room for results.
+  const hasTitle = useWindowDimensions().fontScale <= MAX_TITLE_FONT_SCALE;
+  return <FoodSearch title={hasTitle ? t('check.title') : ''} />;
 }
 
 /** Check, opened from Log to add a food to the day shown there. */

@@ -2,7 +2,14 @@ import { getFood } from '@gout/catalog';
 import { screen } from '@testing-library/react-native';
 import { blockDiaryWrites } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
-import { enterText, openFood, pressButton, pressControl } from '../../../test/userActions';
+import {
+  enterText,
+  navigateBack,
+  openFood,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../test/userActions';
 
 async function openFoodDetail(query, options = {}) {
   const services = await renderApp(options);
@@ -86,4 +93,13 @@ it('reports a failed write instead of confirming the entry', async () => {
   blockDiaryWrites(await openFoodDetail('cherries'));
   await pressButton('Add to today');
   expect(screen.getByRole('alert')).toHaveTextContent(/^That change was not saved/);
+});
+
+it('adds one entry on a double tap', async () => {
+  await openFoodDetail('cherries');
+  await pressButton('Add to today');
+  await pressButton('Add to today');
+  await navigateBack();
+  await openTab('Log');
+  expect(screen.getAllByRole('button', { name: /^Cherries, Safe/ })).toHaveLength(1);
 });

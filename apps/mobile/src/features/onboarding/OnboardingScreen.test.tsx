@@ -16,5 +16,5 @@ it('opens on Check once the disclaimer has been accepted', async () => {
   const services = await renderApp({ isFirstLaunch: true });
   await pressButton('I understand');
   await restartApp(services);
-  expect(screen.getByRole('header', { name: 'Check a food' })).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toBeOnTheScreen();
 });

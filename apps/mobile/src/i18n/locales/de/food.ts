@@ -2,7 +2,7 @@ import type { Messages } from '../../messages';
 
 export const food: Messages['food'] = {
   verdicts: {
-    safe: 'Unbedenklich',
+    safe: 'Geeignet',
     moderate: 'In Maßen',
     high: 'Hohes Risiko',
   },
