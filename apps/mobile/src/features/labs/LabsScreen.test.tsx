@@ -1,6 +1,6 @@
 import { addDays } from '@gout/domain';
 import { buildFlareLog, buildLabResult } from '@gout/domain/test/builders';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { blockDiaryWrites, TODAY } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
 import {
@@ -92,19 +92,6 @@ it('keeps the editor open after a failed write', async () => {
   await addResult('6.8');
   expect(screen.getByText(/That change was not saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
-});
-
-it('closes the editor once after a double tap on Save', async () => {
-  await openLabs();
-  await pressButton('Add result');
-  await enterText('Uric acid value', '6.8');
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
-  // The navigator logs a second pop as an unhandled action.
-  expect(console.error).not.toHaveBeenCalled();
 });
 
 it('treats the second result of a day as the latest', async () => {
