@@ -35,6 +35,8 @@ interface StepperProps {
   min?: number;
   max: number;
   onChange(value: number): void;
+  /** If set, decreasing from `min` calls this to return to unrecorded. */
+  onClear?(): void;
 }
 
 export function Stepper({
@@ -44,8 +46,15 @@ export function Stepper({
   min = 0,
   max,
   onChange,
+  onClear,
 }: StepperProps): ReactElement {
   const valueText = value ?? '–';
+
+  function decreaseValue(): void {
+    if (value === min) onClear?.();
+    else onChange(value === null ? min : value - 1);
+  }
+
   return (
     <View style={layout.wrappingRow}>
       <View style={layout.rowText}>
@@ -56,8 +65,8 @@ export function Stepper({
         <StepButton
           direction="decrease"
           label={label}
-          isDisabled={value === min}
-          onPress={() => onChange(value === null ? min : value - 1)}
+          isDisabled={value === min && !onClear}
+          onPress={decreaseValue}
         />
         <Text
           variant="heading"

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addResult, listStoredResults, openLabs } from '../../src/features/labs/test/labActions';
+import { addResult, listStoredResults, openLabs } from '../labActions';
 import { COLORS } from '../../src/ui/tokens';
 
 it('acceptance check 6: lab conversion', async () => {

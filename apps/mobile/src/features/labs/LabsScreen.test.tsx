@@ -12,7 +12,7 @@ import {
   resumeApp,
 } from '../../../test/userActions';
 import { MESSAGES } from '../../i18n/createI18n';
-import { addResult, listStoredResults, openLabs } from './test/labActions';
+import { addResult, listStoredResults, openLabs } from '../../../test/labActions';
 
 it.each([
   ['6,8', 'fr', /^6,8\smg\/dL, Au-dessus de l’objectif/],

@@ -19,6 +19,7 @@ function WaterStepper({ date }: { date: LocalDate }): ReactElement {
       value={glassCount}
       max={MAX_WATER_GLASSES}
       onChange={setGlassCount}
+      onClear={() => setGlassCount(null)}
     />
   );
 }

@@ -80,6 +80,12 @@ describe('controls', () => {
       expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
+  it('returns water from 0 to unrecorded', async () => {
+    await openLog({ diary: { dayLogs: [{ date: TODAY, waterGlasses: 0 }] } });
+    await pressButton('Decrease: Water');
+    expect(screen.getByLabelText('Water: –')).toBeOnTheScreen();
+  });
+
   it('plays a haptic for a stored edit', async () => {
     const { device } = await openLog();
     await pressButton('Increase: Water');

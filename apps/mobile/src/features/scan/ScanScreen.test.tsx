@@ -142,7 +142,7 @@ describe('failures', () => {
     await openScan({ isOnline: false });
     expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
     await pressButton('Search by name');
-    expect(screen.getByRole('header', { name: 'Check a food' })).toBeOnTheScreen();
+    expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   });
 });
 

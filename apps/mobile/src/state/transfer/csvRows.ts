@@ -1,12 +1,14 @@
 import {
   calculateServingPurineMg,
   compareByDate,
+  DEFAULT_TARGET_MG_DL,
   getRecipeYieldGrams,
   type DayLog,
   type FoodEntry,
   type LabResult,
   type LocalDate,
   type Medication,
+  type Profile,
   type Recipe,
 } from '@gout/domain';
 import type { DiaryView } from '../diary/DiaryView';
@@ -106,6 +108,14 @@ function createRecipeRow(recipe: Recipe): CsvRow {
   };
 }
 
+function createProfileRows({ targetMgDl, patientName }: Profile): CsvRow[] {
+  const rows: CsvRow[] = [];
+  if (patientName !== '') rows.push({ date: '', type: 'Patient', name: patientName });
+  if (targetMgDl !== DEFAULT_TARGET_MG_DL)
+    rows.push({ date: '', type: 'Target', valueMgDl: targetMgDl });
+  return rows;
+}
+
 /** In ascending date order, undated rows first. */
 export function listCsvRows(view: DiaryView): CsvRow[] {
   const medications = view.listMedications();
@@ -115,5 +125,6 @@ export function listCsvRows(view: DiaryView): CsvRow[] {
     ...view.listLabResults().map(createLabRow),
     ...medications.flatMap(createMedicationRows),
     ...view.listRecipes().map(createRecipeRow),
+    ...createProfileRows(view.getProfile()),
   ].sort(compareByDate);
 }

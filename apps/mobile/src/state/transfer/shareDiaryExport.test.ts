@@ -45,6 +45,11 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsoup'])('escapes the formula %j'
   expect(rows).toMatchObject([{ Name: `'${name}` }]);
 });
 
+it('writes a CSV row for each profile field that the user has set', async () => {
+  const rows = await exportCsvRows({ profile: { patientName: 'Test Patient', targetMgDl: 5 } });
+  expect(rows).toMatchObject([{ Name: 'Test Patient' }, { 'Uric acid (mg/dL)': '5' }]);
+});
+
 it('starts the CSV with a byte order mark', async () => {
   expect(await exportText(openTestDiary(), 'csv')).toMatch(/^\ufeffDate,Type,/);
 });

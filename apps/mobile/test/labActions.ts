@@ -1,13 +1,7 @@
-import { renderApp } from '../../../../test/renderApp';
-import {
-  enterText,
-  openTab,
-  pickValue,
-  pressButton,
-  pressControl,
-} from '../../../../test/userActions';
-import { DEFAULT_DATABASE_NAME } from '../../../state/diary/DiaryFiles';
-import { selectRecords } from '../../../state/diary/recordTable';
+import { renderApp } from './renderApp';
+import { enterText, openTab, pickValue, pressButton, pressControl } from './userActions';
+import { DEFAULT_DATABASE_NAME } from '../src/state/diary/DiaryFiles';
+import { selectRecords } from '../src/state/diary/recordTable';
 
 export async function openLabs({ isPremium = false, ...diary } = {}) {
   const services = await renderApp({ isPremium, diary, settings: { labUnit: 'mg/dL' } });
