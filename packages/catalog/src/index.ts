@@ -7,6 +7,6 @@ export { analyzeIngredients, type IngredientAnalysis } from './ingredients/analy
 export type { IngredientFlag } from './ingredients/ingredientFlags';
 export { hasIngredientHeading } from './ingredients/labelText';
 export { createRecipeFood } from './recipeFood';
-export { matchesQuery } from './search/matchesQuery';
+export { findMatchingAlias, matchesQuery } from './search/matchesQuery';
 export { searchFoods } from './search/searchFoods';
 export { SOURCES } from './sources';

@@ -2,6 +2,8 @@ import type { FoodCategory, Serving, UnitSystem } from '@gout/domain';
 import type { TFunction } from 'i18next';
 
 const GRAMS_PER_OUNCE = 28.35;
+/** A pinch reads better as 0.4 g than as 0.014 oz. */
+const MIN_GRAMS_IN_OUNCES = 10;
 const MILLILITERS_PER_FLUID_OUNCE = 29.57;
 
 export interface WeightFormat {
@@ -20,7 +22,7 @@ export function formatWeight(
   { category, unitSystem }: WeightFormat,
 ): string {
   const isDrink = category === 'drinks' || category === 'alcohol';
-  if (unitSystem === 'metric') {
+  if (unitSystem === 'metric' || grams < MIN_GRAMS_IN_OUNCES) {
     const amount = roundAmount(grams);
     return isDrink
       ? t('food.milliliters', { value: amount })

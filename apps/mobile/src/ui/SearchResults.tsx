@@ -7,6 +7,7 @@ import { FoodList } from './FoodList';
 import { Heading } from './Text';
 
 interface SearchResultsProps {
+  query: string;
   foods: Food[];
   isApproximate: boolean;
   noMatchHint?: string;
@@ -14,6 +15,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({
+  query,
   foods,
   isApproximate,
   noMatchHint,
@@ -30,7 +32,7 @@ export function SearchResults({
   return (
     <>
       {isApproximate && <Heading>{t('check.didYouMean')}</Heading>}
-      <FoodList foods={foods} onPressFood={onPressFood} />
+      <FoodList foods={foods} query={query} onPressFood={onPressFood} />
     </>
   );
 }

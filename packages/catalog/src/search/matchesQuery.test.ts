@@ -1,4 +1,4 @@
-import { matchesQuery } from './matchesQuery';
+import { findMatchingAlias, matchesQuery } from './matchesQuery';
 
 it.each([
   ['Mum’s lentil soup', 'soup lentils'],
@@ -12,4 +12,16 @@ it.each([
 
 it.each(['', '.*', 'lentil stew', 'lentle'])('does not match the query %p', (query) => {
   expect(matchesQuery('Lentil soup', query)).toBe(false);
+});
+
+it.each([
+  ['prawn', 'prawns'],
+  ['shrimp', undefined],
+  ['', undefined],
+])('explains the match of %p with the alias %p', (query, expected) => {
+  const food = {
+    names: { en: 'Shrimp' },
+    aliases: { en: ['king prawns', 'prawns', 'bay shrimp'] },
+  };
+  expect(findMatchingAlias(food, query, 'en')).toBe(expected);
 });

@@ -16,6 +16,12 @@ it('labels a result with its verdict, serving and purines', async () => {
   ).toBeOnTheScreen();
 });
 
+it('names the alias that a result matches', async () => {
+  await renderApp();
+  await searchFood('houmous');
+  expect(screen.getByRole('button', { name: /^Hummus, .*Also for “houmous”$/ })).toBeOnTheScreen();
+});
+
 it('tags red meat in the result list', async () => {
   await renderApp();
   await searchFood('beef');

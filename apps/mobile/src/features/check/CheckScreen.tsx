@@ -52,6 +52,7 @@ function FoodSearch({ title, logDate }: { title: string; logDate?: LocalDate }):
       </View>
       {matches ? (
         <SearchResults
+          query={query}
           {...matches}
           noMatchHint={t(isProtectiveOnly ? 'check.noProtectiveMatchHint' : 'check.noMatchHint')}
           onPressFood={openFood}

@@ -30,6 +30,7 @@ export function IngredientPickerScreen({
         <Notice message={t('recipes.pickerHint')} />
       ) : (
         <SearchResults
+          query={query}
           foods={foods}
           isApproximate={results.some((result) => result.isApproximate)}
           onPressFood={addIngredient}

@@ -8,7 +8,7 @@ it('keeps a chosen language after a restart', async () => {
   await pressButton('Language, English');
   await pressControl('radio', 'Deutsch');
   await restartApp(services);
-  expect(screen.getByRole('header', { name: 'Lebensmittel prüfen' })).toBeOnTheScreen();
+  expect(screen.getByRole('header', { name: 'Kategorien' })).toBeOnTheScreen();
 });
 
 it('keeps the lab unit when the serving units change', async () => {

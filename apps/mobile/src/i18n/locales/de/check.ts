@@ -10,6 +10,7 @@ export const check: Messages['check'] = {
   protectiveFoods: 'Schützende Lebensmittel',
   recent: 'Zuletzt angesehen',
   categories: 'Kategorien',
+  aliasMatch: 'Gilt auch für „{{alias}}“',
   didYouMean: 'Meinten Sie',
   noMatch: 'Kein Treffer – versuchen Sie einen anderen Namen',
   noMatchHint: 'Prüfen Sie bei Selbstgekochtem die Hauptzutat oder speichern Sie es als Rezept.',

@@ -8,6 +8,7 @@ export const check = {
   protectiveFoods: 'Protective foods',
   recent: 'Recent',
   categories: 'Categories',
+  aliasMatch: 'Also for “{{alias}}”',
   didYouMean: 'Did you mean',
   noMatch: 'No match — try another name',
   noMatchHint: 'For a home-made dish, check its main ingredient or save it as a recipe.',

@@ -10,6 +10,7 @@ export const check: Messages['check'] = {
   protectiveFoods: 'Alimentos protectores',
   recent: 'Recientes',
   categories: 'Categorías',
+  aliasMatch: 'También para «{{alias}}»',
   didYouMean: 'Quizá buscas',
   noMatch: 'Sin resultados: prueba con otro nombre',
   noMatchHint: 'Si es un plato casero, busca su ingrediente principal o guárdalo como receta.',

@@ -10,6 +10,7 @@ export const check: Messages['check'] = {
   protectiveFoods: 'Aliments protecteurs',
   recent: 'Récents',
   categories: 'Catégories',
+  aliasMatch: 'Vaut aussi pour « {{alias}} »',
   didYouMean: 'Vouliez-vous dire',
   noMatch: 'Aucun résultat — essayez un autre nom',
   noMatchHint:

@@ -10,6 +10,7 @@ export const check: ChineseMessages['check'] = {
   protectiveFoods: '有益食物',
   recent: '最近查看',
   categories: '分类',
+  aliasMatch: '也适用于“{{alias}}”',
   didYouMean: '您是不是要找',
   noMatch: '没有找到，请换个名称试试',
   noMatchHint: '如果是自家做的菜，可以查询主要食材，或把它存为食谱。',

@@ -10,6 +10,7 @@ export const check: ChineseMessages['check'] = {
   protectiveFoods: '有益食物',
   recent: '最近查看',
   categories: '分類',
+  aliasMatch: '也適用於「{{alias}}」',
   didYouMean: '您是不是要找',
   noMatch: '找不到，請換個名稱試試',
   noMatchHint: '如果是自己煮的菜，可以查詢主要食材，或把它存成食譜。',
