@@ -40,13 +40,13 @@ export class TestSystem {
       globalThis.IS_REACT_ACT_ENVIRONMENT = false;
       this.server = new TestServer(serverOptions);
       this.server.nowMs = Date.parse(`${TODAY}T12:00:00Z`);
-      await this.server.start();
+      await this.server.setUpFixture();
       this.store.setState({ phones: [], selectedPhone: null });
       await renderAsync(<RunningApps store={this.store} />);
     });
     afterEach(async () => {
       await cleanupAsync();
-      await this.server.stop();
+      await this.server.tearDownFixture();
     });
     return this;
   }

@@ -12,13 +12,13 @@ describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (data
     databaseKind,
     variables: { SESSION_SECRET: '', SMTP_URL: '' },
   });
-  beforeAll(() => server.start());
-  afterAll(() => server.stop());
+  beforeAll(() => server.setUpFixture());
+  afterAll(() => server.tearDownFixture());
 
   async function signInWithPrintedCode(email) {
-    await server.request('POST /auth/code', { body: { email, language: 'en' } });
+    await server.sendRequest('POST /auth/code', { body: { email, language: 'en' } });
     const [, code] = await server.waitForOutput(new RegExp(`Sign-in code for ${email}: (\\d{8})`));
-    return server.request('POST /auth/verify', { body: { email, code } });
+    return server.sendRequest('POST /auth/verify', { body: { email, code } });
   }
 
   it('prints a valid sign-in code', async () => {
@@ -26,7 +26,7 @@ describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (data
   });
 
   it('answers the preflight request of the browser preview', async () => {
-    const { headers } = await server.request('OPTIONS /sync', {
+    const { headers } = await server.sendRequest('OPTIONS /sync', {
       headers: {
         Origin: 'http://localhost:8082',
         'Access-Control-Request-Headers': 'authorization',
@@ -54,11 +54,13 @@ describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (data
 
     async function downloadAfterRestart(email) {
       const { SQLITE_PATH, DATABASE_URL } = server.variables;
-      const newServer = await new TestServer({ variables: { SQLITE_PATH, DATABASE_URL } }).start();
+      const newServer = await new TestServer({
+        variables: { SQLITE_PATH, DATABASE_URL },
+      }).setUpFixture();
       try {
         return await newServer.downloadRecords((await newServer.signIn(email)).token);
       } finally {
-        await newServer.stop();
+        await newServer.tearDownFixture();
       }
     }
 

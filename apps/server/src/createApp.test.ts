@@ -13,14 +13,14 @@ describeOnEachDatabase('app', {}, (server) => {
   });
 
   it('answers the health check', async () => {
-    expect(await server.request('GET /health')).toMatchObject({
+    expect(await server.sendRequest('GET /health')).toMatchObject({
       status: 200,
       body: { status: 'ok' },
     });
   });
 
   it('sets security headers', async () => {
-    expect((await server.request('GET /privacy')).headers).toMatchObject({
+    expect((await server.sendRequest('GET /privacy')).headers).toMatchObject({
       'cache-control': 'no-store',
       'content-security-policy': expect.stringContaining("default-src 'self'"),
       'strict-transport-security': expect.stringContaining('max-age'),
@@ -29,7 +29,7 @@ describeOnEachDatabase('app', {}, (server) => {
   });
 
   it('answers an unknown route with JSON', async () => {
-    expect(await server.request('GET /unknown')).toMatchObject({
+    expect(await server.sendRequest('GET /unknown')).toMatchObject({
       status: 404,
       body: { code: 'notFound' },
     });
@@ -48,7 +48,7 @@ describeOnEachDatabase('app', {}, (server) => {
     ['POST /sync', 'body', '{"changes":'],
     ['POST /sync', 'body', []],
   ])('answers %s with a 400 that names %s', async (route, field, body) => {
-    expect(await server.request(route, { token: account.token, body })).toMatchObject({
+    expect(await server.sendRequest(route, { token: account.token, body })).toMatchObject({
       status: 400,
       body: { code: 'invalidRequest', message: expect.stringContaining(`${field}: `) },
     });
@@ -59,7 +59,7 @@ describeOnEachDatabase('app', {}, (server) => {
     ['POST /sync', 1_000_000],
   ])('limits the body of %s to %i bytes', async (route, limitBytes) => {
     const body = ' '.repeat(limitBytes + 1);
-    expect(await server.request(route, { token: account.token, body })).toMatchObject({
+    expect(await server.sendRequest(route, { token: account.token, body })).toMatchObject({
       status: 413,
       body: { message: `body: must be at most ${limitBytes} bytes` },
     });
@@ -67,7 +67,7 @@ describeOnEachDatabase('app', {}, (server) => {
 
   it('rejects an unsupported charset', async () => {
     const headers = { 'Content-Type': 'application/json; charset=latin1' };
-    expect((await server.request('POST /auth/code', { body: {}, headers })).status).toBe(415);
+    expect((await server.sendRequest('POST /auth/code', { body: {}, headers })).status).toBe(415);
   });
 
   it('logs the route and status of a request', async () => {
@@ -78,13 +78,13 @@ describeOnEachDatabase('app', {}, (server) => {
   it('logs no address, code, token, receipt, photo or diary value', async () => {
     const { email, token, entitlementToken, transactionId } = account;
     await server.postSync(token, { changes: [buildRecord({ value: 'colchicine' })] });
-    await server.request('POST /sync', { token, body: '{"value": colchicine' });
-    await server.request('POST /scan', {
+    await server.sendRequest('POST /sync', { token, body: '{"value": colchicine' });
+    await server.sendRequest('POST /scan', {
       token: entitlementToken,
       body: 'photo-bytes',
       headers: { 'Content-Type': 'image/jpeg' },
     });
-    await server.request(`GET /${email}?email=${email}`);
+    await server.sendRequest(`GET /${email}?email=${email}`);
     const code = server.mailbox.getLastCode(email);
     for (const value of [
       email,
@@ -100,7 +100,7 @@ describeOnEachDatabase('app', {}, (server) => {
   });
 
   it('logs the code of an SMTP error without the address in its message', async () => {
-    await server.request('POST /auth/code', {
+    await server.sendRequest('POST /auth/code', {
       body: { email: `user@${REJECTED_DOMAIN}`, language: 'en' },
     });
     expect(server.log).toContain('EENVELOPE');
@@ -124,11 +124,11 @@ describeOnEachDatabase('app with a closed database', {}, (server) => {
   });
 
   it('fails the health check', async () => {
-    expect(await server.request('GET /health')).toMatchObject({ status: 503 });
+    expect(await server.sendRequest('GET /health')).toMatchObject({ status: 503 });
   });
 
   it('reveals no detail of an internal error', async () => {
-    const { body } = await server.request('POST /auth/code', {
+    const { body } = await server.sendRequest('POST /auth/code', {
       body: { email: 'a@example.com', language: 'en' },
     });
     expect(body).toEqual({ code: 'internalError', message: 'Internal server error' });

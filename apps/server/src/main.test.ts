@@ -31,8 +31,8 @@ it('imports no module from dev/ or test/', () => {
 
 describe('with no store credentials', () => {
   const server = new ServerProcess({ entryPath: 'src/main.ts' });
-  beforeAll(() => server.start());
-  afterAll(() => server.stop());
+  beforeAll(() => server.setUpFixture());
+  afterAll(() => server.tearDownFixture());
 
   it('signs a user in by e-mail', async () => {
     expect(await server.signIn()).toHaveProperty('token');
@@ -50,14 +50,14 @@ describe('with no store credentials', () => {
     ['POST /entitlements', { platform: 'android', receipt: 'fake:premium_monthly:1' }],
     ['POST /auth/apple', { identityToken: 'a', authorizationCode: 'b', nonce: 'c' }],
   ])('answers %s %j with a configuration error', async (route, body) => {
-    expect(await server.request(route, { body })).toMatchObject({
+    expect(await server.sendRequest(route, { body })).toMatchObject({
       status: 502,
       body: { message: expect.stringContaining('not configured') },
     });
   });
 
   it('allows no cross-origin requests', async () => {
-    const { headers } = await server.request('GET /health');
+    const { headers } = await server.sendRequest('GET /health');
     expect(headers).not.toHaveProperty('access-control-allow-origin');
   });
 

@@ -30,5 +30,5 @@ export async function runServer(
   logger.info({ port: server.port }, 'Server listening');
 
   logger.info({ signal: await signalPromise }, 'Server stopping');
-  await server.stop();
+  await server.stopServer();
 }

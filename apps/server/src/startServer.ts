@@ -15,7 +15,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 export interface RunningServer {
   port: number;
   /** Completes the requests in flight, then closes the mailer, the recognizer and the database. */
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 export async function startServer(
@@ -34,7 +34,7 @@ export async function startServer(
 
   return {
     port: (server.address() as AddressInfo).port,
-    async stop() {
+    async stopServer() {
       clearInterval(maintenanceTimer);
       await Promise.all([closeHttpServer(server), maintenance]);
       context.mailer.close?.();

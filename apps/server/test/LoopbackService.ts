@@ -16,23 +16,23 @@ export class LoopbackService {
     });
   private readonly server = createServer(this.app);
 
-  async start() {
+  private async startService() {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     this.url = `http://127.0.0.1:${this.server.address().port}`;
   }
 
-  async stop() {
+  private async stopService() {
     this.server.close().closeAllConnections();
     await once(this.server, 'close');
   }
 
   /** Runs the service for the duration of the test file. */
   registerHooks() {
-    beforeAll(() => this.start());
+    beforeAll(() => this.startService());
     afterEach(() => {
       this.forcedResponse = undefined;
     });
-    afterAll(() => this.stop());
+    afterAll(() => this.stopService());
     return this;
   }
 }

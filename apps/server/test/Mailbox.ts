@@ -26,13 +26,13 @@ export class Mailbox {
     },
   });
 
-  async start(): Promise<void> {
+  async startSmtpServer(): Promise<void> {
     const listener = this.smtpServer.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     this.smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}?pool=true`;
   }
 
-  stop(): Promise<void> {
+  stopSmtpServer(): Promise<void> {
     return new Promise((resolve) => this.smtpServer.close(() => resolve()));
   }
 

@@ -51,12 +51,12 @@ export abstract class ServerFixture {
   constructor(private readonly options: ServerOptions = {}) {}
 
   /** Returns the port. */
-  protected abstract launchServer(): Promise<number>;
+  protected abstract startListening(): Promise<number>;
   /** Keeps the database and the mailbox. */
   abstract stopServer(): Promise<unknown>;
 
-  async start(): Promise<this> {
-    await this.mailbox.start();
+  async setUpFixture(): Promise<this> {
+    await this.mailbox.startSmtpServer();
     this.testDatabase = await createTestDatabase(this.options.databaseKind);
     this.variables = {
       HOST: '127.0.0.1',
@@ -72,16 +72,16 @@ export abstract class ServerFixture {
 
   /** Starts the server on the existing database. `url` changes. */
   async startServer(): Promise<void> {
-    this.url = `http://127.0.0.1:${await this.launchServer()}`;
+    this.url = `http://127.0.0.1:${await this.startListening()}`;
   }
 
-  async stop(): Promise<void> {
+  async tearDownFixture(): Promise<void> {
     await this.stopServer();
-    await Promise.all([this.mailbox.stop(), this.testDatabase?.drop()]);
+    await Promise.all([this.mailbox.stopSmtpServer(), this.testDatabase?.dropDatabase()]);
   }
 
   /** `route` is `<method> <path>`. Uses node:http because the React Native preset replaces fetch. */
-  async request(
+  async sendRequest(
     route: string,
     { token, body, headers }: RequestOptions = {},
   ): Promise<TestResponse> {
@@ -103,19 +103,19 @@ export abstract class ServerFixture {
   }
 
   async requestCode(email: string): Promise<string> {
-    await this.request('POST /auth/code', { body: { email, language: 'en' } });
+    await this.sendRequest('POST /auth/code', { body: { email, language: 'en' } });
     return this.mailbox.getLastCode(email);
   }
 
   async signIn(email = buildEmail()): Promise<TestAccount> {
     const code = await this.requestCode(email);
-    const { body } = await this.request('POST /auth/verify', { body: { email, code } });
+    const { body } = await this.sendRequest('POST /auth/verify', { body: { email, code } });
     return { ...sessionResponseSchema.parse(body), email };
   }
 
   async buyPremium(token?: string, transactionId: string = randomUUID()): Promise<TestPurchase> {
     const body = { platform: 'ios', receipt: `fake:premium_monthly:${transactionId}` };
-    const response = await this.request('POST /entitlements', { token, body });
+    const response = await this.sendRequest('POST /entitlements', { token, body });
     return { ...entitlementResponseSchema.parse(response.body), transactionId };
   }
 
@@ -126,7 +126,7 @@ export abstract class ServerFixture {
 
   postSync(token: string, fields: object = {}): Promise<TestResponse> {
     const body = { lastSyncedAt: 0, dataDeletedAt: 0, changes: [], ...fields };
-    return this.request('POST /sync', { token, body });
+    return this.sendRequest('POST /sync', { token, body });
   }
 
   async downloadRecords(token: string, dataDeletedAt = 0): Promise<DiaryRecord[]> {

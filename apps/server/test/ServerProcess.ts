@@ -44,7 +44,7 @@ export class ServerProcess extends ServerFixture {
     this.entryPath = entryPath;
   }
 
-  protected async launchServer(): Promise<number> {
+  protected async startListening(): Promise<number> {
     this.entryProcess = spawnEntry([this.entryPath], this.variables);
     const [, port] = await this.waitForOutput(/"port":(\d+),/);
     return Number(port);

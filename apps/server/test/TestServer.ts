@@ -26,7 +26,7 @@ export class TestServer extends ServerFixture {
     super(testOptions);
   }
 
-  protected async launchServer(): Promise<number> {
+  protected async startListening(): Promise<number> {
     const settings = parseSettings(this.variables);
     const context: AppContext = {
       settings,
@@ -44,7 +44,7 @@ export class TestServer extends ServerFixture {
   }
 
   async stopServer(): Promise<void> {
-    await this.runningServer?.stop();
+    await this.runningServer?.stopServer();
     this.runningServer = undefined;
   }
 }

@@ -9,11 +9,11 @@ export function describeOnEachDatabase(
 ): void {
   describe.each(DATABASE_KINDS)(`${title} on %s`, (databaseKind) => {
     const server = new TestServer({ ...options, databaseKind });
-    beforeAll(() => server.start());
+    beforeAll(() => server.setUpFixture());
     beforeEach(() => {
       server.nowMs = Date.now();
     });
-    afterAll(() => server.stop());
+    afterAll(() => server.tearDownFixture());
     declareTests(server);
   });
 }

@@ -15,7 +15,7 @@ export const DATABASE_KINDS: DatabaseKind[] = TEST_DATABASE_URL
 export interface TestDatabase {
   /** The environment variables that select this database. */
   variables: Record<string, string>;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 /** Creates an empty SQLite directory or PostgreSQL schema. */
@@ -24,7 +24,7 @@ export async function createTestDatabase(kind: DatabaseKind = 'SQLite'): Promise
     const directory = await mkdtemp(path.join(tmpdir(), 'gout-server-'));
     return {
       variables: { SQLITE_PATH: path.join(directory, 'test.sqlite') },
-      drop: () => rm(directory, { recursive: true }),
+      dropDatabase: () => rm(directory, { recursive: true }),
     };
   }
   const schemaName = `test_${randomBytes(8).toString('hex')}`;
@@ -33,7 +33,7 @@ export async function createTestDatabase(kind: DatabaseKind = 'SQLite'): Promise
   url.searchParams.set('options', `-c search_path=${schemaName}`);
   return {
     variables: { DATABASE_URL: url.href },
-    drop: () => changeSchema(`drop schema ${schemaName} cascade`),
+    dropDatabase: () => changeSchema(`drop schema ${schemaName} cascade`),
   };
 }
 

@@ -12,21 +12,21 @@ describeOnEachDatabase('deletion', {}, (server) => {
     "keeps another user's records on %s",
     async (route) => {
       const { token } = await server.signIn();
-      await server.request(`${route}?userId=${account.userId}`, { token });
+      await server.sendRequest(`${route}?userId=${account.userId}`, { token });
       expect(await server.downloadRecords(account.token)).toEqual([buildRecord()]);
     },
   );
 
   it('deletes data without a purchase', async () => {
     const { token } = await server.signIn();
-    const { body } = await server.request('DELETE /account/data', { token });
+    const { body } = await server.sendRequest('DELETE /account/data', { token });
     expect(body).toEqual({ dataDeletedAt: server.nowMs, serverTime: server.nowMs });
   });
 
   describe('after DELETE /account/data', () => {
     let dataDeletedAt;
     beforeEach(async () => {
-      const response = await server.request('DELETE /account/data', { token: account.token });
+      const response = await server.sendRequest('DELETE /account/data', { token: account.token });
       ({ dataDeletedAt } = response.body);
     });
 
@@ -57,7 +57,7 @@ describeOnEachDatabase('deletion', {}, (server) => {
   });
 
   describe('after DELETE /account', () => {
-    beforeEach(() => server.request('DELETE /account', { token: account.token }));
+    beforeEach(() => server.sendRequest('DELETE /account', { token: account.token }));
 
     it.each([
       ['users', 'id'],

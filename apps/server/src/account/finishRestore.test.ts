@@ -44,7 +44,7 @@ describeOnEachDatabase('restore from backup', {}, (server) => {
   }
 
   it('replays a data deletion through the restore command', async () => {
-    const { body } = await server.request('DELETE /account/data', { token: account.token });
+    const { body } = await server.sendRequest('DELETE /account/data', { token: account.token });
     await loadBackup();
     expect(await spawnEntry(['src/restoreMain.ts', logPath], server.variables).exitCode).toBe(0);
     const { token, dataDeletedAt } = await server.signIn(account.email);
@@ -53,7 +53,7 @@ describeOnEachDatabase('restore from backup', {}, (server) => {
   });
 
   it('replays an account deletion', async () => {
-    await server.request('DELETE /account', { token: account.token });
+    await server.sendRequest('DELETE /account', { token: account.token });
     await restoreBackup();
     expect((await server.signIn(account.email)).userId).not.toBe(account.userId);
   });
@@ -76,7 +76,7 @@ describeOnEachDatabase('restore from backup', {}, (server) => {
   });
 
   it('keeps records uploaded after a deletion that is replayed again', async () => {
-    await server.request('DELETE /account/data', { token: account.token });
+    await server.sendRequest('DELETE /account/data', { token: account.token });
     await restoreBackup();
     const { token, dataDeletedAt } = await server.signIn(account.email);
     await server.postSync(token, { dataDeletedAt, changes: [buildRecord()] });

@@ -13,7 +13,7 @@ function overrideContext({ clock }) {
 }
 
 describeOnEachDatabase('Apple sign-in', { overrideContext }, (server) => {
-  const postCredentials = (body) => server.request('POST /auth/apple', { body });
+  const postCredentials = (body) => server.sendRequest('POST /auth/apple', { body });
 
   it('identifies the account by sub', async () => {
     const first = await postCredentials(await apple.authorizeUser({ sub: '001.abc' }));
@@ -79,18 +79,18 @@ describeOnEachDatabase('Apple sign-in', { overrideContext }, (server) => {
     });
 
     it('revokes the refresh token', async () => {
-      await server.request('DELETE /account', { token });
+      await server.sendRequest('DELETE /account', { token });
       expect(apple.revokedTokens).toContain(refreshToken);
     });
 
     it('succeeds during an outage at Apple', async () => {
       apple.forcedResponse = { status: 503 };
-      expect(await server.request('DELETE /account', { token })).toMatchObject({ status: 204 });
+      expect(await server.sendRequest('DELETE /account', { token })).toMatchObject({ status: 204 });
     });
 
     it('retries a failed revocation until it succeeds', async () => {
       apple.forcedResponse = { status: 503 };
-      await server.request('DELETE /account', { token });
+      await server.sendRequest('DELETE /account', { token });
       apple.forcedResponse = undefined;
       await runMaintenance(server.context);
       await runMaintenance(server.context);

@@ -10,11 +10,11 @@ describeOnEachDatabase('e-mail sign-in', { variables: { TRUST_PROXY: '1' } }, (s
   });
 
   function postCodeRequest(address, language = 'en') {
-    return server.request('POST /auth/code', { body: { email: address, language } });
+    return server.sendRequest('POST /auth/code', { body: { email: address, language } });
   }
 
   function verifyCode(code, ip = '192.0.2.1') {
-    return server.request('POST /auth/verify', {
+    return server.sendRequest('POST /auth/verify', {
       body: { email, code },
       headers: { 'X-Forwarded-For': ip },
     });

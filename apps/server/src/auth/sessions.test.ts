@@ -14,7 +14,7 @@ const INVALID_TOKEN = { status: 401, body: { code: 'invalidToken' } };
 
 describeOnEachDatabase('sessions', {}, (server) => {
   it.each(SESSION_ROUTES)('rejects %s without a token', async (route) => {
-    expect(await server.request(route)).toMatchObject(INVALID_TOKEN);
+    expect(await server.sendRequest(route)).toMatchObject(INVALID_TOKEN);
   });
 
   it.each([...SESSION_ROUTES, 'POST /entitlements'])(
@@ -22,7 +22,7 @@ describeOnEachDatabase('sessions', {}, (server) => {
     async (route) => {
       const { token } = await server.signIn();
       server.nowMs += 180 * DAY_MS;
-      expect(await server.request(route, { token })).toMatchObject(INVALID_TOKEN);
+      expect(await server.sendRequest(route, { token })).toMatchObject(INVALID_TOKEN);
     },
   );
 
@@ -48,7 +48,7 @@ describeOnEachDatabase('sessions', {}, (server) => {
 
   it('revokes the token at sign-out', async () => {
     const { token } = await server.createPremiumAccount();
-    await server.request('DELETE /auth/session', { token });
+    await server.sendRequest('DELETE /auth/session', { token });
     expect(await server.postSync(token)).toMatchObject(INVALID_TOKEN);
   });
 
@@ -56,7 +56,7 @@ describeOnEachDatabase('sessions', {}, (server) => {
     const otherUser = await server.createPremiumAccount();
     const otherDevice = await server.createPremiumAccount();
     const { token } = await server.signIn(otherDevice.email);
-    await server.request('DELETE /auth/session', { token });
+    await server.sendRequest('DELETE /auth/session', { token });
     expect(await server.postSync(otherDevice.token)).toMatchObject({ status: 200 });
     expect(await server.postSync(otherUser.token)).toMatchObject({ status: 200 });
   });

@@ -97,7 +97,7 @@ const overrideContext = () => ({ receiptValidators: { android: validator } });
 
 describeOnEachDatabase('Google Play entitlements', { overrideContext }, (server) => {
   const postReceipt = (receipt, token?) =>
-    server.request('POST /entitlements', { token, body: { platform: 'android', receipt } });
+    server.sendRequest('POST /entitlements', { token, body: { platform: 'android', receipt } });
 
   it.each([
     [false, 400],
@@ -125,7 +125,7 @@ describeOnEachDatabase('Google Play entitlements', { overrideContext }, (server)
     await postReceipt(receipt, token);
     googlePlay.updateSubscription(receipt, { lineItems: buildLineItems(4e12) });
     server.nowMs += 1;
-    expect((await server.request('GET /entitlements', { token })).body.expiresAt).toBe(4e12);
+    expect((await server.sendRequest('GET /entitlements', { token })).body.expiresAt).toBe(4e12);
   });
 
   it('moves the account link to the purchase that replaces a plan', async () => {
@@ -134,7 +134,7 @@ describeOnEachDatabase('Google Play entitlements', { overrideContext }, (server)
     await postReceipt(linkedPurchaseToken, token);
     const lineItems = [{ productId: 'premium_yearly', expiryTime: '2098-01-01T00:00:00Z' }];
     await postReceipt(googlePlay.createSubscription({ linkedPurchaseToken, lineItems }));
-    const { body } = await server.request('GET /entitlements', { token });
+    const { body } = await server.sendRequest('GET /entitlements', { token });
     expect(body.productId).toBe('premium_yearly');
   });
 });

@@ -13,7 +13,11 @@ describeOnEachDatabase('scan authorization', { variables: { SCAN_DAILY_LIMIT: '2
   async function postScan(token) {
     const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'red' } });
     const body = await image.jpeg().toBuffer();
-    return server.request('POST /scan', { token, body, headers: { 'Content-Type': 'image/jpeg' } });
+    return server.sendRequest('POST /scan', {
+      token,
+      body,
+      headers: { 'Content-Type': 'image/jpeg' },
+    });
   }
 
   function postScans(count) {
@@ -37,7 +41,7 @@ describeOnEachDatabase('scan authorization', { variables: { SCAN_DAILY_LIMIT: '2
   it('rejects the token of a purchase that is known to be refunded', async () => {
     server.store.setStatus(purchase.transactionId, 'refunded');
     const receipt = `fake:premium_monthly:${purchase.transactionId}`;
-    await server.request('POST /entitlements', { body: { platform: 'ios', receipt } });
+    await server.sendRequest('POST /entitlements', { body: { platform: 'ios', receipt } });
     expect(await postScan(purchase.entitlementToken)).toMatchObject(INVALID_TOKEN);
   });
 
@@ -57,7 +61,7 @@ describeOnEachDatabase('scan authorization', { variables: { SCAN_DAILY_LIMIT: '2
   });
 
   it('does not count an invalid image', async () => {
-    await server.request('POST /scan', { token: purchase.entitlementToken, body: 'text' });
+    await server.sendRequest('POST /scan', { token: purchase.entitlementToken, body: 'text' });
     await postScan(purchase.entitlementToken);
     expect(await postScan(purchase.entitlementToken)).toMatchObject({ status: 200 });
   });

@@ -9,9 +9,10 @@ describeOnEachDatabase('entitlements', {}, (server) => {
     account = await server.createPremiumAccount();
   });
 
-  const getEntitlement = (token = account.token) => server.request('GET /entitlements', { token });
+  const getEntitlement = (token = account.token) =>
+    server.sendRequest('GET /entitlements', { token });
   const postReceipt = (receipt) =>
-    server.request('POST /entitlements', { body: { platform: 'ios', receipt } });
+    server.sendRequest('POST /entitlements', { body: { platform: 'ios', receipt } });
 
   it('grants an entitlement without an account', async () => {
     const { body } = await postReceipt('fake:premium_yearly:1');

@@ -5,7 +5,7 @@ const variables = { OPERATOR_NAME: 'A & B <Health>', CONTACT_EMAIL: 'privacy@exa
 
 describeOnEachDatabase('web pages', { variables }, (server) => {
   function postForm(path, fields) {
-    return server.request(`POST ${path}`, {
+    return server.sendRequest(`POST ${path}`, {
       body: new URLSearchParams(fields).toString(),
       headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     });
@@ -24,7 +24,9 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
     ['/delete-account?language=zh-Hans', '删除账户'],
     ['/delete-account?language=zh-Hant', '刪除帳號'],
   ])('serves %s in the requested language', async (path, title) => {
-    const { body } = await server.request(`GET ${path}`, { headers: { 'Accept-Language': 'de' } });
+    const { body } = await server.sendRequest(`GET ${path}`, {
+      headers: { 'Accept-Language': 'de' },
+    });
     expect(body).toContain(`<h1>${title}</h1>`);
   });
 
@@ -34,12 +36,14 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
     ['ja,de;q=0.5,fr-CA;q=0.8', 'fr'],
     ['*', 'en'],
   ])('resolves Accept-Language %s to %s', async (header, language) => {
-    const { body } = await server.request('GET /terms', { headers: { 'Accept-Language': header } });
+    const { body } = await server.sendRequest('GET /terms', {
+      headers: { 'Accept-Language': header },
+    });
     expect(body).toContain(`<html lang="${language}">`);
   });
 
   it('names the operator as text', async () => {
-    expect((await server.request('GET /privacy')).body).toContain('A &amp; B &lt;Health&gt;');
+    expect((await server.sendRequest('GET /privacy')).body).toContain('A &amp; B &lt;Health&gt;');
   });
 
   it('deletes the account with the mailed code', async () => {
@@ -86,7 +90,7 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
 
   it('limits form posts per IP despite an untrusted X-Forwarded-For header', async () => {
     const postFromIp = (index) =>
-      server.request('POST /delete-account', {
+      server.sendRequest('POST /delete-account', {
         headers: { 'X-Forwarded-For': `192.0.2.${index}` },
       });
     await Promise.all(Array.from({ length: 60 }, (_, index) => postFromIp(index)));

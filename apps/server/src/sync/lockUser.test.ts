@@ -12,11 +12,11 @@ describeOnEachDatabase('concurrent syncs', {}, (server) => {
   const instances = [server];
   beforeAll(async () => {
     if (!server.variables.DATABASE_URL) return;
-    const secondInstance = await new TestServer({ variables: server.variables }).start();
+    const secondInstance = await new TestServer({ variables: server.variables }).setUpFixture();
     secondInstance.nowMs -= MINUTE_MS;
     instances.push(secondInstance);
   });
-  afterAll(() => instances[1]?.stop());
+  afterAll(() => instances[1]?.tearDownFixture());
 
   function createDevices(token) {
     return Array.from({ length: DEVICE_COUNT }, (_, deviceIndex) => {
@@ -53,7 +53,7 @@ describeOnEachDatabase('concurrent syncs', {}, (server) => {
   it('keeps no record of an upload that races with a data deletion', async () => {
     const { token } = await server.createPremiumAccount();
     const uploads = createDevices(token).map((device) => device.uploadBatches());
-    const { body } = await server.request('DELETE /account/data', { token });
+    const { body } = await server.sendRequest('DELETE /account/data', { token });
     await Promise.all(uploads);
     expect(await server.downloadRecords(token, body.dataDeletedAt)).toEqual([]);
   });

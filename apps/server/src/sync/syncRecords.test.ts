@@ -117,7 +117,7 @@ describeOnEachDatabase('POST /sync', {}, (server) => {
       '"NESTED"',
       nestedJson,
     );
-    const response = await server.request('POST /sync', { token, body });
+    const response = await server.sendRequest('POST /sync', { token, body });
     expect(response.body).toMatchObject({ records: [buildRecord()], rejectedKeys: ['deep/1'] });
   });
 

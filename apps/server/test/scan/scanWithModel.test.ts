@@ -13,14 +13,14 @@ let platePhoto;
 
 beforeAll(async () => {
   recognizer = await createModelRecognizer();
-  await server.start();
+  await server.setUpFixture();
   token = (await server.buyPremium()).entitlementToken;
   platePhoto = await renderPlatePhoto();
 });
-afterAll(() => server.stop());
+afterAll(() => server.tearDownFixture());
 
 function postScan(body, query = '') {
-  return server.request(`POST /scan?${query}`, {
+  return server.sendRequest(`POST /scan?${query}`, {
     token,
     body,
     headers: { 'Content-Type': 'image/jpeg' },
@@ -114,6 +114,6 @@ describe.each([
 });
 
 it('rejects a missing entitlement before it checks the body', async () => {
-  const { body } = await server.request('POST /scan', { body: Buffer.from('not a JPEG') });
+  const { body } = await server.sendRequest('POST /scan', { body: Buffer.from('not a JPEG') });
   expect(body.code).toBe('invalidToken');
 });
