@@ -1,9 +1,9 @@
 import type { Databases, SqlDatabase, SqlValue } from '@gout/mobile/src/services/storage';
 import type { Database, InitSqlJsStatic } from 'sql.js';
 
-// The asm.js build needs no separate WebAssembly asset, but it has no type declarations.
+// The inline build needs no separate WebAssembly asset, but it has no type declarations.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
-const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-asm-memory-growth.js');
+const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-inline.js');
 
 function wrapDatabase(database: Database): SqlDatabase {
   return {

@@ -9,8 +9,9 @@ import { registerRootComponent } from 'expo';
 import { BrowserCamera } from './BrowserCamera';
 import { createBrowserDatabases } from './browserDatabases';
 import { BrowserDocuments } from './BrowserDocuments';
+import { hideNativePropWarnings } from './hideNativePropWarnings';
 
-/** The README lists the query parameters. */
+/** docs/architecture.md lists the query parameters. */
 async function createPreviewServices(parameters: URLSearchParams): Promise<FakeServices> {
   const services = {
     ...createFakeServices(await createBrowserDatabases()),
@@ -26,13 +27,15 @@ async function createPreviewServices(parameters: URLSearchParams): Promise<FakeS
   if (parameters.has('signedIn')) await seedSession(services);
   if (parameters.has('sample')) {
     const dayCount = Number(parameters.get('sample') || 365);
-    if (dayCount > 0)
+    if (dayCount > 0) {
       seedDiary(services, createSampleDiary({ today: getToday(services.clock), dayCount }));
+    }
     createSettingsStore(services).setState({ disclaimerAccepted: true });
   }
   return services;
 }
 
+hideNativePropWarnings();
 void createPreviewServices(new URLSearchParams(location.search)).then((services) => {
   registerRootComponent(() => <DevApp services={services} />);
 });
