@@ -39,8 +39,9 @@ export class FakeReceiptValidator implements ReceiptValidator {
   async fetchPurchase(reference: PurchaseReference): Promise<StorePurchase> {
     const { originalTransactionId, environment, productId } = reference;
     const status = this.statusByTransactionId.get(originalTransactionId) ?? 'active';
-    if (status === 'storeUnreachable')
+    if (status === 'storeUnreachable') {
       throw new HttpError('upstreamError', 'The store is unreachable');
+    }
     if (status !== 'active') return { status, originalTransactionId };
     const expiresAt = this.clock.getNowMs() + PERIOD_DAYS[productId] * DAY_MS;
     return { status, originalTransactionId, environment, productId, expiresAt };

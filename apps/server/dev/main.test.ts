@@ -6,6 +6,7 @@ import { TestServer } from '../test/TestServer';
 
 const BATCH_COUNT = 20;
 const BATCH_SIZE = 100;
+const RECORD_COUNT_BEFORE_KILL = 5 * BATCH_SIZE;
 
 describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (databaseKind) => {
   const server = new ServerProcess({
@@ -43,16 +44,18 @@ describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (data
     const acknowledgedKeys = [];
     let storedKeys;
 
-    async function uploadUntilKilled(token, deviceName) {
+    async function uploadBatchesUntilKilled(token, deviceName) {
       for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++) {
         const changes = buildRecords(BATCH_SIZE, `${deviceName}/${batchIndex}-`);
         const { status } = await server.postSync(token, { changes });
         if (status === 200) acknowledgedKeys.push(...changes.map(({ key }) => key));
-        if (acknowledgedKeys.length === 5 * BATCH_SIZE) await server.stopServer('SIGKILL');
+        if (acknowledgedKeys.length === RECORD_COUNT_BEFORE_KILL) {
+          await server.stopServer('SIGKILL');
+        }
       }
     }
 
-    async function downloadAfterRestart(email) {
+    async function downloadRecordsAfterRestart(email) {
       const { SQLITE_PATH, DATABASE_URL } = server.variables;
       const newServer = await new TestServer({
         variables: { SQLITE_PATH, DATABASE_URL },
@@ -68,12 +71,14 @@ describe.each(DATABASE_KINDS)('without SESSION_SECRET and SMTP_URL on %s', (data
       const email = buildEmail();
       const { token } = (await signInWithPrintedCode(email)).body;
       await server.buyPremium(token);
-      await Promise.allSettled(['a', 'b', 'c', 'd'].map((name) => uploadUntilKilled(token, name)));
-      storedKeys = (await downloadAfterRestart(email)).map(({ key }) => key);
+      await Promise.allSettled(
+        ['a', 'b', 'c', 'd'].map((name) => uploadBatchesUntilKilled(token, name)),
+      );
+      storedKeys = (await downloadRecordsAfterRestart(email)).map(({ key }) => key);
     });
 
     it('has every acknowledged record', () => {
-      expect(acknowledgedKeys.length).toBeGreaterThanOrEqual(5 * BATCH_SIZE);
+      expect(acknowledgedKeys.length).toBeGreaterThanOrEqual(RECORD_COUNT_BEFORE_KILL);
       expect(acknowledgedKeys.filter((key) => !storedKeys.includes(key))).toEqual([]);
     });
 

@@ -99,12 +99,20 @@ describeOnEachDatabase('app', {}, (server) => {
     }
   });
 
-  it('logs the code of an SMTP error without the address in its message', async () => {
-    await server.sendRequest('POST /auth/code', {
-      body: { email: `user@${REJECTED_DOMAIN}`, language: 'en' },
+  describe('after an SMTP error', () => {
+    beforeEach(() =>
+      server.sendRequest('POST /auth/code', {
+        body: { email: `user@${REJECTED_DOMAIN}`, language: 'en' },
+      }),
+    );
+
+    it('logs the error code', () => {
+      expect(server.log).toContain('EENVELOPE');
     });
-    expect(server.log).toContain('EENVELOPE');
-    expect(server.log).not.toContain(REJECTED_DOMAIN);
+
+    it('does not log the address in the error message', () => {
+      expect(server.log).not.toContain(REJECTED_DOMAIN);
+    });
   });
 
   it('removes only expired sessions during maintenance', async () => {

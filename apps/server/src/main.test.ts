@@ -10,7 +10,7 @@ it.each([
   ['SMTP_URL', { SESSION_SECRET: TEST_SESSION_SECRET }],
 ])('refuses to start without %s', async (name, variables) => {
   const entryProcess = spawnEntry(['src/main.ts'], variables);
-  expect(await entryProcess.exitCode).toBe(1);
+  expect(await entryProcess.exitCodePromise).toBe(1);
   expect(entryProcess.output).toContain(`${name}: is required`);
 });
 
@@ -61,18 +61,30 @@ describe('with no store credentials', () => {
     expect(headers).not.toHaveProperty('access-control-allow-origin');
   });
 
-  // This test stops the shared server, so it must be the last one.
-  it('completes a request in flight after SIGTERM', async () => {
-    const request = sendHttpRequest(`${server.url}/auth/code`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+  // This block stops the shared server, so it must be the last one.
+  describe('after SIGTERM', () => {
+    let response;
+    let exitCodePromise;
+
+    beforeAll(async () => {
+      const request = sendHttpRequest(`${server.url}/auth/code`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+      });
+      await once(request, 'continue');
+      exitCodePromise = server.stopServer('SIGTERM');
+      await server.waitForOutput(/Server stopping/);
+      request.end(JSON.stringify({ email: 'a@example.com', language: 'en' }));
+      [response] = await once(request, 'response');
+      response.resume();
     });
-    await once(request, 'continue');
-    const exitCode = server.stopServer('SIGTERM');
-    await server.waitForOutput(/Server stopping/);
-    request.end(JSON.stringify({ email: 'a@example.com', language: 'en' }));
-    const [response] = await once(request, 'response');
-    expect(response.resume().statusCode).toBe(204);
-    expect(await exitCode).toBe(0);
+
+    it('completes a request in flight', () => {
+      expect(response.statusCode).toBe(204);
+    });
+
+    it('exits with code 0', async () => {
+      expect(await exitCodePromise).toBe(0);
+    });
   });
 });

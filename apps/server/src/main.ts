@@ -16,8 +16,9 @@ async function main(): Promise<void> {
   if (!appStore) logger.warn('APP_STORE_* is not set: App Store purchases are disabled');
   if (!googlePlay) logger.warn('GOOGLE_PLAY_* is not set: Google Play purchases are disabled');
   if (!contactEmail) logger.warn('CONTACT_EMAIL is not set: the web pages name no contact');
-  if (!mailSettings.senderAddress)
+  if (!mailSettings.senderAddress) {
     logger.warn('MAIL_FROM is not set: the mail server may reject the default sender');
+  }
 
   await runServer({
     settings,

@@ -8,13 +8,16 @@ export const parseJsonBody: RequestHandler = express.json({ limit: MAX_DEFAULT_B
 export const parseFormBody: RequestHandler = express.urlencoded({ limit: MAX_DEFAULT_BODY_BYTES });
 
 /** Counts in the memory of this instance, per IP address unless `keyGenerator` is given. */
-export function createRateLimiter(
-  options: Pick<Options, 'limit' | 'windowMs'> & Partial<Pick<Options, 'keyGenerator'>>,
-): RequestHandler {
+export function createRateLimiter(options: {
+  limit: number;
+  windowMs: number;
+  keyGenerator?: Options['keyGenerator'];
+}): RequestHandler {
+  const message = `The limit of ${options.limit} requests per ${options.windowMs} ms is reached`;
   return rateLimit({
     ...options,
     standardHeaders: true,
     legacyHeaders: false,
-    handler: (_request, _response, next) => next(new HttpError('rateLimited', 'Too many requests')),
+    handler: (_request, _response, next) => next(new HttpError('rateLimited', message)),
   });
 }

@@ -15,11 +15,12 @@ function writeKeyFile(fileName, content) {
   return filePath;
 }
 
-it('trusts no proxy and no test purchase by default', () => {
-  expect(parseSettings({ SESSION_SECRET })).toMatchObject({
-    trustedProxyCount: 0,
-    areTestPurchasesAllowed: false,
-  });
+it('trusts no proxy by default', () => {
+  expect(parseSettings({ SESSION_SECRET }).trustedProxyCount).toBe(0);
+});
+
+it('allows no test purchases by default', () => {
+  expect(parseSettings({ SESSION_SECRET }).areTestPurchasesAllowed).toBe(false);
 });
 
 it('treats an empty variable as unset', () => {
@@ -44,9 +45,9 @@ it('refuses an incomplete group of credentials', () => {
   );
 });
 
-it('reads the App Store key and root certificate from their files', () => {
+describe('App Store credentials', () => {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const { appStore } = parseSettings({
+  const variables = {
     SESSION_SECRET,
     APPLE_BUNDLE_ID: 'com.example.gout',
     APP_STORE_APP_ID: '1234',
@@ -54,9 +55,15 @@ it('reads the App Store key and root certificate from their files', () => {
     APP_STORE_KEY_ID: 'KEY',
     APP_STORE_KEY_PATH: writeKeyFile('key.p8', privateKey.export({ type: 'pkcs8', format: 'pem' })),
     APP_STORE_ROOT_CA_PATH: writeKeyFile('root.pem', rootCertificates[0]),
+  };
+
+  it('reads the private key from its file', () => {
+    expect(parseSettings(variables).appStore.privateKey.equals(privateKey)).toBe(true);
   });
-  expect(appStore.privateKey.equals(privateKey)).toBe(true);
-  expect(appStore.rootCertificate.ca).toBe(true);
+
+  it('reads the root certificate from its file', () => {
+    expect(parseSettings(variables).appStore.rootCertificate.ca).toBe(true);
+  });
 });
 
 it('reads the Google service account from its file', () => {

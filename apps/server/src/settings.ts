@@ -3,10 +3,13 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 /** Returns the schema of a file path whose parsed content is the setting's value. */
-function createFileSchema<T>(description: string, parse: (content: Buffer) => T): z.ZodType<T> {
+function createFileSchema<T>(
+  description: string,
+  parseContent: (content: Buffer) => T,
+): z.ZodType<T> {
   return z.string().transform((filePath, context) => {
     try {
-      return parse(readFileSync(filePath));
+      return parseContent(readFileSync(filePath));
     } catch {
       context.addIssue(`must be the path of ${description}, received ${filePath}`);
       return z.NEVER;
@@ -136,6 +139,8 @@ function parseVariables<T>(schema: z.ZodType<T>, variables: Variables): T {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new Error(`Invalid settings. ${problems.join('; ')}`);
+  const issueMessages = result.error.issues.map(
+    (issue) => `${issue.path.join('.')}: ${issue.message}`,
+  );
+  throw new Error(`Invalid settings. ${issueMessages.join('; ')}`);
 }

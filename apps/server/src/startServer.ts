@@ -27,16 +27,16 @@ export async function startServer(
   server.listen({ port: context.settings.port, host: context.settings.host });
   await once(server, 'listening');
 
-  let maintenance = runMaintenance(context);
+  let maintenancePromise = runMaintenance(context);
   const maintenanceTimer = setInterval(() => {
-    maintenance = runMaintenance(context);
+    maintenancePromise = runMaintenance(context);
   }, HOUR_MS);
 
   return {
     port: (server.address() as AddressInfo).port,
     async stopServer() {
       clearInterval(maintenanceTimer);
-      await Promise.all([closeHttpServer(server), maintenance]);
+      await Promise.all([closeHttpServer(server), maintenancePromise]);
       context.mailer.close?.();
       await Promise.all([context.recognizer.close(), context.database.destroy()]);
     },

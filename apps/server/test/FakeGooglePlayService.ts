@@ -60,8 +60,9 @@ export class FakeGooglePlayService extends LoopbackService {
   }
 
   private findSubscription({ headers, params }) {
-    if (headers.authorization !== `Bearer ${this.accessToken}`)
+    if (headers.authorization !== `Bearer ${this.accessToken}`) {
       return buildGoogleError(401, 'authError');
+    }
     if (params.packageName !== this.settings.packageName) {
       return buildGoogleError(400, 'purchaseTokenDoesNotMatchPackageName');
     }

@@ -131,7 +131,9 @@ export abstract class ServerFixture {
 
   async downloadRecords(token: string, dataDeletedAt = 0): Promise<DiaryRecord[]> {
     const records: DiaryRecord[] = [];
-    for (let lastSyncedAt = 0, hasMore = true; hasMore;) {
+    let lastSyncedAt = 0;
+    let hasMore = true;
+    while (hasMore) {
       const response = await this.postSync(token, { lastSyncedAt, dataDeletedAt });
       const page = syncResponseSchema.parse(response.body);
       records.push(...page.records);

@@ -12,7 +12,7 @@ interface EntryProcess {
   child: ChildProcess;
   /** Standard output and standard error so far. */
   output: string;
-  exitCode: Promise<number | null>;
+  exitCodePromise: Promise<number | null>;
 }
 
 /** Runs an entry point with no inherited settings. Its path is relative to apps/server. */
@@ -24,7 +24,11 @@ export function spawnEntry(
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, NODE_ENV: 'production', ...variables },
   });
-  const entryProcess = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  const entryProcess = {
+    child,
+    output: '',
+    exitCodePromise: once(child, 'close').then(([code]) => code),
+  };
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (entryProcess.output += chunk));
   }
@@ -53,7 +57,7 @@ export class ServerProcess extends ServerFixture {
   /** Returns the exit code. */
   stopServer(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     this.entryProcess.child.kill(signal);
-    return this.entryProcess.exitCode;
+    return this.entryProcess.exitCodePromise;
   }
 
   waitForOutput(pattern: RegExp): Promise<RegExpMatchArray> {
@@ -65,7 +69,9 @@ export class ServerProcess extends ServerFixture {
         else entryProcess.child.stdout?.once('data', checkOutput);
       }
       checkOutput();
-      entryProcess.exitCode.then(() => reject(new Error(`server exited: ${entryProcess.output}`)));
+      entryProcess.exitCodePromise.then(() =>
+        reject(new Error(`server exited: ${entryProcess.output}`)),
+      );
     });
   }
 }

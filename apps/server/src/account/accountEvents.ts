@@ -25,8 +25,9 @@ export async function readAccountEvents(logPath: string): Promise<AccountEvent[]
   for await (const line of file.readLines()) {
     lineNumber += 1;
     isServerLog ||= line.startsWith('{"level":');
-    if (line.includes('accountEvent'))
+    if (line.includes('accountEvent')) {
       events.push(parseEventLine(line, `${logPath}:${lineNumber}`));
+    }
   }
   if (!isServerLog) throw new Error(`${logPath}: expected the server's uncompressed JSON log`);
   return events;

@@ -52,7 +52,7 @@ describeOnEachDatabase('e-mail sign-in', { variables: { TRUST_PROXY: '1' } }, (s
     expect(server.mailbox.getLastText(email)).toContain(expectedText);
   });
 
-  it('answers alike for an address with and without an account', async () => {
+  it('returns the same response for an address with and without an account', async () => {
     await server.signIn(email);
     expect(await postCodeRequest(email)).toMatchObject({ status: 204, body: '' });
     expect(await postCodeRequest(buildEmail())).toMatchObject({ status: 204, body: '' });

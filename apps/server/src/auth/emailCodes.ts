@@ -103,7 +103,12 @@ async function consumeAddressQuotas(
   ];
   for (const quota of quotas) {
     const isAllowed = await consumeQuota(database, quota, clock.getNowMs());
-    if (!isAllowed) throw new HttpError('rateLimited', `email: too many code ${kind}`);
+    if (!isAllowed) {
+      throw new HttpError(
+        'rateLimited',
+        `email: the limit of ${quota.limit} code ${kind} per ${windowMs} ms is reached`,
+      );
+    }
   }
   return quotas;
 }

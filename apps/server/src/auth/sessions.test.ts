@@ -52,12 +52,17 @@ describeOnEachDatabase('sessions', {}, (server) => {
     expect(await server.postSync(token)).toMatchObject(INVALID_TOKEN);
   });
 
-  it('keeps other devices and other users signed in at sign-out', async () => {
-    const otherUser = await server.createPremiumAccount();
+  it('keeps another device of the user signed in at sign-out', async () => {
     const otherDevice = await server.createPremiumAccount();
     const { token } = await server.signIn(otherDevice.email);
     await server.sendRequest('DELETE /auth/session', { token });
     expect(await server.postSync(otherDevice.token)).toMatchObject({ status: 200 });
+  });
+
+  it('keeps another user signed in at sign-out', async () => {
+    const otherUser = await server.createPremiumAccount();
+    const { token } = await server.signIn();
+    await server.sendRequest('DELETE /auth/session', { token });
     expect(await server.postSync(otherUser.token)).toMatchObject({ status: 200 });
   });
 });

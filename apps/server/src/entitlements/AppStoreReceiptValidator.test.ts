@@ -4,6 +4,7 @@ import { FakeAppStoreService } from '../../test/FakeAppStoreService';
 import { AppStoreReceiptValidator } from './AppStoreReceiptValidator';
 
 const INVALID_RECEIPT = { code: 'invalidReceipt' };
+const LATER_EXPIRY_MS = Date.parse('2096-01-01');
 const appStore = new FakeAppStoreService().registerHooks();
 let validator;
 let subscription;
@@ -29,9 +30,12 @@ it('returns the latest renewal for an earlier receipt', async () => {
   Object.assign(subscription.transaction, {
     transactionId: '2',
     productId: 'premium_yearly',
-    expiresDate: 4e12,
+    expiresDate: LATER_EXPIRY_MS,
   });
-  expect(await validateReceipt()).toMatchObject({ productId: 'premium_yearly', expiresAt: 4e12 });
+  expect(await validateReceipt()).toMatchObject({
+    productId: 'premium_yearly',
+    expiresAt: LATER_EXPIRY_MS,
+  });
 });
 
 it('keeps a cancelled subscription active until its expiry', async () => {
@@ -41,8 +45,8 @@ it('keeps a cancelled subscription active until its expiry', async () => {
 
 it('extends the expiry to the end of a billing grace period', async () => {
   subscription.status = Status.BILLING_GRACE_PERIOD;
-  subscription.renewal.gracePeriodExpiresDate = 4e12;
-  expect(await validateReceipt()).toMatchObject({ status: 'active', expiresAt: 4e12 });
+  subscription.renewal.gracePeriodExpiresDate = LATER_EXPIRY_MS;
+  expect(await validateReceipt()).toMatchObject({ status: 'active', expiresAt: LATER_EXPIRY_MS });
 });
 
 it.each([

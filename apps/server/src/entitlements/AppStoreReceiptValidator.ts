@@ -47,8 +47,8 @@ export class AppStoreReceiptValidator implements ReceiptValidator {
   constructor(settings: AppStoreSettings, ApiClient = AppStoreServerAPIClient) {
     const { bundleId, appId, issuerId, keyId, privateKey, rootCertificate } = settings;
     const signingKey = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
-    // Online checks reject a receipt whose signing certificate has since expired. The state of a
-    // purchase comes from Apple's API in any case.
+    // Online checks would reject a receipt whose signing certificate has since expired. The state
+    // of a purchase comes from Apple's API in any case.
     const hasOnlineChecks = false;
     const createEndpoint = (environment: Environment): Endpoint => ({
       client: new ApiClient(signingKey, keyId, issuerId, bundleId, environment),
@@ -116,8 +116,9 @@ export class AppStoreReceiptValidator implements ReceiptValidator {
     const transaction = await verifier.verifyAndDecodeTransaction(
       subscription.signedTransactionInfo,
     );
-    if (transaction.revocationDate !== undefined)
+    if (transaction.revocationDate !== undefined) {
       return { status: 'refunded', originalTransactionId };
+    }
     let expiresAt = transaction.expiresDate ?? 0;
     if (subscription.status === Status.BILLING_GRACE_PERIOD) {
       const renewal = await verifier.verifyAndDecodeRenewalInfo(subscription.signedRenewalInfo);

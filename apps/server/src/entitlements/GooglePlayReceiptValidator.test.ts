@@ -3,11 +3,17 @@ import { buildGoogleError, FakeGooglePlayService } from '../../test/FakeGooglePl
 import { GooglePlayReceiptValidator } from './GooglePlayReceiptValidator';
 
 const INVALID_RECEIPT = { code: 'invalidReceipt' };
+const LATER_EXPIRY_MS = Date.parse('2096-01-01');
 const googlePlay = new FakeGooglePlayService().registerHooks();
 const validator = new GooglePlayReceiptValidator(googlePlay.settings, googlePlay.fetch);
 
 function validateSubscription(fields?) {
   return validator.validateReceipt(googlePlay.createSubscription(fields));
+}
+
+/** Keeps a later `forcedResponse` from answering the token request. */
+async function cacheAccessToken() {
+  await validateSubscription();
 }
 
 it('returns an active subscription', async () => {
@@ -50,7 +56,7 @@ it('uses the current plan during a deferred plan change', async () => {
 });
 
 it('reports status 410 as expired', async () => {
-  await validateSubscription();
+  await cacheAccessToken();
   googlePlay.forcedResponse = buildGoogleError(410, 'subscriptionPurchaseNoLongerAvailable');
   expect(await validateSubscription()).toMatchObject({ status: 'expired' });
 });
@@ -60,7 +66,7 @@ it.each([
   [403, 'quotaExceeded'],
   [503, 'backendError'],
 ])('reports status %i as an upstream error', async (status, reason) => {
-  await validateSubscription();
+  await cacheAccessToken();
   googlePlay.forcedResponse = buildGoogleError(status, reason);
   await expect(validateSubscription()).rejects.toMatchObject({ code: 'upstreamError' });
 });
@@ -123,9 +129,11 @@ describeOnEachDatabase('Google Play entitlements', { overrideContext }, (server)
     ];
     const receipt = googlePlay.createSubscription({ lineItems: buildLineItems(server.nowMs + 1) });
     await postReceipt(receipt, token);
-    googlePlay.updateSubscription(receipt, { lineItems: buildLineItems(4e12) });
+    googlePlay.updateSubscription(receipt, { lineItems: buildLineItems(LATER_EXPIRY_MS) });
     server.nowMs += 1;
-    expect((await server.sendRequest('GET /entitlements', { token })).body.expiresAt).toBe(4e12);
+    expect((await server.sendRequest('GET /entitlements', { token })).body.expiresAt).toBe(
+      LATER_EXPIRY_MS,
+    );
   });
 
   it('moves the account link to the purchase that replaces a plan', async () => {

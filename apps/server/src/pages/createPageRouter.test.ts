@@ -42,24 +42,35 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
     expect(body).toContain(`<html lang="${language}">`);
   });
 
-  it('names the operator as text', async () => {
+  it('escapes OPERATOR_NAME', async () => {
     expect((await server.sendRequest('GET /privacy')).body).toContain('A &amp; B &lt;Health&gt;');
   });
 
   it('deletes the account with the mailed code', async () => {
     const { email, token } = await server.createPremiumAccount();
     const code = await requestDeletionCode(email);
+    await postForm('/delete-account/confirm', { email, code });
+    expect(await server.postSync(token)).toMatchObject({ status: 401 });
+  });
+
+  it('confirms the deletion on the page', async () => {
+    const { email } = await server.signIn();
+    const code = await requestDeletionCode(email);
     const { body } = await postForm('/delete-account/confirm', { email, code });
     expect(body).toContain('have been deleted');
-    expect(await server.postSync(token)).toMatchObject({ status: 401 });
   });
 
   it("keeps the account when another user's code is submitted", async () => {
     const { email, token } = await server.createPremiumAccount();
     const code = await requestDeletionCode(buildEmail());
-    const { body } = await postForm('/delete-account/confirm', { email, code });
-    expect(body).toContain('This code is wrong');
+    await postForm('/delete-account/confirm', { email, code });
     expect(await server.postSync(token)).toMatchObject({ status: 200 });
+  });
+
+  it('shows an error for a wrong code', async () => {
+    const fields = { email: buildEmail(), code: '00000000' };
+    const { body } = await postForm('/delete-account/confirm', fields);
+    expect(body).toContain('This code is wrong');
   });
 
   it('does not accept a sign-in code for deletion', async () => {
@@ -82,19 +93,23 @@ describeOnEachDatabase('web pages', { variables }, (server) => {
     expect(server.mailbox.getLastText(email)).toContain('supprimer définitivement votre compte');
   });
 
-  it('shows an invalid address again as text, with its error', async () => {
-    const { body } = await postForm('/delete-account', { email: '"><b>' });
-    expect(body).toContain('value="&quot;&gt;&lt;b&gt;"');
+  it('shows an error for an invalid address', async () => {
+    const { body } = await postForm('/delete-account', { email: 'user' });
     expect(body).toContain('Check the email address.');
   });
 
+  it('escapes the invalid address that it shows again', async () => {
+    const { body } = await postForm('/delete-account', { email: '"><b>' });
+    expect(body).toContain('value="&quot;&gt;&lt;b&gt;"');
+  });
+
   it('limits form posts per IP despite an untrusted X-Forwarded-For header', async () => {
-    const postFromIp = (index) =>
+    const postFormFromIp = (index) =>
       server.sendRequest('POST /delete-account', {
         headers: { 'X-Forwarded-For': `192.0.2.${index}` },
       });
-    await Promise.all(Array.from({ length: 60 }, (_, index) => postFromIp(index)));
-    const response = await postFromIp(60);
+    await Promise.all(Array.from({ length: 60 }, (_, index) => postFormFromIp(index)));
+    const response = await postFormFromIp(60);
     // A restart resets the limiter for other tests.
     await server.stopServer();
     await server.startServer();

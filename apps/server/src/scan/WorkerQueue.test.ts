@@ -9,6 +9,7 @@ function runCommand(command, signal?) {
   return queue.runJob(async () => command, signal).catch((error) => error);
 }
 
+// Starts the thread, so that its startup does not count toward the timeouts below.
 beforeEach(() => runCommand('succeed'));
 afterAll(() => queue.close());
 

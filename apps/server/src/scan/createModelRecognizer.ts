@@ -12,7 +12,7 @@ const MAX_OCR_JOB_COUNT = 5;
 
 /**
  * Rejects if the default model has the wrong hash, or if the model at `modelPath` cannot be run.
- * Otherwise each worker starts with its first scan, because it needs about 200 MB.
+ * A worker needs about 200 MB, so it starts with its first job: a scan, or the `modelPath` check.
  */
 export async function createModelRecognizer({
   modelPath,

@@ -11,7 +11,7 @@ import { HttpError } from '../httpError';
 import { MAX_JPEG_BYTES, validateJpeg } from './jpeg';
 import { matchFoods } from './matchFoods';
 import { plateRecognitionSchema, textRecognitionSchema, type Recognizer } from './recognizer';
-import { runWithDeadline } from './runWithDeadline';
+import { runWithTimeout } from './runWithTimeout';
 
 interface ScanRouterOptions {
   recognizer: Recognizer;
@@ -34,7 +34,7 @@ export function createScanRouter({
   return Router().post('/scan', authorizeScan, readBody, async (request, response) => {
     const query = scanQuerySchema.parse(request.query);
     const jpeg = await validateJpeg(request.body);
-    const result = await runWithDeadline(response, timeoutMs, (signal) =>
+    const result = await runWithTimeout(response, timeoutMs, (signal) =>
       scanPhoto(recognizer, jpeg, query, signal).catch(throwAsHttpError),
     );
     logger.debug({ mode: query.mode, candidateCount: result.candidates.length }, 'scan completed');

@@ -4,7 +4,7 @@ import type { LabelScore } from './recognizer';
 
 /**
  * The model has no usable non-food output, but it spreads the score of a non-food photo over many
- * more labels than that of a dish. docs/scan.md has the cross-validation of these three constants.
+ * more labels than that of a dish. docs/scan.md explains the choice of these three constants.
  */
 const TOP_LABEL_COUNT = 10;
 const MIN_TOP_LABELS_CONFIDENCE = 0.64;
@@ -30,10 +30,10 @@ export function matchFoods(
   labelScores: LabelScore[],
   foodIdsByLabel = FOOD_IDS_BY_LABEL,
 ): FoodMatch[] {
-  const topLabels = selectBest(labelScores, TOP_LABEL_COUNT);
+  const topLabels = selectTopScores(labelScores, TOP_LABEL_COUNT);
   if (sumConfidences(topLabels) < MIN_TOP_LABELS_CONFIDENCE) return [];
 
-  const matches = selectBest(scoreFoods(labelScores, foodIdsByLabel), MAX_SCAN_CANDIDATES);
+  const matches = selectTopScores(scoreFoods(labelScores, foodIdsByLabel), MAX_SCAN_CANDIDATES);
   const totalConfidence = sumConfidences(matches);
   const isUnmappedDish = topLabels.some(
     ({ name, confidence }) => !foodIdsByLabel.has(name) && confidence > totalConfidence,
@@ -59,7 +59,10 @@ function scoreFoods(labelScores: LabelScore[], foodIdsByLabel: Map<string, strin
     .filter((match) => match.confidence >= MIN_CANDIDATE_CONFIDENCE);
 }
 
-function selectBest<Score extends { confidence: number }>(scores: Score[], count: number): Score[] {
+function selectTopScores<Score extends { confidence: number }>(
+  scores: Score[],
+  count: number,
+): Score[] {
   return [...scores].sort((left, right) => right.confidence - left.confidence).slice(0, count);
 }
 

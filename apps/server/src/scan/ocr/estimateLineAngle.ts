@@ -2,7 +2,7 @@ const MAX_SKEW_DEGREES = 25;
 const STEP_DEGREES = 0.5;
 const MIN_GRADIENT = 10;
 /** Rows at this distance are compared; it is about the height of a small letter. */
-const ROW_OFFSET = 4;
+const ROW_OFFSET_PIXELS = 4;
 /** Bounds the time spent on the main thread. */
 const MAX_POINT_COUNT = 8000;
 
@@ -17,11 +17,15 @@ interface Point {
  */
 export function estimateLineAngle(pixels: Uint8Array, width: number): number {
   const points = findEdgePoints(pixels, width);
-  const diagonal = Math.ceil(Math.hypot(width, pixels.length / width));
+  const diagonalPixels = Math.ceil(Math.hypot(width, pixels.length / width));
   let best = { degrees: 0, sharpness: 0 };
-  for (let skew = -MAX_SKEW_DEGREES; skew <= MAX_SKEW_DEGREES; skew += STEP_DEGREES) {
-    for (const degrees of [skew, 90 + skew]) {
-      const sharpness = measureProfileSharpness(points, degrees, diagonal);
+  for (
+    let skewDegrees = -MAX_SKEW_DEGREES;
+    skewDegrees <= MAX_SKEW_DEGREES;
+    skewDegrees += STEP_DEGREES
+  ) {
+    for (const degrees of [skewDegrees, 90 + skewDegrees]) {
+      const sharpness = measureProfileSharpness(points, degrees, diagonalPixels);
       if (sharpness > best.sharpness) best = { degrees, sharpness };
     }
   }
@@ -39,22 +43,23 @@ function findEdgePoints(pixels: Uint8Array, width: number): Point[] {
   const threshold = Uint8Array.from(gradients).sort().at(-MAX_POINT_COUNT) ?? 0;
   const points: Point[] = [];
   gradients.forEach((gradient, index) => {
-    if (gradient > Math.max(threshold, MIN_GRADIENT))
+    if (gradient > Math.max(threshold, MIN_GRADIENT)) {
       points.push({ x: index % width, y: Math.floor(index / width) });
+    }
   });
   return points;
 }
 
-function measureProfileSharpness(points: Point[], degrees: number, diagonal: number): number {
+function measureProfileSharpness(points: Point[], degrees: number, diagonalPixels: number): number {
   const sine = Math.sin((degrees * Math.PI) / 180);
   const cosine = Math.cos((degrees * Math.PI) / 180);
-  const profile = new Uint32Array(2 * diagonal + 1);
+  const profile = new Uint32Array(2 * diagonalPixels + 1);
   for (const { x, y } of points) {
-    const rowIndex = Math.round(diagonal + y * cosine - x * sine);
+    const rowIndex = Math.round(diagonalPixels + y * cosine - x * sine);
     profile[rowIndex] = (profile[rowIndex] ?? 0) + 1;
   }
   return profile.reduce(
-    (sum, count, index) => sum + (count - (profile[index + ROW_OFFSET] ?? 0)) ** 2,
+    (sum, count, index) => sum + (count - (profile[index + ROW_OFFSET_PIXELS] ?? 0)) ** 2,
     0,
   );
 }

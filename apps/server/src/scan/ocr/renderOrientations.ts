@@ -18,12 +18,12 @@ export async function renderOrientations(jpeg: Buffer): Promise<Uint8Array[]> {
   const { data, info } = await createThumbnail(sharp(evenImage)).toBuffer({
     resolveWithObject: true,
   });
-  const lineAngle = estimateLineAngle(data, info.width);
+  const lineAngleDegrees = estimateLineAngle(data, info.width);
   return Promise.all(
     ROTATION_DEGREES.map((degrees) =>
       encodePng(
         sharp(evenImage)
-          .rotate(degrees - lineAngle, { background: 'white' })
+          .rotate(degrees - lineAngleDegrees, { background: 'white' })
           .extend(BORDER),
       ),
     ),

@@ -5,7 +5,7 @@ import { HttpError } from '../httpError';
  * Rejects after `timeoutMs` even if `task` ignores its signal. The signal aborts when `response`
  * closes, which covers both the timeout response and a client that disconnects.
  */
-export async function runWithDeadline<Result>(
+export async function runWithTimeout<Result>(
   response: Response,
   timeoutMs: number,
   task: (signal: AbortSignal) => Promise<Result>,
