@@ -15,7 +15,7 @@ function buildEntry(id, fields) {
   };
 }
 
-function buildMeasured(id, purineMgPer100g, fields) {
+function buildMeasuredEntry(id, purineMgPer100g, fields) {
   return buildEntry(id, { measurements: [['usda-2025', id, purineMgPer100g]], ...fields });
 }
 
@@ -39,9 +39,9 @@ function expectOneError(entries, message) {
   ]);
 }
 
-const pork = buildMeasured('pork', 120, { category: 'meat', isRedMeat: true });
-const rice = buildMeasured('rice', 20);
-const sugar = buildMeasured('sugar', 0);
+const pork = buildMeasuredEntry('pork', 120, { category: 'meat', isRedMeat: true });
+const rice = buildMeasuredEntry('rice', 20);
+const sugar = buildMeasuredEntry('sugar', 0);
 
 describe('derived values', () => {
   it('takes the upper median and its source', () => {
@@ -79,12 +79,17 @@ describe('derived values', () => {
 
   it('keeps the dry matter constant for waterContent', () => {
     const waterContent = { foodId: 'dry', fromPercent: 10, toPercent: 70, reference: 'sr26' };
-    const food = compileFirstFood(buildEntry('wet', { waterContent }), buildMeasured('dry', 210));
+    const food = compileFirstFood(
+      buildEntry('wet', { waterContent }),
+      buildMeasuredEntry('dry', 210),
+    );
     expect(food).toMatchObject({ yieldGrams: 300, purineMgPer100g: 70 });
   });
 
   it('applies the flags to the verdict', () => {
-    expect(compileFirstFood(buildMeasured('ale', 5, { alcoholType: 'beer' })).verdict).toBe('high');
+    expect(compileFirstFood(buildMeasuredEntry('ale', 5, { alcoholType: 'beer' })).verdict).toBe(
+      'high',
+    );
   });
 
   it('appends the gram serving', () => {
@@ -100,13 +105,13 @@ describe('derived values', () => {
   });
 
   it('does not inherit isRedMeat from stock', () => {
-    const stock = buildMeasured('stock', 10, { mealRole: 'stock', isRedMeat: true });
+    const stock = buildMeasuredEntry('stock', 10, { mealRole: 'stock', isRedMeat: true });
     const soup = buildDish('soup', { stock: 300, rice: 50 });
     expect(compileFirstFood(soup, stock, rice).isRedMeat).toBe(false);
   });
 
   it('inherits isOrganMeat from the organMeat category', () => {
-    const liver = buildMeasured('liver', 300, { category: 'organMeat' });
+    const liver = buildMeasuredEntry('liver', 300, { category: 'organMeat' });
     const dish = buildDish('bowl', { liver: 50, rice: 200 });
     expect(compileFirstFood(dish, liver, rice).isOrganMeat).toBe(true);
   });
@@ -131,15 +136,15 @@ describe('validation', () => {
     ['isRedMeat on fish', { category: 'fish', isRedMeat: true }, 'isRedMeat must be false'],
     ['a dish without a cuisine', { category: 'dishes' }, 'requires cuisine'],
   ])('rejects %s', (_, fields, message) => {
-    expectOneError([buildMeasured('food', 20, fields)], message);
+    expectOneError([buildMeasuredEntry('food', 20, fields)], message);
   });
 
   it('rejects a duplicate id', () => {
-    expectOneError([rice, buildMeasured('rice', 30, { names })], 'duplicate id "rice"');
+    expectOneError([rice, buildMeasuredEntry('rice', 30, { names })], 'duplicate id "rice"');
   });
 
   it('rejects a duplicate display name in one language', () => {
-    const entry = buildMeasured('other', 30, { names: { ...names, fr: ['RICE'] } });
+    const entry = buildMeasuredEntry('other', 30, { names: { ...names, fr: ['RICE'] } });
     expectOneError([rice, entry], 'duplicate fr display name');
   });
 
@@ -167,12 +172,15 @@ describe('validation', () => {
   });
 
   it('rejects a cut that is measured separately from its animal', () => {
-    const entries = [buildMeasured('duck-raw', 142), buildMeasured('duck-ground-raw', 236)];
+    const entries = [
+      buildMeasuredEntry('duck-raw', 142),
+      buildMeasuredEntry('duck-ground-raw', 236),
+    ];
     expectOneError(entries, 'belong in "duck-raw"');
   });
 
   it('accepts a measured cut if its animal has no measured entry', () => {
-    expect(compileEntries([buildMeasured('turkey-ground-raw', 96)]).errors).toEqual([]);
+    expect(compileEntries([buildMeasuredEntry('turkey-ground-raw', 96)]).errors).toEqual([]);
   });
 
   it.each([
@@ -192,7 +200,10 @@ describe('validation', () => {
   });
 
   it('rejects a protective food that is not Safe', () => {
-    expectOneError([buildMeasured('herb', 100, { protectiveKind: 'vitaminC' })], 'protectiveKind');
+    expectOneError(
+      [buildMeasuredEntry('herb', 100, { protectiveKind: 'vitaminC' })],
+      'protectiveKind',
+    );
   });
 
   it('rejects assumedZero on a food that can contain purines', () => {

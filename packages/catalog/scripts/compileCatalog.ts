@@ -4,14 +4,14 @@ import { parseDataFile, type DataFile } from './dataFiles';
 import { createEntryError, type CatalogError } from './entrySchema';
 import { findDuplicates } from './findDuplicates';
 import { listPlausibilityErrors } from './plausibilityRules';
-import { resolveFoods } from './resolveFoods';
+import { resolveEntries } from './resolveEntries';
 
 /** Collects every error in `dataFiles`. `foods` is complete only if `errors` is empty. */
 export function compileCatalog(dataFiles: DataFile[]): { foods: Food[]; errors: CatalogError[] } {
   const parsedFiles = dataFiles.map(parseDataFile);
   const entries = parsedFiles.flatMap((file) => file.entries);
   const schemaErrors = parsedFiles.flatMap((file) => file.errors);
-  const resolution = resolveFoods(entries, new Set(schemaErrors.map(({ id }) => id)));
+  const resolution = resolveEntries(entries, new Set(schemaErrors.map(({ id }) => id)));
 
   const foods = entries.flatMap((entry) => resolution.foodsByEntry.get(entry) ?? []);
   const foodsById = new Map(foods.map((food) => [food.id, food]));

@@ -32,7 +32,9 @@ const SWEET_DRINK_SUGAR_PERCENT = 5;
 const SWEET_FOOD_SUGAR_PERCENT = 22.5;
 
 const checkProtectiveVerdict: Rule = ({ protective, verdict }) =>
-  protective && verdict !== 'safe' && `protectiveKind requires verdict "safe", got "${verdict}"`;
+  protective &&
+  verdict !== 'safe' &&
+  `protectiveKind requires verdict "safe", received "${verdict}"`;
 
 const checkAssumedZero: Rule = ({ valueMethod, id, category }) =>
   valueMethod === 'assumedZero' &&

@@ -9,7 +9,7 @@ import { ASIAN_CUISINES, type Food, type Frequency, type MealRole } from './food
 import { ANIMAL_CATEGORIES, isUncookedForm } from './isUncookedForm';
 
 const MAX_ALTERNATIVE_COUNT = 3;
-/** Leaves room for a Safe alternative to a High-risk food. */
+/** Reserves one result for a Safe alternative to a High-risk food. */
 const MAX_MODERATE_COUNT = 2;
 /** Servings up to this amount count as equal, so tea (4 mg) can replace lemonade (0 mg). */
 const NEGLIGIBLE_SERVING_PURINE_MG = 20;
@@ -74,9 +74,8 @@ const FREQUENCY_SCORES: Record<Frequency, number> = { everyday: 3, common: 1, ra
 const GENERIC_ID_WORDS = new Set([
   ...'raw cooked dry dried fresh canned soaked smoked salted powder'.split(' '),
   ...'fried boiled grilled roast roasted steamed braised stir fry pot'.split(' '),
-  ...'white black red green sweet hot kidney sugar scallion sauce soup alcohol free and with'.split(
-    ' ',
-  ),
+  ...'white black red green sweet hot'.split(' '),
+  ...'kidney sugar scallion sauce soup alcohol free and with'.split(' '),
 ]);
 
 function listIdWords({ id }: Food): string[] {
@@ -156,8 +155,9 @@ function getReplacementRole(food: Food, suitableFoods: Food[]): MealRole | undef
 function listCandidates(food: Food): Food[] {
   const suitableFoods = listFoods().filter((candidate) => isSuitable(candidate, food));
   const substitution = SUBSTITUTIONS.find(({ foodIds }) => foodIds.includes(food.id));
-  if (substitution)
+  if (substitution) {
     return suitableFoods.filter(({ id }) => substitution.substituteIds.includes(id));
+  }
   const role = getReplacementRole(food, suitableFoods);
   return suitableFoods.filter(({ mealRole }) => mealRole === role);
 }

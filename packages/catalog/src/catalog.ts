@@ -12,7 +12,8 @@ export function listFoods(): Food[] {
 }
 
 export function findFood(id: string): Food | undefined {
-  const text = Object.hasOwn(SERIALIZED_FOODS_BY_ID, id) && SERIALIZED_FOODS_BY_ID[id];
+  if (!Object.hasOwn(SERIALIZED_FOODS_BY_ID, id)) return undefined;
+  const text = SERIALIZED_FOODS_BY_ID[id];
   if (text && !parsedFoodsById.has(id)) parsedFoodsById.set(id, parseFood(text));
   return parsedFoodsById.get(id);
 }

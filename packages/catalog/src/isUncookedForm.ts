@@ -1,6 +1,7 @@
 import type { FoodCategory } from '@gout/domain';
 import type { Food } from './food';
 
+/** Excludes `organMeat`. */
 export const ANIMAL_CATEGORIES: FoodCategory[] = [
   'meat',
   'poultry',

@@ -11,7 +11,7 @@ export type InheritedValues = Pick<Food, 'purineMgPer100g' | 'isRedMeat' | 'isOr
 /** The share of the finished weight from which a mixture inherits a meat tag. */
 const MIN_MEAT_SHARE = 0.03;
 
-export function toPurineComponent({ food, grams }: FoodAmount): PurineComponent {
+export function convertToPurineComponent({ food, grams }: FoodAmount): PurineComponent {
   return { grams, purineMgPer100g: food.purineMgPer100g };
 }
 
@@ -23,7 +23,10 @@ export function calculateMixture(amounts: FoodAmount[], yieldGrams: number): Inh
     sumGrams(solids.filter(({ food }) => food[tag])) / yieldGrams >= MIN_MEAT_SHARE;
 
   return {
-    purineMgPer100g: calculateMixturePurineMgPer100g(amounts.map(toPurineComponent), yieldGrams),
+    purineMgPer100g: calculateMixturePurineMgPer100g(
+      amounts.map(convertToPurineComponent),
+      yieldGrams,
+    ),
     isRedMeat: inheritsTag('isRedMeat'),
     isOrganMeat: inheritsTag('isOrganMeat'),
   };

@@ -33,8 +33,9 @@ function isLiquid({ mealRole }: Food): boolean {
 function isDrink(amounts: FoodAmount[], addedWaterGrams: number): boolean {
   const foods = amounts.map(({ food }) => food);
   if (addedWaterGrams === 0 && !foods.some(isLiquid)) return false;
-  if (foods.some((food) => DISH_CATEGORIES.includes(food.category) && !isLiquid(food)))
+  if (foods.some((food) => DISH_CATEGORIES.includes(food.category) && !isLiquid(food))) {
     return false;
+  }
   // Water is excluded because it is also most of a soup.
   const otherAmounts = amounts.filter(({ food }) => food.id !== 'water');
   const drinkAmounts = otherAmounts.filter(({ food }) =>

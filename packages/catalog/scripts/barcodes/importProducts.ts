@@ -8,12 +8,15 @@ const MAX_PRODUCT_COUNT = 30_000;
 /** Some exports write "(unnamed)" in Chinese for an empty `product_name`. */
 const MISSING_NAMES = ['', '(未命名)'];
 
-function keepMostScanned(rows: Map<string, ExportRow>, rowCount: number): Map<string, ExportRow> {
+function selectMostScannedRows(
+  rows: Map<string, ExportRow>,
+  rowCount: number,
+): Map<string, ExportRow> {
   const sortedEntries = [...rows].sort((left, right) => right[1].scanCount - left[1].scanCount);
   return new Map(sortedEntries.slice(0, rowCount));
 }
 
-function toProduct(code: string, { name, ingredientsText }: ExportRow): Product {
+function convertToProduct(code: string, { name, ingredientsText }: ExportRow): Product {
   const { foodIds, flags, verdict } = analyzeIngredients(ingredientsText, name);
   return { code, name, foodIds, flags, verdict };
 }
@@ -26,12 +29,13 @@ export async function importProducts(
   let rowsByCode = new Map<string, ExportRow>();
   await readExport(exportPath, (row) => {
     const [code] = listEquivalentCodes(row.code);
-    if (code === undefined || MISSING_NAMES.includes(row.name) || row.ingredientsText === '')
+    if (code === undefined || MISSING_NAMES.includes(row.name) || row.ingredientsText === '') {
       return;
+    }
     // A parsed cell is a slice that retains its whole input chunk; the clone releases the chunk.
     rowsByCode.set(code, structuredClone(row));
     if (rowsByCode.size === 2 * maxProductCount) {
-      rowsByCode = keepMostScanned(rowsByCode, maxProductCount);
+      rowsByCode = selectMostScannedRows(rowsByCode, maxProductCount);
     }
   });
   if (rowsByCode.size === 0) {
@@ -39,5 +43,7 @@ export async function importProducts(
       `exportFile "${exportPath}" has no row with a valid code, name and ingredients`,
     );
   }
-  return [...keepMostScanned(rowsByCode, maxProductCount)].map((entry) => toProduct(...entry));
+  return [...selectMostScannedRows(rowsByCode, maxProductCount)].map((entry) =>
+    convertToProduct(...entry),
+  );
 }

@@ -51,7 +51,7 @@ async function readLayout(exportPath: string): Promise<ExportLayout> {
   );
 }
 
-function toExportRow(cells: string[], columnNames: string[]): ExportRow {
+function convertToExportRow(cells: string[], columnNames: string[]): ExportRow {
   const getCell = (columnName: string): string => cells[columnNames.indexOf(columnName)] ?? '';
   return {
     code: getCell('code'),
@@ -80,7 +80,7 @@ export async function readExport(
       step: ({ data, errors: [error] }) => {
         rowNumber += 1;
         if (error) reject(new Error(`row ${rowNumber} of "${exportPath}": ${error.message}`));
-        else if (data.length <= columnNames.length) onRow(toExportRow(data, columnNames));
+        else if (data.length <= columnNames.length) onRow(convertToExportRow(data, columnNames));
       },
       complete: resolve,
       error: reject,

@@ -7,7 +7,7 @@ export interface Product {
   name: string;
   foodIds: string[];
   flags: IngredientFlag[];
-  /** Null if the ingredient list is not enough to tell. */
+  /** Null if `analyzeIngredients` returns no verdict for the ingredient list. */
   verdict: Verdict | null;
 }
 

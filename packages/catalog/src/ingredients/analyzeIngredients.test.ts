@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { analyzeIngredients } from './analyzeIngredients';
 
-function getVerdict(text, productName?) {
+function getLabelVerdict(text, productName?) {
   return analyzeIngredients(text, productName).verdict;
 }
 
@@ -29,7 +29,7 @@ describe('main ingredients', () => {
     ['counts a fish in oil', 'tuna in sunflower oil', 'moderate'],
     ['splits German compounds', 'Makrelenfiletstücke, Trinkwasser', 'high'],
   ])('%s: "%s" is %s', (_rule, text, expectedVerdict) => {
-    expect(getVerdict(text)).toBe(expectedVerdict);
+    expect(getLabelVerdict(text)).toBe(expectedVerdict);
   });
 });
 
@@ -47,7 +47,7 @@ describe('sugars', () => {
     ['counts third-position sugar in biscuits', 'flour, butter, sugar', 'moderate'],
     ['reads Chinese punctuation', '水，白砂糖，食品添加剂（柠檬酸、果胶）', 'moderate'],
   ])('%s: "%s" is %s', (_rule, text, expectedVerdict) => {
-    expect(getVerdict(text)).toBe(expectedVerdict);
+    expect(getLabelVerdict(text)).toBe(expectedVerdict);
   });
 });
 
@@ -61,7 +61,7 @@ describe('minimums', () => {
     ['yeast extract, salt, vegetable extract, niacin', 'high'],
     ['yeast, emulsifier', 'high'],
   ])('"%s" is %s', (text, expectedVerdict) => {
-    expect(getVerdict(text)).toBe(expectedVerdict);
+    expect(getLabelVerdict(text)).toBe(expectedVerdict);
   });
 });
 
@@ -81,7 +81,7 @@ describe('drinks', () => {
     ['flour, water, beer, salt', 'Beer bread', 'safe'],
     ['pommes', 'Jus de pomme', 'moderate'],
   ])('"%s" named "%s" is %s', (text, productName, expectedVerdict) => {
-    expect(getVerdict(text, productName)).toBe(expectedVerdict);
+    expect(getLabelVerdict(text, productName)).toBe(expectedVerdict);
   });
 
   it('flags beer as alcohol although no ingredient is alcohol', () => {
@@ -122,11 +122,11 @@ describe('unmatched ingredients', () => {
   });
 
   it('gives no verdict if only part of a main ingredient is matched', () => {
-    expect(getVerdict('lemon zorblat, salt')).toBeNull();
+    expect(getLabelVerdict('lemon zorblat, salt')).toBeNull();
   });
 
   it('keeps a verdict that is worse than Safe', () => {
-    expect(getVerdict('zorblat, sugar')).toBe('moderate');
+    expect(getLabelVerdict('zorblat, sugar')).toBe('moderate');
   });
 
   it('does not list the text after the ingredient list', () => {
@@ -145,11 +145,11 @@ describe('unmatched ingredients', () => {
   });
 
   it.each(['', ' ,.() ', 'May contain nuts.'])('gives no verdict for %j', (text) => {
-    expect(getVerdict(text)).toBeNull();
+    expect(getLabelVerdict(text)).toBeNull();
   });
 
   it('does not call a text Safe that is too long to read to its end', () => {
-    expect(getVerdict(`${'water, '.repeat(2000)}anchovies`)).toBeNull();
+    expect(getLabelVerdict(`${'water, '.repeat(2000)}anchovies`)).toBeNull();
   });
 });
 

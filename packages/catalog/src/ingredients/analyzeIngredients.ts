@@ -13,7 +13,7 @@ import { parseIngredientList } from './parseIngredientList';
 import { getHighestVerdict, listFindings, type IngredientCause } from './verdictRules';
 
 export interface IngredientAnalysis {
-  /** Null if the text is not enough to tell. */
+  /** Null if no rule applies and the text is too long or a main ingredient is unmatched. */
   verdict: Verdict | null;
   flags: IngredientFlag[];
   /** The foods of the main ingredients come first. */
@@ -42,11 +42,14 @@ function listFoodIds({ kind, foods, children }: MatchedIngredient): string[] {
   return [...foods.map(({ id }) => id), ...components.flatMap(listFoodIds)];
 }
 
-function listUnrecognized(ingredient: MatchedIngredient): MatchedIngredient[] {
+function listUnrecognizedIngredients(ingredient: MatchedIngredient): MatchedIngredient[] {
   const { kind, foods, flags, children } = ingredient;
   if (kind === 'derivative' || kind === 'additive') return [];
   const isUnrecognized = kind === 'unknown' && foods.length === 0 && flags.length === 0;
-  return [...(isUnrecognized ? [ingredient] : []), ...children.flatMap(listUnrecognized)];
+  return [
+    ...(isUnrecognized ? [ingredient] : []),
+    ...children.flatMap(listUnrecognizedIngredients),
+  ];
 }
 
 /** A later sentence that is mostly unmatched is other label text, such as an address or a table. */
@@ -94,7 +97,7 @@ export function analyzeIngredients(text: string, productName = ''): IngredientAn
   const listSentences = sentencesByList.flatMap((sentences) => sentences.filter(isListSentence));
   const unmatchedIngredients = [
     ...(hasVerdict ? [] : mainIngredients.filter(isUnmatched)),
-    ...listSentences.flat().flatMap(listUnrecognized),
+    ...listSentences.flat().flatMap(listUnrecognizedIngredients),
   ];
   const foundFlags = new Set([
     ...allIngredients.flatMap(({ flags }) => flags),

@@ -34,7 +34,10 @@ const getPatterns = createLazyValue(() => ({
   solidFood: new RegExp(SOLID_FOOD_PATTERN),
 }));
 
-function findByPattern(list: MatchedIngredient[], pattern: RegExp): MatchedIngredient | undefined {
+function findIngredientByPattern(
+  list: MatchedIngredient[],
+  pattern: RegExp,
+): MatchedIngredient | undefined {
   return list.find(({ normalizedText }) => pattern.test(normalizedText));
 }
 
@@ -43,8 +46,8 @@ function findBeer(list: MatchedIngredient[]): AlcoholicDrink[] {
   const [first] = list;
   const isHeading = first !== undefined && isUnmatched(first) && first.percent === undefined;
   const ingredients = isHeading ? [...first.children, ...list] : list;
-  const malt = findByPattern(ingredients, getPatterns().malt);
-  const hops = findByPattern(ingredients, getPatterns().hops);
+  const malt = findIngredientByPattern(ingredients, getPatterns().malt);
+  const hops = findIngredientByPattern(ingredients, getPatterns().hops);
   return malt && hops ? [{ alcoholType: 'beer', evidenceTexts: [malt.text, hops.text] }] : [];
 }
 
@@ -54,7 +57,7 @@ function isDrink({ list, productName }: DrinkLabel): boolean {
   return (
     foods.slice(0, 1).every(({ category }) => DRINK_BASE_CATEGORIES.includes(category)) &&
     !foods.some(isMeatOrFish) &&
-    !findByPattern([...ingredients, productName], getPatterns().solidFood)
+    !findIngredientByPattern([...ingredients, productName], getPatterns().solidFood)
   );
 }
 

@@ -51,7 +51,8 @@ export function findTerms(normalizedText: string): Term[] {
   const tokens = splitTokens(normalizedText.replace(/\b(?:e|ins) ?(?=\d{3})/g, 'e'));
   const stems = tokens.map(stemWord);
   const terms: Term[] = [];
-  for (let index = 0; index < tokens.length;) {
+  let index = 0;
+  while (index < tokens.length) {
     const match = findLongestTerm(stems.slice(index, index + MAX_TERM_TOKEN_COUNT));
     terms.push(...(match ? [match.term] : classifyUnlistedWord(tokens[index] ?? '')));
     index += match?.tokenCount ?? 1;
@@ -59,7 +60,7 @@ export function findTerms(normalizedText: string): Term[] {
   return terms;
 }
 
-export function correctMisreadings(normalizedText: string): string {
+export function correctOcrErrors(normalizedText: string): string {
   return normalizedText.replace(/\w{5,}/g, (word) => {
     if (getTermIndex().has(stemWord(word))) return word;
     const correction = getCorrectableWords().find(

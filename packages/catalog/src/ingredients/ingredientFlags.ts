@@ -1,6 +1,6 @@
 import type { AlcoholType } from '@gout/domain';
 import { createLazyValue } from './createLazyValue';
-import { ALCOHOL_PATTERNS, FALSE_FLAG_PATTERNS, FLAG_PATTERNS } from './data/flagPatterns';
+import { ALCOHOL_PATTERNS, FALSE_POSITIVE_PATTERNS, FLAG_PATTERNS } from './data/flagPatterns';
 
 export const INGREDIENT_FLAGS = [
   'addedFructose',
@@ -21,7 +21,7 @@ function listFlagSources(flag: IngredientFlag): string[] {
 }
 
 const getPatterns = createLazyValue(() => ({
-  falseFlag: new RegExp(FALSE_FLAG_PATTERNS.join('|'), 'g'),
+  falsePositive: new RegExp(FALSE_POSITIVE_PATTERNS.join('|'), 'g'),
   flags: INGREDIENT_FLAGS.map((flag) => ({
     flag,
     pattern: new RegExp(listFlagSources(flag).join('|')),
@@ -32,18 +32,18 @@ const getPatterns = createLazyValue(() => ({
   })),
 }));
 
-function removeFalseFlags(normalizedText: string): string {
-  return normalizedText.replace(getPatterns().falseFlag, ' ');
+function removeFalsePositives(normalizedText: string): string {
+  return normalizedText.replace(getPatterns().falsePositive, ' ');
 }
 
 export function findIngredientFlags(normalizedText: string): IngredientFlag[] {
-  const text = removeFalseFlags(normalizedText);
+  const text = removeFalsePositives(normalizedText);
   return getPatterns()
     .flags.filter(({ pattern }) => pattern.test(text))
     .map(({ flag }) => flag);
 }
 
 export function findAlcoholType(normalizedText: string): AlcoholType {
-  const text = removeFalseFlags(normalizedText);
+  const text = removeFalsePositives(normalizedText);
   return getPatterns().drinks.find(({ pattern }) => pattern.test(text))?.alcoholType ?? 'none';
 }

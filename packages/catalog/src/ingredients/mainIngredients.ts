@@ -3,7 +3,9 @@ import { hasFood, isUnmatched, type MatchedIngredient } from './matchIngredient'
 import { isMeatOrFish } from './resolveFoods';
 
 const MAIN_INGREDIENT_COUNT = 3;
+/** Below this share, an ingredient after the first is not a main ingredient. */
 const MIN_MAIN_PERCENT = 5;
+/** From this printed share, an ingredient is a main ingredient at any index. */
 const MIN_MAJOR_PERCENT = 20;
 /** A shorter bracket can be an allergen or origin note instead of a composition. */
 const MIN_COMPOSITION_LENGTH = 3;
@@ -32,7 +34,7 @@ function isSeasoningSugar(list: MatchedIngredient[], index: number): boolean {
 }
 
 /** Lists are in descending order of weight, so printed shares limit the unprinted ones after them. */
-function selectByWeight(list: MatchedIngredient[], count: number): MatchedIngredient[] {
+function selectIngredientsByWeight(list: MatchedIngredient[], count: number): MatchedIngredient[] {
   let remainingPercent = 100;
   let maxPercent = 100;
   return list.filter((ingredient, index) => {
@@ -58,7 +60,7 @@ function hasRelevantComponents({ kind, foods, children }: MatchedIngredient): bo
   return !foods.some(({ mealRole }) => mealRole === 'stock');
 }
 
-/** Adds the main components of a compound ingredient, or substitutes them if its name says nothing. */
+/** Adds the main components of a compound ingredient, or substitutes them if its name is unmatched. */
 function expandCompound(ingredient: MatchedIngredient, isMajor: boolean): MatchedIngredient[] {
   if (!hasRelevantComponents(ingredient)) return [ingredient];
   const { kind, foods, children } = ingredient;
@@ -76,7 +78,7 @@ export function selectMainIngredients(
   list: MatchedIngredient[],
   count = MAIN_INGREDIENT_COUNT,
 ): MatchedIngredient[] {
-  return selectByWeight(list, count).flatMap((ingredient, index) => {
+  return selectIngredientsByWeight(list, count).flatMap((ingredient, index) => {
     const isMajor = index === 0 || (ingredient.percent ?? 0) >= MIN_MAJOR_PERCENT;
     return expandCompound(ingredient, isMajor && count === MAIN_INGREDIENT_COUNT);
   });

@@ -1,6 +1,6 @@
 import type { Food } from '../food';
 import { normalizeText } from '../normalizeText';
-import { correctMisreadings, findTerms } from './findTerms';
+import { correctOcrErrors, findTerms } from './findTerms';
 import { findIngredientFlags, type IngredientFlag } from './ingredientFlags';
 import { removeNegation } from './labelText';
 import type { LabelIngredient } from './parseIngredientList';
@@ -35,7 +35,7 @@ function isSweetFood(food: Food): boolean {
 }
 
 export function matchIngredient(ingredient: LabelIngredient): MatchedIngredient {
-  const normalizedText = correctMisreadings(normalizeText(removeNegation(ingredient.text)));
+  const normalizedText = correctOcrErrors(normalizeText(removeNegation(ingredient.text)));
   const terms = findTerms(normalizedText);
   const foods = resolveFoods(terms);
   const flags = findIngredientFlags(normalizedText);

@@ -2,16 +2,10 @@ import { compareVerdicts, getPurineVerdict, type FoodCategory } from '@gout/doma
 import { findFood, getFood } from '../catalog';
 import type { Food } from '../food';
 import { compareByFrequency } from '../frequency';
+import { ANIMAL_CATEGORIES } from '../isUncookedForm';
 import type { Term } from './termIndex';
 
-const MEAT_AND_FISH_CATEGORIES: FoodCategory[] = [
-  'meat',
-  'poultry',
-  'processedMeat',
-  'organMeat',
-  'fish',
-  'shellfish',
-];
+const MEAT_AND_FISH_CATEGORIES: FoodCategory[] = [...ANIMAL_CATEGORIES, 'organMeat'];
 const LOW_SUGAR_FRUIT_IDS = ['lemon', 'lime', 'yuzu', 'acerola', 'avocado', 'rhubarb'];
 
 export function isMeatOrFish(food: Food): boolean {
@@ -51,7 +45,7 @@ function findSourceIndexes(terms: Term[]): Set<number> {
   );
 }
 
-function toJuice(food: Food): Food {
+function convertToJuice(food: Food): Food {
   const isSweetFruit = food.category === 'fruit' && !LOW_SUGAR_FRUIT_IDS.includes(food.id);
   return isSweetFruit ? getFood('fruit-juice') : food;
 }
@@ -70,5 +64,5 @@ export function resolveFoods(terms: Term[]): Food[] {
     .flatMap(({ kind, foods }) => (kind === 'default' ? foods : []))
     .filter((food) => (isMeatOrFish(food) ? !hasAnimalName : namedFoods.length === 0));
   const foods = [...namedFoods, ...defaultFoods];
-  return [...new Set(isJuice ? foods.map(toJuice) : foods)];
+  return [...new Set(isJuice ? foods.map(convertToJuice) : foods)];
 }

@@ -62,7 +62,7 @@ function listLabelNames(food: Food): string[] {
 }
 
 function addCatalogNames(index: Map<string, Term>): void {
-  // A dish on a label is followed by its own ingredients, which say more than a typical recipe.
+  // A dish on a label is followed by its own ingredients, which are more exact than its recipe.
   for (const food of listFoods().filter((candidate) => !isDish(candidate))) {
     for (const name of listLabelNames(food)) {
       const key = getTermKey(name.replace(/[(（].*/, ''));

@@ -34,7 +34,7 @@ export function getHighestVerdict(findings: Finding[]): Verdict {
   return findings.map(({ verdict }) => verdict).reduce(getMaxVerdict, 'safe');
 }
 
-function toCause(
+function createCause(
   { text, foods, flags }: MatchedIngredient,
   ruleFlags: IngredientFlag[],
 ): IngredientCause {
@@ -65,7 +65,7 @@ function applyPurineRule(mainIngredients: MatchedIngredient[]): Finding[] {
       .filter((food) => isPurineSource(food, index === 0))
       .map((food) => ({
         verdict: getPurineVerdict(food.purineMgPer100g),
-        cause: { ...toCause(ingredient, PURINE_RICH_FLAGS), foodId: food.id },
+        cause: { ...createCause(ingredient, PURINE_RICH_FLAGS), foodId: food.id },
       })),
   );
 }
@@ -80,7 +80,7 @@ function applyFructoseRule(
     ...allIngredients.filter(({ flags }) => flags.includes('addedFructose')),
   ].map((ingredient) => ({
     verdict: raiseVerdict(purineVerdict),
-    cause: toCause(ingredient, FRUCTOSE_FLAGS),
+    cause: createCause(ingredient, FRUCTOSE_FLAGS),
   }));
 }
 
@@ -89,7 +89,7 @@ function applyMinimumForFlags(
   flags: IngredientFlag[],
 ): Finding[] {
   return allIngredients
-    .map((ingredient) => toCause(ingredient, flags))
+    .map((ingredient) => createCause(ingredient, flags))
     .filter(({ flag }) => flag !== undefined)
     .map((cause) => ({ verdict: 'moderate', cause }));
 }
@@ -98,7 +98,7 @@ function applyYeastRule(mainIngredients: MatchedIngredient[]): Finding[] {
   return mainIngredients.flatMap((ingredient, index): Finding[] => {
     const isExtract =
       ingredient.flags.includes('yeastExtract') || hasFood(ingredient, SAVORY_YEAST_IDS);
-    const cause = toCause(ingredient, ['yeastExtract']);
+    const cause = createCause(ingredient, ['yeastExtract']);
     if (index > 0) return isExtract ? [{ verdict: 'moderate', cause }] : [];
     return isExtract || hasFood(ingredient, YEAST_IDS) ? [{ verdict: 'high', cause }] : [];
   });

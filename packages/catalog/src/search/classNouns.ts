@@ -23,7 +23,7 @@ const CLASS_NOUN_PATTERNS: Partial<Record<FoodCategory, RegExp>> = {
 };
 
 /** Finds the foods that `words` name together with their class: `snickers bar`, `fromage comte`. */
-export function findClassifiedFoods(
+export function findClassNounMatches(
   catalog: IndexedCatalog,
   words: string[],
   language: Language,

@@ -15,7 +15,7 @@ function findFirstNamedFood(catalog: IndexedCatalog, parts: string[]): Food | un
   return undefined;
 }
 
-/** Finds the foods that the longest prefix and suffix of a German `word` name, richest first. */
+/** Finds the foods that the longest prefix and suffix of a German `word` name, most purines first. */
 export function findCompoundMatches(catalog: IndexedCatalog, word: string): Food[] {
   const prefixes: string[] = [];
   const suffixes: string[] = [];

@@ -64,7 +64,7 @@ export function findPhraseMatches({ getFood, index }: IndexedCatalog, query: Que
     matches.some(
       (other) =>
         other.indexes.length > indexes.length &&
-        indexes.every((position) => other.indexes.includes(position)),
+        indexes.every((phraseIndex) => other.indexes.includes(phraseIndex)),
     );
 
   return matches
@@ -73,7 +73,7 @@ export function findPhraseMatches({ getFood, index }: IndexedCatalog, query: Que
       (left, right) =>
         right.indexes.length - left.indexes.length ||
         compareByFrequency(left.food, right.food) ||
-        // The richer food decides the verdict of the meal, so it leads.
+        // The food with more purines determines the meal's verdict, so it ranks first.
         right.food.purineMgPer100g - left.food.purineMgPer100g,
     )
     .map(({ food }) => food);

@@ -1,7 +1,7 @@
 import type { Language } from '@gout/domain';
 
 /** Normalized articles and prepositions. Negations such as `sans` change the food and are absent. */
-const FILLER_WORDS: Record<Language, ReadonlySet<string>> = {
+const STOP_WORDS: Record<Language, ReadonlySet<string>> = {
   en: new Set('a an and in n of on s the with'.split(' ')),
   fr: new Set('a au aux avec d de des du en et l la le les pour un une'.split(' ')),
   es: new Set('a al con de del el en la las los para un una y'.split(' ')),
@@ -24,8 +24,8 @@ const MIN_STEM_LENGTH = 2;
 /** German `Eis` is not the plural of `Ei`. */
 const MIN_PLURAL_LENGTH = 4;
 
-export function isFillerWord(word: string, language: Language): boolean {
-  return FILLER_WORDS[language].has(word);
+export function isStopWord(word: string, language: Language): boolean {
+  return STOP_WORDS[language].has(word);
 }
 
 /** Returns `word` and its possible singulars and plurals. A form need not be a real word. */

@@ -1,11 +1,11 @@
-import { isFillerWord } from './grammar';
+import { isStopWord } from './grammar';
 import { negatesWord } from './negation';
 import type { Query } from './parseQuery';
 import { containsHan, includesAny, padText, removeSpaces, splitWords } from './words';
 
 /**
  * - `exact`: the same letters, ignoring spaces.
- * - `equivalent`: the same words, ignoring order, plural endings, filler words and qualifiers.
+ * - `equivalent`: the same words, ignoring order, plural endings, stop words and qualifiers.
  * - `headNoun`: a Chinese term ends with the query, and so names a kind of it.
  * - `wholeWords`: each query word is a word of the term.
  * - `prefix`: the term starts with the query.
@@ -18,11 +18,11 @@ export type MatchType =
 /** A shorter prefix crosses a space by chance: `pear` in `pea risotto`. */
 const MIN_UNSPACED_PREFIX_LENGTH = 5;
 
-/** Returns true if every word of `term`, except filler words, is a word of `query`. */
+/** Returns true if every word of `term`, except stop words, is a word of `query`. */
 export function isTermCovered(term: string, { words, language }: Query): boolean {
   return splitWords(term).every(
     (termWord) =>
-      isFillerWord(termWord, language) ||
+      isStopWord(termWord, language) ||
       words.some(({ forms }) => forms.includes(padText(termWord))),
   );
 }

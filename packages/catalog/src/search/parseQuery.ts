@@ -1,6 +1,6 @@
 import type { Language } from '@gout/domain';
 import { normalizeText } from '../normalizeText';
-import { isFillerWord, listWordForms } from './grammar';
+import { isStopWord, listWordForms } from './grammar';
 import { containsNegation } from './negation';
 import { containsHan, padText, splitWords } from './words';
 
@@ -16,7 +16,7 @@ interface QueryWord {
 
 export interface Query {
   language: Language;
-  /** Excludes filler words, unless the query has no others. */
+  /** Excludes stop words, unless the query has no others. */
   words: QueryWord[];
   hasNegation: boolean;
   /** The query without spaces. */
@@ -80,7 +80,7 @@ function getLongestStem(words: QueryWord[]): string {
 
 /** Only the primary language matches inside Latin words; in the others that gives chance matches. */
 export function parseQuery(texts: string[], language: Language, isPrimaryLanguage: boolean): Query {
-  const contentTexts = texts.filter((text) => !isFillerWord(text, language));
+  const contentTexts = texts.filter((text) => !isStopWord(text, language));
   const words = (contentTexts.length > 0 ? contentTexts : texts).map((text) =>
     parseWord(text, language, isPrimaryLanguage),
   );

@@ -1,7 +1,7 @@
 import type { Language } from '@gout/domain';
 import type { Food } from '../food';
 import { correctTypo } from './correctTypo';
-import { findClassifiedFoods } from './classNouns';
+import { findClassNounMatches } from './classNouns';
 import { findCompoundMatches } from './findCompoundMatches';
 import { findDirectMatches, findFullNameMatches, findWholeWordMatches } from './findDirectMatches';
 import { findPhraseMatches } from './findPhraseMatches';
@@ -22,7 +22,7 @@ const MAX_APPROXIMATE_RESULT_COUNT = 6;
 const MAX_APPROXIMATE_WORD_COUNT = 8;
 
 /** Returns the two most likely languages of `text`, given its script and the app's `language`. */
-function guessLanguages(text: string, language: Language): [Language, Language] {
+function inferLanguages(text: string, language: Language): [Language, Language] {
   if (containsHan(text)) {
     return language === 'zh-Hant' ? ['zh-Hant', 'zh-Hans'] : ['zh-Hans', 'zh-Hant'];
   }
@@ -52,7 +52,7 @@ function findVariantMatches(catalog: IndexedCatalog, words: string[], language: 
     const variantMatches = findFullNameMatches(catalog, variant, language);
     if (variantMatches.length > 0) return variantMatches;
   }
-  return findClassifiedFoods(catalog, words, language);
+  return findClassNounMatches(catalog, words, language);
 }
 
 function findApproximateMatches(
@@ -83,7 +83,7 @@ export function searchCatalog(
   const words = splitQuery(query);
   if (words.length === 0) return [];
 
-  const languages = guessLanguages(words.join(''), language);
+  const languages = inferLanguages(words.join(''), language);
   const matches = findDirectMatches(catalog, words, languages[0]);
   // A single word can match weakly by chance: the French typo `bierre` starts `Bierrettich`.
   const isReliable = matches.hasStrongMatch || (words.length > 1 && matches.foods.length > 0);

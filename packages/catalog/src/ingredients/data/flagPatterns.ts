@@ -70,7 +70,7 @@ export const FLAG_PATTERNS = {
 };
 
 /** Names that contain a flagged word and mean something else. */
-export const FALSE_FLAG_PATTERNS = [
+export const FALSE_POSITIVE_PATTERNS = [
   // Flavourings
   '\\b\\w+( (type )?flavou?r(s|ed|ings?)?\\b(?! enhancer)|aromen\\b| ?aroma$)',
   '\\b(aromes?|aromas?|saveur|sabor|(?<!de )gout)( naturels?| natural(es)?)?( de| d| a)? (?!e ?\\d|guan|inos)\\w+',

@@ -6,7 +6,7 @@ import { createEntryError, type CatalogError, type Entry } from './entrySchema';
  * Derives each food after its dependencies. An entry with an unresolvable dependency is omitted;
  * a dependency in `invalidIds` already has an error of its own and is not reported again.
  */
-export function resolveFoods(
+export function resolveEntries(
   entries: Entry[],
   invalidIds: ReadonlySet<string | undefined>,
 ): { foodsByEntry: Map<Entry, Food | null>; errors: CatalogError[] } {
@@ -22,17 +22,17 @@ export function resolveFoods(
   }
 
   function resolveDependency(entry: Entry, id: string, ancestorIds: string[]): boolean {
-    const reject = (message: string): false => {
+    const rejectDependency = (message: string): false => {
       errors.push(createEntryError(entry, message));
       return false;
     };
     const dependency = entriesById.get(id);
-    if (!dependency) return invalidIds.has(id) ? false : reject(`unknown food "${id}"`);
+    if (!dependency) return invalidIds.has(id) ? false : rejectDependency(`unknown food "${id}"`);
     if (entry.similarFoodId && !dependency.measurements) {
-      return reject(`similarFoodId "${id}" is not a measured food`);
+      return rejectDependency(`similarFoodId "${id}" is not a measured food`);
     }
     if (ancestorIds.includes(id)) {
-      return reject(`cyclic ingredients: ${[...ancestorIds, id].join(' > ')}`);
+      return rejectDependency(`cyclic ingredients: ${[...ancestorIds, id].join(' > ')}`);
     }
     return resolveEntry(dependency, ancestorIds);
   }
