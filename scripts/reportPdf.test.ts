@@ -120,9 +120,13 @@ describe.each([
       expect(pageTexts[0]).toMatch(/5[.,]6 mg\/dL/);
     });
 
-    it('lists all 15 episodes and 6 lab results after page one', () => {
+    it('lists the pain of all 15 episodes after page one', () => {
       const text = pageTexts.slice(1).join(' ');
       expect(text.match(/8\/10/g)).toHaveLength(15);
+    });
+
+    it('lists all 6 lab results after page one', () => {
+      const text = pageTexts.slice(1).join(' ');
       expect(text.match(/mg\/dL/g)).toHaveLength(6);
     });
 

@@ -7,3 +7,17 @@ export function reportTarget(name: string, measured: string, target: string, isM
 export function formatPercent(count: number, totalCount: number): string {
   return `${((100 * count) / totalCount).toFixed(1)}% (${count}/${totalCount})`;
 }
+
+export function reportCountTarget(name: string, count: number, minCount: number): void {
+  reportTarget(name, String(count), `at least ${minCount}`, count >= minCount);
+}
+
+export function reportPercentTarget(
+  name: string,
+  count: number,
+  totalCount: number,
+  minPercent: number,
+): void {
+  const isMet = (100 * count) / totalCount >= minPercent;
+  reportTarget(name, formatPercent(count, totalCount), `at least ${minPercent}%`, isMet);
+}

@@ -5,11 +5,13 @@ import path from 'node:path';
 import { createModelRecognizer } from '../../apps/server/src/scan/createModelRecognizer';
 import labelsByFoodId from '../../apps/server/src/scan/data/labelsByFoodId.json';
 import { matchFoods } from '../../apps/server/src/scan/matchFoods';
-import { formatPercent, reportTarget } from '../reportTarget';
+import { formatPercent, reportCountTarget, reportPercentTarget } from '../reportTarget';
 import varietyFoodIdsByClass from './varietyFoodIdsByClass.json';
 
 const PHOTO_DIRECTORY = path.join(process.argv[2] ?? '', 'photos');
 const MIN_MAPPED_LABEL_COUNT = 400;
+const MIN_TOP_3_PERCENT = 75;
+const MIN_NON_FOOD_REJECTION_PERCENT = 95;
 
 /**
  * The expected food of each class for which catalog search finds nothing or a different dish. Most
@@ -111,11 +113,11 @@ function hasVarietyMatch({ varietyFoodIds, matchedFoodIds }: PhotoResult): boole
   return matchedFoodIds.some((foodId) => varietyFoodIds.includes(foodId));
 }
 
-function countCorrect(results: PhotoResult[]): number {
+function countCorrectPhotos(results: PhotoResult[]): number {
   return results.filter((result) => hasExpectedMatch(result) || hasVarietyMatch(result)).length;
 }
 
-function countMatched(results: PhotoResult[]): number {
+function countMatchedPhotos(results: PhotoResult[]): number {
   return results.filter(({ matchedFoodIds }) => matchedFoodIds.length > 0).length;
 }
 
@@ -134,48 +136,38 @@ function hasMappedLabel(result: PhotoResult): boolean {
   );
 }
 
-function reportRate(name: string, count: number, totalCount: number, minPercent: number): void {
-  const isMet = (100 * count) / totalCount >= minPercent;
-  reportTarget(name, formatPercent(count, totalCount), `at least ${minPercent}%`, isMet);
-}
-
 function reportResults(results: PhotoResult[]): void {
   const labelCount = Object.values(labelsByFoodId).flat().length;
-  reportTarget(
-    'mapped labels',
-    `${labelCount}`,
-    `at least ${MIN_MAPPED_LABEL_COUNT}`,
-    labelCount >= MIN_MAPPED_LABEL_COUNT,
-  );
+  reportCountTarget('mapped labels', labelCount, MIN_MAPPED_LABEL_COUNT);
 
   const dishes = results.filter(({ dish }) => dish !== null);
   const nonFood = results.filter(({ dish }) => dish === null);
   const mapped = dishes.filter(hasMappedLabel);
   const unmapped = dishes.filter((result) => !hasMappedLabel(result));
   const strictlyMapped = dishes.filter(isExpectedFoodMapped);
-  reportRate(
+  reportPercentTarget(
     `top-3 on ${countClasses(mapped)} classes with a mapped label`,
-    countCorrect(mapped),
+    countCorrectPhotos(mapped),
     mapped.length,
-    75,
+    MIN_TOP_3_PERCENT,
   );
-  reportRate(
+  reportPercentTarget(
     'non-food photos with no match',
-    nonFood.length - countMatched(nonFood),
+    nonFood.length - countMatchedPhotos(nonFood),
     nonFood.length,
-    95,
+    MIN_NON_FOOD_REJECTION_PERCENT,
   );
   console.log(
     `top-3 with strict scoring on ${countClasses(strictlyMapped)} classes: ${formatPercent(strictlyMapped.filter(hasExpectedMatch).length, strictlyMapped.length)}`,
   );
   console.log(
-    `top-3 on all ${countClasses(dishes)} classes: ${formatPercent(countCorrect(dishes), dishes.length)}`,
+    `top-3 on all ${countClasses(dishes)} classes: ${formatPercent(countCorrectPhotos(dishes), dishes.length)}`,
   );
   console.log(
-    `top-3 on photos of mapped classes with a suggestion: ${formatPercent(countCorrect(mapped), countMatched(mapped))}`,
+    `top-3 on photos of mapped classes with a suggestion: ${formatPercent(countCorrectPhotos(mapped), countMatchedPhotos(mapped))}`,
   );
   console.log(
-    `photos of unmapped classes with a suggestion: ${formatPercent(countMatched(unmapped), unmapped.length)}`,
+    `photos of unmapped classes with a suggestion: ${formatPercent(countMatchedPhotos(unmapped), unmapped.length)}`,
   );
 }
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { analyzeIngredients } from '../../packages/catalog/src/ingredients/analyzeIngredients';
 import type { IngredientFlag } from '../../packages/catalog/src/ingredients/ingredientFlags';
-import { formatPercent, reportTarget } from '../reportTarget';
+import { reportPercentTarget } from '../reportTarget';
 
 interface Label {
   text: string;
@@ -21,11 +21,6 @@ function readLabels(dataDirectory: string, language: string): Label[] {
     .map((line) => JSON.parse(line));
 }
 
-function reportShare(name: string, count: number, totalCount: number): void {
-  const isMet = (100 * count) / totalCount >= TARGET_PERCENT;
-  reportTarget(name, formatPercent(count, totalCount), `at least ${TARGET_PERCENT}%`, isMet);
-}
-
 const [dataDirectory = ''] = process.argv.slice(2);
 for (const language of SCORED_LANGUAGES) {
   const outcomes = readLabels(dataDirectory, language).flatMap((label) => {
@@ -38,6 +33,6 @@ for (const language of SCORED_LANGUAGES) {
   const foundCount = outcomes.filter(({ isFound }) => isFound).length;
   const expectedCount = outcomes.filter(({ isExpected }) => isExpected).length;
   const correctCount = outcomes.filter(({ isFound, isExpected }) => isFound && isExpected).length;
-  reportShare(`${language} flag precision`, correctCount, foundCount);
-  reportShare(`${language} flag recall`, correctCount, expectedCount);
+  reportPercentTarget(`${language} flag precision`, correctCount, foundCount, TARGET_PERCENT);
+  reportPercentTarget(`${language} flag recall`, correctCount, expectedCount, TARGET_PERCENT);
 }

@@ -8,7 +8,7 @@ import {
   type Measurement,
   type SourceId,
 } from '../../packages/catalog/src/food';
-import { reportTarget } from '../reportTarget';
+import { reportCountTarget, reportTarget } from '../reportTarget';
 
 interface TableRow {
   food_name: string;
@@ -60,10 +60,6 @@ function reportFailures(name: string, failures: FoodMeasurement[]): void {
   for (const failure of failures) console.log(`  ${failure.foodId}: ${formatMeasurement(failure)}`);
 }
 
-function reportMinimum(name: string, count: number, minCount: number): void {
-  reportTarget(name, String(count), `at least ${minCount}`, count >= minCount);
-}
-
 reportFailures(
   'Measurements that differ from their table row',
   measurements.filter((measurement) => !rowsByKey.has(formatMeasurement(measurement))),
@@ -72,7 +68,7 @@ reportFailures('Kaneko rows counted beside their USDA copy', measurements.filter
 
 const dishes = foods.filter(({ cuisine }) => cuisine !== undefined);
 const asianDishes = dishes.filter((dish) => ASIAN_CUISINES.some((name) => name === dish.cuisine));
-reportMinimum('Foods', foods.length, 1400);
-reportMinimum('Measured foods', measuredFoods.length, 500);
-reportMinimum('Dishes (foods with a cuisine)', dishes.length, 500);
-reportMinimum('Asian dishes', asianDishes.length, 250);
+reportCountTarget('Foods', foods.length, 1400);
+reportCountTarget('Measured foods', measuredFoods.length, 500);
+reportCountTarget('Dishes (foods with a cuisine)', dishes.length, 500);
+reportCountTarget('Asian dishes', asianDishes.length, 250);

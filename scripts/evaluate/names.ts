@@ -3,7 +3,7 @@ import { LANGUAGES, type Language } from '@gout/domain';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
-import { formatPercent, reportTarget } from '../reportTarget';
+import { reportPercentTarget } from '../reportTarget';
 
 const NAMES_DIRECTORY = path.join(process.argv[2] ?? '', 'names');
 const OUTPUT_DIRECTORY = 'output/names';
@@ -28,11 +28,11 @@ function evaluateLanguage(language: Language): void {
 
   const matchCount = results.filter(({ foodIds }) => foodIds.length > 0).length;
   const minPercent = language.startsWith('zh') ? 80 : 90;
-  reportTarget(
+  reportPercentTarget(
     `${language} names with a direct match`,
-    formatPercent(matchCount, results.length),
-    `at least ${minPercent}%`,
-    (100 * matchCount) / results.length >= minPercent,
+    matchCount,
+    results.length,
+    minPercent,
   );
 }
 

@@ -28,7 +28,7 @@ type DrinkingPattern = number[];
 
 /**
  * At relative risk r and base rate b, the expected lift is r / (1 + (r − 1) b). For r = 5 it is
- * below the gate of 1.5 once b exceeds 58%, so the last pattern has no detection target.
+ * below the minimum of 1.5 once b exceeds 58%, so the last pattern has no detection target.
  */
 const COHORTS: { name: string; pattern: DrinkingPattern; hasDetectionTarget: boolean }[] = [
   {
@@ -57,9 +57,9 @@ const CATEGORY_PROBABILITIES: [FoodCategory, number][] = [
   ['organMeat', 0.02],
 ];
 
-const getRandom = randomLcg(0.48);
-const getEpisodeDayCount = randomInt.source(getRandom)(3, 8);
-const getWaterGlasses = randomInt.source(getRandom)(2, 11);
+const getRandomNumber = randomLcg(0.48);
+const getEpisodeDayCount = randomInt.source(getRandomNumber)(3, 8);
+const getWaterGlasses = randomInt.source(getRandomNumber)(2, 11);
 
 function createFoodEntry(date: LocalDate, category: FoodCategory, isHighRisk: boolean): FoodEntry {
   return {
@@ -85,7 +85,7 @@ function createFoodEntry(date: LocalDate, category: FoodCategory, isHighRisk: bo
 function simulateFoodEntries(): FoodEntry[] {
   return DATES.flatMap((date) => [
     createFoodEntry(date, 'grains', false),
-    ...CATEGORY_PROBABILITIES.filter(([, probability]) => getRandom() < probability).map(
+    ...CATEGORY_PROBABILITIES.filter(([, probability]) => getRandomNumber() < probability).map(
       ([category]) => createFoodEntry(date, category, true),
     ),
   ]);
@@ -107,7 +107,7 @@ function simulateDayLogs(pattern: DrinkingPattern, relativeRisk: number): DayLog
   for (const [index, date] of DATES.entries()) {
     const isExposed = dayLogs.slice(-2).some(({ alcoholDrinks }) => alcoholDrinks > 0);
     const onsetProbability = baselineProbability * (isExposed ? relativeRisk : 1);
-    if (index > lastFlareIndex + 2 && getRandom() < onsetProbability) {
+    if (index > lastFlareIndex + 2 && getRandomNumber() < onsetProbability) {
       lastFlareIndex = index + getEpisodeDayCount() - 1;
     }
     const drinkingScale = index > lastFlareIndex + REDUCED_DRINKING_DAYS ? 1 : 0.5;
@@ -117,8 +117,8 @@ function simulateDayLogs(pattern: DrinkingPattern, relativeRisk: number): DayLog
       updatedAt: 0,
       deleted: false,
       flare: index <= lastFlareIndex,
-      alcoholDrinks: getRandom() < drinkingScale * (pattern[index % 7] ?? 0) ? 2 : 0,
-      redMeat: getRandom() < 0.25,
+      alcoholDrinks: getRandomNumber() < drinkingScale * (pattern[index % 7] ?? 0) ? 2 : 0,
+      redMeat: getRandomNumber() < 0.25,
       waterGlasses: getWaterGlasses(),
     });
   }
@@ -160,6 +160,6 @@ for (const { name, pattern, hasDetectionTarget } of COHORTS) {
   if (hasDetectionTarget) {
     reportTarget('alcohol card', cardShare, 'at least 85%', cardCount >= 0.85 * USER_COUNT);
   } else {
-    console.log(`        alcohol card: ${cardShare} (expected lift is below the gate)`);
+    console.log(`        alcohol card: ${cardShare} (expected lift is below the minimum)`);
   }
 }

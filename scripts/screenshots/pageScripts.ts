@@ -41,8 +41,9 @@ export function listLayoutFaults(): string[] {
     const name = element.ariaLabel ?? element.textContent;
     const parentRight = element.parentElement?.getBoundingClientRect().right ?? right;
     const isClipped = element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1;
-    if (isClipped || left < -1 || right > Math.min(parentRight, innerWidth) + 1)
+    if (isClipped || left < -1 || right > Math.min(parentRight, innerWidth) + 1) {
       faults.push(`overflow: ${name}`);
+    }
     if (element.matches('[dir=auto]:not(input)')) continue;
     if (!element.ariaLabel) faults.push(`no label: ${name}`);
     if (height < 47.5 || width < 40) faults.push(`small target: ${name}`);

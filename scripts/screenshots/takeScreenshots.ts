@@ -9,7 +9,7 @@ import { PreviewDriver, type Scenario } from './scenario';
 import { SCENARIOS } from './scenarios';
 import { startPreview } from './startPreview';
 
-const PHONE_HEIGHT = 780;
+const PHONE_HEIGHT_PIXELS = 780;
 const RENDER_DELAY_MS = 300;
 const REGION_CODES = { en: 'US', fr: 'FR', es: 'ES', de: 'DE', 'zh-Hans': 'CN', 'zh-Hant': 'TW' };
 
@@ -43,7 +43,7 @@ async function takeScreenshot(
   const colorScheme = options.theme === 'dark' ? 'dark' : 'light';
   const i18n = createI18n(language, REGION_CODES[language]);
   const page = await browser.newPage({
-    viewport: { width, height: PHONE_HEIGHT },
+    viewport: { width, height: PHONE_HEIGHT_PIXELS },
     deviceScaleFactor: 2,
     colorScheme,
     locale: i18n.language,
@@ -65,7 +65,7 @@ async function takeScreenshot(
     if (options['full-height']) {
       await page.setViewportSize({
         width,
-        height: PHONE_HEIGHT + (await page.evaluate(measureHiddenHeight)),
+        height: PHONE_HEIGHT_PIXELS + (await page.evaluate(measureHiddenHeight)),
       });
     }
     await page.waitForTimeout(RENDER_DELAY_MS);

@@ -9,24 +9,13 @@ const QUERIES_BY_STATE = {
   cards: 'premium&sample=365',
 };
 
-export const INSIGHTS_SCENARIOS: Scenario[] = [
-  ...Object.entries(QUERIES_BY_STATE).map(([state, query]): Scenario => ({
+export const INSIGHTS_SCENARIOS: Scenario[] = Object.entries(QUERIES_BY_STATE).map(
+  ([state, query]): Scenario => ({
     name: `insights-${state}`,
     query,
     async openScreen(driver, t) {
       await driver.openTab('Insights');
       await driver.page.getByText(t('common.loading')).waitFor({ state: 'hidden' });
     },
-  })),
-  {
-    name: 'import-error',
-    async openScreen(driver, t) {
-      await driver.openTab('Settings');
-      const fileChooser = driver.page.waitForEvent('filechooser');
-      await driver.pressControl(t('data.import.title'));
-      const file = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes') };
-      await (await fileChooser).setFiles(file);
-      await driver.page.getByText(t('data.importFailed')).waitFor();
-    },
-  },
-];
+  }),
+);

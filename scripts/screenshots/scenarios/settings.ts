@@ -15,4 +15,15 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await driver.pressControl(t(titleKey));
     },
   })),
+  {
+    name: 'import-error',
+    async openScreen(driver, t) {
+      await driver.openTab('Settings');
+      const fileChooser = driver.page.waitForEvent('filechooser');
+      await driver.pressControl(t('data.import.title'));
+      const file = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes') };
+      await (await fileChooser).setFiles(file);
+      await driver.page.getByText(t('data.importFailed')).waitFor();
+    },
+  },
 ];
