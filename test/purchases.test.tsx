@@ -57,11 +57,11 @@ it('leaves the transaction unfinished until the server is reachable', async () =
   expect(billing.finishedPurchases).toHaveLength(1);
 });
 
-it('stays free when the server refuses the receipt', async () => {
+it('leaves the transaction unfinished when the server refuses the receipt', async () => {
   const { billing } = await openPaywall();
   const purchase = { productId: 'premium_monthly', receipt: 'unknown' };
   billing.purchases.emitEvent({ status: 'purchased', purchase });
-  expect(await findText(/^The purchase did not go through/)).toBeOnTheScreen();
+  await findText(/^The purchase did not go through/);
   expect(billing.finishedPurchases).toEqual([]);
 });
 
@@ -103,7 +103,7 @@ it('stays free after a refund, even offline while the store still lists the purc
   expect(screen.getByRole('button', { name: FREE_ROW })).toBeOnTheScreen();
 });
 
-it('pauses sync and keeps the queue when the subscription has expired', async () => {
+it('keeps the sync queue when the subscription has expired', async () => {
   const phone = await addSubscribedPhone();
   await signIn(system.server);
   await waitForSync();
@@ -113,7 +113,7 @@ it('pauses sync and keeps the queue when the subscription has expired', async ()
   await pressButton('Increase: Water');
   await openTab('Settings');
   await pressButton('Sync now');
-  expect(await findText(/^Sync needs Premium/)).toBeOnTheScreen();
+  await findText(/^Sync needs Premium/);
   expect(screen.getByText('1 unsynced change')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { createSampleDiary } from '@gout/mobile/dev/sampleDiary';
 import { TODAY } from '@gout/mobile/test/createTestServices';
 import {
+  addLabResult,
   enterText,
   navigateBack,
   openFood,
@@ -11,9 +12,8 @@ import {
   searchFood,
 } from '@gout/mobile/test/userActions';
 import { screen } from '@testing-library/react-native';
-import { DAY_MS } from '../apps/server/src/time';
+import { DAY_MS, HOUR_MS } from '../apps/server/src/time';
 import {
-  addLabResult,
   addSyncedPhone,
   downloadRecordKeys,
   findButton,
@@ -23,8 +23,6 @@ import {
   waitForSync,
 } from './systemActions';
 import { TestSystem } from './TestSystem';
-
-const HOUR_MS = DAY_MS / 24;
 
 const system = new TestSystem().registerHooks();
 
@@ -104,7 +102,7 @@ it('scenario: a user prepares for an appointment, then deletes the account', asy
   await pressButton('Continue');
   expect(await findText('3 of your 3 flares came within 48 hours of alcohol')).toBeOnTheScreen();
 
-  await addLabResult('420');
+  await addLabResult('420', { unit: 'µmol/L' });
   await pressButton(/report/i);
   await pressButton('Share PDF');
   expect(documents.sharedFiles[0].text).toMatch(/420\sµmol\/L/);

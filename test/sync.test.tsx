@@ -1,15 +1,8 @@
 import { buildRecipe } from '@gout/domain/test/builders';
-import { openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
+import { addLabResult, openTab, pressButton, pressControl } from '@gout/mobile/test/userActions';
 import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
-import {
-  addLabResult,
-  addSyncedPhone,
-  findButton,
-  findText,
-  WAIT_OPTIONS,
-  waitForSync,
-} from './systemActions';
+import { addSyncedPhone, findButton, findText, WAIT_OPTIONS, waitForSync } from './systemActions';
 import { TestSystem } from './TestSystem';
 
 const system = new TestSystem().registerHooks();
@@ -23,7 +16,7 @@ async function addPhonePair() {
 it('acceptance check 11: sync', async () => {
   const { phoneA, phoneB } = await addPhonePair();
   phoneA.network.setOnline(false);
-  await addLabResult('420');
+  await addLabResult('420', { unit: 'µmol/L' });
   phoneA.network.setOnline(true);
   await waitForSync();
 
@@ -68,7 +61,7 @@ it('delivers a recipe to a second phone', async () => {
 it('shows the cause of a pause, the last sync and the unsynced changes', async () => {
   const phone = await addSyncedPhone(system, { isPremium: true, timeZone: 'Asia/Taipei' });
   phone.network.setOnline(false);
-  await addLabResult('420');
+  await addLabResult('420', { unit: 'µmol/L' });
   await openTab('Settings');
   await pressButton('Sync now');
 

@@ -20,14 +20,6 @@ export function findButton(name) {
   return screen.findByRole('button', { name }, WAIT_OPTIONS);
 }
 
-export async function addLabResult(valueText) {
-  await openTab('Labs');
-  await pressButton('Add result');
-  await enterText('Uric acid value', valueText);
-  await pressControl('radio', 'µmol/L');
-  await pressButton('Save');
-}
-
 export async function openAccount() {
   await openTab('Settings');
   await pressButton(/^Account/);

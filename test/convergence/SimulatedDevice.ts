@@ -10,8 +10,9 @@ function createDurableDatabases() {
   const databaseByName = new Map();
   return {
     openDatabase(name) {
-      if (!databaseByName.has(name))
+      if (!databaseByName.has(name)) {
         databaseByName.set(name, createNodeDatabases().openDatabase(name));
+      }
       return { ...databaseByName.get(name), close() {} };
     },
     deleteDatabase(name) {

@@ -21,8 +21,9 @@ export class SimulatedServer {
 
   async handleRequest(path, body) {
     const { database, userId, nowMs } = this;
-    if (path === '/account/data')
+    if (path === '/account/data') {
       return { status: 200, body: await deleteUserData(database, userId, nowMs) };
+    }
     return syncRecords(database, userId, syncRequestSchema.parse(JSON.parse(body)), nowMs);
   }
 }

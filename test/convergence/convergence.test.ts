@@ -23,22 +23,23 @@ function deleteAllData({ device, oracle }) {
 }
 
 const OPERATIONS = [
-  { weight: 38, run: (step) => editRecord(step, `value-${step.timeMs}`) },
-  { weight: 8, run: (step) => editRecord(step, undefined) },
-  { weight: 12, run: ({ device }) => device.syncBatch() },
-  { weight: 14, run: ({ device }) => device.startSync() },
-  { weight: 22, run: ({ device }) => device.deliverResponses() },
-  { weight: 3, run: ({ device }) => device.restartApp() },
-  { weight: 1, run: ({ device }) => device.signIn() },
-  { weight: 2, run: deleteAllData },
-].flatMap(({ weight, run }) => Array(weight).fill(run));
+  { weight: 38, applyOperation: (step) => editRecord(step, `value-${step.timeMs}`) },
+  { weight: 8, applyOperation: (step) => editRecord(step, undefined) },
+  { weight: 12, applyOperation: ({ device }) => device.syncBatch() },
+  { weight: 14, applyOperation: ({ device }) => device.startSync() },
+  { weight: 22, applyOperation: ({ device }) => device.deliverResponses() },
+  { weight: 3, applyOperation: ({ device }) => device.restartApp() },
+  { weight: 1, applyOperation: ({ device }) => device.signIn() },
+  { weight: 2, applyOperation: deleteAllData },
+].flatMap(({ weight, applyOperation }) => Array(weight).fill(applyOperation));
 
 async function syncFully(device) {
   device.networkFault = 'none';
   await device.deliverResponses();
   let outcome;
-  do outcome = await device.syncBatch();
-  while (outcome === 'hasMore');
+  do {
+    outcome = await device.syncBatch();
+  } while (outcome === 'hasMore');
   expect(outcome).toBe('complete');
 }
 

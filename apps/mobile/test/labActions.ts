@@ -1,5 +1,5 @@
 import { renderApp } from './renderApp';
-import { enterText, openTab, pickValue, pressButton, pressControl } from './userActions';
+import { openTab } from './userActions';
 import { DEFAULT_DATABASE_NAME } from '../src/state/diary/DiaryFiles';
 import { selectRecords } from '../src/state/diary/recordTable';
 
@@ -7,14 +7,6 @@ export async function openLabs({ isPremium = false, ...diary } = {}) {
   const services = await renderApp({ isPremium, diary, settings: { labUnit: 'mg/dL' } });
   await openTab('Labs');
   return services;
-}
-
-export async function addResult(text, { unit = 'mg/dL', date = undefined } = {}) {
-  await pressButton('Add result');
-  await enterText('Uric acid value', text);
-  await pressControl('radio', unit);
-  if (date) await pickValue(/^Date of the test/, date);
-  await pressButton('Save');
 }
 
 export function listStoredResults({ databases }) {

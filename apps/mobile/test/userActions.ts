@@ -63,6 +63,15 @@ export async function openFood(query) {
   await pressElement(within(screen.getByTestId('foodList')).getAllByRole('button')[0]);
 }
 
+export async function addLabResult(valueText, { unit = 'mg/dL', date = undefined } = {}) {
+  await openTab('Labs');
+  await pressButton('Add result');
+  await enterText('Uric acid value', valueText);
+  await pressControl('radio', unit);
+  if (date) await pickValue(/^Date of the test/, date);
+  await pressButton('Save');
+}
+
 export function resumeApp(services) {
   return act(async () => services.device.foreground.emitEvent(true));
 }

@@ -1,17 +1,18 @@
 import { buildDayLog } from '@gout/domain/test/builders';
 import { screen } from '@testing-library/react-native';
-import { statSync, truncateSync } from 'node:fs';
-import path from 'node:path';
-import { createTestServices, TODAY } from '../../test/createTestServices';
+import { statSync } from 'node:fs';
+import {
+  createTestServices,
+  TODAY,
+  TRUNCATED_SIZE_BYTES,
+  truncateDiaryFile,
+} from '../../test/createTestServices';
 import { launchApp } from '../../test/renderApp';
 import { openFood, openTab, pressButton, pressDialogButton } from '../../test/userActions';
 
-const TRUNCATED_SIZE_BYTES = 6000;
-
 async function launchWithTruncatedDatabase() {
   const services = createTestServices({ diary: { dayLogs: [buildDayLog(TODAY)] } });
-  const filePath = path.join(services.databaseDirectory, 'diary.sqlite');
-  truncateSync(filePath, TRUNCATED_SIZE_BYTES);
+  const filePath = truncateDiaryFile(services);
   await launchApp(services);
   return filePath;
 }

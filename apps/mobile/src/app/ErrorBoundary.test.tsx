@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp';
-import { getTab, enterText, openTab, pressButton } from '../../test/userActions';
+import { addLabResult, getTab, openTab, pressButton } from '../../test/userActions';
 
 /** Opens a date field whose picker throws while rendering. */
 async function triggerRenderError(services) {
@@ -27,10 +27,7 @@ it('returns to the first tab on retry', async () => {
 
 it('keeps a record that was saved before the error', async () => {
   const services = await renderApp({ settings: { labUnit: 'mg/dL' } });
-  await openTab('Labs');
-  await pressButton('Add result');
-  await enterText('Uric acid value', '7.2');
-  await pressButton('Save');
+  await addLabResult('7.2');
   await triggerRenderError(services);
   await pressButton('Try again');
   await openTab('Labs');

@@ -79,17 +79,24 @@ describe('sync', () => {
     expect(batches.map((batch) => batch.length)).toEqual([22, 8]);
   });
 
-  it('keeps rejected records queued without resending them or blocking others', async () => {
+  describe('when the server rejects the first 501 of 502 records', () => {
     const medications = buildMedications(502);
     const rejectedKeys = medications
       .map(({ id }) => `medication/${id}`)
       .sort()
       .slice(0, 501);
     const responseBody = { ...EMPTY_PAGE, rejectedKeys };
-    const { diary, batches } = await startSignedInStores({ diary: { medications }, responseBody });
-    await jest.advanceTimersByTimeAsync(600_000);
-    expect(batches.flat()).toHaveLength(502);
-    expect(countQueuedRecords(diary.getDatabase())).toBe(501);
+
+    it('sends every record exactly once', async () => {
+      const { batches } = await startSignedInStores({ diary: { medications }, responseBody });
+      await jest.advanceTimersByTimeAsync(600_000);
+      expect(batches.flat()).toHaveLength(502);
+    });
+
+    it('keeps the rejected records queued', async () => {
+      const { diary } = await startSignedInStores({ diary: { medications }, responseBody });
+      expect(countQueuedRecords(diary.getDatabase())).toBe(501);
+    });
   });
 
   it('retries an invalid response after 5, 10 and 20 seconds', async () => {
@@ -243,12 +250,18 @@ describe('account', () => {
     expect(stores.diary.view.listMedications()).toEqual([]);
   });
 
-  it('deletes recent foods and generated files with the device data', async () => {
+  it('deletes recent foods with the device data', async () => {
     const services = createTestServices({ settings: { recentFoodIds: ['tomato'] } });
-    await services.documents.writeTextFile('export.json', '{}');
     const { account, settings } = await startStores(services);
     await account.deleteDeviceData();
     expect(settings.getState().recentFoodIds).toEqual([]);
+  });
+
+  it('deletes generated files with the device data', async () => {
+    const services = createTestServices();
+    await services.documents.writeTextFile('export.json', '{}');
+    const { account } = await startStores(services);
+    await account.deleteDeviceData();
     expect(services.documents.filesByUri.size).toBe(0);
   });
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { addResult, listStoredResults, openLabs } from '../labActions';
 import { COLORS } from '../../src/ui/tokens';
+import { listStoredResults, openLabs } from '../labActions';
+import { addLabResult } from '../userActions';
 
 it('acceptance check 6: lab conversion', async () => {
   const services = await openLabs();
-  await addResult('420', { unit: 'µmol/L' });
+  await addLabResult('420', { unit: 'µmol/L' });
 
   expect(listStoredResults(services)).toMatchObject([{ valueMgDl: 7.06, enteredValue: 420 }]);
   expect(screen.getAllByText('Above target')[0]).toHaveStyle({ color: COLORS.light.moderate });
@@ -14,7 +15,7 @@ it('acceptance check 6: lab conversion', async () => {
 
 it('acceptance check 7: lab validation', async () => {
   const services = await openLabs();
-  await addResult('45');
+  await addLabResult('45');
 
   expect(screen.getByRole('alert', { name: 'Check the value' })).toBeOnTheScreen();
   expect(listStoredResults(services)).toEqual([]);

@@ -17,6 +17,7 @@ async function openFoodDetail(query, options = {}) {
   return services;
 }
 
+// Arabesque greenling has 150 mg per 100 g. Its default serving, a 120 g fillet, has 180 mg.
 describe('amount', () => {
   it('accepts a decimal comma', async () => {
     await openFoodDetail('arabesque greenling', { languageTag: 'fr-FR' });

@@ -18,13 +18,17 @@ async function openInsights(fieldsByDaysAgo, { dayCount = 20, isPremium = true }
   await openTab('Insights');
 }
 
-it('explains a card with its sentence, comparison, strength and the disclaimer', async () => {
+it('explains a card with its sentence, comparison and strength', async () => {
   await openInsights(TWO_FLARES_AFTER_ALCOHOL);
 
   const card = within(screen.getByTestId('insightCard'));
   expect(card.getByText('2 of your 2 flares came within 48 hours of alcohol')).toBeOnTheScreen();
   expect(card.getByLabelText(/100% of flares and 13% of ordinary days/)).toBeOnTheScreen();
   expect(card.getByText('Could be chance')).toBeOnTheScreen();
+});
+
+it('shows the disclaimer with the cards', async () => {
+  await openInsights(TWO_FLARES_AFTER_ALCOHOL);
   expect(screen.getByText(/This is not medical advice/)).toBeOnTheScreen();
 });
 

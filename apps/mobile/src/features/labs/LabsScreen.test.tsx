@@ -2,8 +2,10 @@ import { addDays } from '@gout/domain';
 import { buildFlareLog, buildLabResult } from '@gout/domain/test/builders';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { blockDiaryWrites, TODAY } from '../../../test/createTestServices';
+import { listStoredResults, openLabs } from '../../../test/labActions';
 import { renderApp } from '../../../test/renderApp';
 import {
+  addLabResult,
   enterText,
   navigateBack,
   openTab,
@@ -12,7 +14,6 @@ import {
   resumeApp,
 } from '../../../test/userActions';
 import { MESSAGES } from '../../i18n/createI18n';
-import { addResult, listStoredResults, openLabs } from '../../../test/labActions';
 
 it.each([
   ['6,8', 'fr', /^6,8\smg\/dL, Au-dessus de l’objectif/],
@@ -27,14 +28,19 @@ it.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+it('asks about the unit of 0.54 mg/dL', async () => {
+  await openLabs();
+  await addLabResult('0.54');
+  expect(screen.getByText('Did you mean 0.54 mmol/L?')).toBeOnTheScreen();
+});
+
 it.each([
   ['Save as 0.54 mmol/L', [{ valueMgDl: 9.08 }]],
   ['Save as 0.54 mg/dL', [{ valueMgDl: 0.54 }]],
   ['Keep editing', []],
-])('asks about the unit of 0.54 mg/dL and follows "%s"', async (answer, expected) => {
+])('follows the answer "%s" to the unit prompt', async (answer, expected) => {
   const services = await openLabs();
-  await addResult('0.54');
-  expect(screen.getByText('Did you mean 0.54 mmol/L?')).toBeOnTheScreen();
+  await addLabResult('0.54');
   await pressDialogButton(answer);
   expect(listStoredResults(services)).toMatchObject(expected);
 });
@@ -89,14 +95,14 @@ it('restores a result that was deleted in the editor', async () => {
 
 it('keeps the editor open after a failed write', async () => {
   blockDiaryWrites(await openLabs());
-  await addResult('6.8');
+  await addLabResult('6.8');
   expect(screen.getByText(/That change was not saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
 it('treats the second result of a day as the latest', async () => {
   await openLabs({ labResults: [buildLabResult(TODAY, 9, { id: 'z', createdAt: 1 })] });
-  await addResult('5');
+  await addLabResult('5');
   expect(screen.getAllByRole('button', { name: /20 Mar 2026/ })[0]).toHaveAccessibleName(/^5\.0/);
 });
 
@@ -117,11 +123,19 @@ it('rates 5.5 as above a personal target of 5', async () => {
   expect(screen.getByRole('button', { name: /^5\.5\smg\/dL, Above target/ })).toBeOnTheScreen();
 });
 
-it('shows a free user the latest of three old results and counts the others', async () => {
-  const dates = ['2025-01-10', '2025-06-10', '2025-11-10'];
-  await openLabs({ labResults: dates.map((date) => buildLabResult(date, 7)) });
-  expect(screen.getByRole('button', { name: /^7\.0/ })).toHaveAccessibleName(/10 Nov 2025/);
-  expect(screen.getByRole('button', { name: /^2 older results/ })).toBeOnTheScreen();
+describe('a free user with three old results', () => {
+  beforeEach(async () => {
+    const dates = ['2025-01-10', '2025-06-10', '2025-11-10'];
+    await openLabs({ labResults: dates.map((date) => buildLabResult(date, 7)) });
+  });
+
+  it('sees only the latest', () => {
+    expect(screen.getByRole('button', { name: /^7\.0/ })).toHaveAccessibleName(/10 Nov 2025/);
+  });
+
+  it('sees the count of the others', () => {
+    expect(screen.getByRole('button', { name: /^2 older results/ })).toBeOnTheScreen();
+  });
 });
 
 it.each([/^1 older result/, /^Report for your doctor/])(
@@ -135,7 +149,7 @@ it.each([/^1 older result/, /^Report for your doctor/])(
 
 it('tells a free user that a backdated result is saved but hidden', async () => {
   await openLabs({ labResults: [buildLabResult(TODAY, 7)] });
-  await addResult('8', { date: '2025-01-10' });
+  await addLabResult('8', { date: '2025-01-10' });
   expect(screen.getByText(/^Saved\. Results older than 30 days/)).toBeOnTheScreen();
 });
 

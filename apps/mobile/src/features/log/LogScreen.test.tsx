@@ -36,8 +36,9 @@ describe('controls', () => {
     await openTab('Log');
 
     for (const [role, name] of controls) expect(screen.getByRole(role, { name })).toBeChecked();
-    for (const label of ['Joints, Left knee', 'Water: 1', 'Alcohol: 1'])
+    for (const label of ['Joints, Left knee', 'Water: 1', 'Alcohol: 1']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
   });
 
   it('restores the pain value when the flare is switched off and on', async () => {
@@ -76,8 +77,9 @@ describe('controls', () => {
 
   it('stops both steppers at 20', async () => {
     await openLog({ diary: { dayLogs: [{ date: TODAY, waterGlasses: 20, alcoholDrinks: 20 }] } });
-    for (const name of ['Increase: Water', 'Increase: Alcohol'])
+    for (const name of ['Increase: Water', 'Increase: Alcohol']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
   });
 
   it('returns water from 0 to unrecorded', async () => {

@@ -55,8 +55,9 @@ it('resets a selected past day when resumed on a later day', async () => {
 it('disables future days that have no record', async () => {
   await openLog({ now: '2026-03-10T12:00Z' });
   await pressButton(/^Calendar/);
-  for (const label of ['Next day', 'Next month', /11 March 2026/])
+  for (const label of ['Next day', 'Next month', /11 March 2026/]) {
     expect(screen.getByLabelText(label)).toBeDisabled();
+  }
 });
 
 it('keeps a day logged in Auckland visible as a future day in Honolulu', async () => {

@@ -1,7 +1,6 @@
 import { buildDayLog, buildMedication } from '@gout/domain/test/builders';
 import { screen } from '@testing-library/react-native';
-import { truncateSync } from 'node:fs';
-import path from 'node:path';
+import { truncateDiaryFile } from '../../../test/createTestServices';
 import { openLog, selectCalendarDay } from '../../../test/logActions';
 import { launchApp, renderApp, restartApp } from '../../../test/renderApp';
 import {
@@ -135,7 +134,7 @@ describe('reminders', () => {
   it('keeps the reminders when the diary is unreadable', async () => {
     const services = await renderApp({ diary: DIARY });
     await screen.unmountAsync();
-    truncateSync(path.join(services.databaseDirectory, 'diary.sqlite'), 6000);
+    truncateDiaryFile(services);
     await launchApp(services);
     await openTab('Log');
     expect(screen.getByText('Your diary could not be opened')).toBeOnTheScreen();

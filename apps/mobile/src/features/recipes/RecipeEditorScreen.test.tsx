@@ -10,7 +10,7 @@ import {
   searchFood,
 } from '../../../test/userActions';
 
-/** Arabesque greenling has 150 mg per 100 g. */
+/** Arabesque greenling has 150 mg per 100 g. A new recipe has 2 portions. */
 const FISH_ID = 'arabesque-greenling-raw';
 
 async function startRecipe(foodId, gramsText) {
@@ -36,7 +36,7 @@ async function editStoredRecipe() {
   await pressButton('Edit recipe');
 }
 
-it('divides the purines by the number of portions', async () => {
+it('divides 600 mg of purines by 3 portions', async () => {
   await startRecipe(FISH_ID, '400');
   await pressButton('Increase: Portions');
   expect(screen.getByText('200 mg')).toBeOnTheScreen();

@@ -44,12 +44,21 @@ it('refuses a period without logged days', async () => {
   expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
 });
 
-it('shows a failed print and allows a retry', async () => {
+async function shareWithPrintFailure() {
   const { documents } = await renderPremiumApp();
   jest.spyOn(documents, 'writePdfFile').mockRejectedValueOnce(new Error('disk full'));
   await openReport();
   await pressButton('Share PDF');
+  return documents;
+}
+
+it('reports a failed print', async () => {
+  await shareWithPrintFailure();
   expect(screen.getByText(/^The PDF could not be shared/)).toBeOnTheScreen();
+});
+
+it('allows a retry after a failed print', async () => {
+  const documents = await shareWithPrintFailure();
   await pressButton('Share PDF');
   expect(documents.sharedFiles).toHaveLength(1);
 });

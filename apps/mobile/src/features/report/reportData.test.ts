@@ -40,19 +40,27 @@ it('counts each day of the period with a day log or a food entry once', () => {
   expect(createMarchReport({ dayLogs, foodEntries }).loggedDayCount).toBe(2);
 });
 
-it('lists an episode that crosses the start whole, but counts only its days in the period', () => {
+describe('an episode that crosses the start of the period', () => {
   const dayLogs = [buildFlareLog('2026-02-28'), buildFlareLog('2026-03-01')];
-  expect(createMarchReport({ dayLogs })).toMatchObject({
-    episodes: [{ startDate: '2026-02-28' }],
-    flareDayCount: 1,
+
+  it('is listed whole', () => {
+    expect(createMarchReport({ dayLogs }).episodes).toMatchObject([{ startDate: '2026-02-28' }]);
+  });
+
+  it('counts only its flare days in the period', () => {
+    expect(createMarchReport({ dayLogs }).flareDayCount).toBe(1);
   });
 });
 
-it('keeps a result from before the period as the latest, outside the chart', () => {
+describe('a result from before the period', () => {
   const labResults = [buildLabResult('2025-11-01', 7.2)];
-  expect(createMarchReport({ labResults })).toMatchObject({
-    latestReading: { value: 7.2 },
-    urateSeries: { readings: [] },
+
+  it('can be the latest reading', () => {
+    expect(createMarchReport({ labResults }).latestReading.value).toBe(7.2);
+  });
+
+  it('is omitted from the chart', () => {
+    expect(createMarchReport({ labResults }).urateSeries.readings).toEqual([]);
   });
 });
 

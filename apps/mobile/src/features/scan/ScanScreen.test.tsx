@@ -1,79 +1,23 @@
-import { HTTP_STATUS_BY_ERROR_CODE } from '@gout/protocol';
 import { act, screen } from '@testing-library/react-native';
-import { createTestServices } from '../../../test/createTestServices';
-import { launchApp } from '../../../test/renderApp';
+import {
+  emitBarcode,
+  launchPremiumApp,
+  openScan,
+  PENDING,
+  scanLabel,
+  scanPlate,
+} from '../../../test/scanActions';
 import { openTab, pressButton, pressControl, resumeApp } from '../../../test/userActions';
 
 const KNOWN_BARCODE = '3017620422003';
 const UNKNOWN_BARCODE = '9999999999994';
 const OFFLINE_TEXT = 'Scan needs a connection — search instead';
-const PENDING = Symbol('pending');
 const PLATE = {
   candidates: [
     { foodId: 'char-siu', name: 'Char siu', confidence: 0.82 },
     { foodId: 'hummus', name: 'Hummus', confidence: 0.1 },
   ],
 };
-
-function createResponse(body) {
-  return new Response(JSON.stringify({ message: '', ...body }), {
-    status: HTTP_STATUS_BY_ERROR_CODE[body.code] ?? 200,
-  });
-}
-
-/** Each /scan request takes the next of `scanBodies`. Each /entitlements request gets a new token. */
-function connectServer(network, scanBodies) {
-  const server = { scanRequests: [], tokenCount: 0, isPurchaseActive: true };
-  network.connectToServer('https://server.test', async (url, init) => {
-    if (url.endsWith('/entitlements')) {
-      if (!server.isPurchaseActive) return createResponse({ code: 'entitlementRequired' });
-      server.tokenCount += 1;
-      return createResponse({
-        entitlementToken: `token-${server.tokenCount}`,
-        productId: 'premium_yearly',
-        expiresAt: Date.parse('2027-01-01'),
-      });
-    }
-    const body = scanBodies[server.scanRequests.length];
-    server.scanRequests.push({ url, ...init });
-    if (body instanceof Error) throw body;
-    if (body !== PENDING) return createResponse(body);
-    return new Promise((_resolve, reject) => init.signal.addEventListener('abort', reject));
-  });
-  return server;
-}
-
-async function launchPremiumApp({ scanBodies = [], camera = {}, isOnline = true } = {}) {
-  const services = createTestServices({ isPremium: true });
-  Object.assign(services.camera, camera);
-  const server = connectServer(services.network, scanBodies);
-  services.network.setOnline(isOnline);
-  await launchApp(services);
-  return { ...services, server };
-}
-
-async function openScan(options) {
-  const services = await launchPremiumApp(options);
-  await pressButton('Scan food');
-  return services;
-}
-
-async function scanPlate(...scanBodies) {
-  const services = await openScan({ scanBodies });
-  await pressButton('Take photo');
-  return services;
-}
-
-async function scanLabel(ingredientsText) {
-  const services = await openScan({ scanBodies: [{ candidates: [], ingredientsText }] });
-  await pressControl('radio', 'Ingredient list');
-  await pressButton('Take photo');
-  return services;
-}
-
-function emitBarcode(camera, code) {
-  return act(async () => camera.session.onBarcode(code));
-}
 
 describe('plate', () => {
   it('uploads the captured photo', async () => {
@@ -110,10 +54,15 @@ describe('plate', () => {
     expect(screen.getByRole('button', { name: /^Add to .*19 Mar/ })).toBeOnTheScreen();
   });
 
-  it('aborts the request and returns to the live view on Cancel', async () => {
+  it('aborts the request on Cancel', async () => {
     const { server } = await scanPlate(PENDING);
     await pressButton('Cancel');
     expect(server.scanRequests[0].signal.aborted).toBe(true);
+  });
+
+  it('returns to the live view on Cancel', async () => {
+    await scanPlate(PENDING);
+    await pressButton('Cancel');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 });
@@ -130,8 +79,7 @@ describe('failures', () => {
   });
 
   it('times out after 15 seconds', async () => {
-    await openScan({ scanBodies: [PENDING] });
-    await pressButton('Take photo');
+    await scanPlate(PENDING);
     await act(() => jest.advanceTimersByTimeAsync(14_999));
     expect(screen.getByText('Checking your photo…')).toBeOnTheScreen();
     await act(() => jest.advanceTimersByTimeAsync(1));
@@ -179,8 +127,9 @@ describe('ingredient list', () => {
 
   it('shows the verdict with its causes, the unmatched terms and the text', async () => {
     await scanLabel(text);
-    for (const expected of ['Moderate', 'Added fructose', 'fructose syrup', 'zorblax', text])
+    for (const expected of ['Moderate', 'Added fructose', 'fructose syrup', 'zorblax', text]) {
       expect(screen.getByText(expected)).toBeOnTheScreen();
+    }
   });
 
   it('shows no verdict for the front of a package', async () => {

@@ -4,9 +4,13 @@ import {
   buildFoodEntry,
   buildLabResult,
 } from '@gout/domain/test/builders';
-import { readFileSync, truncateSync } from 'node:fs';
-import path from 'node:path';
-import { blockDiaryWrites, createTestServices, TODAY } from '../../../test/createTestServices';
+import { readFileSync } from 'node:fs';
+import {
+  blockDiaryWrites,
+  createTestServices,
+  TODAY,
+  truncateDiaryFile,
+} from '../../../test/createTestServices';
 import { Diary } from './Diary';
 import { DEFAULT_DATABASE_NAME } from './DiaryFiles';
 import { findRecord } from './recordTable';
@@ -112,8 +116,7 @@ describe('loading', () => {
 
   it('never writes to a truncated database', () => {
     const services = createTestServices({ diary: { dayLogs } });
-    const filePath = path.join(services.databaseDirectory, DEFAULT_DATABASE_NAME);
-    truncateSync(filePath, 6000);
+    const filePath = truncateDiaryFile(services);
     const truncatedBytes = readFileSync(filePath);
     openDiary(services).setDayLogFields(TODAY, { flare: true });
     expect(readFileSync(filePath).equals(truncatedBytes)).toBe(true);
