@@ -15,7 +15,7 @@ interface OpenDialog extends DialogRequest<string> {
 
 type TextPickerProps = PickerProps<string> & { isValid(text: string): boolean };
 
-/** Stands in for a system picker: it accepts the typed value as soon as that is valid. */
+/** A fake system picker. It accepts the typed value as soon as that is valid. */
 function TextPicker({ label, value, isValid, onChange, onClose }: TextPickerProps): ReactElement {
   function acceptText(text: string): void {
     if (!isValid(text)) return;

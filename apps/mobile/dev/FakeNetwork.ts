@@ -25,8 +25,9 @@ export class FakeNetwork implements Network {
   }
 
   async fetch(url: string, init: RequestInit): Promise<Response> {
-    if (!this.isConnected || this.sendRequest === null)
+    if (!this.isConnected || this.sendRequest === null) {
       throw new TypeError('Network request failed');
+    }
     return this.sendRequest(url, init);
   }
 }

@@ -13,7 +13,7 @@ import type { Services } from '../src/services/services';
 import { Session } from '../src/state/account/Session';
 import { Diary } from '../src/state/diary/Diary';
 import { DEFAULT_DATABASE_NAME } from '../src/state/diary/DiaryFiles';
-import { createEntitlementStore } from '../src/state/entitlementStore';
+import { createEntitlementStore } from '../src/state/entitlement/entitlementStore';
 import type { FakeServices } from './createFakeServices';
 
 export type DayLogSeed = Partial<DayLogFields> & { date: LocalDate };
@@ -53,26 +53,28 @@ export function seedDiary(
   diary.openDatabase(DEFAULT_DATABASE_NAME);
   diary.runTransaction((transaction) => {
     for (const dayLog of seed.dayLogs ?? []) {
-      for (const [field, value] of listRecordedFields(dayLog))
+      for (const [field, value] of listRecordedFields(dayLog)) {
         transaction.setValue(`dayLog/${dayLog.date}/${field}`, value);
+      }
     }
     for (const [type, entities = []] of Object.entries(entitiesByType)) {
       for (const entity of entities) transaction.setValue(`${type}/${entity.id}`, entity);
     }
-    for (const [field, value] of Object.entries(seed.profile ?? {}))
+    for (const [field, value] of Object.entries(seed.profile ?? {})) {
       transaction.setValue(`profile/${field}`, value);
+    }
   });
   diary.closeDatabase();
 }
 
-/** Makes the device one on which a yearly plan was bought earlier. */
+/** Stores an active yearly purchase and its entitlement. */
 export function seedPremium(services: FakeServices): void {
   const { productId } = services.billing.addActivePurchase('premium_yearly');
   const expiresAt = services.clock.getNowMs() + 365 * MS_PER_DAY;
   createEntitlementStore(services).setState({ premium: true, productId, expiresAt });
 }
 
-/** Makes the device one that signed in earlier. No real server accepts the token. */
+/** Stores a signed-in session whose token no real server accepts. */
 export function seedSession(
   services: Pick<Services, 'keyValueStorage' | 'secureStorage'>,
 ): Promise<void> {

@@ -30,7 +30,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Retrying remounts `children`, which resets navigation. The stores live above and are kept. */
+/** Retrying remounts `children`, which resets navigation. The stores belong to `App` and are kept. */
 export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 

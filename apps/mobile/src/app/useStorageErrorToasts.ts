@@ -16,9 +16,11 @@ export function useStorageErrorToasts(): void {
       keyValueWriteFailure.subscribe(showWriteError),
       diary.status.subscribe((status, previousStatus) => {
         if (status.writeFailure === previousStatus.writeFailure) return;
-        if (status.loadState === 'failed')
+        if (status.loadState === 'failed') {
           showToast({ message: t('common.unreadableDiary.title'), isError: true });
-        else showWriteError();
+        } else {
+          showWriteError();
+        }
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -16,7 +16,7 @@ type SpecificError = keyof typeof MESSAGE_KEY_BY_ERROR;
 type MessageKey = (typeof MESSAGE_KEY_BY_ERROR)[SpecificError];
 export type AccountError = SpecificError | ErrorCode;
 
-export function formatAccountError(error: AccountError, t: TFunction): string {
+export function formatAccountError(t: TFunction, error: AccountError): string {
   const messageKeys: Partial<Record<AccountError, MessageKey>> = MESSAGE_KEY_BY_ERROR;
   return t(`account.errors.${messageKeys[error] ?? 'serverFailed'}`);
 }

@@ -2,7 +2,7 @@ import type { FoodCategory, Serving, UnitSystem } from '@gout/domain';
 import type { TFunction } from 'i18next';
 
 const GRAMS_PER_OUNCE = 28.35;
-/** A pinch reads better as 0.4 g than as 0.014 oz. */
+/** A lower weight is metric in both unit systems: 0.4 g instead of 0.014 oz. */
 const MIN_GRAMS_IN_OUNCES = 10;
 const MILLILITERS_PER_FLUID_OUNCE = 29.57;
 

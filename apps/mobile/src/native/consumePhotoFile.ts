@@ -33,6 +33,8 @@ export async function consumePhotoFile(uri: string, maxEdgePx: number): Promise<
     temporaryFiles.push(jpegFile);
     return await jpegFile.bytes();
   } finally {
-    for (const file of temporaryFiles) if (file.exists) file.delete();
+    for (const file of temporaryFiles) {
+      if (file.exists) file.delete();
+    }
   }
 }

@@ -104,9 +104,11 @@ export function createNativeBilling(): Billing {
       await callStore(Iap.restorePurchases);
     },
 
-    async finishPurchase({ receipt }) {
+    async finishPurchase({ productId, receipt }) {
       const purchase = nativePurchaseByReceipt.get(receipt);
-      if (purchase === undefined) throw new Error('receipt was not issued by this Billing');
+      if (purchase === undefined) {
+        throw new Error(`the receipt of productId "${productId}" was not issued by this Billing`);
+      }
       if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
       await Iap.finishTransaction({ purchase, isConsumable: false });
     },

@@ -11,8 +11,9 @@ export const nativeClock: Clock = {
 
 function playHaptic(kind: 'selection' | 'success'): Promise<void> {
   // Android's view haptics follow the system setting and need no VIBRATE permission.
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Context_Click);
+  }
   if (kind === 'selection') return Haptics.selectionAsync();
   return Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
 }

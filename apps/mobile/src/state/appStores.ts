@@ -9,7 +9,6 @@ import { catchWriteErrors } from './createPersistedStore';
 import { Diary } from './diary/Diary';
 import { DiaryFiles } from './diary/DiaryFiles';
 import { Entitlements } from './entitlement/Entitlements';
-import type { Entitlement } from './entitlementStore';
 import { createSettingsStore, type Settings } from './settingsStore';
 import { SyncClient } from './sync/SyncClient';
 import { SyncScheduler } from './sync/SyncScheduler';
@@ -18,8 +17,6 @@ import { getToday, trackToday } from './todayStore';
 /** All state of one App instance. There is no module-level state, so tests can run several. */
 export interface AppStores {
   settings: StoreApi<Settings>;
-  /** The state of `entitlements`. */
-  entitlement: StoreApi<Entitlement>;
   entitlements: Entitlements;
   today: StoreApi<LocalDate>;
   diary: Diary;
@@ -50,7 +47,6 @@ export function createAppStores(platformServices: Services): AppStores {
   const baseStores = { settings, diary, diaryFiles, apiClient, session, entitlements, syncClient };
   return {
     ...baseStores,
-    entitlement: entitlements.state,
     today: createStore(() => getToday(clock)),
     account: new Account({ ...baseStores, documents }),
     syncScheduler: new SyncScheduler({ ...baseStores, clock }),

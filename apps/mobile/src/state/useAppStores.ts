@@ -21,7 +21,7 @@ export function useToday(): LocalDate {
 }
 
 export function useIsPremium(): boolean {
-  return useStore(useAppStores().entitlement, (entitlement) => entitlement.premium);
+  return useStore(useAppStores().entitlements.state, (entitlement) => entitlement.premium);
 }
 
 /** Returns the view filter of the free tier. Hidden days stay stored. */

@@ -6,7 +6,7 @@ import type { DiaryStatus } from './diary/Diary';
 import type { DiaryView } from './diary/DiaryView';
 import { useAppStores } from './useAppStores';
 
-/** `readValue` must return a primitive or the unchanged result of a `DiaryView` method. */
+/** A `readValue` that creates an object or array must be wrapped in `useShallow`. */
 export function useDiaryView<Value>(readValue: (view: DiaryView) => Value): Value {
   const { view } = useAppStores().diary;
   return useSyncExternalStore(view.subscribe, () => readValue(view));

@@ -6,7 +6,7 @@ type DiscardPromptTexts = Record<'title' | 'keep' | 'discard', string>;
 
 /**
  * Asks before the user leaves a form with unsaved input. The returned function closes the screen
- * without asking; call it after a successful save.
+ * without asking; call it after a save or a deletion.
  */
 export function useDiscardPrompt(
   hasUnsavedInput: boolean,
@@ -14,10 +14,10 @@ export function useDiscardPrompt(
 ): (screenCount?: number) => void {
   const navigation = useNavigation();
   const { dialogs } = useServices();
-  const isSavedRef = useRef(false);
+  const isClosingRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (!isSavedRef.current) {
+    if (!isClosingRef.current) {
       const choice = await dialogs.showDialog({
         title: texts.title,
         buttons: [
@@ -32,8 +32,8 @@ export function useDiscardPrompt(
 
   return (screenCount = 1) => {
     // A second call, from a double tap, would also pop the screen below.
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
     navigation.dispatch(StackActions.pop(screenCount));
   };
 }

@@ -27,8 +27,9 @@ export function FoodList({ foods, query = '', onPressFood }: FoodListProps): Rea
   const listRef = useRef<LegendListRef>(null);
 
   useEffect(() => {
-    if (listRef.current?.getState().scroll)
+    if (listRef.current?.getState().scroll) {
       void listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [foods]);
 
   function renderRow(food: Food): ReactElement {

@@ -3,20 +3,20 @@ import { HeaderShownContext } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import {
   use,
-  useEffect,
   useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View, type KeyboardEvent } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
 import { Heading } from './Text';
 import { useColors } from './theme';
 import { ToastOutlet } from './Toast';
 import { SPACING } from './tokens';
+import { useKeyboardTop } from './useKeyboardTop';
 
 interface ScreenProps extends PropsWithChildren {
   /** Shown in the navigation bar, or above the content of a screen that has none. */
@@ -25,33 +25,6 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false when `children` contain their own list. */
   isScrollable?: boolean;
-}
-
-/**
- * Returns the keyboard's top edge in window coordinates, or undefined while it is hidden.
- * KeyboardAvoidingView misses a keyboard that is open at mount, and keeps a stale offset when an
- * iOS sheet receives its size after `autoFocus` has opened the keyboard.
- */
-function useKeyboardTop(): number | undefined {
-  const [keyboardTop, setKeyboardTop] = useState(() =>
-    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
-  );
-
-  useEffect(() => {
-    const handleShow = (event: KeyboardEvent): void => setKeyboardTop(event.endCoordinates.screenY);
-    const handleHide = (): void => setKeyboardTop(undefined);
-    // Only iOS emits the `Will` events.
-    const subscriptions = [
-      Keyboard.addListener('keyboardWillChangeFrame', Keyboard.scheduleLayoutAnimation),
-      Keyboard.addListener('keyboardWillShow', handleShow),
-      Keyboard.addListener('keyboardDidShow', handleShow),
-      Keyboard.addListener('keyboardWillHide', handleHide),
-      Keyboard.addListener('keyboardDidHide', handleHide),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-
-  return keyboardTop;
 }
 
 export function Screen({

@@ -73,7 +73,7 @@ export function ServingPicker({
   const { t } = useTranslation();
   const { unitSystem } = useLocale();
   const { serving } = selection;
-  // While the quantity is invalid, the card shows one unit and says so.
+  // While the quantity is invalid, the card shows the values of one unit.
   const quantity = selection.quantity.isValid ? selection.quantity.value : 1;
   const purineMg = calculateServingPurineMg(purineMgPer100g, serving.grams, quantity);
   const servingText = formatServing(t, serving, quantity, { category, unitSystem: 'metric' });

@@ -54,7 +54,7 @@ export const TYPOGRAPHY = {
   tabLabel: { fontSize: 13, lineHeight: 16, fontWeight: '600' },
 } as const;
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 12, card: 16, round: 999 } as const;
 export const TOUCH_TARGET = { minimum: 48, button: 56 } as const;
 export const MAX_FONT_SCALE = 2;

@@ -4,6 +4,7 @@ import { useLocale } from '../i18n/LocaleProvider';
 
 const GRAM_LIMITS = { step: 10, max: 5000 };
 const UNIT_LIMITS = { step: 1, max: 200 };
+const DEFAULT_GRAM_QUANTITY = 100;
 
 export interface ServingSelection {
   serving: Serving;
@@ -28,7 +29,7 @@ export function useServingSelection(
   const { step, max } = serving.unitKey === 'gram' ? GRAM_LIMITS : UNIT_LIMITS;
   const quantity = parseAmount(quantityText, max);
   const value = quantity.isValid ? quantity.value : 0;
-  // The buttons move in whole steps, with one half step at the bottom: 0.5, 1, 2, 3.
+  // The buttons select multiples of `step`, with a minimum of half a step: 0.5, 1, 2, 3.
   const lowerQuantity = Math.max(step / 2, (Math.ceil(value / step) - 1) * step);
   const higherQuantity = (Math.floor(value / step) + 1) * step;
 
@@ -38,7 +39,7 @@ export function useServingSelection(
 
   function selectServing(nextServing: Serving): void {
     if (nextServing.unitKey === serving.unitKey) return;
-    if (nextServing.unitKey === 'gram') setQuantity(100);
+    if (nextServing.unitKey === 'gram') setQuantity(DEFAULT_GRAM_QUANTITY);
     if (serving.unitKey === 'gram') setQuantity(1);
     setServing(nextServing);
   }

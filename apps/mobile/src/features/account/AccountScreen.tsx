@@ -7,8 +7,9 @@ import { SignInForm } from './SignInForm';
 
 function SignInSteps({ previousEmail }: { previousEmail: string }): ReactElement {
   const [{ email, isCodeSent }, setStep] = useState({ email: previousEmail, isCodeSent: false });
-  if (isCodeSent)
+  if (isCodeSent) {
     return <CodeForm email={email} onClose={() => setStep({ email, isCodeSent: false })} />;
+  }
   return (
     <SignInForm
       defaultEmail={email}

@@ -25,5 +25,5 @@ export function useAccountAction(): AccountAction {
     setIsBusy(false);
   }
 
-  return { isBusy, errorMessage: error ? formatAccountError(error, t) : undefined, runAction };
+  return { isBusy, errorMessage: error ? formatAccountError(t, error) : undefined, runAction };
 }

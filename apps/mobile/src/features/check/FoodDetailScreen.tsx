@@ -84,7 +84,8 @@ export function FoodDetailScreen({
   route,
 }: StackScreenProps<'FoodDetail'>): ReactElement {
   const { t } = useTranslation();
-  const food = useFindFood()(route.params.foodId);
+  const findFood = useFindFood();
+  const food = findFood(route.params.foodId);
   if (food === undefined) {
     return (
       <Screen footer={<Button label={t('common.back')} onPress={navigation.goBack} />}>

@@ -6,7 +6,8 @@ import type { TFunction } from 'i18next';
 export function findBaseFood(food: Food): Food | undefined {
   if (food.valueMethod === 'imputed') return getFood(food.similarFoodId);
   if (food.valueMethod !== 'calculated' || food.recipeOrigin !== 'waterContent') return undefined;
-  return food.ingredients.map(({ foodId }) => getFood(foodId))[0];
+  const [ingredient] = food.ingredients;
+  return ingredient && getFood(ingredient.foodId);
 }
 
 export function describeValueMethod(t: TFunction, food: Food, language: Language): string {

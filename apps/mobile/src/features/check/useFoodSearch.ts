@@ -21,6 +21,7 @@ export function useFoodSearch(query: string, isProtectiveOnly: boolean): FoodMat
       .filter((food) => matchesQuery(food.names[language], query))
       .map((food) => ({ food, isApproximate: false }));
     const results = [...recipeResults, ...searchFoods(query, language)];
+    // Approximate results are listed only if there is no exact result.
     const isApproximate = results.every((result) => result.isApproximate);
     const foods = results
       .filter((result) => result.isApproximate === isApproximate)

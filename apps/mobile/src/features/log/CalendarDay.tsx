@@ -40,6 +40,7 @@ export function CalendarDay({ date, isSelected, onSelect }: CalendarDayProps): R
     return view.getDayLog(date).flare ? 'flare' : 'logged';
   });
   const dateText = formatter.formatDate(date, 'fullDate');
+  const dayOfMonth = Number(date.slice(8));
   return (
     <Touchable
       label={mark ? `${dateText}, ${t(`log.calendar.${mark}`)}` : dateText}
@@ -56,7 +57,7 @@ export function CalendarDay({ date, isSelected, onSelect }: CalendarDayProps): R
         variant={mark ? 'secondaryLabel' : 'secondary'}
         color={mark === 'flare' ? 'high' : 'text'}
       >
-        {Number(date.slice(8))}
+        {dayOfMonth}
       </Text>
       <DayMark mark={mark} />
     </Touchable>

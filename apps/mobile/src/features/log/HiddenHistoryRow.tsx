@@ -46,8 +46,9 @@ export function HiddenHistoryRow(): ReactElement | null {
 
   if (counts === null || counts.dayCount === 0) return null;
   const countTexts: string[] = [t('log.dayCount', { count: counts.dayCount })];
-  if (counts.episodeCount > 0)
+  if (counts.episodeCount > 0) {
     countTexts.push(t('log.episodes.count', { count: counts.episodeCount }));
+  }
   return (
     <ListCard>
       <ListRow

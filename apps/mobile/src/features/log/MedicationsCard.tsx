@@ -31,14 +31,14 @@ export function MedicationsCard({ date }: { date: LocalDate }): ReactElement {
   const { dailyIds, defaultIds, allIds } = getMedicationChoices(medications, date, recentIds);
   const visibleIds = [...new Set([...(isExpanded ? allIds : defaultIds), ...takenIds])];
   // The medication editor has already shown the notice for a stored medication.
-  const needsRashNotice =
+  const isRashNoticeVisible =
     takenIds.includes('allopurinol') && !medications.some(({ id }) => id === 'allopurinol');
 
   function formatLabel(medicationId: string): string {
     const name = formatter.formatMedicationName(medicationId, medications);
     const medication = medications.find(({ id }) => id === medicationId);
-    const dose = medication ? getDailyDoseMg(medication, date) : 0;
-    return dose > 0 ? t('medications.nameWithDose', { name, dose }) : name;
+    const doseMg = medication ? getDailyDoseMg(medication, date) : 0;
+    return doseMg > 0 ? t('medications.nameWithDose', { name, dose: doseMg }) : name;
   }
 
   return (
@@ -76,7 +76,7 @@ export function MedicationsCard({ date }: { date: LocalDate }): ReactElement {
               onPress={() => setTakenIds([...new Set([...takenIds, ...dailyIds])])}
             />
           )}
-          {needsRashNotice && <RashNotice />}
+          {isRashNoticeVisible && <RashNotice />}
         </Card>
       </View>
     </ListCard>

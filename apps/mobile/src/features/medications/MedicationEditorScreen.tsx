@@ -41,7 +41,7 @@ export function MedicationEditorScreen({
       : createEmptyForm(device.createUuid(), today),
   );
   const [form, setForm] = useState(initialForm);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasFailedValidation, setHasFailedValidation] = useState(false);
   const closeScreen = useDiscardPrompt(
     form !== initialForm,
     t('common.discardPrompt', { returnObjects: true }),
@@ -58,7 +58,7 @@ export function MedicationEditorScreen({
   }
 
   function saveMedication(): void {
-    setIsSubmitted(medication === null);
+    setHasFailedValidation(medication === null);
     if (medication === null || !diary.saveEntity('medication', medication)) return;
     device.playHaptic('success');
     closeScreen();
@@ -69,7 +69,9 @@ export function MedicationEditorScreen({
     : formatter.formatMedicationName(storedMedication.id, [storedMedication]);
   const footer = (
     <>
-      {isSubmitted && medication === null && <FieldError message={t('recipes.fixErrors')} />}
+      {hasFailedValidation && medication === null && (
+        <FieldError message={t('recipes.fixErrors')} />
+      )}
       <Button label={t('common.save')} onPress={saveMedication} />
     </>
   );
@@ -78,13 +80,13 @@ export function MedicationEditorScreen({
       <NameFields
         form={form}
         isNew={isNew}
-        error={isSubmitted && nameError ? t(`medications.errors.${nameError}`) : undefined}
+        error={hasFailedValidation && nameError ? t(`medications.errors.${nameError}`) : undefined}
         onChange={updateForm}
       />
       <DoseFields
         form={form}
         isNew={isNew}
-        doseError={isSubmitted ? formatAmountError(t, dose) : undefined}
+        doseError={hasFailedValidation ? formatAmountError(t, dose) : undefined}
         dateError={dateError ? t(`medications.errors.${dateError}`) : undefined}
         onChange={updateForm}
       />

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
 
-export function formatPlanPrice({ productId, displayPrice }: StoreProduct, t: TFunction): string {
+export function formatPlanPrice(t: TFunction, { productId, displayPrice }: StoreProduct): string {
   return t(`paywall.prices.${productId}`, { price: displayPrice });
 }
 
@@ -36,7 +36,7 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
               role="radio"
               aria-checked={isSelected}
               title={t(`paywall.plans.${productId}`)}
-              subtitle={formatPlanPrice(product, t)}
+              subtitle={formatPlanPrice(t, product)}
               accessory={isSelected && <Icon name="circleCheck" color="primary" />}
               onPress={() => onSelect(productId)}
             />

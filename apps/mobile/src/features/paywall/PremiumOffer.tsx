@@ -36,7 +36,7 @@ export function PremiumOffer(): ReactElement {
       )}
       {product ? (
         <Button
-          label={t('paywall.subscribe', { price: formatPlanPrice(product, t) })}
+          label={t('paywall.subscribe', { price: formatPlanPrice(t, product) })}
           isBusy={activeOperation === 'purchase'}
           isDisabled={activeOperation === 'restore' || outcome === 'unverified'}
           onPress={() => buyProduct(product.productId)}

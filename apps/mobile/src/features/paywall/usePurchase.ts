@@ -4,12 +4,12 @@ import { useServices } from '../../services/services';
 import type { Entitlements } from '../../state/entitlement/Entitlements';
 import { useAppStores } from '../../state/useAppStores';
 
-/** Why the user is still free. */
-type Outcome = 'failed' | 'pending' | 'unverified' | 'nothingToRestore' | 'restoreFailed';
+/** Why a purchase or restore did not grant premium. */
+type PurchaseOutcome = 'failed' | 'pending' | 'unverified' | 'nothingToRestore' | 'restoreFailed';
 
 interface PurchaseState {
   activeOperation?: 'purchase' | 'restore';
-  outcome?: Outcome;
+  outcome?: PurchaseOutcome;
 }
 
 interface Purchase extends PurchaseState {
@@ -19,11 +19,11 @@ interface Purchase extends PurchaseState {
 
 async function verifyPurchases(
   entitlements: Entitlements,
-  refusal: Outcome,
+  deniedOutcome: PurchaseOutcome,
 ): Promise<PurchaseState> {
   await entitlements.refreshEntitlement();
   if (entitlements.state.getState().premium) return {};
-  return { outcome: entitlements.hasUnverifiedPurchase ? 'unverified' : refusal };
+  return { outcome: entitlements.hasUnverifiedPurchase ? 'unverified' : deniedOutcome };
 }
 
 /** Only reports progress. `Entitlements` completes a purchase even if the Paywall is closed. */

@@ -8,7 +8,7 @@ export const MAX_PORTION_COUNT = 50;
 const MAX_GRAMS = 20_000;
 /** A finished weight below this share of the ingredients was probably typed in kilograms. */
 const MIN_YIELD_SHARE = 0.1;
-/** Below this share of the ingredients, a dry one absorbs too little water to matter. */
+/** A dry ingredient below this share of the total weight causes no prompt for water. */
 const MIN_DRY_SHARE = 0.1;
 
 type YieldMode = 'addedWater' | 'finishedWeight';
@@ -82,9 +82,9 @@ export function parseRecipeForm(id: string, foodIds: string[], form: RecipeForm)
 
   const yieldText = form.yieldTextByMode[form.yieldMode].trim();
   const yieldGrams = parseYieldGrams(yieldText, form.yieldMode);
-  const yieldValue = yieldGrams?.isValid ? yieldGrams.value : null;
-  const finishedGrams = form.yieldMode === 'finishedWeight' ? yieldValue : null;
-  const addedWaterGrams = form.yieldMode === 'addedWater' ? (yieldValue ?? 0) : 0;
+  const validYieldGrams = yieldGrams?.isValid ? yieldGrams.value : null;
+  const finishedGrams = form.yieldMode === 'finishedWeight' ? validYieldGrams : null;
+  const addedWaterGrams = form.yieldMode === 'addedWater' ? (validYieldGrams ?? 0) : 0;
   const isFinishedWeightTooLow =
     finishedGrams !== null && finishedGrams < sumGrams(amounts) * MIN_YIELD_SHARE;
 

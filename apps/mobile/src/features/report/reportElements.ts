@@ -8,7 +8,7 @@ export interface ReportLocale {
   formatter: Formatter;
 }
 
-export function formatDose(dailyDoseMg: number, { t, formatter }: ReportLocale): string {
+export function formatDailyDose(dailyDoseMg: number, { t, formatter }: ReportLocale): string {
   if (dailyDoseMg === 0) return t('report.pdf.stopped');
   return t('report.pdf.dailyDose', { dose: formatter.formatNumber(dailyDoseMg) });
 }

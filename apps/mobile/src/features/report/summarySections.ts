@@ -3,7 +3,7 @@ import { describeInsight } from '../../i18n/describeInsight';
 import { html, type Html } from './html';
 import type { ReportData } from './reportData';
 import {
-  formatDose,
+  formatDailyDose,
   renderNote,
   renderNoWrap,
   renderSection,
@@ -55,14 +55,15 @@ export function renderMedications(
     const previousDoseMg = doseHistory.at(-2)?.dailyDoseMg ?? 0;
     const previous =
       previousDoseMg > 0 &&
-      renderNoWrap(t('report.pdf.previousDose', { dose: formatDose(previousDoseMg, locale) }));
+      renderNoWrap(t('report.pdf.previousDose', { dose: formatDailyDose(previousDoseMg, locale) }));
     const taken = t('report.pdf.countOfTotal', {
       dayCount: takenDayCount,
       totalCount: totalDayCount,
     });
     return [
       html`<b>${name}</b>`,
-      html`<b>${formatDose(currentDose.dailyDoseMg, locale)}</b> ${renderNoWrap(since)} ${previous}`,
+      html`<b>${formatDailyDose(currentDose.dailyDoseMg, locale)}</b> ${renderNoWrap(since)}
+        ${previous}`,
       html`<b>${taken}</b>`,
     ];
   });

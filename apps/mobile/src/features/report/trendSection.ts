@@ -7,7 +7,7 @@ import {
 import { createUrateChartData } from '../../ui/chart/createUrateChartData';
 import { html, type Html } from './html';
 import type { ReportData } from './reportData';
-import { formatDose, renderSection, type ReportLocale } from './reportElements';
+import { formatDailyDose, renderSection, type ReportLocale } from './reportElements';
 import { filterByPeriod } from './reportPeriod';
 
 const CHART_SIZE = { width: 690, height: 170, fontSize: 12 };
@@ -34,7 +34,7 @@ function groupDoseChanges(
   for (const { id, date, dailyDoseMg } of changes.sort(compareByDate)) {
     const x = getX(date);
     const name = formatter.formatMedicationName(id, medications);
-    const description = `${name} ${formatDose(dailyDoseMg, locale)} (${formatter.formatDate(date)})`;
+    const description = `${name} ${formatDailyDose(dailyDoseMg, locale)} (${formatter.formatDate(date)})`;
     const group = groups.at(-1);
     if (group && x - group.labelX < DOSE_LABEL_WIDTH) group.changes.push({ x, description });
     else groups.push({ labelX: x, changes: [{ x, description }] });

@@ -58,8 +58,9 @@ function analyzeLabelText(text: string): LabelReading {
 }
 
 export function getPhotoOutcome(mode: ScanMode, result: ApiResult<ScanResponse>): ScanOutcome {
-  if (!result.isOk)
+  if (!result.isOk) {
     return { status: 'failed', failure: FAILURES_BY_API_ERROR[result.error] ?? 'serverError' };
+  }
   if (mode === 'ingredients') {
     const text = result.value.ingredientsText?.trim();
     return text

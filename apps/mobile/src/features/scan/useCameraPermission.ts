@@ -14,8 +14,9 @@ export function useCameraPermission(): CameraPermission {
     }
     // Android reports `undetermined` after a first refusal, which must not open the prompt again.
     return device.addForegroundListener((isInForeground) => {
-      if (isInForeground)
+      if (isInForeground) {
         setPermission(camera.getPermission() === 'granted' ? 'granted' : 'denied');
+      }
     });
   }, [camera, device, permission]);
 

@@ -37,18 +37,18 @@ export function useScanner(): Scanner {
   const { language } = useLocale();
   const [state, setState] = useState<ScanState>({ status: 'idle' });
   const [mode, setMode] = useState<ScanMode>('plate');
-  const abortController = useRef<AbortController>(null);
-  const lastBarcode = useRef({ code: '', seenAtMs: 0 });
+  const abortControllerRef = useRef<AbortController>(null);
+  const lastBarcodeRef = useRef({ code: '', seenAtMs: 0 });
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function scanPhoto(
     pendingPhoto: Promise<Uint8Array | null>,
     photoFailure: ScanFailure,
   ): Promise<void> {
-    abortController.current?.abort();
-    abortController.current = new AbortController();
-    const { signal } = abortController.current;
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     const [photo] = await Promise.allSettled([pendingPhoto]);
     if (signal.aborted) return;
     if (photo.status === 'rejected') return setState({ status: 'failed', failure: photoFailure });
@@ -63,8 +63,8 @@ export function useScanner(): Scanner {
     mode,
     setMode,
     resetScan(nextMode = mode) {
-      abortController.current?.abort();
-      lastBarcode.current.seenAtMs = clock.getNowMs();
+      abortControllerRef.current?.abort();
+      lastBarcodeRef.current.seenAtMs = clock.getNowMs();
       setMode(nextMode);
       setState({ status: 'idle' });
     },
@@ -78,9 +78,9 @@ export function useScanner(): Scanner {
     },
     handleBarcode(code) {
       if (state.status !== 'idle') return;
-      const previous = lastBarcode.current;
+      const previous = lastBarcodeRef.current;
       const nowMs = clock.getNowMs();
-      lastBarcode.current = { code, seenAtMs: nowMs };
+      lastBarcodeRef.current = { code, seenAtMs: nowMs };
       if (code === previous.code && nowMs - previous.seenAtMs < BARCODE_DEBOUNCE_MS) return;
       device.playHaptic('selection');
       setState(getBarcodeOutcome(code));

@@ -50,7 +50,7 @@ export function DeleteDataRow(): ReactElement {
   async function offerDeviceDeletion(error: ApiError): Promise<void> {
     const choice = await dialogs.showDialog({
       title: t('account.deleteData.serverFailedTitle'),
-      message: t('account.deleteData.serverFailedMessage', { cause: formatAccountError(error, t) }),
+      message: t('account.deleteData.serverFailedMessage', { cause: formatAccountError(t, error) }),
       buttons: [cancelButton, { ...deleteButton, label: t('account.deleteData.deviceOnly') }],
     });
     if (choice === 'delete') await deleteOnDevice();
@@ -60,7 +60,7 @@ export function DeleteDataRow(): ReactElement {
     try {
       await (session.isSignedIn() ? deleteWhileSignedIn() : deleteWhileSignedOut());
     } catch {
-      showToast({ message: formatAccountError('storageFailed', t), isError: true });
+      showToast({ message: formatAccountError(t, 'storageFailed'), isError: true });
     }
   }
 

@@ -35,7 +35,7 @@ export function SyncStatusCard(): ReactElement {
     if (!isPremium || error === 'entitlementRequired') return t('account.sync.premiumRequired');
     if (loadState === 'failed') return t('common.unreadableDiary.title');
     if (error === 'offline' || error === 'timeout') return t('account.sync.unreachable');
-    return error && formatAccountError(error, t);
+    return error && formatAccountError(t, error);
   }
 
   function describeLastSync(): string {

@@ -49,7 +49,9 @@ export class DiaryFiles {
   /** Opens or creates the database of `userId`, and keeps the active one for `previousUserId`. */
   switchAccount(previousUserId: string | null, userId: string): void {
     const { activeName, inactiveNameByUserId } = this.registry.getState();
-    const { [userId]: name = `diary-${userId}.sqlite`, ...otherNames } = inactiveNameByUserId;
+    const name = inactiveNameByUserId[userId] ?? `diary-${userId}.sqlite`;
+    const otherNames = { ...inactiveNameByUserId };
+    delete otherNames[userId];
     if (previousUserId !== null) otherNames[previousUserId] = activeName;
     this.registry.setState({ inactiveNameByUserId: otherNames });
     this.switchFile(name);
@@ -59,8 +61,9 @@ export class DiaryFiles {
   deleteAllFiles(): void {
     this.diary.closeDatabase();
     try {
-      for (const name of this.registry.getState().names)
+      for (const name of this.registry.getState().names) {
         this.services.databases.deleteDatabase(name);
+      }
       this.registry.setState(DEFAULT_REGISTRY);
     } finally {
       this.openActiveFile();

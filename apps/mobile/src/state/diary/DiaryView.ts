@@ -32,8 +32,9 @@ function getCellAddress({
   key,
   date,
 }: StoredRecord): [tableId: string, rowId: string, cellId: string] {
-  const [type = '', id = '', field = id] = key.split('/');
-  return date === null ? ['undated', type, id] : [type, date, field];
+  const [type = '', id = '', field = ''] = key.split('/');
+  if (date === null) return ['undated', type, id];
+  return [type, date, type === 'dayLog' ? field : id];
 }
 
 /** The loaded diary in memory. A read returns the same object until its data changes. */
@@ -53,7 +54,7 @@ export class DiaryView {
 
   /** Unrecorded fields have their empty values. */
   getDayLog(date: LocalDate): DayLog {
-    return this.memoize(`dayLog/${date}`, () => ({
+    return this.memoizeValue(`dayLog/${date}`, () => ({
       ...EMPTY_DAY_LOG_FIELDS,
       date,
       updatedAt: 0,
@@ -64,12 +65,12 @@ export class DiaryView {
 
   /** In ascending date order. */
   listDayLogs(): DayLog[] {
-    return this.memoize('dayLog', () => this.getDayLogs(this.store.getRowIds('dayLog')));
+    return this.memoizeValue('dayLog', () => this.getDayLogs(this.store.getRowIds('dayLog')));
   }
 
   /** In ascending date order. */
   listFlareLogs(): DayLog[] {
-    return this.memoize('flare', () =>
+    return this.memoizeValue('flare', () =>
       this.getDayLogs(this.indexes.getSliceRowIds('flare', 'true')),
     );
   }
@@ -85,7 +86,7 @@ export class DiaryView {
 
   /** In order of creation. */
   listFoodEntriesOn(date: LocalDate): FoodEntry[] {
-    return this.memoize(`foodEntry/${date}`, () =>
+    return this.memoizeValue(`foodEntry/${date}`, () =>
       this.listCells<FoodEntry>('foodEntry', date).sort(
         (left, right) => left.createdAt - right.createdAt,
       ),
@@ -94,7 +95,7 @@ export class DiaryView {
 
   /** In ascending date order. */
   listFoodEntries(): FoodEntry[] {
-    return this.memoize('foodEntry', () => {
+    return this.memoizeValue('foodEntry', () => {
       const dates = this.store.getRowIds('foodEntry').sort();
       return dates.flatMap((date) => this.listFoodEntriesOn(date));
     });
@@ -102,7 +103,7 @@ export class DiaryView {
 
   /** In ascending date order, then in order of creation. */
   listLabResults(): LabResult[] {
-    return this.memoize('undated/labResult', () =>
+    return this.memoizeValue('undated/labResult', () =>
       this.listCells<LabResult>('undated', 'labResult').sort(
         (left, right) =>
           compareByDate(left, right) || (left.createdAt ?? 0) - (right.createdAt ?? 0),
@@ -111,15 +112,15 @@ export class DiaryView {
   }
 
   listMedications(): Medication[] {
-    return this.memoize('undated/medication', () => this.listCells('undated', 'medication'));
+    return this.memoizeValue('undated/medication', () => this.listCells('undated', 'medication'));
   }
 
   listRecipes(): Recipe[] {
-    return this.memoize('undated/recipe', () => this.listCells('undated', 'recipe'));
+    return this.memoizeValue('undated/recipe', () => this.listCells('undated', 'recipe'));
   }
 
   getProfile(): Profile {
-    return this.memoize('undated/profile', () => ({
+    return this.memoizeValue('undated/profile', () => ({
       ...DEFAULT_PROFILE,
       ...this.store.getRow('undated', 'profile'),
     }));
@@ -166,7 +167,7 @@ export class DiaryView {
     if (this.store.hasCell(tableId, rowId, 'flare')) this.cache.delete('flare');
   }
 
-  private memoize<Value>(cacheKey: string, computeValue: () => Value): Value {
+  private memoizeValue<Value>(cacheKey: string, computeValue: () => Value): Value {
     if (!this.cache.has(cacheKey)) this.cache.set(cacheKey, computeValue());
     return this.cache.get(cacheKey) as Value;
   }

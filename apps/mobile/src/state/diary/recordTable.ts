@@ -3,7 +3,7 @@ import type { DiaryRecord } from '@gout/protocol';
 import type { SqlDatabase, SqlValue } from '../../services/storage';
 
 export interface StoredRecord extends DiaryRecord {
-  /** Device time of the last local edit, or 0 for a downloaded record. It is never uploaded. */
+  /** Device time of the last local edit or import; 0 for a downloaded record. Never uploaded. */
   editedAt: number;
   /** The result of `getRecordDate`, so a record that has a date is known to be valid. */
   date: LocalDate | null;

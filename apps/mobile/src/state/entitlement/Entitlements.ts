@@ -11,7 +11,7 @@ import {
   FREE_ENTITLEMENT,
   isUnexpired,
   type Entitlement,
-} from '../entitlementStore';
+} from './entitlementStore';
 import { isInconclusive, PurchaseValidator, type EntitlementResult } from './PurchaseValidator';
 
 /** Derives `state` from this phone's store purchases and from the signed-in account. */
@@ -35,7 +35,7 @@ export class Entitlements {
     this.validator = new PurchaseValidator(services.billing, session, apiClient);
   }
 
-  /** Returns the token for `/scan`, or null if the user is free or the server is unreachable. */
+  /** Returns the token for `/scan`, or null without premium or if the server is unreachable. */
   async getToken(): Promise<string | null> {
     if (this.token === null) await this.refreshEntitlement();
     return this.token;

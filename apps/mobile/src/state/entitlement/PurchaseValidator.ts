@@ -25,9 +25,9 @@ export class PurchaseValidator {
   async validatePurchase(purchase: StorePurchase): Promise<EntitlementResult> {
     const result = await this.submitReceipt(purchase.receipt);
     // StoreKit redelivers an expired or refunded transaction until it is finished.
-    const shouldFinish =
+    const isFinishable =
       result.isOk || (result.error === 'entitlementRequired' && this.billing.platform === 'ios');
-    if (shouldFinish && !this.finishedReceipts.has(purchase.receipt)) {
+    if (isFinishable && !this.finishedReceipts.has(purchase.receipt)) {
       try {
         await this.billing.finishPurchase(purchase);
         this.finishedReceipts.add(purchase.receipt);

@@ -16,8 +16,8 @@ export function applySyncResponse(
   const { database } = transaction;
   for (const sentRecord of sentRecords) {
     const currentRecord = findRecord(database, sentRecord.key) ?? sentRecord;
-    const wasEditedDuringRequest = isNewerRecord(currentRecord, sentRecord);
-    if (wasEditedDuringRequest || rejectedKeys.includes(sentRecord.key)) continue;
+    const isEditedSinceRequest = isNewerRecord(currentRecord, sentRecord);
+    if (isEditedSinceRequest || rejectedKeys.includes(sentRecord.key)) continue;
     database.runStatement('DELETE FROM syncQueue WHERE key = ?', [sentRecord.key]);
   }
   for (const record of records) transaction.mergeRecord(record, 'server');

@@ -38,8 +38,9 @@ export function resetSyncProgress(database: SqlDatabase): void {
  */
 export function bindDiary(diary: Diary, userId: string, dataDeletedAt: number): void {
   diary.runTransaction(({ database }) => {
-    if (readSyncState(database).userId === null)
+    if (readSyncState(database).userId === null) {
       updateSyncState(database, { userId, dataDeletedAt });
+    }
     resetSyncProgress(database);
   });
 }

@@ -111,8 +111,9 @@ function createRecipeRow(recipe: Recipe): CsvRow {
 function createProfileRows({ targetMgDl, patientName }: Profile): CsvRow[] {
   const rows: CsvRow[] = [];
   if (patientName !== '') rows.push({ date: '', type: 'Patient', name: patientName });
-  if (targetMgDl !== DEFAULT_TARGET_MG_DL)
+  if (targetMgDl !== DEFAULT_TARGET_MG_DL) {
     rows.push({ date: '', type: 'Target', valueMgDl: targetMgDl });
+  }
   return rows;
 }
 

@@ -31,7 +31,9 @@ export function serializeDiaryJson(storedRecords: StoredRecord[], nowMs: number)
   const opaqueRecords: DiaryRecord[] = [];
   for (const { key, value, updatedAt, deleted, date } of storedRecords) {
     const isOpaque = !deleted && date === null && validateRecord({ key, value }) === 'invalid';
-    (isOpaque ? opaqueRecords : records).push({ key, value, updatedAt, deleted });
+    const record = { key, value, updatedAt, deleted };
+    if (isOpaque) opaqueRecords.push(record);
+    else records.push(record);
   }
   return JSON.stringify({
     format: FORMAT_NAME,

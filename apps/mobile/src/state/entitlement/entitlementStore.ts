@@ -1,8 +1,8 @@
 import type { ProductId } from '@gout/protocol';
 import type { StoreApi } from 'zustand';
-import type { Clock } from '../services/device';
-import type { Services } from '../services/services';
-import { createPersistedStore } from './createPersistedStore';
+import type { Clock } from '../../services/device';
+import type { Services } from '../../services/services';
+import { createPersistedStore } from '../createPersistedStore';
 
 export interface Entitlement {
   premium: boolean;
