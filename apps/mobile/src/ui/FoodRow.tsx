@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatServing, formatUnitCount } from '../i18n/formatServing';
 import { useLocale } from '../i18n/LocaleProvider';
-import { VerdictChip } from './Badge';
+import { Badge, VerdictChip } from './Badge';
 import { listFoodTags } from './foodTags';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ interface PurineRowProps {
   /** The serving as the screen reader speaks it. Defaults to `servingText`. */
   spokenServingText?: string;
   notes?: string[];
+  warning?: string;
   onPress(): void;
 }
 
@@ -31,6 +32,7 @@ export function PurineRow({
   servingText,
   spokenServingText = servingText,
   notes = [],
+  warning,
   onPress,
 }: PurineRowProps): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +43,7 @@ export function PurineRow({
     spokenServingText,
     spokenPurines,
     ...notes,
+    ...(warning ? [warning] : []),
   ].join(', ');
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.row}>
@@ -56,6 +59,7 @@ export function PurineRow({
         </Text>
         <Text variant="secondaryLabel">{t('food.milligrams', { value: purineMg })}</Text>
       </View>
+      {warning ? <Badge tone="moderate" label={warning} /> : null}
     </Touchable>
   );
 }
@@ -72,7 +76,10 @@ export function FoodRow({ food, note, onPress }: FoodRowProps): ReactElement {
   const { t } = useTranslation();
   const { language, unitSystem } = useLocale();
   const [serving] = food.servings;
-  const tagLabels: string[] = listFoodTags(food).map((tag) => t(`food.tags.${tag}`));
+  const tags = listFoodTags(food);
+  const tagLabels: string[] = tags
+    .filter((tag) => tag !== 'highPurineServing')
+    .map((tag) => t(`food.tags.${tag}`));
   return (
     <PurineRow
       name={food.names[language]}
@@ -81,6 +88,7 @@ export function FoodRow({ food, note, onPress }: FoodRowProps): ReactElement {
       servingText={formatServing(t, serving, 1, { category: food.category, unitSystem })}
       spokenServingText={formatUnitCount(t, serving, 1)}
       notes={note ? [...tagLabels, note] : tagLabels}
+      warning={tags.includes('highPurineServing') ? t('food.tags.highPurineServing') : undefined}
       onPress={() => onPress(food)}
     />
   );
