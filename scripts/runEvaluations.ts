@@ -11,8 +11,12 @@ if (!existsSync(dataDirectory)) {
   process.exit(2);
 }
 
-for (const fileName of readdirSync(EVALUATION_DIRECTORY)) {
-  if (!fileName.endsWith('.ts') || !fileName.startsWith(topicPrefix)) continue;
+const fileNames = readdirSync(EVALUATION_DIRECTORY).filter(
+  (fileName) => fileName.endsWith('.ts') && fileName.startsWith(topicPrefix),
+);
+if (fileNames.length === 0) throw new Error(`no evaluation name starts with "${topicPrefix}"`);
+
+for (const fileName of fileNames) {
   console.log(`\n# ${path.basename(fileName, '.ts')}`);
   const scriptPath = path.join(EVALUATION_DIRECTORY, fileName);
   const { status } = spawnSync(process.execPath, ['--import', 'tsx', scriptPath, dataDirectory], {

@@ -13,5 +13,7 @@ export const ANIMAL_CATEGORIES: FoodCategory[] = [
 /** Raw meat or fish can have a milder verdict than the cooked form that is eaten. */
 export function isUncookedForm({ preparation, category, mealRole }: Food): boolean {
   if (preparation === 'dry') return mealRole !== 'cookingIngredient';
-  return preparation === 'raw' && ANIMAL_CATEGORIES.includes(category);
+  return (
+    preparation === 'raw' && (category === 'organMeat' || ANIMAL_CATEGORIES.includes(category))
+  );
 }
