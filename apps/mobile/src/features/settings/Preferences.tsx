@@ -27,7 +27,7 @@ export function Preferences(): ReactElement {
         />
         <ListRow
           icon="pill"
-          title={t('settings.medications')}
+          title={t('medications.title')}
           onPress={() => navigation.navigate('Medications')}
         />
       </ListCard>

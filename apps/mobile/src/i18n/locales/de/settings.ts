@@ -15,7 +15,6 @@ export const settings: Messages['settings'] = {
     us: 'Unzen',
   },
   labUnit: 'Einheit der Harnsäure',
-  medications: 'Medikamente und Erinnerungen',
   about: 'Über die App',
   sources: 'Quellen und Lizenzen',
   purineTables: 'Purintabellen',

@@ -13,7 +13,6 @@ export const settings = {
     us: 'Ounces',
   },
   labUnit: 'Uric acid unit',
-  medications: 'Medicines and reminders',
   about: 'About',
   sources: 'Sources and licences',
   purineTables: 'Purine tables',

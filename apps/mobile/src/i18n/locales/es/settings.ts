@@ -15,7 +15,6 @@ export const settings: Messages['settings'] = {
     us: 'Onzas',
   },
   labUnit: 'Unidad del ácido úrico',
-  medications: 'Medicamentos y avisos',
   about: 'Acerca de',
   sources: 'Fuentes y licencias',
   purineTables: 'Tablas de purinas',

@@ -15,7 +15,6 @@ export const settings: Messages['settings'] = {
     us: 'Onces',
   },
   labUnit: 'Unité de l’acide urique',
-  medications: 'Médicaments et rappels',
   about: 'À propos',
   sources: 'Sources et licences',
   purineTables: 'Tables de purines',

@@ -15,7 +15,6 @@ export const settings: ChineseMessages['settings'] = {
     us: '盎司',
   },
   labUnit: '尿酸单位',
-  medications: '药物与提醒',
   about: '关于',
   sources: '来源与许可',
   purineTables: '嘌呤数据表',

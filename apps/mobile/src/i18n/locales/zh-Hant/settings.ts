@@ -15,7 +15,6 @@ export const settings: ChineseMessages['settings'] = {
     us: '盎司',
   },
   labUnit: '尿酸單位',
-  medications: '藥物與提醒',
   about: '關於',
   sources: '來源與授權',
   purineTables: '普林資料表',
