@@ -12,10 +12,15 @@ export function listFoods(): Food[] {
 }
 
 export function findFood(id: string): Food | undefined {
-  if (!Object.hasOwn(SERIALIZED_FOODS_BY_ID, id)) return undefined;
+  const parsedFood = parsedFoodsById.get(id);
+  if (parsedFood) return parsedFood;
+
   const text = SERIALIZED_FOODS_BY_ID[id];
-  if (text && !parsedFoodsById.has(id)) parsedFoodsById.set(id, parseFood(text));
-  return parsedFoodsById.get(id);
+  // The type check also rejects an inherited property, such as `constructor`.
+  if (typeof text !== 'string') return undefined;
+  const food = parseFood(text);
+  parsedFoodsById.set(id, food);
+  return food;
 }
 
 export function getFood(id: string): Food {
