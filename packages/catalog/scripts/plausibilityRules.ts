@@ -1,4 +1,4 @@
-import { sumGrams, type FoodCategory, type UnitKey } from '@gout/domain';
+import { isDrinkCategory, sumGrams, type FoodCategory, type UnitKey } from '@gout/domain';
 import type { Food } from '../src/food';
 
 /** Returns an error message, or false if `food` satisfies the rule. */
@@ -79,10 +79,9 @@ const checkAddedSugar: Rule = (food) => {
   if (food.valueMethod !== 'calculated' || food.fructoseFlag) return false;
   const sugarGrams = sumGrams(food.ingredients.filter(({ foodId }) => SUGAR_IDS.includes(foodId)));
   const sugarPercent = (100 * sugarGrams) / food.yieldGrams;
-  const isSweet =
-    food.category === 'drinks' || food.category === 'alcohol'
-      ? sugarPercent >= SWEET_DRINK_SUGAR_PERCENT
-      : sugarPercent > SWEET_FOOD_SUGAR_PERCENT;
+  const isSweet = isDrinkCategory(food.category)
+    ? sugarPercent >= SWEET_DRINK_SUGAR_PERCENT
+    : sugarPercent > SWEET_FOOD_SUGAR_PERCENT;
   return isSweet && `${sugarGrams} g of sugar in ${food.yieldGrams} g requires fructoseFlag`;
 };
 

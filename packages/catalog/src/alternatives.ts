@@ -5,8 +5,9 @@ import {
   type FoodCategory,
 } from '@gout/domain';
 import { getFood, listFoods } from './catalog';
+import { ANIMAL_CATEGORIES } from './categoryGroups';
 import { ASIAN_CUISINES, type Food, type Frequency, type MealRole } from './food';
-import { ANIMAL_CATEGORIES, isUncookedForm } from './isUncookedForm';
+import { isUncookedForm } from './isUncookedForm';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 /** Reserves one result for a Safe alternative to a High-risk food. */

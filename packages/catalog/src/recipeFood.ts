@@ -8,8 +8,8 @@ import {
   type Recipe,
 } from '@gout/domain';
 import { getFood } from './catalog';
+import { MEAT_AND_FISH_CATEGORIES } from './categoryGroups';
 import type { Food, MealRole } from './food';
-import { ANIMAL_CATEGORIES } from './isUncookedForm';
 import { mapLanguages } from './mapLanguages';
 import { calculateMixture, type FoodAmount } from './mixture';
 
@@ -18,7 +18,7 @@ const DRINK_INGREDIENT_ROLES: MealRole[] = [...DRINK_ROLES, 'fruit', 'sweetener'
 /** The rest can be cream, egg or a garnish. */
 const MIN_DRINK_INGREDIENT_SHARE = 2 / 3;
 /** Any amount of a solid food from these categories makes a recipe a dish. */
-const DISH_CATEGORIES: FoodCategory[] = [...ANIMAL_CATEGORIES, 'organMeat', 'grains', 'legumes'];
+const DISH_CATEGORIES: FoodCategory[] = [...MEAT_AND_FISH_CATEGORIES, 'grains', 'legumes'];
 
 /** The free sugar shares from which the catalog sets `fructoseFlag`. */
 const MIN_DRINK_SUGAR_SHARE = 0.05;

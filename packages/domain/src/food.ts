@@ -25,6 +25,10 @@ export const FOOD_CATEGORIES = [
 ] as const;
 export type FoodCategory = (typeof FOOD_CATEGORIES)[number];
 
+export function isDrinkCategory(category: FoodCategory): boolean {
+  return category === 'drinks' || category === 'alcohol';
+}
+
 /** Stored diaries refer to these keys, so a key is never renamed or removed. */
 export const UNIT_KEYS = [
   'gram',

@@ -1,4 +1,4 @@
-import type { FoodCategory, Serving, UnitSystem } from '@gout/domain';
+import { isDrinkCategory, type FoodCategory, type Serving, type UnitSystem } from '@gout/domain';
 import type { TFunction } from 'i18next';
 
 const GRAMS_PER_OUNCE = 28.35;
@@ -21,7 +21,7 @@ export function formatWeight(
   grams: number,
   { category, unitSystem }: WeightFormat,
 ): string {
-  const isDrink = category === 'drinks' || category === 'alcohol';
+  const isDrink = isDrinkCategory(category);
   if (unitSystem === 'metric' || grams < MIN_GRAMS_IN_OUNCES) {
     const amount = roundAmount(grams);
     return isDrink

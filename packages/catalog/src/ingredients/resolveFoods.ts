@@ -1,11 +1,10 @@
-import { compareVerdicts, getPurineVerdict, type FoodCategory } from '@gout/domain';
+import { compareVerdicts, getPurineVerdict } from '@gout/domain';
 import { findFood, getFood } from '../catalog';
+import { MEAT_AND_FISH_CATEGORIES } from '../categoryGroups';
 import type { Food } from '../food';
 import { compareByFrequency } from '../frequency';
-import { ANIMAL_CATEGORIES } from '../isUncookedForm';
 import type { Term } from './termIndex';
 
-const MEAT_AND_FISH_CATEGORIES: FoodCategory[] = [...ANIMAL_CATEGORIES, 'organMeat'];
 const LOW_SUGAR_FRUIT_IDS = ['lemon', 'lime', 'yuzu', 'acerola', 'avocado', 'rhubarb'];
 
 export function isMeatOrFish(food: Food): boolean {

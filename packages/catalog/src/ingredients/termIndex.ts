@@ -1,3 +1,4 @@
+import { isDrinkCategory } from '@gout/domain';
 import { getFood, listFoods } from '../catalog';
 import type { Food } from '../food';
 import { normalizeText } from '../normalizeText';
@@ -54,7 +55,7 @@ function isDish(food: Food): boolean {
  * meaning on a label: "Boost", "guaraná", "bitter".
  */
 function listLabelNames(food: Food): string[] {
-  const isDrink = food.category === 'drinks' || food.category === 'alcohol';
+  const isDrink = isDrinkCategory(food.category);
   const aliases = Object.values(food.aliases)
     .flat()
     .filter((alias) => !isDrink || getTermKey(alias).includes(' '));

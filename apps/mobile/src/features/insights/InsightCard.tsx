@@ -12,11 +12,11 @@ import { Heading, Text } from '../../ui/Text';
 interface RateBarProps {
   label: string;
   rate: number;
+  rateText: string;
   counts?: string;
 }
 
-function RateBar({ label, rate, counts }: RateBarProps): ReactElement {
-  const { t } = useTranslation();
+function RateBar({ label, rate, rateText, counts }: RateBarProps): ReactElement {
   return (
     <View style={layout.column}>
       <View style={layout.wrappingRow}>
@@ -25,7 +25,7 @@ function RateBar({ label, rate, counts }: RateBarProps): ReactElement {
         </Text>
         {counts ? <Text variant="secondary">{counts}</Text> : null}
         <Text variant="label" style={styles.percent}>
-          {t('insights.percent', { percent: Math.round(rate * 100) })}
+          {rateText}
         </Text>
       </View>
       <ProgressBar label={label} fraction={rate} />
@@ -53,9 +53,14 @@ export function InsightCard({ insight }: { insight: TriggerInsight }): ReactElem
         <RateBar
           label={t('insights.flares')}
           rate={flaresAfter / totalFlares}
+          rateText={description.flareRate}
           counts={description.counts}
         />
-        <RateBar label={t('insights.ordinaryDays')} rate={baseRate} />
+        <RateBar
+          label={t('insights.ordinaryDays')}
+          rate={baseRate}
+          rateText={description.baseRate}
+        />
       </View>
       <Text variant="secondary">{t(`insights.strengthExplanation.${evidenceStrength}`)}</Text>
       {description.exclusionNote ? (
